@@ -1,0 +1,21 @@
+import type { PartProps } from "@uno/circuit/model";
+import type { PartShape } from "@uno/circuit/shape";
+import type { ComponentType } from "react";
+
+/** How far a glow may reach beyond a part's box. Everything else stays inside it. */
+export const DRAWING_BLEED = 20;
+
+/**
+ * A drawing is a pure SVG fragment of the unrotated part, in canvas units from the top left of its
+ * box. It reads on a light and a dark canvas, and leaves red and blue dots to the pin markers.
+ */
+export interface DrawingProps<View = never> {
+  shape: PartShape;
+  /** The part's saved settings, on top of its definition's defaults. */
+  props: PartProps;
+  /** Undefined while the board is stopped. */
+  view: View | undefined;
+}
+
+/** By defId. */
+export type Drawings = Record<string, ComponentType<DrawingProps>>;

@@ -1,0 +1,3 @@
+import type { Drawings } from "@/features/parts/drawing";
+
+export const CONTROLS_DRAWINGS: Drawings = {};

@@ -1,0 +1,3 @@
+import type { Drawings } from "@/features/parts/drawing";
+
+export const DISPLAYS_DRAWINGS: Drawings = {};

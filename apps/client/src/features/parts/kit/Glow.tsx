@@ -1,0 +1,45 @@
+import type { Point } from "@uno/circuit/model";
+import { Circle, G, Rect } from "react-native-svg";
+import { LIGHT_COLOUR, MATERIAL } from "@/features/parts/kit/materials";
+
+const RINGS = [1, 0.86, 0.72, 0.58, 0.44];
+
+/** The eye sees a quarter of the light as about half as bright. */
+export const perceived = (brightness: number): number => Math.sqrt(Math.min(1, brightness));
+
+interface LightProps extends Point {
+  colour?: string;
+  /** From 0 to 1. */
+  brightness: number;
+}
+
+/** A halo of light. Rings stand in for a gradient, which would need an id unique to the page. */
+export function Glow({
+  x,
+  y,
+  radius,
+  colour = LIGHT_COLOUR.red,
+  brightness,
+}: LightProps & { radius: number }) {
+  if (brightness <= 0) return null;
+  return (
+    <G fill={colour} fillOpacity={0.13 * perceived(brightness)}>
+      {RINGS.map((ring) => (
+        <Circle key={ring} cx={x} cy={y} r={radius * ring} />
+      ))}
+    </G>
+  );
+}
+
+/** The tiny flat LED that boards and modules carry. */
+export function StatusLight({ x, y, colour = LIGHT_COLOUR.green, brightness }: LightProps) {
+  const lens = { x: x - 3, y: y - 2, width: 6, height: 4, rx: 0.8 };
+  return (
+    <>
+      <Rect x={x - 4.5} y={y - 1.6} width={9} height={3.2} fill={MATERIAL.metal} />
+      <Rect {...lens} fill="#8d8f7f" />
+      <Glow x={x} y={y} radius={11} colour={colour} brightness={brightness} />
+      {brightness > 0 && <Rect {...lens} fill={colour} opacity={perceived(brightness)} />}
+    </>
+  );
+}
