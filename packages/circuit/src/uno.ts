@@ -1,0 +1,29 @@
+import { BOARD_UID, type PinRef, pinRef } from "@uno/circuit/model";
+
+export const SUPPLY_VOLTS = 5;
+export const HIGH_VOLTS = 2.5;
+export const OUTPUT_OHM = 25;
+export const PULLUP_OHM = 35_000;
+export const ANALOG_MAX = 1023;
+
+/** The I/O pins by the number that a sketch uses: D0 to D13, then A0 (14) to A5 (19). */
+export const IO_PINS: string[] = Array.from({ length: 20 }, (_, pin) =>
+  pin < 14 ? `D${pin}` : `A${pin - 14}`,
+);
+export const IO_REFS: PinRef[] = IO_PINS.map((id) => pinRef(BOARD_UID, id));
+
+export const GROUND_REF = pinRef(BOARD_UID, "GND1");
+export const FIVE_VOLT_REF = pinRef(BOARD_UID, "5V");
+
+/** The pins whose voltage nothing can change. */
+export const RAILS: { ref: PinRef; name: string; volts: number }[] = [
+  { ref: GROUND_REF, name: "GND", volts: 0 },
+  { ref: FIVE_VOLT_REF, name: "5V", volts: SUPPLY_VOLTS },
+  { ref: pinRef(BOARD_UID, "3V3"), name: "3.3V", volts: 3.3 },
+];
+
+/** What analogRead gives. The tiny addition keeps rounding errors from costing a step. */
+export function analogValue(volts: number, reference: number = SUPPLY_VOLTS): number {
+  const steps = Math.floor((volts / reference) * (ANALOG_MAX + 1) + 1e-3);
+  return Math.max(0, Math.min(ANALOG_MAX, steps));
+}

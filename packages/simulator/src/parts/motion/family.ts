@@ -1,0 +1,3 @@
+import type { PartDefinition } from "@uno/simulator/parts/definition";
+
+export const MOTION: PartDefinition[] = [];
