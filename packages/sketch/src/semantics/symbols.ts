@@ -1,0 +1,101 @@
+import type { TypedExpression, TypedStatement } from "@uno/sketch/semantics/typed-tree";
+import type { Declared, Field, FunctionType, RecordType, Type } from "@uno/sketch/semantics/types";
+import type {
+  Access,
+  Expression,
+  FunctionDeclaration,
+  Parameter,
+  VariableDeclaration,
+} from "@uno/sketch/syntax/tree";
+
+export interface Variable extends Declared {
+  kind: "variable";
+  name: string;
+  line: number;
+  /** "static" covers globals, static locals and static members. */
+  storage: "local" | "static" | "flash";
+  isDefined: boolean;
+  /** Known when compiling. */
+  constant: number | undefined;
+  /** A static variable's first value. */
+  initial: TypedExpression | null;
+  /** Something points to it, so it cannot live in a register. */
+  isAddressed: boolean;
+  isAssigned: boolean;
+  /** For an array whose length is only known when running: the variable that holds its size. */
+  byteCount: Variable | null;
+  source: VariableDeclaration | Parameter | null;
+}
+
+export interface FunctionBody {
+  /** `this` first, and last the address of the arguments that `...` stands for. */
+  parameters: Variable[];
+  statement: TypedStatement;
+}
+
+export interface FunctionSymbol {
+  name: string;
+  line: number;
+  type: FunctionType;
+  owner: RecordType | null;
+  /** A method that gets `this` as its first argument. */
+  hasThis: boolean;
+  isConst: boolean;
+  isExplicit: boolean;
+  access: Access;
+  /** Its place among its class's virtual methods, or -1. */
+  slot: number;
+  isPure: boolean;
+  defaults: (Expression | null)[];
+  /** Where its default arguments are looked up. */
+  scope: Scope;
+  source: FunctionDeclaration | null;
+  /** Checks the body on first use. Null for a native function, or one that is only announced. */
+  body: (() => FunctionBody) | null;
+}
+
+export type Entity =
+  | Variable
+  | Field
+  | { kind: "functions"; overloads: FunctionSymbol[] }
+  | { kind: "type"; declared: Declared }
+  | { kind: "enumerator"; type: Type; value: number }
+  /** Its declaration had an error, so its uses stay quiet. */
+  | { kind: "broken" };
+
+export interface Scope {
+  names: Map<string, Entity>;
+  parent: Scope | null;
+  /** The class whose members these are. */
+  record: RecordType | null;
+}
+
+export const newScope = (parent: Scope | null): Scope => ({
+  names: new Map(),
+  parent,
+  record: null,
+});
+
+export const newVariable = (
+  name: string,
+  line: number,
+  { type, isConst, isReference }: Declared,
+): Variable => ({
+  kind: "variable",
+  name,
+  line,
+  type,
+  isConst,
+  isReference,
+  storage: "local",
+  isDefined: true,
+  constant: undefined,
+  initial: null,
+  isAddressed: false,
+  isAssigned: false,
+  byteCount: null,
+  source: null,
+});
+
+export const qualifiedName = ({ owner, name }: FunctionSymbol): string =>
+  owner ? `${owner.name}::${name}` : name;
