@@ -1,0 +1,41 @@
+import type { Language, Localised } from "@uno/content/language";
+import { syntaxMessages } from "@uno/content/messages/syntax";
+import type { Message } from "@uno/sketch/diagnostic";
+
+export interface Explanation {
+  /** What is the matter. */
+  message: string;
+  /** What to do about it, or "". */
+  hint: string;
+  /** For a wiring fault: what would happen to the real part. */
+  consequence?: string;
+}
+
+type Words = Record<string, string>;
+
+/** Made by `defineStrings`: for each code its `message`, and perhaps a `hint` and a `consequence`. */
+type Area = ((language: Language) => (key: never, values?: Message["values"]) => string) & {
+  tables: Localised<Record<string, Words>>;
+};
+
+export const AREAS: Area[] = [
+  // Each code belongs to one area.
+  syntaxMessages,
+];
+
+/** Puts a package's message into words. */
+export function explain({ code, values }: Message, language: Language): Explanation {
+  const area = AREAS.find((candidate) => code in candidate.tables.en);
+  if (!area) return { message: code, hint: "" };
+
+  const words = area.tables.en[code];
+  const say = (field: keyof Explanation) =>
+    field in words || `${field}_other` in words
+      ? area(language)(`${code}.${field}` as never, values)
+      : undefined;
+  return {
+    message: say("message") ?? code,
+    hint: say("hint") ?? "",
+    consequence: say("consequence"),
+  };
+}
