@@ -1,0 +1,16 @@
+import type { Control } from "@uno/simulator/parts/definition";
+
+/** A sensor with one slider. */
+export interface SensorView {
+  /** Where the slider stands. */
+  value: number;
+}
+
+/** The slider for something that a sensor senses. */
+export const sensed = (
+  id: string,
+  [min, max]: [number, number],
+  initial: number,
+  unit: string,
+  step = 1,
+): Control => ({ id, kind: "slider", min, max, step, initial, unit, saved: true });
