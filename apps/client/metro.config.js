@@ -1,0 +1,28 @@
+const { mkdirSync, readFileSync, writeFileSync } = require("node:fs");
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+const { findPhotos } = require("./photo-pack");
+
+const config = getDefaultConfig(__dirname);
+
+// Metro sees only files inside the workspace, so the photos are copied to a git-ignored folder.
+const photoModules = {
+  "@photos/board": "@/lib/photos/noPhoto",
+  "@photos/breadboard": "@/lib/photos/noPhoto",
+};
+for (const [name, source] of findPhotos()) {
+  const copy = path.join(__dirname, "assets/photos", `${name}.jpg`);
+  mkdirSync(path.dirname(copy), { recursive: true });
+  writeFileSync(copy, readFileSync(source));
+  photoModules[`@photos/${name}`] = copy;
+}
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, photoModules[name] ?? name, platform);
+
+module.exports = withNativeWind(config, {
+  input: "./src/global.css",
+  configPath: "./tailwind.config.ts",
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,3 @@
+import { CatalogueScreen } from "@/features/catalogue/components/CatalogueScreen";
+
+export default CatalogueScreen;

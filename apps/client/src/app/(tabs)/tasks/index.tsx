@@ -1,0 +1,3 @@
+import { TasksScreen } from "@/features/tasks/components/TasksScreen";
+
+export default TasksScreen;

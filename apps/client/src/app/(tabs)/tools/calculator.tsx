@@ -1,0 +1,3 @@
+import { CalculatorScreen } from "@/features/calculator/components/CalculatorScreen";
+
+export default CalculatorScreen;

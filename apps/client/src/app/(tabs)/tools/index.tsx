@@ -1,0 +1,3 @@
+import { ToolsScreen } from "@/features/tools/components/ToolsScreen";
+
+export default ToolsScreen;

@@ -1,0 +1,3 @@
+import { LegendScreen } from "@/features/legend/components/LegendScreen";
+
+export default LegendScreen;

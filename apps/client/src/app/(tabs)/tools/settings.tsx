@@ -1,0 +1,3 @@
+import { SettingsScreen } from "@/features/settings/components/SettingsScreen";
+
+export default SettingsScreen;

@@ -1,0 +1,85 @@
+import { XIcon } from "phosphor-react-native/src/icons/X";
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button } from "@/components/Button";
+import { Text } from "@/components/Text";
+import { commonStrings } from "@/lib/strings";
+import { useFormFactor } from "@/lib/useFormFactor";
+import { useStrings } from "@/lib/useStrings";
+
+interface Props {
+  title: string;
+  /** Without it, only a footer button closes the sheet. */
+  onClose?: () => void;
+  /** Buttons, which stay in view while the content scrolls. */
+  footer?: ReactNode;
+  /** Fills the height, for content that scrolls by itself. */
+  tall?: boolean;
+  /** Keeps to the bottom edge on large screens too, so that the canvas stays in view. */
+  low?: boolean;
+  children: ReactNode;
+}
+
+/** A modal panel: at the bottom of a phone, in the middle of larger screens. Mount it to open it. */
+export function Sheet({ title, onClose, footer, tall, low, children }: Props): ReactNode {
+  const t = useStrings(commonStrings);
+  const insets = useSafeAreaInsets();
+  const phone = useFormFactor() === "phone";
+  const shape = phone ? "rounded-t-xl" : "m-4 max-w-2xl rounded-xl";
+  return (
+    <Modal
+      transparent
+      aria-label={title}
+      onRequestClose={onClose}
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={["portrait", "landscape"]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View
+          className={`flex-1 items-center ${phone || low ? "justify-end" : "justify-center"}`}
+          style={{ paddingTop: insets.top + 24 }}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            className={`absolute inset-0 ${low ? "bg-black/10" : "bg-black/50"}`}
+          />
+          <View
+            className={`border-gray-6 bg-gray-2 w-full shrink border ${shape} ${tall ? "grow" : ""}`}
+            style={{ paddingBottom: insets.bottom }}
+          >
+            <View className="border-gray-6 min-h-14 flex-row items-center gap-2 border-b py-1 pr-2 pl-4">
+              <Text variant="heading" role="heading" aria-level={2} className="flex-1">
+                {title}
+              </Text>
+              {onClose && (
+                <Button
+                  label={t("close")}
+                  icon={XIcon}
+                  layout="icon"
+                  look="quiet"
+                  onPress={onClose}
+                />
+              )}
+            </View>
+            {tall ? (
+              <View className="flex-1">{children}</View>
+            ) : (
+              <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+                <View className="gap-3 p-4">{children}</View>
+              </ScrollView>
+            )}
+            {footer && (
+              <View className="border-gray-6 flex-row flex-wrap justify-end gap-2 border-t p-3">
+                {footer}
+              </View>
+            )}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,47 @@
+import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400Regular";
+import { JetBrainsMono_700Bold } from "@expo-google-fonts/jetbrains-mono/700Bold";
+import { FontDisplay, useFonts } from "expo-font";
+import { Slot } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useEffect } from "react";
+import { Platform, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { NoticeHost } from "@/components/NoticeHost";
+import { useSavedWork } from "@/features/navigation/hooks/useSavedWork";
+import { FONT_NAMES } from "@/lib/theme/fonts";
+import { useLanguage } from "@/lib/useStrings";
+
+const FONT_FILES = {
+  [FONT_NAMES.regular]: { uri: JetBrainsMono_400Regular, display: FontDisplay.SWAP },
+  [FONT_NAMES.bold]: { uri: JetBrainsMono_700Bold, display: FontDisplay.SWAP },
+};
+const WEB = Platform.OS === "web";
+
+export function AppFrame(): ReactNode {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const ready = useSavedWork() && (WEB || fontsLoaded || fontError !== null);
+  const { top, left, right } = useSafeAreaInsets();
+  const language = useLanguage();
+
+  useEffect(() => {
+    if (WEB) document.documentElement.lang = language;
+  }, [language]);
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <View
+          role="main"
+          className="bg-gray-2 flex-1"
+          style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+        >
+          {ready && <Slot />}
+        </View>
+        <NoticeHost />
+        <StatusBar style="auto" />
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

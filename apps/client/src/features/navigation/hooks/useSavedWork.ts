@@ -1,0 +1,39 @@
+import { usePathname } from "expo-router";
+import { useEffect } from "react";
+import { useStore } from "zustand";
+import { exerciseProgress, taskProgress } from "@/features/progress/stores/progressStore";
+import { settingsTable } from "@/features/settings/stores/settingsStore";
+import { notify } from "@/lib/notify";
+import { watchPresence } from "@/lib/presence";
+import { archive, troubles } from "@/lib/storage/deviceArchive";
+import { storageStrings } from "@/lib/storage/strings";
+import { stringsNow } from "@/lib/useStrings";
+
+function loadTables(): void {
+  for (const table of [settingsTable, taskProgress, exerciseProgress]) table.load();
+}
+
+/** Loads settings and progress, saves on leaving, and tells of trouble. True once screens can show. */
+export function useSavedWork(): boolean {
+  const ready = useStore(settingsTable, ({ loaded }) => loaded);
+  const waiting = useStore(troubles);
+  const screen = usePathname();
+
+  useEffect(() => {
+    loadTables();
+    return watchPresence(archive.saveNow, loadTables);
+  }, []);
+
+  useEffect(() => {
+    if (screen) archive.saveNow();
+  }, [screen]);
+
+  useEffect(() => {
+    if (!ready || waiting.length === 0) return;
+    troubles.setState((all) => all.slice(waiting.length), true);
+    for (const trouble of waiting)
+      notify({ tone: "warning", text: stringsNow(storageStrings)(trouble) });
+  }, [ready, waiting]);
+
+  return ready;
+}

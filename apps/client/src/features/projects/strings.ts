@@ -1,0 +1,46 @@
+import { defineStrings } from "@uno/content/language";
+
+export const projectStrings = defineStrings("projects", {
+  en: {
+    title: "Projects",
+    untitled: "My project",
+    copyOf: "{{name}} (copy)",
+    kind: { free: "Free project", task: "Task", exercise: "Exercise" },
+    parts_one: "{{count}} part",
+    parts_other: "{{count}} parts",
+    name: "Name of this project",
+    create: "New project",
+    saved: "Saved projects",
+    none: "No projects yet. Place a part or write some code, and it is saved by itself.",
+    isOpen: "open",
+    copy: "Copy {{name}}",
+    delete: "Delete {{name}}",
+    deleted: "Deleted: {{name}}",
+    notSaved: "Not saved",
+    limit: {
+      parts: "The workbench is full: it holds {{parts}} parts. Delete one first.",
+      wires: "The workbench is full: it holds {{wires}} wires. Delete one first.",
+    },
+  },
+  de: {
+    title: "Projekte",
+    untitled: "Mein Projekt",
+    copyOf: "{{name}} (Kopie)",
+    kind: { free: "Freies Projekt", task: "Aufgabe", exercise: "Übung" },
+    parts_one: "{{count}} Bauteil",
+    parts_other: "{{count}} Bauteile",
+    name: "Name dieses Projekts",
+    create: "Neues Projekt",
+    saved: "Gespeicherte Projekte",
+    none: "Noch keine Projekte. Setze ein Bauteil oder schreibe Code, dann wird von selbst gespeichert.",
+    isOpen: "geöffnet",
+    copy: "{{name}} kopieren",
+    delete: "{{name}} löschen",
+    deleted: "Gelöscht: {{name}}",
+    notSaved: "Nicht gespeichert",
+    limit: {
+      parts: "Die Werkbank ist voll: Sie fasst {{parts}} Bauteile. Lösche zuerst eines.",
+      wires: "Die Werkbank ist voll: Sie fasst {{wires}} Kabel. Lösche zuerst eines.",
+    },
+  },
+});

@@ -1,0 +1,3 @@
+import type { Circuit } from "@uno/circuit/model";
+
+export const withRoutes = (circuit: Circuit): Circuit => circuit;

@@ -1,0 +1,78 @@
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { Canvas } from "@/features/canvas/components/Canvas";
+import { CodePanel } from "@/features/code/components/CodePanel";
+import { FaultSheet } from "@/features/faults/components/FaultSheet";
+import { HintBar } from "@/features/faults/components/HintBar";
+import { ExerciseGuide } from "@/features/learn/components/ExerciseGuide";
+import { ProjectButton } from "@/features/projects/components/ProjectButton";
+import { useProject } from "@/features/projects/stores/projectStore";
+import { SerialPanel } from "@/features/serial/components/SerialPanel";
+import { RunBar } from "@/features/simulation/components/RunBar";
+import { RunStatus } from "@/features/simulation/components/RunStatus";
+import { TaskBar } from "@/features/tasks/components/TaskBar";
+import { EditBar } from "@/features/workbench/components/EditBar";
+import { usePanels } from "@/features/workbench/stores/panelStore";
+import { useFormFactor } from "@/lib/useFormFactor";
+
+function LessonBar(): ReactNode {
+  const kind = useProject(({ project }) => project.kind);
+  if (kind === "task") return <TaskBar />;
+  return kind === "exercise" ? <ExerciseGuide /> : null;
+}
+
+/** Beside the circuit on a wide screen, under it on a tall one. */
+function Panels({ beside }: { beside: boolean }): ReactNode {
+  const { code, serial } = usePanels();
+  if (!code && !serial) return null;
+  return (
+    <View
+      className={`border-gray-6 bg-gray-1 ${beside ? "w-[42%] max-w-2xl border-l" : "flex-1 border-t"}`}
+    >
+      {code && (
+        <View className="flex-[2]">
+          <CodePanel />
+        </View>
+      )}
+      {serial && (
+        <View className={`border-gray-6 flex-1 ${code ? "min-h-52 border-t" : "border-t-0"}`}>
+          <SerialPanel />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function WorkbenchScreen(): ReactNode {
+  const loading = useProject((state) => state.loading);
+  const phone = useFormFactor() === "phone";
+  const { width, height } = useWindowDimensions();
+  const beside = !phone && (width > height || width >= 1000);
+  if (loading) return <View className="bg-gray-2 flex-1" />;
+  return (
+    <View className="bg-gray-2 flex-1">
+      <View className="border-gray-6 flex-row items-center justify-between gap-2 border-b px-2 py-1">
+        <ProjectButton />
+        {!phone && <RunBar />}
+        <EditBar />
+      </View>
+      <View className={`flex-1 ${beside ? "flex-row" : "flex-col"}`}>
+        <View className="flex-1">
+          <LessonBar />
+          <View className="flex-1 overflow-hidden">
+            <Canvas />
+          </View>
+          <HintBar />
+          <RunStatus />
+        </View>
+        <Panels beside={beside} />
+      </View>
+      {phone && (
+        <View className="border-gray-6 border-t px-2 py-1">
+          <RunBar />
+        </View>
+      )}
+      <FaultSheet />
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import Toast from "react-native-toast-message";
+
+export interface Notice {
+  text: string;
+  tone?: "info" | "warning";
+  action?: { label: string; onPress: () => void };
+}
+
+const waiting: Notice[] = [];
+
+function showFirst(): void {
+  const [notice] = waiting;
+  if (!notice) return;
+  Toast.show({
+    type: "notice",
+    props: notice,
+    // Long enough for a child to read.
+    visibilityTime: 3000 + notice.text.length * 60,
+    onHide: () => {
+      if (waiting[0] !== notice) return;
+      waiting.shift();
+      showFirst();
+    },
+  });
+}
+
+/** Shows a toast. A warning is never cut short by a later notice; anything else gives way. */
+export function notify(notice: Notice): void {
+  if (waiting.some(({ text, tone }) => tone === "warning" && text === notice.text)) return;
+  waiting.splice(0, waiting.length, ...waiting.filter(({ tone }) => tone === "warning"), notice);
+  if (waiting.length === 1) showFirst();
+}

@@ -1,0 +1,2 @@
+// Stands in for a photo that the build did not find.
+export default null;

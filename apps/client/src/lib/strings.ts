@@ -1,0 +1,21 @@
+import { defineStrings } from "@uno/content/language";
+
+/** Words that several features share. */
+export const commonStrings = defineStrings("common", {
+  en: {
+    back: "Back",
+    cancel: "Cancel",
+    close: "Close",
+    undo: "Undo",
+    clearSearch: "Clear search",
+    photoCredit: "Photo: {{credit}}",
+  },
+  de: {
+    back: "Zurück",
+    cancel: "Abbrechen",
+    close: "Schließen",
+    undo: "Rückgängig",
+    clearSearch: "Suche leeren",
+    photoCredit: "Foto: {{credit}}",
+  },
+});

@@ -1,0 +1,17 @@
+import { Platform, type TextStyle } from "react-native";
+
+export const FONT_NAMES = { regular: "JetBrainsMono", bold: "JetBrainsMonoBold" };
+
+// A browser draws the first screen in its own monospace font while ours loads.
+const family = (name: string): string => (Platform.OS === "web" ? `${name}, monospace` : name);
+
+/** For `fontFamily`, in text and in SVG. */
+export const FONT = { regular: family(FONT_NAMES.regular), bold: family(FONT_NAMES.bold) };
+
+/** Without ligatures: a learner must see != and <= as they are typed. */
+const fontVariant: TextStyle["fontVariant"] = ["no-contextual", "no-common-ligatures"];
+
+export const TYPEFACE = {
+  regular: { fontFamily: FONT.regular, fontVariant },
+  bold: { fontFamily: FONT.bold, fontVariant },
+} satisfies Record<string, TextStyle>;

@@ -1,0 +1,37 @@
+import nativewind from "nativewind/preset";
+import plugin from "tailwindcss/plugin";
+import { type Palette, palettes } from "./src/lib/theme/palettes";
+
+const swatches = (palette: Palette): [string, string][] =>
+  Object.entries(palette).flatMap(([scale, steps]) =>
+    Object.entries(steps).map(([step, hex]): [string, string] => [`${scale}-${step}`, hex]),
+  );
+
+const channels = (hex: string): string =>
+  [1, 3, 5].map((at) => Number.parseInt(hex.slice(at, at + 2), 16)).join(" ");
+
+const variables = (palette: Palette): Record<string, string> =>
+  Object.fromEntries(swatches(palette).map(([name, hex]) => [`--${name}`, channels(hex)]));
+
+export default {
+  presets: [nativewind],
+  content: ["./src/**/*.{ts,tsx}"],
+  theme: {
+    colors: {
+      transparent: "transparent",
+      black: "#000000",
+      white: "#ffffff",
+      ...Object.fromEntries(
+        swatches(palettes.light).map(([name]) => [name, `rgb(var(--${name}) / <alpha-value>)`]),
+      ),
+    },
+  },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ":root": variables(palettes.light),
+        "@media (prefers-color-scheme: dark)": { ":root": variables(palettes.dark) },
+      }),
+    ),
+  ],
+};

@@ -1,0 +1,39 @@
+import { expect } from "@playwright/test";
+import { test } from "./support/app";
+
+test("the five tabs lead to their routes", async ({ app, page }) => {
+  await page.goto("/");
+  await expect(page).toHaveURL("/learn");
+  for (const tab of ["Workbench", "Tasks", "Catalogue", "Tools", "Learn"]) {
+    await app.openTab(tab);
+    await expect(page).toHaveURL(`/${tab.toLowerCase()}`);
+  }
+});
+
+test("Back works after a deep link, and an unknown address has a way out", async ({
+  app,
+  page,
+}) => {
+  await page.goto("/tools/settings");
+  await app.pressButton("Back");
+  await expect(page).toHaveURL("/tools");
+  await page.goto("/no/such/page");
+  await app.pressButton("Back to the start");
+  await expect(page).toHaveURL("/learn");
+});
+
+test("a change of language applies at once and is kept", async ({ app, page }) => {
+  await page.goto("/tools/settings");
+  await app.press(page.getByRole("radio", { name: "Deutsch" }));
+  await expect(page.getByRole("tab", { name: "Werkbank" })).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole("heading", { name: "Einstellungen" })).toBeVisible();
+});
+
+test.describe("on a German device", () => {
+  test.use({ locale: "de-AT" });
+  test("the app starts in German", async ({ page }) => {
+    await page.goto("/tools");
+    await expect(page.getByRole("heading", { name: "Werkzeuge" })).toBeVisible();
+  });
+});

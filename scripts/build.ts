@@ -1,0 +1,3 @@
+import { buildApp } from "./lib/build-app";
+
+await buildApp();
