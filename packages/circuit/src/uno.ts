@@ -4,6 +4,8 @@ export const SUPPLY_VOLTS = 5;
 export const HIGH_VOLTS = 2.5;
 export const OUTPUT_OHM = 25;
 export const PULLUP_OHM = 35_000;
+/** What the chip's data sheet allows a pin. */
+export const PIN_AMPS = 0.04;
 export const ANALOG_MAX = 1023;
 
 /** The I/O pins by the number that a sketch uses: D0 to D13, then A0 (14) to A5 (19). */
