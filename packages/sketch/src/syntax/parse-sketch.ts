@@ -1,19 +1,12 @@
 import type { Diagnostic } from "@uno/sketch/diagnostic";
+import { countUnclosedBraces, findBraceMistake } from "@uno/sketch/syntax/braces";
+import { Cursor } from "@uno/sketch/syntax/cursor";
+import { type Header, type HeaderTable, typeNamesOf } from "@uno/sketch/syntax/headers";
+import { LIMITS } from "@uno/sketch/syntax/mistake";
+import type { Token } from "@uno/sketch/syntax/token";
+import { tokenise } from "@uno/sketch/syntax/tokenise";
+import { parseFile } from "@uno/sketch/syntax/top-level";
 import type { Declaration } from "@uno/sketch/syntax/tree";
-
-/** A header is parsed once, and keeps its identity from one compile to the next. */
-export interface Header {
-  name: string;
-  declarations: Declaration[];
-  /** The headers that it includes itself, directly or not, each after its own includes. */
-  includes: Header[];
-}
-
-/** The headers that `#include` can name. Make one and keep it: it holds what it has parsed. */
-export class HeaderTable {
-  /** The text of each header by its name, such as "Servo.h". "Arduino.h" is always included. */
-  constructor(readonly sources: Record<string, string>) {}
-}
 
 export interface ParsedSketch {
   /** Arduino.h first, then every other header in use, each after the ones that it includes. */
@@ -21,9 +14,99 @@ export interface ParsedSketch {
   declarations: Declaration[];
   /** With an error here the tree is not worth checking. */
   errors: Diagnostic[];
-  warnings: Diagnostic[];
+  /** After macros. Some traps show only in the layout. */
+  tokens: Token[];
   /** The names of all macros, to suggest one for a misspelt name. */
   macroNames(): string[];
 }
 
-export declare function parseSketch(source: string, headers: HeaderTable): ParsedSketch;
+/** Errors where the parser itself saw which brace is missing. */
+const BRACE_ERRORS =
+  /^(?:missingOpeningBrace|missingBraceBeforeElse|missingClosing|wrongSymbol|listWithoutBraces)$/;
+
+export function parseSketch(source: string, table: HeaderTable): ParsedSketch {
+  const preprocessor = table.startFile();
+  const { headers, macros } = preprocessor;
+  const parsed: ParsedSketch = {
+    headers,
+    declarations: [],
+    errors: [],
+    tokens: [],
+    macroNames: () => [...macros.keys()],
+  };
+  if (source.length > LIMITS.sourceLength) {
+    return {
+      ...parsed,
+      errors: [{ line: 1, code: "sketchTooLong", values: { limit: LIMITS.sourceLength / 1000 } }],
+    };
+  }
+
+  const { tokens: written, runawayComment } = tokenise(source);
+  const tokens = preprocessor.run(written);
+  // Text that cannot be cut into tokens makes nonsense of whatever follows, so it is reported alone.
+  const unreadable = findUnreadable(tokens, written);
+  if (unreadable.length > 0) return { ...parsed, errors: unreadable };
+  if (preprocessor.errors.length > 0) return { ...parsed, errors: preprocessor.errors };
+
+  const cursor = new Cursor(tokens, typeNamesOf(headers));
+  cursor.unclosedBraces = countUnclosedBraces(tokens);
+  const declarations = parseFile(cursor);
+  let errors = cursor.errors.map((error) => withLibraryAdvice(error, table));
+  if (
+    errors.length > 0 &&
+    runawayComment !== null &&
+    runawayComment <= errors[0].line &&
+    cursor.unclosedBraces !== 0
+  ) {
+    errors = [{ line: runawayComment, code: "unclosedComment" }];
+  } else if (cursor.unclosedBraces !== 0) {
+    errors = withBraceMistake(errors, tokens);
+  }
+  return { ...parsed, declarations, errors, tokens };
+}
+
+/** One error a line, and one for each wrongly spelled name however often it is used. */
+function findUnreadable(tokens: Token[], written: Token[]): Diagnostic[] {
+  const errors: Diagnostic[] = [];
+  const last = written[written.length - 2];
+  // These two swallow what a directive or a macro's brackets were waiting for.
+  const swallowing =
+    tokens.length < written.length
+      ? written.find(
+          (token) =>
+            token.flaw?.code === "unclosedQuote" &&
+            token.text[0] === '"' &&
+            token.line >= (tokens[tokens.length - 2]?.line ?? 0),
+        )
+      : undefined;
+  for (const { kind, flaw } of [
+    ...tokens,
+    swallowing ?? tokens[0],
+    last?.flaw?.code === "unclosedComment" ? last : tokens[0],
+  ]) {
+    if (kind !== "invalid" || !flaw || errors.length >= LIMITS.errors) continue;
+    const name = flaw.values?.name;
+    if (!errors.some((error) => error.line === flaw.line || (name && error.values?.name === name)))
+      errors.push(flaw);
+  }
+  return errors;
+}
+
+/** Keeps the errors that come before the missing or spare brace. Later ones are its echoes. */
+function withBraceMistake(errors: Diagnostic[], tokens: Token[]): Diagnostic[] {
+  const brace = findBraceMistake(tokens);
+  if (!brace) return errors;
+  const earlier = errors.filter(
+    (error) =>
+      error.line < brace.line || (error.line === brace.line && BRACE_ERRORS.test(error.code)),
+  );
+  const isExplained = earlier.some((error) => error.code !== "missingSemicolon");
+  return isExplained ? earlier : [...earlier, brace];
+}
+
+function withLibraryAdvice(error: Diagnostic, table: HeaderTable): Diagnostic {
+  if (error.code !== "unknownType" && error.code !== "misspeltKeyword") return error;
+  const name = String(error.values?.name);
+  const library = table.declaring(name);
+  return library ? { line: error.line, code: "missingInclude", values: { name, library } } : error;
+}

@@ -1,0 +1,164 @@
+import type { Diagnostic } from "@uno/sketch/diagnostic";
+import type { Token } from "@uno/sketch/syntax/token";
+
+// When the braces do not pair up, the grammar only notices far from the cause. The indentation
+// still shows what the learner meant, so it decides which brace is missing or spare.
+
+/** A `{` and the `}` that counting gives it. Both are indexes of tokens. */
+interface Pair {
+  open: number;
+  close: number | null;
+  /** The token that starts the line of the `if`, loop or function. */
+  head: Token;
+  children: Pair[];
+}
+
+const CONTROL = /^(?:if|else|for|while|do|switch)$/;
+const LABEL = /^(?:case|default|public|private|protected)$/;
+
+export function countUnclosedBraces(tokens: Token[]): number {
+  let count = 0;
+  for (const { text } of tokens) count += text === "{" ? 1 : text === "}" ? -1 : 0;
+  return count;
+}
+
+export function findBraceMistake(tokens: Token[]): Diagnostic | null {
+  const file: Pair = { open: -1, close: null, head: tokens[0], children: [] };
+  const open = [file];
+  const brackets: number[] = [];
+  let bracketsStart = 0;
+  let records = 0;
+
+  for (let index = 0; index < tokens.length; index++) {
+    const { text } = tokens[index];
+    if (text === "(") brackets.push(index);
+    else if (text === ")") bracketsStart = brackets.pop() ?? index;
+    else if (text === "{") {
+      const afterBrackets = tokens[index - 1]?.text === ")";
+      const start = lineStart(
+        tokens,
+        afterBrackets ? bracketsStart : opensAlone(tokens, index) ? index : Math.max(0, index - 1),
+      );
+      const pair: Pair = { open: index, close: null, head: tokens[start], children: [] };
+      const isFunction = afterBrackets && definesFunction(tokens, bracketsStart);
+      if (
+        isFunction &&
+        open.length > 1 &&
+        pair.head.indent <= open[1].head.indent &&
+        (records === 0 || /^(?:setup|loop)$/.test(tokens[bracketsStart - 1].text))
+      ) {
+        return missingClose(tokens, open[open.length - 1], start);
+      }
+      if (open.length === 1)
+        records = /^(?:class|struct)$/.test(pair.head.text) && !afterBrackets ? 1 : 0;
+      open[open.length - 1].children.push(pair);
+      open.push(pair);
+    } else if (text === "}") {
+      if (open.length === 1) return spareClose(tokens, file, index);
+      (open.pop() as Pair).close = index;
+    }
+  }
+  return open.length > 1 ? missingClose(tokens, open[open.length - 1], tokens.length - 1) : null;
+}
+
+/** The `{` is a bare block or a row of a table, and belongs to no line above. */
+const opensAlone = (tokens: Token[], index: number) =>
+  /^[;,{}]$/.test(tokens[index - 1]?.text ?? ";");
+
+function lineStart(tokens: Token[], index: number): number {
+  let start = index;
+  while (start > 0 && !tokens[start].startsLine && index - start < 200) start--;
+  return start;
+}
+
+function definesFunction(tokens: Token[], bracket: number): boolean {
+  const type = tokens[bracket - 2];
+  return (
+    tokens[bracket - 1]?.kind === "name" &&
+    (type?.kind === "name" || (type?.kind === "keyword" && type.text !== "else"))
+  );
+}
+
+const closerIndent = (tokens: Token[], { close, head }: Pair) =>
+  close === null ? head.indent : tokens[close].indent;
+
+/** `unclosed` is still open at the token `end`, perhaps because a block inside it took its `}`. */
+function missingClose(tokens: Token[], unclosed: Pair, end: number): Diagnostic {
+  let pair = unclosed;
+  for (;;) {
+    const thief: Pair | undefined = pair.children
+      .filter((child) => closerIndent(tokens, child) < child.head.indent)
+      .pop();
+    if (!thief || closerIndent(tokens, thief) > pair.head.indent) break;
+    pair = thief;
+  }
+
+  const limit = pair.close ?? end;
+  const children = new Map(pair.children.map((child) => [child.open, child.close]));
+  const isIndented =
+    tokens[pair.open + 1].indent > pair.head.indent || !tokens[pair.open + 1].startsLine;
+  let after = pair.open + 1;
+  for (; after < limit; after = (children.get(after) ?? after) + 1) {
+    const { startsLine, indent, text } = tokens[after];
+    // A function's body runs to its last line, however ragged it is.
+    const mayEndEarly =
+      isIndented && (pair !== unclosed || CONTROL.test(pair.head.text) || pair.head.text === "}");
+    if (mayEndEarly && startsLine && indent <= pair.head.indent && !LABEL.test(text)) break;
+  }
+  return {
+    line: tokens[after - 1].line,
+    code: "missingClosingBrace",
+    values: { opened: tokens[pair.open].line },
+  };
+}
+
+/** The `}` at `stray` closes nothing, perhaps because an earlier one closed its block too soon. */
+function spareClose(tokens: Token[], file: Pair, stray: number): Diagnostic {
+  const closesEarly = (pair: Pair) =>
+    closerIndent(tokens, pair) > pair.head.indent &&
+    tokens[pair.open].line < tokens[pair.close ?? 0].line;
+  const functions = file.children.filter(
+    (pair) =>
+      tokens[pair.open - 1]?.text === ")" &&
+      !CONTROL.test(pair.head.text) &&
+      pair.head.text !== "}",
+  );
+  const outer = functions[functions.length - 1];
+  let suspect = stray;
+  for (
+    let pair: Pair | undefined = outer;
+    pair && closesEarly(pair);
+    pair = pair.children.filter(closesEarly).pop()
+  ) {
+    suspect = pair.close ?? suspect;
+  }
+  const codeFollows = outer?.close != null && tokens[outer.close + 1] !== tokens[stray];
+  if (suspect === stray && codeFollows && outer.head.indent >= tokens[stray].indent)
+    suspect = outer.close ?? stray;
+
+  const header = findHeaderWithoutBrace(tokens, suspect, outer?.open ?? 0);
+  if (header) return { line: header.line, code: "missingOpeningBrace" };
+  return {
+    line: tokens[suspect].line,
+    code: suspect === stray ? "extraClosingBrace" : "closesTooEarly",
+  };
+}
+
+/** The `if` or loop that lines up with this `}`, but has no `{`. */
+function findHeaderWithoutBrace(tokens: Token[], closer: number, from: number): Token | null {
+  const { indent } = tokens[closer];
+  const isFlat = tokens[closer - 1]?.indent === indent;
+  let hasBrace = false;
+  for (let index = closer - 1; index > from; index--) {
+    const token = tokens[index];
+    if (token.text === "{") hasBrace = true;
+    if (!token.startsLine || (token.text === "{" && token.indent >= indent)) continue;
+    if (token.indent < indent) return null;
+    const keyword = token.text === "}" ? tokens[index + 1] : token;
+    const isHeader = CONTROL.test(keyword.text) && keyword.line === token.line;
+    if (token.indent === indent && isHeader && !hasBrace) return keyword;
+    if (token.indent === indent && !isFlat && !LABEL.test(token.text)) return null;
+    hasBrace = false;
+  }
+  return null;
+}

@@ -1,0 +1,160 @@
+import type { Cursor } from "@uno/sketch/syntax/cursor";
+import {
+  type Declarator,
+  parseAbstractType,
+  parseDeclarator,
+} from "@uno/sketch/syntax/declarators";
+import {
+  expect,
+  expectNewName,
+  expectSemicolon,
+  missingType,
+} from "@uno/sketch/syntax/expectations";
+import {
+  parseAssignment,
+  parseDirectInitialiser,
+  parseValue,
+} from "@uno/sketch/syntax/expressions";
+import { parseFunction, parseSpecialMethod } from "@uno/sketch/syntax/functions";
+import { mistake, unsupported } from "@uno/sketch/syntax/mistake";
+import { parseSpecifiers, type Specifiers, startsTypeId } from "@uno/sketch/syntax/specifiers";
+import type { Declaration, TypeNode, VariableDeclaration } from "@uno/sketch/syntax/tree";
+
+/** Where a declaration stands: in the file, in a function, or among the members of a class. */
+export type Place = "file" | "block" | { className: string };
+
+export function startsDeclaration(cursor: Cursor): boolean {
+  return cursor.at("using") || cursor.at("static_assert") || startsTypeId(cursor, 0);
+}
+
+/** One declaration up to its semicolon or the end of its body. It may declare several things. */
+export function parseDeclaration(cursor: Cursor, place: Place): Declaration[] {
+  if (cursor.at("using")) return parseUsing(cursor);
+  if (cursor.at("static_assert")) return [parseStaticAssert(cursor)];
+
+  const className = typeof place === "object" ? place.className : undefined;
+  const specifiers = parseSpecifiers(cursor, className);
+  const { type, flags, definition } = specifiers;
+  if (!type) {
+    const method = place === "block" ? null : parseSpecialMethod(cursor, flags, className);
+    if (!method) throw missingType(cursor);
+    return [method];
+  }
+
+  const declarations: Declaration[] = definition ? [definition] : [];
+  const startsNextLine =
+    cursor.token.startsLine && !flags.has("typedef") && !startsPlainName(cursor);
+  if (definition && (cursor.at(";") || startsNextLine)) {
+    if (definition.kind === "record")
+      definition.isInline = definition.name[0] === "(" && !flags.has("typedef");
+    expectSemicolon(cursor);
+    return declarations;
+  }
+
+  for (let count = 0; ; count++) {
+    const declarator = parseDeclarator(cursor, type, "required");
+    if (flags.has("typedef")) {
+      addAlias(cursor, declarator, declarations);
+    } else if (declarator.type.kind === "function") {
+      const declared = parseFunction(
+        cursor,
+        { ...declarator, type: declarator.type },
+        flags,
+        "plain",
+        place,
+      );
+      declarations.push(declared);
+      if (declared.body && count === 0) return declarations;
+    } else {
+      declarations.push(parseVariable(cursor, declarator, specifiers, className !== undefined));
+    }
+    if (!cursor.accept(",")) break;
+  }
+  expectSemicolon(cursor);
+  return declarations;
+}
+
+/** `a;` or `a, b[2];` on the line after a struct's brace, as against a new declaration or statement. */
+const startsPlainName = (cursor: Cursor) =>
+  cursor.token.kind === "name" &&
+  /^[;,=[]$/.test(cursor.peek(1).text) &&
+  !cursor.valueNames.has(cursor.token.text);
+
+function addAlias(
+  cursor: Cursor,
+  { name, line, type }: Declarator,
+  declarations: Declaration[],
+): void {
+  cursor.typeNames.add(name);
+  const namesItself = type.kind === "named" && type.path.length === 1 && type.path[0] === name;
+  if (!namesItself) declarations.push({ kind: "alias", line, name, type });
+}
+
+export function variableFrom(
+  { name, scope, line, type, inFlash }: Declarator,
+  flags: Set<string>,
+): VariableDeclaration {
+  return {
+    kind: "variable",
+    line,
+    name,
+    scope,
+    type: flags.has("constexpr") ? constant(type) : type,
+    storage: flags.has("static") ? "static" : flags.has("extern") ? "extern" : null,
+    inFlash: inFlash || flags.has("progmem"),
+    bitWidth: null,
+    initialiser: null,
+  };
+}
+
+function constant(type: TypeNode): TypeNode {
+  if (type.kind === "array") return { ...type, of: constant(type.of) };
+  return "isConst" in type ? { ...type, isConst: true } : type;
+}
+
+function parseVariable(
+  cursor: Cursor,
+  declarator: Declarator,
+  { flags }: Specifiers,
+  isField: boolean,
+): VariableDeclaration {
+  const { name, line, type } = declarator;
+  if (type.kind === "builtin" && type.name === "void" && cursor.at("{")) {
+    throw mistake(line, "functionWithoutBrackets", { name });
+  }
+  const variable = variableFrom(declarator, flags);
+  cursor.declareValue(name);
+  if (isField && cursor.accept(":")) variable.bitWidth = parseAssignment(cursor);
+  variable.initialiser = cursor.accept("=")
+    ? { kind: "value", value: parseValue(cursor) }
+    : parseDirectInitialiser(cursor);
+  return variable;
+}
+
+function parseUsing(cursor: Cursor): Declaration[] {
+  const { line } = cursor.advance();
+  if (cursor.at("namespace") && cursor.peek(1).text === "std") {
+    cursor.moveTo(cursor.position + 2);
+    expectSemicolon(cursor);
+    return [];
+  }
+  if (cursor.peek(1).text !== "=") throw unsupported(line, `using ${cursor.token.text}`);
+  const name = expectNewName(cursor);
+  cursor.advance();
+  const type = parseAbstractType(cursor);
+  cursor.typeNames.add(name);
+  expectSemicolon(cursor);
+  return [{ kind: "alias", line, name, type }];
+}
+
+function parseStaticAssert(cursor: Cursor): Declaration {
+  const { line } = cursor.advance();
+  expect(cursor, "(");
+  const test = parseAssignment(cursor);
+  let text = "";
+  if (cursor.accept(","))
+    while (cursor.token.kind === "string") text += cursor.advance().text.slice(1, -1);
+  expect(cursor, ")");
+  expectSemicolon(cursor);
+  return { kind: "staticAssert", line, test, text };
+}

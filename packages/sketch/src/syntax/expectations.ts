@@ -1,0 +1,261 @@
+import { findCommonSlip, spellBack } from "@uno/sketch/syntax/common-slips";
+import type { Cursor } from "@uno/sketch/syntax/cursor";
+import { LIMITS, Mistake, mistake, unsupported } from "@uno/sketch/syntax/mistake";
+import { afterBrackets, typeLength } from "@uno/sketch/syntax/specifiers";
+import { closestName } from "@uno/sketch/syntax/spelling";
+import {
+  isWord,
+  SPECIFIERS,
+  STATEMENT_KEYWORDS,
+  type Token,
+  TYPE_KEYWORDS,
+} from "@uno/sketch/syntax/token";
+
+// What to say when the next token is not the one that the grammar needs. The compiler notices a
+// gap at the token after it, which is often on a later line, so these blame the token before it.
+
+const OPENING: Record<string, string> = { ")": "(", "]": "[", "}": "{" };
+const CLOSING: Record<string, string> = { "(": ")", "[": "]" };
+
+const startsValue = ({ kind, text }: Token) =>
+  kind === "keyword"
+    ? !STATEMENT_KEYWORDS.has(text)
+    : (kind !== "symbol" && kind !== "end") || /^[!{]$/.test(text);
+
+const between = (cursor: Cursor) => ({
+  before: spellBack(cursor.previous),
+  after: spellBack(cursor.token),
+});
+
+export function unexpected(cursor: Cursor): Mistake {
+  const { token, previous } = cursor;
+  const slip = findCommonSlip(cursor);
+  if (slip) return slip;
+  if (token.kind === "end")
+    return mistake(token.line, "unfinishedLine", { after: spellBack(previous) });
+  const opening = OPENING[token.text];
+  if (opening) return mistake(token.line, "extraClosing", { symbol: token.text, opening });
+  return mistake(token.line, "unexpectedToken", { found: spellBack(token) });
+}
+
+export function expect(cursor: Cursor, symbol: string, options?: { inList: boolean }): void {
+  if (!cursor.accept(symbol))
+    throw findCommonSlip(cursor) ?? missingSymbol(cursor, symbol, options?.inList ?? false);
+}
+
+function missingSymbol(cursor: Cursor, symbol: string, inList: boolean): Mistake {
+  const { token, previous } = cursor;
+  const opening = OPENING[symbol];
+  const wrong = (instead: string) =>
+    mistake(token.line, "wrongSymbol", { found: token.text, instead });
+
+  if (symbol === "{")
+    return token.text === "(" || token.text === "["
+      ? wrong("{")
+      : mistake(previous.line, "missingOpeningBrace");
+  if (!opening) {
+    if (symbol === ":" && token.text === ",") return mistake(token.line, "caseWithCommas");
+    if (
+      symbol === ":" &&
+      token.text === ";" &&
+      /^(?:case|default)$/.test(cursor.tokens[cursor.statementStart].text)
+    )
+      return wrong(":");
+    return mistake(previous.line, "missingSymbol", { symbol, after: spellBack(previous) });
+  }
+
+  const closesLater = isClosedLater(cursor, opening, symbol);
+  if (closesLater) {
+    if (inList && /^[;.:]$/.test(token.text) && cursor.peek(1).text !== symbol) return wrong(",");
+    if (token.text === ";") return mistake(token.line, "semicolonInBrackets", { opening, symbol });
+    if (startsValue(token))
+      return mistake(previous.line, inList ? "missingComma" : "missingOperator", between(cursor));
+    return unexpected(cursor);
+  }
+  if (OPENING[token.text] && !token.startsLine && token.text !== "}" && symbol !== "]")
+    return wrong(symbol);
+  return mistake(previous.line, "missingClosing", { symbol, opening });
+}
+
+/** The bracket that is open here has its partner further on in the same statement. */
+function isClosedLater(cursor: Cursor, opening: string, closing: string): boolean {
+  if (closing === "}") return cursor.unclosedBraces <= 0;
+  for (let offset = 0, depth = 0; offset < LIMITS.chain; offset++) {
+    const { text, kind, startsLine } = cursor.peek(offset);
+    const endsStatement = startsLine && offset > 0 && cursor.peek(offset - 1).text === ";";
+    if (kind === "end" || text === "{" || text === "}" || endsStatement) return false;
+    if (text === opening) depth++;
+    if (text === closing && depth-- === 0) return true;
+  }
+  return false;
+}
+
+/** A semicolon that is plainly forgotten is reported, and reading goes on as if it were there. */
+export function expectSemicolon(cursor: Cursor): void {
+  if (cursor.accept(";")) {
+    // `#define WAIT 5;` ends the statement in the middle of `WAIT * 2`.
+    const { flaw } = cursor.previous;
+    if (flaw && !cursor.token.startsLine && /^[*&]$/.test(cursor.token.text))
+      throw new Mistake(flaw);
+    return;
+  }
+  const slip = findCommonSlip(cursor);
+  if (slip) throw slip;
+
+  const { token, previous } = cursor;
+  const first = cursor.tokens[cursor.statementStart];
+  const startsStatement =
+    token.kind === "keyword" || (previous.text === ")" && token.kind === "name");
+  if (token.text === "{" && previous.text === ")") {
+    throw mistake(first.line, first.text === "(" ? "conditionWithoutIf" : "functionWithoutType", {
+      name: first.text,
+    });
+  }
+  if (token.text === "}" || (token.startsLine ? !/^[)\]:]$/.test(token.text) : startsStatement)) {
+    const diagnostic = {
+      line: previous.line,
+      code: "missingSemicolon",
+      values: { after: spellBack(previous) },
+    };
+    if (cursor.errors.length >= LIMITS.errors) throw new Mistake(diagnostic, true);
+    cursor.report(diagnostic);
+    return;
+  }
+  throw misplacedEnd(cursor, first);
+}
+
+/** The statement is complete, yet more follows on its line. */
+function misplacedEnd(cursor: Cursor, first: Token): Mistake {
+  const { token, previous } = cursor;
+  const { line } = token;
+  if (token.text === ":") return mistake(line, "wrongSymbol", { found: ":", instead: ";" });
+  if (!startsValue(token)) return unexpected(cursor);
+
+  const beforeName = cursor.peek(-2);
+  const isDeclared =
+    previous.kind === "name" &&
+    previous !== first &&
+    (TYPE_KEYWORDS.has(beforeName.text) || cursor.isTypeName(beforeName.text));
+  if (
+    isDeclared &&
+    isWord(token) &&
+    /^[=;,([]$/.test(cursor.peek(1).text) &&
+    !cursor.valueNames.has(token.text)
+  ) {
+    const instead = previous.text + token.text[0].toUpperCase() + token.text.slice(1);
+    return mistake(line, "spaceInName", { name: `${previous.text} ${token.text}`, instead });
+  }
+  if (isDeclared) return mistake(line, "missingSymbol", { symbol: "=", after: previous.text });
+
+  const isCallee = previous.kind === "name" && (previous === first || beforeName.text === ".");
+  if (isCallee && !(previous === first && cursor.valueNames.has(first.text))) {
+    return mistake(line, "callWithoutBrackets", { name: previous.text });
+  }
+  return mistake(line, "missingOperator", between(cursor));
+}
+
+export function missingValue(cursor: Cursor): Mistake {
+  const { token, previous } = cursor;
+  const slip = findCommonSlip(cursor);
+  if (slip) return slip;
+  if (typeLength(cursor, 0) > 0 && cursor.peek(1).text === ".")
+    return mistake(token.line, "typeUsedAsObject", { name: token.text });
+  if (cursor.position === cursor.statementStart) {
+    const lacksBody = token.text === "}" || token.text === "else";
+    return lacksBody
+      ? mistake(previous.line, "unfinishedLine", { after: spellBack(previous) })
+      : unexpected(cursor);
+  }
+  if (token.startsLine) {
+    return previous.text === ","
+      ? mistake(previous.line, "wrongSymbol", { found: ",", instead: ";" })
+      : mistake(previous.line, "unfinishedLine", { after: spellBack(previous) });
+  }
+  if (token.text === "[" && previous.text === "=")
+    return mistake(token.line, "wrongSymbol", { found: "[ ]", instead: "{ }" });
+  if (typeLength(cursor, 0) > 0)
+    return mistake(token.line, "typeInsteadOfValue", { name: token.text });
+  if (token.kind === "keyword") return mistake(token.line, "keywordAsName", { name: token.text });
+  if (token.text === ";" && CLOSING[previous.text]) {
+    return mistake(token.line, "missingClosing", {
+      symbol: CLOSING[previous.text],
+      opening: previous.text,
+    });
+  }
+  return mistake(token.line, "missingValue", between(cursor));
+}
+
+/** A name that is already declared somewhere, such as the one after a dot. */
+export function expectMemberName(cursor: Cursor): string {
+  if (cursor.token.kind === "name") return cursor.advance().text;
+  const { token, previous } = cursor;
+  if (token.text === "operator" || token.text === "~")
+    throw unsupported(token.line, previous.text + token.text);
+  if (previous.text === "." && token.startsLine)
+    throw mistake(previous.line, "wrongSymbol", { found: ".", instead: ";" });
+  throw findCommonSlip(cursor) ?? mistake(previous.line, "missingName", { after: previous.text });
+}
+
+/** The name that a declaration brings in. */
+export function expectNewName(cursor: Cursor): string {
+  const { token, previous } = cursor;
+  if (token.kind === "name") return cursor.advance().text;
+  const { line, text, expansion } = token;
+  if (expansion) throw mistake(line, "nameIsMacro", { name: expansion.name });
+  if (previous.text === "," && token.startsLine)
+    throw mistake(previous.line, "wrongSymbol", { found: ",", instead: ";" });
+  if (token.kind === "keyword" && /^[=;,([)}]$/.test(cursor.peek(1).text))
+    throw mistake(line, "keywordAsName", { name: text });
+  if (token.kind === "number") {
+    const before = cursor.peek(-2);
+    if (previous.text === "," && before.kind === "number") {
+      throw token.spaced
+        ? mistake(line, "listWithoutBraces")
+        : mistake(line, "decimalComma", {
+            found: `${before.text},${text}`,
+            instead: `${before.text}.${text}`,
+          });
+    }
+    throw mistake(line, "nameStartsWithDigit", { name: text });
+  }
+  if (text === "[") throw mistake(line, "bracketsBeforeName");
+  if (previous.text === "," && token.kind === "keyword")
+    throw mistake(line, "wrongSymbol", { found: ",", instead: ";" });
+  if (previous.text === "," && !/^[;,]$/.test(text)) throw mistake(line, "listWithoutBraces");
+  throw findCommonSlip(cursor) ?? mistake(previous.line, "missingName", { after: previous.text });
+}
+
+/** A declaration must start here, but no type does. */
+export function missingType(cursor: Cursor): Mistake {
+  const { token } = cursor;
+  const { text: name, line, kind } = token;
+  const next = cursor.peek(1);
+  const isFirst = cursor.position === cursor.statementStart;
+  const isCalled = kind === "name" && next.text === "(";
+
+  if (isCalled && name === "ISR") return unsupported(line, "ISR");
+  if (kind === "name" && next.text === "<" && !cursor.valueNames.has(name))
+    return unsupported(line, `${name}<…>`);
+  const slip = findCommonSlip(cursor);
+  if (slip) return slip;
+
+  const nameFollows =
+    (isWord(next) && !next.startsLine) ||
+    (/^[*&]$/.test(next.text) && cursor.peek(2).kind === "name");
+  if (kind === "name" && nameFollows) {
+    const instead = closestName(name, [...TYPE_KEYWORDS, ...cursor.typeNames, ...SPECIFIERS]);
+    return instead
+      ? mistake(line, "misspeltKeyword", { name, instead })
+      : mistake(line, "unknownType", { name });
+  }
+  if (isCalled && cursor.peek(afterBrackets(cursor, 1)).text === "{")
+    return mistake(line, "functionWithoutType", { name });
+  if (kind === "name" && /^[=;[,]$/.test(next.text) && !(isFirst && cursor.valueNames.has(name))) {
+    return mistake(line, "variableWithoutType", { name });
+  }
+  if (isFirst && name === "{") return mistake(line, "blockWithoutFunction");
+  if (isFirst && (isWord(token) || name === "++" || name === "--")) {
+    return mistake(line, next.startsLine && kind === "name" ? "looksLikeNote" : "outsideFunction");
+  }
+  return unexpected(cursor);
+}

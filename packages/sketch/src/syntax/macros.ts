@@ -1,0 +1,190 @@
+import { LIMITS, mistake, pastLimit } from "@uno/sketch/syntax/mistake";
+import { type Expansion, isWord, type Token, tokenAt } from "@uno/sketch/syntax/token";
+import { tokenise } from "@uno/sketch/syntax/tokenise";
+
+export interface Macro {
+  name: string;
+  /** Null when the macro takes no brackets. */
+  parameters: string[] | null;
+  /** The last parameter takes all remaining arguments. */
+  variadic: boolean;
+  body: Token[];
+}
+
+/** The core's B0 to B11111111, and what the compiler itself defines. */
+function builtInMacro(token: Token): Token | null {
+  const { text } = token;
+  let value: Token | null = null;
+  if (text[0] === "B" && /^B[01]{1,8}$/.test(text))
+    value = tokenAt(token, "number", `${Number(`0${text}`)}`);
+  else if (text === "__LINE__") value = tokenAt(token, "number", `${token.line}`);
+  else if (text === "__FILE__") value = tokenAt(token, "string", '"sketch.ino"');
+  if (value) value.expansion ??= { name: text };
+  return value;
+}
+
+/** Replaces macros in runs of tokens, within one budget for the whole sketch. */
+export class MacroExpander {
+  private readonly active = new Set<Macro>();
+  /** Names met inside their own macro, which never expand again. */
+  private readonly spent = new Set<Token>();
+  private work = 0;
+  private depth = 0;
+
+  constructor(private readonly macros: Map<string, Macro>) {}
+
+  expand(tokens: Token[], output: Token[] = []): Token[] {
+    if (++this.depth > LIMITS.nesting)
+      throw pastLimit(tokens[0]?.line ?? 1, "nestedTooDeep", LIMITS.nesting);
+    // Read from the end, so that a replacement can be put in front. A macro marks where its text ends.
+    const input: (Token | Macro)[] = tokens.slice().reverse();
+    for (let token = this.take(input); token; token = this.take(input)) {
+      const macro = isWord(token) ? this.macros.get(token.text) : undefined;
+      if (!macro) {
+        output.push((token.kind === "name" && builtInMacro(token)) || token);
+      } else if (this.active.has(macro) || this.spent.has(token)) {
+        this.spent.add(token);
+        output.push(token);
+      } else if (!this.replace(macro, token, input)) {
+        output.push(token);
+      }
+    }
+    this.depth--;
+    return output;
+  }
+
+  private take(input: (Token | Macro)[]): Token | undefined {
+    for (let item = input.pop(); item; item = input.pop()) {
+      if ("kind" in item) return item;
+      this.active.delete(item);
+    }
+    return undefined;
+  }
+
+  private spend(amount: number, line: number): void {
+    this.work += amount;
+    if (this.work > LIMITS.tokens) throw pastLimit(line, "macrosTooBig", LIMITS.tokens);
+  }
+
+  private replace(macro: Macro, use: Token, input: (Token | Macro)[]): boolean {
+    let args: Token[][] = [];
+    if (macro.parameters) {
+      const next = this.take(input);
+      if (next?.text !== "(") {
+        if (next) input.push(next);
+        return false;
+      }
+      args = this.readArguments(macro, macro.parameters.length, use, input);
+    }
+    const replacement = this.substitute(macro, use, args);
+    this.active.add(macro);
+    input.push(macro);
+    for (let index = replacement.length - 1; index >= 0; index--) input.push(replacement[index]);
+    return true;
+  }
+
+  private readArguments(
+    macro: Macro,
+    needed: number,
+    use: Token,
+    input: (Token | Macro)[],
+  ): Token[][] {
+    const args: Token[][] = [[]];
+    for (let depth = 0; ; ) {
+      const token = this.take(input);
+      if (!token) throw mistake(use.line, "missingClosing", { symbol: ")", opening: "(" });
+      this.spend(1, use.line);
+      if (token.text === "(") depth++;
+      if (token.text === ")" && depth-- === 0) break;
+      if (token.text === "," && depth === 0 && !(macro.variadic && args.length === needed))
+        args.push([]);
+      else args[args.length - 1].push(token);
+    }
+    if (needed === 0 && args.length === 1 && args[0].length === 0) return [];
+    if (macro.variadic && args.length === needed - 1) args.push([]);
+    if (args.length === needed) return args;
+    if (args.some((tokens) => tokens.some((token) => token.text === ";"))) {
+      throw mistake(use.line, "missingClosing", { symbol: ")", opening: "(" });
+    }
+    throw mistake(use.line, "macroArgumentCount", {
+      name: macro.name,
+      count: needed,
+      given: args.length,
+    });
+  }
+
+  private substitute(
+    { name, parameters, variadic, body }: Macro,
+    use: Token,
+    args: Token[][],
+  ): Token[] {
+    const expansion: Expansion = use.expansion ?? { name };
+    const expanded: Token[][] = [];
+    const result: Token[] = [];
+    const place = (token: Token): Token => ({
+      kind: token.kind,
+      text: token.text,
+      line: use.line,
+      indent: use.indent,
+      startsLine: false,
+      spaced: token.spaced,
+      expansion,
+      flaw: token.flaw,
+    });
+    let pasteFrom = -1;
+
+    for (let index = 0; index < body.length; index++) {
+      const token = body[index];
+      if (token.text === "##") continue;
+      const pastes = body[index - 1]?.text === "##";
+      const quoted = token.text === "#" ? (parameters?.indexOf(body[index + 1]?.text) ?? -1) : -1;
+      const slot = parameters?.indexOf(token.text) ?? -1;
+      let piece: Token[];
+      if (quoted >= 0) {
+        piece = [place(tokenAt(token, "string", stringify(args[quoted])))];
+        this.spend(piece[0].text.length, use.line);
+        index++;
+      } else if (slot < 0) {
+        piece = [place(token)];
+      } else if (pastes || body[index + 1]?.text === "##") {
+        piece = args[slot];
+      } else {
+        expanded[slot] ??= this.expand(args[slot]);
+        piece = expanded[slot];
+      }
+      this.spend(piece.length + 1, use.line);
+
+      if (!pastes) pasteFrom = result.length;
+      const left = pastes && result.length > pasteFrom ? result[result.length - 1] : undefined;
+      if (left?.text === "," && variadic && slot === args.length - 1) {
+        // GCC's `, ##__VA_ARGS__` drops the comma when nothing follows it.
+        if (piece.length === 0) result.pop();
+      } else if (left && piece.length > 0) {
+        this.spend(left.text.length + piece[0].text.length, use.line);
+        result[result.length - 1] = place(paste(left, piece[0], use.line));
+        piece = piece.slice(1);
+      }
+      for (const item of piece) result.push(item);
+    }
+
+    if (result.length > 0 && !this.spent.has(result[0])) {
+      result[0] = { ...result[0], startsLine: use.startsLine, spaced: use.spaced };
+    }
+    return result;
+  }
+}
+
+function stringify(tokens: Token[]): string {
+  const text = tokens
+    .map((token, index) => (token.spaced && index > 0 ? " " : "") + token.text)
+    .join("");
+  return `"${text.replace(/["\\]/g, "\\$&")}"`;
+}
+
+function paste(left: Token, right: Token, line: number): Token {
+  const text = left.text + right.text;
+  const { tokens } = tokenise(text);
+  if (tokens.length !== 2 || tokens[0].kind === "invalid")
+    throw mistake(line, "badDirective", { directive: `## ${text}` });
+  return tokenAt(left, tokens[0].kind, tokens[0].text);
+}
