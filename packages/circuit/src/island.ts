@@ -124,7 +124,8 @@ export class Island {
     const average = (field: "volts" | "amps" | "signals"): Float64Array =>
       phases[0][field].map((first, index) =>
         phases.reduce(
-          (sum, phase, at) => sum + (phase[field][index] - first) * (ends[at] - (ends[at - 1] ?? 0)),
+          (sum, phase, at) =>
+            sum + (phase[field][index] - first) * (ends[at] - (ends[at - 1] ?? 0)),
           first,
         ),
       );

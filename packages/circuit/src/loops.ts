@@ -167,13 +167,21 @@ export function loopsThrough(
   return endsFrom(circuit, from, false, search, pins)
     .flatMap(({ terminal: source, ...up }) =>
       sinks
-        .filter(({ terminal }) => terminal.reference === source.reference && terminal.ref !== source.ref)
+        .filter(
+          ({ terminal }) => terminal.reference === source.reference && terminal.ref !== source.ref,
+        )
         .filter((down) => !down.branches.some((other) => up.branches.includes(other)))
         .map(({ terminal: sink, ...down }) => {
           const branches = [...up.branches, branch, ...down.branches];
           const ohm = up.ohm + down.ohm;
           const total = ohm + ownOhm + source.ohm + sink.ohm;
-          return { source, sink, branches, ohm, amps: seriesAmps(circuit, source.volts, total, branches) };
+          return {
+            source,
+            sink,
+            branches,
+            ohm,
+            amps: seriesAmps(circuit, source.volts, total, branches),
+          };
         }),
     )
     .sort((a, b) => b.amps - a.amps);

@@ -1,4 +1,11 @@
-import { type Blueprint, type Branch, blueprintsOf, isModuleOutput, OFF, supplyBlueprint } from "@uno/circuit/branch";
+import {
+  type Blueprint,
+  type Branch,
+  blueprintsOf,
+  isModuleOutput,
+  OFF,
+  supplyBlueprint,
+} from "@uno/circuit/branch";
 import type { Element, Supply } from "@uno/circuit/element";
 import { Island } from "@uno/circuit/island";
 import { BOARD_UID, type PinRef, pinRef } from "@uno/circuit/model";
@@ -79,7 +86,11 @@ export class Netlist<Part = never> {
     return this.branchesByNode[node] ?? [];
   }
 
-  private add(part: { uid: string; defId: string }, blueprint: Blueprint<Part>, pin?: number): void {
+  private add(
+    part: { uid: string; defId: string },
+    blueprint: Blueprint<Part>,
+    pin?: number,
+  ): void {
     const { kind, id, value, optical, ohm = 0, factor = 0, needsSupply = false } = blueprint;
     const { uid, defId } = part;
     const refs = blueprint.pins.map((name) => pinRef(uid, name));

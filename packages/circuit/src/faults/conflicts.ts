@@ -9,7 +9,11 @@ export function findRailShort({ nets }: Netlist): Damage | null {
   for (const [index, low] of RAILS.entries()) {
     const high = RAILS.slice(index + 1).find(({ ref }) => nets.joined(ref, low.ref));
     if (high) {
-      return { code: "short", values: { pin: high.name, other: low.name }, pins: [high.ref, low.ref] };
+      return {
+        code: "short",
+        values: { pin: high.name, other: low.name },
+        pins: [high.ref, low.ref],
+      };
     }
   }
   return null;
@@ -26,12 +30,20 @@ export function findOutputConflict(netlist: Netlist, outputs: number): Damage | 
     const values = { part: defId, pin: pinName(netlist, ends[0]) };
     const rail = netlist.rails.get(nodes[0]);
     if (rail) {
-      return { code: "outputOnSupply", values: { ...values, other: rail.name }, pins: [ends[0], rail.ref] };
+      return {
+        code: "outputOnSupply",
+        values: { ...values, other: rail.name },
+        pins: [ends[0], rail.ref],
+      };
     }
     const rival = drivers.get(nodes[0]);
     if (rival) {
       const other = pinName(netlist, rival.ends[0]);
-      return { code: "outputsJoined", values: { ...values, other }, pins: [ends[0], rival.ends[0]] };
+      return {
+        code: "outputsJoined",
+        values: { ...values, other },
+        pins: [ends[0], rival.ends[0]],
+      };
     }
     drivers.set(nodes[0], branch);
   }

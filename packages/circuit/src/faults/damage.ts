@@ -35,7 +35,9 @@ function harmTo(netlist: Netlist, branch: Branch, volts: number, amps: number): 
     }
     case "source":
       if (amps <= HEAVY_AMPS) return null;
-      return branch.nodes.every((node) => netlist.rails.has(node)) ? "batteryOnSupply" : "batteryShort";
+      return branch.nodes.every((node) => netlist.rails.has(node))
+        ? "batteryOnSupply"
+        : "batteryShort";
     case "resistor":
       return Math.abs(volts) * amps > RESISTOR_MAX_WATTS ? "partOverheats" : null;
     case "load":

@@ -2,7 +2,13 @@ import type { Branch } from "@uno/circuit/branch";
 import { findOutputConflict, findRailShort } from "@uno/circuit/faults/conflicts";
 import { type Damage, LED_MAX_AMPS } from "@uno/circuit/faults/damage";
 import { type FaultCode, milliamps, type PinUse } from "@uno/circuit/finding";
-import { type Loop, loopsThrough, pinsOfLoop, routesFrom, type WorstCase } from "@uno/circuit/loops";
+import {
+  type Loop,
+  loopsThrough,
+  pinsOfLoop,
+  routesFrom,
+  type WorstCase,
+} from "@uno/circuit/loops";
 import type { Wire } from "@uno/circuit/model";
 import { pinName } from "@uno/circuit/pinName";
 import { GROUND_REF, PIN_AMPS } from "@uno/circuit/uno";
@@ -35,7 +41,11 @@ function findShort(circuit: WorstCase): Damage | null {
   const supplies = [
     ...[...netlist.rails]
       .filter(([node]) => node !== netlist.ground)
-      .map(([node, { ref }]) => ({ nodes: [netlist.ground, node], ends: [GROUND_REF, ref], kind: "rail" })),
+      .map(([node, { ref }]) => ({
+        nodes: [netlist.ground, node],
+        ends: [GROUND_REF, ref],
+        kind: "rail",
+      })),
     ...netlist.branches.filter(({ kind }) => kind === "source"),
   ];
   for (const { nodes, ends, kind } of supplies) {
@@ -91,14 +101,21 @@ function findHarmfulLoop(circuit: WorstCase, branch: Branch, use: PinUse): Damag
       if (!code) continue;
       const { ref } = loop.source.output || !loop.sink.output ? loop.source : loop.sink;
       const pin = pinName(circuit.netlist, ref);
-      return { code, values: { part: defId, pin, milliamps: milliamps(loop.amps) }, pins: pinsOfLoop(loop) };
+      return {
+        code,
+        values: { part: defId, pin, milliamps: milliamps(loop.amps) },
+        pins: pinsOfLoop(loop),
+      };
     }
   }
   return null;
 }
 
 /** A module's supply pin on a rail that is too high for it, even before its ground is wired. */
-function findHighSupply({ netlist }: WorstCase, { kind, uid, defId, nodes, ends }: Branch): Damage | null {
+function findHighSupply(
+  { netlist }: WorstCase,
+  { kind, uid, defId, nodes, ends }: Branch,
+): Damage | null {
   const rail = kind === "supply" ? netlist.rails.get(nodes[0]) : undefined;
   const volts = netlist.parts.get(uid)?.supply?.maxVolts ?? 0;
   if (!rail || rail.volts <= volts) return null;
@@ -108,7 +125,8 @@ function findHighSupply({ netlist }: WorstCase, { kind, uid, defId, nodes, ends 
 /** What is wrong with the wiring itself, whatever the sketch writes and the controls are set to. */
 export function findWiringFault(circuit: WorstCase, use: PinUse): Damage | null {
   const { netlist } = circuit;
-  let found = findRailShort(netlist) ?? findShort(circuit) ?? findOutputConflict(netlist, use.outputs);
+  let found =
+    findRailShort(netlist) ?? findShort(circuit) ?? findOutputConflict(netlist, use.outputs);
   for (const branch of netlist.branches) {
     found ??= findHighSupply(circuit, branch) ?? findHarmfulLoop(circuit, branch, use);
   }

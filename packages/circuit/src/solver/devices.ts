@@ -62,7 +62,8 @@ const output: Law = (pass, { nodes: [node, minus, plus], ohm }, level) => {
 };
 
 const driver: Law = (pass, { nodes: [node, ground, high, input, enable], ohm }, value) => {
-  const isHigh = (control: number): boolean => pass.volts[control] - pass.volts[ground] >= HIGH_VOLTS;
+  const isHigh = (control: number): boolean =>
+    pass.volts[control] - pass.volts[ground] >= HIGH_VOLTS;
   if (value === OFF || !isHigh(enable)) return 0;
   return conduct(pass, node, isHigh(input) ? high : ground, ohm);
 };

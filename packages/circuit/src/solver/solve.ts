@@ -27,7 +27,10 @@ export interface Solution {
  * Newton's method on the nodal equations. A node that overshoots gets a shorter leash, and the
  * rounds are counted, so that a circuit with no steady state still ends with finite numbers.
  */
-export function solve({ freeCount, fixedVolts, devices }: Network, values: ArrayLike<number>): Solution {
+export function solve(
+  { freeCount, fixedVolts, devices }: Network,
+  values: ArrayLike<number>,
+): Solution {
   const volts = new Float64Array(freeCount + fixedVolts.length);
   volts.set(fixedVolts, freeCount);
   const amps = new Float64Array(devices.length);

@@ -6,7 +6,7 @@ const placeholders = (words: Record<string, string>) =>
 
 describe("explain", () => {
   it("fills in the values, in each language", () => {
-    const message = { code: "missingSemicolon", values: { after: "delay(5)" } };
+    const message = { code: "missingSymbol", values: { symbol: ";", after: "delay(5)" } };
     expect(explain(message, "en").hint).toContain("Type ; after delay(5)");
     expect(explain(message, "de").hint).toContain("Tippe ; hinter delay(5)");
   });

@@ -1,5 +1,8 @@
 import type { Language, Localised } from "@uno/content/language";
-import { syntaxMessages } from "@uno/content/messages/syntax";
+import { blockMessages } from "@uno/content/messages/syntax-blocks";
+import { directiveMessages } from "@uno/content/messages/syntax-directives";
+import { nameMessages } from "@uno/content/messages/syntax-names";
+import { symbolMessages } from "@uno/content/messages/syntax-symbols";
 import type { Message } from "@uno/sketch/diagnostic";
 
 export interface Explanation {
@@ -20,7 +23,10 @@ type Area = ((language: Language) => (key: never, values?: Message["values"]) =>
 
 export const AREAS: Area[] = [
   // Each code belongs to one area.
-  syntaxMessages,
+  symbolMessages,
+  blockMessages,
+  nameMessages,
+  directiveMessages,
 ];
 
 /** Puts a package's message into words. */

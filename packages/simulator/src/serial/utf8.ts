@@ -8,7 +8,8 @@ export function encodeUtf8(text: string): number[] {
     const code = character.codePointAt(0) ?? REPLACEMENT;
     const following = code < 0x80 ? 0 : code < 0x800 ? 1 : code < 0x10000 ? 2 : 3;
     bytes.push(LEAD_MARKS[following] | (code >> (6 * following)));
-    for (let rest = following - 1; rest >= 0; rest--) bytes.push(0x80 | ((code >> (6 * rest)) & 63));
+    for (let rest = following - 1; rest >= 0; rest--)
+      bytes.push(0x80 | ((code >> (6 * rest)) & 63));
   }
   return bytes;
 }

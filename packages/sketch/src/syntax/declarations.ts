@@ -29,7 +29,7 @@ export function startsDeclaration(cursor: Cursor): boolean {
 
 /** One declaration up to its semicolon or the end of its body. It may declare several things. */
 export function parseDeclaration(cursor: Cursor, place: Place): Declaration[] {
-  if (cursor.at("using")) return parseUsing(cursor);
+  if (cursor.at("using")) return parseUsing(cursor, place);
   if (cursor.at("static_assert")) return [parseStaticAssert(cursor)];
 
   const className = typeof place === "object" ? place.className : undefined;
@@ -131,10 +131,16 @@ function parseVariable(
   return variable;
 }
 
-function parseUsing(cursor: Cursor): Declaration[] {
+function parseUsing(cursor: Cursor, place: Place): Declaration[] {
   const { line } = cursor.advance();
-  if (cursor.at("namespace") && cursor.peek(1).text === "std") {
-    cursor.moveTo(cursor.position + 2);
+  // Neither changes anything here: `std` is empty on the Uno, and a base's overloads stay visible.
+  const isStd = cursor.at("namespace") && cursor.peek(1).text === "std";
+  const isBaseMember =
+    typeof place === "object" &&
+    cursor.peek(1).text === "::" &&
+    !cursor.isTypeName(cursor.peek(2).text);
+  if (isStd || isBaseMember) {
+    cursor.moveTo(cursor.position + (isStd ? 2 : 3));
     expectSemicolon(cursor);
     return [];
   }

@@ -106,6 +106,13 @@ export function expectSemicolon(cursor: Cursor): void {
   const first = cursor.tokens[cursor.statementStart];
   const startsStatement =
     token.kind === "keyword" || (previous.text === ")" && token.kind === "name");
+  if (
+    token.text === "{" &&
+    first.text === "(" &&
+    cursor.tokens[cursor.statementStart - 1]?.text === "else"
+  ) {
+    throw mistake(first.line, "elseWithCondition");
+  }
   if (token.text === "{" && previous.text === ")") {
     throw mistake(first.line, first.text === "(" ? "conditionWithoutIf" : "functionWithoutType", {
       name: first.text,
@@ -115,7 +122,6 @@ export function expectSemicolon(cursor: Cursor): void {
     const diagnostic = {
       line: previous.line,
       code: "missingSemicolon",
-      values: { after: spellBack(previous) },
     };
     if (cursor.errors.length >= LIMITS.errors) throw new Mistake(diagnostic, true);
     cursor.report(diagnostic);
@@ -129,6 +135,14 @@ function misplacedEnd(cursor: Cursor, first: Token): Mistake {
   const { token, previous } = cursor;
   const { line } = token;
   if (token.text === ":") return mistake(line, "wrongSymbol", { found: ":", instead: ";" });
+  const next = cursor.peek(1);
+  if (token.text === "-" && previous.kind === "name" && !token.spaced) {
+    return mistake(line, "dashInName", {
+      name: `${previous.text}-${next.text}`,
+      instead: `${previous.text}_${next.text}`,
+    });
+  }
+  if (token.text === "==") return mistake(line, "wrongSymbol", { found: "==", instead: "=" });
   if (!startsValue(token)) return unexpected(cursor);
 
   const beforeName = cursor.peek(-2);
@@ -139,7 +153,7 @@ function misplacedEnd(cursor: Cursor, first: Token): Mistake {
   if (
     isDeclared &&
     isWord(token) &&
-    /^[=;,([]$/.test(cursor.peek(1).text) &&
+    /^[=;,([]$/.test(next.text) &&
     !cursor.valueNames.has(token.text)
   ) {
     const instead = previous.text + token.text[0].toUpperCase() + token.text.slice(1);

@@ -4,7 +4,7 @@ import type { Expression } from "@uno/sketch/syntax/tree";
 
 const INTEGER = /^(0x[\da-f]+|0b[01]+|\d+)(u?)(l{0,2})(u?)$/i;
 const FLOAT = /^((?:\d+\.\d*|\.\d+)(?:e[+-]?\d+)?|\d+e[+-]?\d+)[fl]?$/i;
-const RADIX_BY_PREFIX: Record<string, 2 | 16> = { "0x": 16, "0X": 16, "0b": 2, "0B": 2 };
+const RADIX_BY_PREFIX: Partial<Record<string, 2 | 16>> = { "0x": 16, "0X": 16, "0b": 2, "0B": 2 };
 const LONGEST_NUMBER = 100;
 const LARGEST_INTEGER = BigInt("0xffffffffffffffff");
 

@@ -2,6 +2,9 @@ import type { Cursor } from "@uno/sketch/syntax/cursor";
 import { expect } from "@uno/sketch/syntax/expectations";
 import { asMistake, LIMITS, Mistake } from "@uno/sketch/syntax/mistake";
 
+/** A name that is wrong where it is declared is wrong again at every use. */
+const ECHOING = /^(?:keywordAsName|nameStartsWithDigit|spaceInName|dashInName|unknownType)$/;
+
 /** Reads `{`, then one item after another, then `}`. */
 export function parseUntilClosed(cursor: Cursor, parseItem: () => void): void {
   const { line } = cursor.token;
@@ -29,7 +32,8 @@ export function parseOrSkip(cursor: Cursor, parseItem: () => void): void {
     const { diagnostic, isFatal } = asMistake(thrown);
     if (isFatal) throw thrown;
     // Where the braces do not pair up, there is no telling where the next statement starts.
-    if (cursor.unclosedBraces !== 0 || cursor.errors.length >= LIMITS.errors)
+    const isLost = cursor.unclosedBraces !== 0;
+    if (isLost || ECHOING.test(diagnostic.code) || cursor.errors.length >= LIMITS.errors)
       throw new Mistake(diagnostic, true);
     cursor.report(diagnostic);
     cursor.unwindTo(nesting);
