@@ -19,22 +19,38 @@ export type Input =
 
 export type TimedInput = Input & { atMs: number };
 
-/** What `run(code, circuit, clock)` returns: a powered board, paused before its first statement. */
-export interface Simulation {
+/** What Check finds without running anything. */
+export interface Check {
   /** With an error, nothing runs. */
   readonly errors: Diagnostic[];
   readonly warnings: Diagnostic[];
+  /** The pins that the sketch names by a number or a constant. */
+  readonly linePins: Snapshot["linePins"];
+}
+
+/** What `run(code, circuit, clock)` returns: a powered board, paused before its first statement. */
+export interface Simulation extends Check {
+  /** Also continues after the loop guard. A fault keeps the board paused. */
   resume(): void;
   pause(): void;
   /** Call once a frame: brings virtual time level with the clock, within a few ms of work. */
   tick(): void;
+  /** For how many ms of the clock `tick` has nothing to do, unless an input comes. */
+  idleFor(): number;
   /** Runs without the clock until this virtual time, or until the sketch halts. */
   advanceTo(millis: number): void;
   step(): void;
+  /** Shows the moment before the last statement. Controls return to the present with the next move. */
   stepBack(): void;
   /** Acts at once, also while paused. */
   input(input: Input): void;
   /** Rewires the running board without restarting the sketch. */
   setCircuit(circuit: Circuit): void;
+  /** Restarts the board with this sketch if it compiles. Otherwise the old one runs on. */
+  upload(code: string): Check;
+  setBreakpoints(lines: readonly number[]): void;
+  /** In slow motion the sketch rests on each statement long enough to read it. */
+  setSlowMotion(isOn: boolean): void;
+  clearSerial(): void;
   snapshot(): Snapshot;
 }

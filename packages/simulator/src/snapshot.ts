@@ -19,6 +19,16 @@ export interface PinView {
 /** What a part shows. Each part's definition names its own fields. */
 export type PartView = object;
 
+/** The board's own lights. L follows pin 13, from 0 to 1. */
+export interface BoardView {
+  on: boolean;
+  l: number;
+  tx: boolean;
+  rx: boolean;
+  /** The reset button is down. */
+  reset: boolean;
+}
+
 /** A circuit that would damage a real part. Confirming it removes the wire or unplugs the part. */
 export interface Fault extends Message {
   blame: { wireId: string } | { uid: string };
@@ -44,8 +54,9 @@ export type Status = "stopped" | "running" | "paused";
  */
 export interface Snapshot {
   status: Status;
+  /** Whole milliseconds since the sketch started. */
   millis: number;
-  /** The line that runs next. */
+  /** The line that runs next. At full speed it is only known during a long wait. */
   currentLine: number | null;
   /** Every pin of the board and every connected pin of a part. A pin that is absent is floating. */
   pins: Record<PinRef, PinView>;
@@ -54,9 +65,13 @@ export interface Snapshot {
   /** For each line with a pin call, the board pins that it names or last used. */
   linePins: Record<number, PinRef[]>;
   serialLog: string[];
+  /** How many lines came before the log's first. */
+  serialStart: number;
+  /** The log's last line has not ended yet. */
+  serialOpen: boolean;
   /** What Serial.begin asked for. */
   baud: number | null;
-  /** The variables in scope, while paused. */
+  /** The variables in scope, while paused or in slow motion. */
   variables: Variable[];
   canStepBack: boolean;
   /** The loop guard or a run-time fault that paused the sketch. */
@@ -66,3 +81,23 @@ export interface Snapshot {
   /** The device cannot keep up with real time. */
   lagging: boolean;
 }
+
+/** A board that is off: every marker is grey, and no part shows anything. */
+export const STOPPED: Snapshot = {
+  status: "stopped",
+  millis: 0,
+  currentLine: null,
+  pins: {},
+  parts: {},
+  linePins: {},
+  serialLog: [],
+  serialStart: 0,
+  serialOpen: false,
+  baud: null,
+  variables: [],
+  canStepBack: false,
+  halted: null,
+  fault: null,
+  hints: [],
+  lagging: false,
+};

@@ -5,7 +5,7 @@ export const MAX_LINE_LENGTH = 200;
 const PENDING_BYTES = 2048;
 
 /** The monitor's text. It is never changed in place, so a checkpoint can share it. */
-interface Log {
+export interface Log {
   lines: string[];
   /** The last line has not ended yet. */
   open: boolean;
@@ -46,7 +46,7 @@ export class Monitor {
   constructor(private readonly onText?: (text: string) => void) {}
 
   receive(byte: number): void {
-    if (this.length === PENDING_BYTES) this.read(0);
+    if (this.length === PENDING_BYTES) this.read(PENDING_BYTES / 4);
     this.pending[this.length++] = byte;
   }
 
@@ -60,6 +60,11 @@ export class Monitor {
     this.log = append(this.log, text);
     this.onText?.(text);
     return this.log;
+  }
+
+  clear(): void {
+    const { lines, dropped } = this.read(0);
+    this.log = { lines: [], open: false, dropped: dropped + lines.length };
   }
 
   save(): MonitorState {

@@ -11,8 +11,9 @@ function monitorWith(text: string): Monitor {
 
 describe("UTF-8", () => {
   it("encodes as the platform does", () => {
-    const agrees = (text: string) =>
+    const agrees = (text: string) => {
       expect(encodeUtf8(text)).toEqual([...new TextEncoder().encode(text)]);
+    };
     fc.assert(fc.property(fc.string({ unit: "binary" }), agrees), { seed: 1 });
   });
 
