@@ -1,0 +1,65 @@
+import type { Circuit, PinRef, Point } from "@uno/circuit/model";
+import { create } from "zustand";
+import { projectStore, useProject } from "@/features/projects/stores/projectStore";
+
+export type Selection =
+  { kind: "part"; uid: string } | { kind: "wire"; id: string } | { kind: "pin"; ref: PinRef };
+
+/** A wire with one end. `to` is where the pointer is, and `toPin` the pin that it would take. */
+export interface PendingWire {
+  from: PinRef;
+  to?: Point;
+  toPin?: PinRef;
+}
+
+/** The circuit as it would be if the dragged parts were let go now. Its wires are not rerouted. */
+export interface Drag {
+  uids: string[];
+  circuit: Circuit;
+}
+
+export type HighlightSource = "assistant" | "hint" | "code";
+
+export interface CanvasState {
+  selection: Selection | null;
+  pending: PendingWire | null;
+  drag: Drag | null;
+  /** The pin under the mouse, a finger or the keyboard's focus. */
+  hovered: PinRef | null;
+  highlights: Record<HighlightSource, readonly PinRef[]>;
+}
+
+const IDLE = { selection: null, pending: null, drag: null, hovered: null };
+
+export const useCanvas = create<CanvasState>(() => ({
+  ...IDLE,
+  highlights: { assistant: [], hint: [], code: [] },
+}));
+
+export const select = (selection: Selection | null): void =>
+  useCanvas.setState({ selection, pending: null });
+
+/** Rings and names these pins until the same source passes others, or none. */
+export const highlightPins = (source: HighlightSource, pins: readonly PinRef[]): void =>
+  useCanvas.setState(({ highlights }) => ({ highlights: { ...highlights, [source]: pins } }));
+
+export const currentCircuit = (): Circuit => projectStore.getState().project.circuit;
+
+/** The project's circuit, with dragged parts where they are at the moment. */
+export function useShownCircuit(): Circuit {
+  const saved = useProject(({ project }) => project.circuit);
+  return useCanvas(({ drag }) => drag?.circuit) ?? saved;
+}
+
+function exists(selection: Selection, { components, wires }: Circuit): boolean {
+  if (selection.kind === "wire") return wires.some(({ id }) => id === selection.id);
+  return components.some(({ uid }) =>
+    selection.kind === "part" ? uid === selection.uid : selection.ref.startsWith(`${uid}.`),
+  );
+}
+
+projectStore.subscribe(({ opening, project }, before) => {
+  const { selection } = useCanvas.getState();
+  if (opening !== before.opening || (selection && !exists(selection, project.circuit)))
+    useCanvas.setState(IDLE);
+});
