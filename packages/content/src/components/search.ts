@@ -1,0 +1,65 @@
+import { COMPONENTS } from "@uno/content/components/catalogue";
+import type { ComponentEntry } from "@uno/content/components/entry";
+import Fuse from "fuse.js";
+
+/** The parts that nearly every first circuit needs. */
+const FAVOURITES = ["led", "resistor", "button", "knob", "breadboard"];
+/** Longer than any name. Fuzzy matching costs time with each letter. */
+const MAX_QUERY = 32;
+
+/** "DHT-11", "dht 11" and "DHT11" are one word, and so are "Tür", "Tuer" and "Tur". */
+const simplify = (text: string): string =>
+  text
+    .toLowerCase()
+    .replace(/ä|ae/g, "a")
+    .replace(/ö|oe/g, "o")
+    .replace(/ü|ue/g, "u")
+    .replace(/ß/g, "ss")
+    .replace(/[^a-z0-9]/g, "");
+
+const rank = ({ id }: ComponentEntry): number =>
+  FAVOURITES.includes(id) ? FAVOURITES.indexOf(id) : FAVOURITES.length;
+
+const RECORDS = [...COMPONENTS]
+  .sort((a, b) => rank(a) - rank(b))
+  .map((entry) => ({
+    entry,
+    names: [entry.name.en, entry.name.de].map(simplify),
+    keywords: entry.keywords.map(simplify),
+  }));
+
+type SearchRecord = (typeof RECORDS)[number];
+
+const fuzzy = new Fuse(RECORDS, { keys: ["names", "keywords"], threshold: 0.34, ignoreLocation: true });
+
+/** From the best kind of match to the weakest. */
+const MATCHES: ((record: SearchRecord, word: string) => boolean)[] = [
+  ({ names }, word) => names.includes(word),
+  ({ keywords }, word) => keywords.includes(word),
+  ({ names }, word) => names.some((name) => name.startsWith(word)),
+  ({ keywords }, word) => keywords.some((keyword) => keyword.startsWith(word)),
+  ({ names }, word) => names.some((name) => name.includes(word)),
+  ({ keywords }, word) => word.length > 3 && keywords.some((keyword) => keyword.includes(word)),
+];
+
+const spelledRight = (word: string): SearchRecord[] =>
+  MATCHES.flatMap((matches) => RECORDS.filter((record) => matches(record, word)));
+
+/** What every word finds or, failing that, what any of them finds: "red LED" still finds the LED. */
+function byWords(query: string): SearchRecord[] {
+  const hits = query.split(/\s+/).map(simplify).filter((word) => word.length > 2).map(spelledRight).reverse();
+  const common = hits.flat().filter((record) => hits.every((hit) => hit.includes(record)));
+  return common.length > 0 ? common : hits.flat();
+}
+
+/** The parts that a query finds in either language, best first. An empty query finds them all. */
+export function searchComponents(typed: string): ComponentEntry[] {
+  const query = typed.trim().slice(0, MAX_QUERY);
+  const word = simplify(query);
+  if (word === "") return query === "" ? RECORDS.map(({ entry }) => entry) : [];
+  let found = spelledRight(word);
+  if (found.length === 0) found = byWords(query);
+  // Near misses would bury a right answer, so they count only when there is none.
+  if (found.length === 0) found = fuzzy.search(word).map(({ item }) => item);
+  return [...new Set(found)].map(({ entry }) => entry);
+}
