@@ -1,6 +1,17 @@
 import type { Language } from "@uno/content/language";
 
-const DIGIT_BANDS = ["black", "brown", "red", "orange", "yellow", "green", "blue", "violet", "grey", "white"] as const;
+const DIGIT_BANDS = [
+  "black",
+  "brown",
+  "red",
+  "orange",
+  "yellow",
+  "green",
+  "blue",
+  "violet",
+  "grey",
+  "white",
+] as const;
 
 export type Band = (typeof DIGIT_BANDS)[number] | "gold" | "silver";
 

@@ -30,7 +30,11 @@ const RECORDS = [...COMPONENTS]
 
 type SearchRecord = (typeof RECORDS)[number];
 
-const fuzzy = new Fuse(RECORDS, { keys: ["names", "keywords"], threshold: 0.34, ignoreLocation: true });
+const fuzzy = new Fuse(RECORDS, {
+  keys: ["names", "keywords"],
+  threshold: 0.34,
+  ignoreLocation: true,
+});
 
 /** From the best kind of match to the weakest. */
 const MATCHES: ((record: SearchRecord, word: string) => boolean)[] = [
@@ -47,7 +51,12 @@ const spelledRight = (word: string): SearchRecord[] =>
 
 /** What every word finds or, failing that, what any of them finds: "red LED" still finds the LED. */
 function byWords(query: string): SearchRecord[] {
-  const hits = query.split(/\s+/).map(simplify).filter((word) => word.length > 2).map(spelledRight).reverse();
+  const hits = query
+    .split(/\s+/)
+    .map(simplify)
+    .filter((word) => word.length > 2)
+    .map(spelledRight)
+    .reverse();
   const common = hits.flat().filter((record) => hits.every((hit) => hit.includes(record)));
   return common.length > 0 ? common : hits.flat();
 }

@@ -1,6 +1,14 @@
 import { definePart } from "@uno/simulator/parts/definition";
 import { type PinSpec, pinRow } from "@uno/simulator/parts/pins";
 
+/** The brightness of the lights on the board, each from 0 to 1. */
+export interface BoardView {
+  on: number;
+  l: number;
+  tx: number;
+  rx: number;
+}
+
 const PWM_PINS = [3, 5, 6, 9, 10, 11];
 
 const digital = (pins: number[]): PinSpec[] =>
@@ -44,7 +52,7 @@ export const board = definePart({
     ],
   },
   controls: [
-    { id: "reset", kind: "press", initial: 0, area: { x: 40, y: 10, width: 30, height: 30 } },
+    { id: "reset", kind: "press", initial: 0, area: { x: 40, y: 5, width: 30, height: 30 } },
   ],
   model: {
     elements: [

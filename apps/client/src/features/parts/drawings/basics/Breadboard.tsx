@@ -19,23 +19,43 @@ export function Breadboard({ shape }: DrawingProps) {
   const { width, height, pins } = shape;
   return (
     <>
-      <Plastic x={0} y={0} width={width} height={height} radius={4} colour={MATERIAL.white} edge={MATERIAL.whiteEdge} />
+      <Plastic
+        x={0}
+        y={0}
+        width={width}
+        height={height}
+        radius={4}
+        colour={MATERIAL.white}
+        edge={MATERIAL.whiteEdge}
+      />
       <Rect x={0.4} y={100} width={width - 0.8} height={10} fill="#dedbd1" />
       <Path d={`M0 32H${width}M0 178H${width}`} stroke="#dedbd1" />
-      <Path d={railPath(4, 10, true) + railPath(184, 190, true)} stroke="#c9766e" strokeWidth={1.2} />
-      <Path d={railPath(26, 20, false) + railPath(206, 200, false)} stroke="#6f92c2" strokeWidth={1.2} />
+      <Path
+        d={railPath(4, 10, true) + railPath(184, 190, true)}
+        stroke="#c9766e"
+        strokeWidth={1.2}
+      />
+      <Path
+        d={railPath(26, 20, false) + railPath(206, 200, false)}
+        stroke="#6f92c2"
+        strokeWidth={1.2}
+      />
       <Path d={boxesPath(pins, 3.6)} fill="#56544f" stroke="#d9d6cc" strokeWidth={1} />
       {pins
         .filter((pin) => NUMBERED.test(pin.id))
         .flatMap(({ id, x }) =>
           [41, 169].map((y) => (
-            <Label key={`${id}-${y}`} x={x} y={y} colour={PRINT}>{id.slice(1)}</Label>
+            <Label key={`${id}-${y}`} x={x} y={y} colour={PRINT}>
+              {id.slice(1)}
+            </Label>
           )),
         )}
       {pins
         .filter((pin) => FIRST_COLUMN.test(pin.id))
         .map(({ id, y }) => (
-          <Label key={id} x={9} y={y} colour={PRINT}>{id.slice(0, 1)}</Label>
+          <Label key={id} x={9} y={y} colour={PRINT}>
+            {id.slice(0, 1)}
+          </Label>
         ))}
     </>
   );

@@ -1,12 +1,17 @@
 import type { Rect } from "@uno/circuit/shape";
 
-const box = (x: number, y: number, width: number, height: number): Rect => ({ x, y, width, height });
+const box = (x: number, y: number, width: number, height: number): Rect => ({
+  x,
+  y,
+  width,
+  height,
+});
 
 /** Where the notable parts of our Uno drawing lie, in the board's own units. */
 export const BOARD_LAYOUT = {
   usb: box(4, 38, 64, 46),
   powerJack: box(20, 161, 56, 36),
-  resetButton: box(41, 5, 26, 26),
+  resetButton: box(42, 8, 26, 26),
   digitalHeaderHigh: box(95, 5, 100, 10),
   digitalHeaderLow: box(205, 5, 80, 10),
   powerHeader: box(135, 195, 80, 10),

@@ -1,0 +1,147 @@
+import { ANALOG_MAX } from "@uno/circuit/uno";
+import type { EncoderView } from "@uno/simulator/parts/controls/encoder";
+import { type JoystickView, STICK_REST } from "@uno/simulator/parts/controls/joystick";
+import type { KnobView } from "@uno/simulator/parts/controls/knob";
+import { SLIDE_TRACK, type SlidePotView } from "@uno/simulator/parts/controls/slide-pot";
+import { Circle, G, Path, Rect } from "react-native-svg";
+import type { DrawingProps } from "@/features/parts/drawing";
+import { Label } from "@/features/parts/kit/Label";
+import { Legs } from "@/features/parts/kit/Legs";
+import { ModuleBoard } from "@/features/parts/kit/ModuleBoard";
+import { MATERIAL } from "@/features/parts/kit/materials";
+import { PinHeader } from "@/features/parts/kit/PinHeader";
+import { Plastic } from "@/features/parts/kit/Plastic";
+import { dotsPath, pointRing, pointRow } from "@/features/parts/kit/paths";
+
+const STEEL = { colour: MATERIAL.metal, edge: MATERIAL.metalDark };
+const KNOB_SWEEP = 270;
+
+interface GripProps {
+  x: number;
+  y: number;
+  radius: number;
+  degrees: number;
+}
+
+/** A ribbed cap with a pointer, seen from above. */
+function Grip({ x, y, radius, degrees }: GripProps) {
+  return (
+    <G transform={`translate(${x} ${y}) rotate(${degrees})`}>
+      <Path
+        d={dotsPath(pointRing({ x: 0, y: 0 }, 18, radius * 0.88), radius * 0.12)}
+        fill={MATERIAL.plasticEdge}
+      />
+      <Circle r={radius * 0.88} fill={MATERIAL.plasticLight} />
+      <Circle r={radius * 0.72} fill={MATERIAL.plastic} />
+      <Path
+        d={`M0 ${-radius * 0.3}V${-radius * 0.78}`}
+        stroke={MATERIAL.silk}
+        strokeWidth={radius * 0.12}
+        strokeLinecap="round"
+      />
+    </G>
+  );
+}
+
+/** On the workbench the live dial covers the grip. */
+export function Knob({ shape, props, view }: DrawingProps<KnobView>) {
+  const share = (view?.value ?? props.knobValue ?? 0) / ANALOG_MAX;
+  return (
+    <>
+      <Legs pins={shape.pins} width={3} />
+      <ModuleBoard y={1} width={100} height={112} colour="black" />
+      <Circle cx={50} cy={50} r={37} fill={MATERIAL.metal} stroke={MATERIAL.metalDark} />
+      <Grip x={50} y={50} radius={30} degrees={(share - 0.5) * KNOB_SWEEP} />
+      {shape.pins.map((pin) => (
+        <Label key={pin.id} x={pin.x} y={107} size={7.5}>
+          {pin.label}
+        </Label>
+      ))}
+    </>
+  );
+}
+
+const SCALE = pointRow({ x: SLIDE_TRACK.x, y: 47 }, 11, SLIDE_TRACK.width / 10)
+  .map(({ x, y }) => `M${x} ${y}v-4`)
+  .join("");
+
+export function SlidePot({ shape, props, view }: DrawingProps<SlidePotView>) {
+  const x =
+    SLIDE_TRACK.x + (SLIDE_TRACK.width * (view?.value ?? Number(props.position ?? 0))) / ANALOG_MAX;
+  return (
+    <>
+      <ModuleBoard width={200} height={70} colour="red" holes="none" />
+      <Plastic x={6} y={10} width={188} height={30} {...STEEL} />
+      <Rect x={14} y={22} width={172} height={6} rx={3} fill={MATERIAL.hole} />
+      <Path d={SCALE} stroke={MATERIAL.silk} />
+      <Label x={190} y={59} size={8} anchor="end">
+        10 kΩ
+      </Label>
+      <PinHeader pins={shape.pins} />
+      <Plastic x={x - 10} y={5} width={20} height={40} radius={4} />
+      <Path d={`M${x} 9v32`} stroke={MATERIAL.silk} strokeWidth={2} strokeLinecap="round" />
+    </>
+  );
+}
+
+const DEGREES_PER_CLICK = 18;
+const TURN_ARROWS = "M25 27q-12 12-2 26m-8-2l8 2l1-8M95 27q12 12 2 26m8-2l-8 2l-1-8";
+
+export function Encoder({ shape, view }: DrawingProps<EncoderView>) {
+  return (
+    <>
+      <ModuleBoard width={120} height={100} colour="black" />
+      <Path
+        d={TURN_ARROWS}
+        fill="none"
+        stroke={MATERIAL.silk}
+        strokeWidth={2.6}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      <Plastic x={36} y={16} width={48} height={48} radius={3} {...STEEL} />
+      <Grip
+        x={60}
+        y={40}
+        radius={view?.pressed ? 18 : 21}
+        degrees={(view?.clicks ?? 0) * DEGREES_PER_CLICK}
+      />
+      <PinHeader pins={shape.pins} />
+    </>
+  );
+}
+
+const STICK_TRAVEL = 16;
+
+const stickAt = (value = STICK_REST): number =>
+  50 + (STICK_TRAVEL * (value - STICK_REST)) / STICK_REST;
+
+export function Joystick({ shape, view }: DrawingProps<JoystickView>) {
+  const stick = { cx: stickAt(view?.x), cy: stickAt(view?.y) };
+  return (
+    <>
+      <ModuleBoard width={120} height={120} colour="black" />
+      <Plastic x={80} y={30} width={18} height={40} colour="#3d7f57" edge="#27563a" />
+      <Plastic x={30} y={4} width={40} height={18} colour="#3d7f57" edge="#27563a" />
+      <Plastic x={16} y={16} width={68} height={68} radius={5} {...STEEL} />
+      <Circle
+        cx={50}
+        cy={50}
+        r={35}
+        fill={MATERIAL.hole}
+        stroke={MATERIAL.plasticEdge}
+        strokeWidth={0.7}
+      />
+      <Circle {...stick} r={25} fill={MATERIAL.plasticLight} stroke={MATERIAL.metalDark} />
+      <Circle {...stick} r={18} fill={MATERIAL.plastic} />
+      <Plastic x={90} y={90} width={22} height={22} {...STEEL} />
+      <Circle
+        cx={101}
+        cy={101}
+        r={view?.pressed ? 6 : 7.5}
+        fill={view?.pressed ? "#b9860f" : "#f0bd35"}
+      />
+      <PinHeader pins={shape.pins} />
+    </>
+  );
+}
