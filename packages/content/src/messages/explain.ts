@@ -1,4 +1,5 @@
 import type { Language, Localised } from "@uno/content/language";
+import { boardMessages } from "@uno/content/messages/board";
 import { blockMessages } from "@uno/content/messages/syntax-blocks";
 import { directiveMessages } from "@uno/content/messages/syntax-directives";
 import { nameMessages } from "@uno/content/messages/syntax-names";
@@ -27,6 +28,7 @@ export const AREAS: Area[] = [
   blockMessages,
   nameMessages,
   directiveMessages,
+  boardMessages,
 ];
 
 /** Puts a package's message into words. */

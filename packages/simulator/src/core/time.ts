@@ -1,0 +1,71 @@
+import type { Call } from "@uno/simulator/board/board";
+import { NEVER } from "@uno/simulator/board/chip-state";
+import type { CoreSection } from "@uno/simulator/core/section";
+import { CYCLES_PER_MILLISECOND } from "@uno/sketch/machine/native";
+
+/** The timer behind millis() counts in steps of 4 microseconds, and ticks every 256 steps. */
+const STEP_CYCLES = 64;
+const TICK_CYCLES = STEP_CYCLES * 256;
+
+/** Whatever counts cycles takes this much longer, because each tick interrupts it. */
+export const TICK_OVERHEAD = 1.006;
+
+const enum Cost {
+  Millis = 18,
+  Micros = 46,
+  Delay = 110,
+}
+
+function ticksAt(call: Call, cycles: number): number {
+  return Math.floor((cycles - call.host.chip.timerStart) / TICK_CYCLES);
+}
+
+/** With interrupts off, one tick is remembered and the rest are lost. */
+export function releaseTimer(call: Call): void {
+  const { chip } = call.host;
+  if (chip.timerHeldAt === NEVER) return;
+  const missed = ticksAt(call, call.cycles) - ticksAt(call, chip.timerHeldAt);
+  if (missed > 1) chip.timerStart += (missed - 1) * TICK_CYCLES;
+  chip.timerHeldAt = NEVER;
+}
+
+export const TIME: CoreSection = {
+  header: `
+#define F_CPU 16000000L
+#define clockCyclesPerMicrosecond() (F_CPU / 1000000L)
+#define clockCyclesToMicroseconds(a) ((a) / clockCyclesPerMicrosecond())
+#define microsecondsToClockCycles(a) ((a) * clockCyclesPerMicrosecond())
+
+unsigned long millis();
+unsigned long micros();
+void delay(unsigned long ms);
+void delayMicroseconds(unsigned int us);
+void yield();
+`,
+  natives: {
+    millis(call) {
+      call.cycles += Cost.Millis;
+      const { timerStart, timerHeldAt } = call.host.chip;
+      const isHeld = timerHeldAt !== NEVER;
+      const ticks = ticksAt(call, isHeld ? timerHeldAt : call.cycles);
+      call.observed(isHeld ? NEVER : timerStart + (ticks + 1) * TICK_CYCLES);
+      // A tick is 1.024 ms, so now and then a number is left out.
+      return Math.floor((ticks * TICK_CYCLES) / CYCLES_PER_MILLISECOND);
+    },
+    micros(call) {
+      call.cycles += Cost.Micros;
+      call.resetGuard();
+      return Math.floor((call.cycles - call.host.chip.timerStart) / STEP_CYCLES) * 4;
+    },
+    delay(call, millis) {
+      call.sleepUntil(call.cycles + Cost.Delay + millis * CYCLES_PER_MILLISECOND);
+    },
+    delayMicroseconds(call, micros) {
+      // The core counts loops of four cycles in 16 bits, so more than 16383 wraps around.
+      const cycles = micros < 2 ? 0 : ((micros * 4 - 5) & 0xffff) * 4;
+      const stretch = call.interruptsEnabled ? TICK_OVERHEAD : 1;
+      call.sleepUntil(call.cycles + Math.round(cycles * stretch));
+    },
+    yield: (call) => call.observed(NEVER),
+  },
+};

@@ -1,0 +1,50 @@
+/** Step back reaches at least this far. */
+export const HISTORY_STATEMENTS = 1000;
+
+interface Checkpoint<State> {
+  statements: number;
+  state: State;
+}
+
+/**
+ * Copies of the past for Step back. One is taken after every input, so that going back is a
+ * restore and a replay that no input disturbs.
+ */
+export class History<State> {
+  private checkpoints: Checkpoint<State>[] = [];
+  private isDisturbed = true;
+
+  constructor(private readonly save: () => State) {}
+
+  /** Says that something happened which a replay would not repeat. */
+  disturb(): void {
+    this.isDisturbed = true;
+  }
+
+  clear(): void {
+    this.checkpoints = [];
+    this.disturb();
+  }
+
+  /** Call it before running on. It takes a copy if one is due. */
+  record(statements: number): void {
+    const { checkpoints } = this;
+    const since = statements - (checkpoints[checkpoints.length - 1]?.statements ?? 0);
+    if (!this.isDisturbed && since < HISTORY_STATEMENTS) return;
+    this.isDisturbed = false;
+    if (since === 0) checkpoints.pop();
+    checkpoints.push({ statements, state: this.save() });
+    while (checkpoints[1]?.statements <= statements - HISTORY_STATEMENTS) checkpoints.shift();
+  }
+
+  reaches(statements: number): boolean {
+    return this.checkpoints[0]?.statements <= statements;
+  }
+
+  /** Forgets what came after that statement, and gives the copy to replay from. */
+  rewindTo(statements: number): State {
+    this.checkpoints = this.checkpoints.filter((copy) => copy.statements <= statements);
+    this.isDisturbed = false;
+    return this.checkpoints[this.checkpoints.length - 1].state;
+  }
+}
