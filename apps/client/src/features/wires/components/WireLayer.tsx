@@ -1,0 +1,20 @@
+import { type ReactNode, useMemo } from "react";
+import { useShownCircuit } from "@/features/canvas/stores/canvasStore";
+import { useProject } from "@/features/projects/stores/projectStore";
+import { wireColours } from "@/features/wires/colours";
+import { NetGlow } from "@/features/wires/components/NetGlow";
+import { Wires } from "@/features/wires/components/Wires";
+
+/** The workbench's wires, as an SVG fragment in canvas units. */
+export function WireLayer(): ReactNode {
+  const shown = useShownCircuit();
+  // Colours come from the saved circuit, so they hold still while legs pass over holes.
+  const saved = useProject(({ project }) => project.circuit);
+  const colours = useMemo(() => wireColours(saved), [saved]);
+  return (
+    <>
+      <NetGlow circuit={shown} />
+      <Wires wires={shown.wires} colours={colours} withTestIds />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { type ReactNode, useMemo } from "react";
+import { G, Path } from "react-native-svg";
+import { useCanvas } from "@/features/canvas/stores/canvasStore";
+import { useProject } from "@/features/projects/stores/projectStore";
+import { STROKE, WIRE_WIDTH } from "@/features/wires/components/WireLine";
+import { previewPath } from "@/features/wires/previewPath";
+import { lineThrough } from "@/features/wires/svgPaths";
+import { useTheme } from "@/lib/theme/useTheme";
+
+/** The wire that is being made, dashed, as an SVG fragment in canvas units. */
+export function WirePreview(): ReactNode {
+  const { accent } = useTheme();
+  const circuit = useProject(({ project }) => project.circuit);
+  const from = useCanvas(({ pending }) => pending?.from);
+  const toPin = useCanvas(({ pending }) => pending?.toPin);
+  const to = useCanvas(({ pending }) => (pending?.toPin ? undefined : pending?.to));
+  const d = useMemo(
+    () => (from ? lineThrough(previewPath(circuit, { from, to, toPin })) : ""),
+    [circuit, from, to, toPin],
+  );
+  if (!d) return null;
+  return (
+    <G>
+      <Path
+        d={d}
+        {...STROKE}
+        stroke={accent.contrast}
+        strokeWidth={WIRE_WIDTH + 1.6}
+        strokeDasharray="4 7"
+      />
+      <Path
+        d={d}
+        {...STROKE}
+        stroke={accent[9]}
+        strokeWidth={WIRE_WIDTH}
+        strokeDasharray="4 7"
+        testID="wire-preview"
+      />
+    </G>
+  );
+}
