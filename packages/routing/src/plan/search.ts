@@ -119,7 +119,7 @@ function explore(grid: Grid, from: Port, to: Port, group: number, manner: Manner
       else {
         const along = owners[nextSlot];
         const across = owners[nextSlot ^ 1];
-        cost += ground < terrainCap ? ground : terrainCap;
+        cost += Math.min(ground, terrainCap);
         if (approaches[nextSlot] && along !== group) cost += IN_APPROACH;
         if (along) cost += along === group ? 0 : overlap;
         else if (across && across !== group) cost += crossing;
