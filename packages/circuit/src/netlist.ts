@@ -11,7 +11,7 @@ import { Island } from "@uno/circuit/island";
 import { BOARD_UID, type PinRef, pinRef } from "@uno/circuit/model";
 import { type Nets, NO_NET } from "@uno/circuit/nets";
 import type { PartShape } from "@uno/circuit/shape";
-import { UnionFind } from "@uno/circuit/unionFind";
+import { UnionFind } from "@uno/circuit/union-find";
 import { GROUND_REF, IO_PINS, IO_REFS, OUTPUT_OHM, RAILS } from "@uno/circuit/uno";
 
 export interface NetlistPart<Part = never> {
@@ -84,6 +84,14 @@ export class Netlist<Part = never> {
   /** The branches whose current enters or leaves by one of a part's pins at this node. */
   branchesAt(node: number): readonly Branch<Part>[] {
     return this.branchesByNode[node] ?? [];
+  }
+
+  /** The I/O pins on a node, one bit a pin. */
+  ioPinsAt(node: number): number {
+    return this.branchesAt(node).reduce(
+      (pins, { pin }) => (pin === undefined ? pins : pins | (1 << pin)),
+      0,
+    );
   }
 
   private add(

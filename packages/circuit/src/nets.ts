@@ -6,7 +6,7 @@ import {
   splitPinRef,
 } from "@uno/circuit/model";
 import { type PartShape, placedPoint } from "@uno/circuit/shape";
-import { UnionFind } from "@uno/circuit/unionFind";
+import { UnionFind } from "@uno/circuit/union-find";
 
 export const NO_NET = -1;
 

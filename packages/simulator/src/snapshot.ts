@@ -8,8 +8,10 @@ export interface PinView {
   /** The share of the time spent HIGH, from 0 to 1. */
   share: number;
   volts: number | null;
-  /** What analogRead gives, where the level is "analog". */
+  /** What analogRead gives, where the level is "analog" and an analog input is on the net. */
   analog?: number;
+  /** It has just been at the other level, too briefly to see. */
+  pulsed?: boolean;
   /** Only on the board's I/O pins. */
   mode?: "input" | "pullup" | "output";
   /** Why it has this level, such as the line that wrote it. */

@@ -1,7 +1,7 @@
 import { type Branch, isModuleOutput } from "@uno/circuit/branch";
 import type { Damage } from "@uno/circuit/faults/damage";
 import type { Netlist } from "@uno/circuit/netlist";
-import { pinName } from "@uno/circuit/pinName";
+import { pinName } from "@uno/circuit/pin-name";
 import { RAILS } from "@uno/circuit/uno";
 
 /** Two rails on one net. */

@@ -2,7 +2,7 @@ import type { Branch } from "@uno/circuit/branch";
 import { type FaultCode, type Finding, milliamps } from "@uno/circuit/finding";
 import type { Island } from "@uno/circuit/island";
 import type { Netlist } from "@uno/circuit/netlist";
-import { pinName } from "@uno/circuit/pinName";
+import { pinName } from "@uno/circuit/pin-name";
 import { CLAMP_VOLTS } from "@uno/circuit/solver/devices";
 import type { Solution } from "@uno/circuit/solver/solve";
 import { RAILS, SUPPLY_VOLTS } from "@uno/circuit/uno";

@@ -10,7 +10,7 @@ import {
   type WorstCase,
 } from "@uno/circuit/loops";
 import type { Wire } from "@uno/circuit/model";
-import { pinName } from "@uno/circuit/pinName";
+import { pinName } from "@uno/circuit/pin-name";
 import { GROUND_REF, PIN_AMPS } from "@uno/circuit/uno";
 
 /** Less than this across a supply trips the fuse of a USB port. */

@@ -1,3 +1,4 @@
+import type { PinUse } from "@uno/circuit/finding";
 import type { Circuit, PinRef } from "@uno/circuit/model";
 import type { Part, PartDefinition } from "@uno/simulator/parts/definition";
 import type { Fault, Hint, PartView, PinView } from "@uno/simulator/snapshot";
@@ -10,7 +11,7 @@ export const enum Drive {
   High,
 }
 
-/** A copy for Step back. Only the Electronics that made it can read it. */
+/** A copy for Step back. */
 export type SavedElectronics = object;
 
 export interface Views {
@@ -28,6 +29,8 @@ export interface Electronics {
   readonly levels: number;
   /** The pins that nothing drives, one bit a pin. */
   readonly floating: number;
+  /** The pins that are outputs now, and those that have been read. */
+  readonly pinUse: PinUse;
   /** When a part next acts by itself, or Infinity. */
   readonly nextEventAt: number;
   /** Set as soon as the running circuit would damage a part, until that is no longer so. */
@@ -45,6 +48,8 @@ export interface Electronics {
   /** A floating pin reads seeded noise, and a wave reads as it stands at `now`. */
   read(pin: number, now: number): 0 | 1;
   readVolts(pin: number, now: number): number;
+  /** Until when reading the pin gives the same answer, unless something acts on the circuit. */
+  steadyUntil(pin: number, now: number): number;
   /** Any pin, such as "board.AREF". Null while it floats. */
   voltsAt(ref: PinRef): number | null;
   /** Holds a pin at a voltage from outside while it is not an output. Null lets go. */
@@ -66,7 +71,7 @@ export interface Electronics {
   /** Parts that stay keep their state. A saved control follows its props when those change. */
   setCircuit(circuit: Circuit, now: number): void;
   save(): SavedElectronics;
-  /** Controls stay where the learner has them. */
+  /** Exact: the circuit, the controls and held pins go back too. */
   restore(saved: SavedElectronics): void;
   /** With `exact`, as for Step, this instant is shown. Otherwise fast switching is averaged. */
   views(now: number, exact: boolean): Views;

@@ -1,0 +1,113 @@
+import type { Branch } from "@uno/circuit/branch";
+import { milliamps } from "@uno/circuit/finding";
+import { neighboursOf, type WiringHint } from "@uno/circuit/hints/hint";
+import { type Loop, loopsThrough, type WorstCase } from "@uno/circuit/loops";
+import { pinRef } from "@uno/circuit/model";
+import type { Netlist, NetlistPart } from "@uno/circuit/netlist";
+import { pinName } from "@uno/circuit/pin-name";
+
+const BRIGHT_AMPS = 0.025;
+const DIM_AMPS = 0.0004;
+
+/** Both ends of a part with two legs on one net, so that it does nothing. */
+function joinedLegs({ defId }: NetlistPart, branches: Branch[]): WiringHint | null {
+  const [only] = branches;
+  if (branches.length !== 1 || only.nodes[0] !== only.nodes[1]) return null;
+  return { code: "legsJoined", values: { part: defId }, pins: only.ends };
+}
+
+/** A button wired by two legs that are always joined, while its other side leads nowhere. */
+function sameSide(
+  netlist: Netlist,
+  { uid, defId, shape }: NetlistPart,
+  branches: Branch[],
+): WiringHint | null {
+  if (branches.length !== 1 || branches[0].kind !== "switch") return null;
+  if (branches[0].ends.every((end) => neighboursOf(netlist, end).length > 0)) return null;
+  for (const group of shape.joined ?? []) {
+    const pins = group.map((id) => pinRef(uid, id));
+    const exits = neighboursOf(netlist, pins[0]).flatMap((leg) => {
+      const [first] = netlist.nets.linksBetween(pins[0], leg);
+      return [first?.from, first?.to];
+    });
+    if (pins.every((ref) => exits.includes(ref))) {
+      return { code: "buttonSameSide", values: { part: defId }, pins };
+    }
+  }
+  return null;
+}
+
+/** A part that is partly wired, with a leg that it cannot do without leading nowhere. */
+function looseLeg(
+  netlist: Netlist,
+  { uid, defId, shape }: NetlistPart,
+  branches: Branch[],
+): WiringHint | null {
+  const leadsOn = (ref: string): boolean => neighboursOf(netlist, ref).length > 0;
+  if (!shape.pins.some(({ id }) => leadsOn(pinRef(uid, id)))) return null;
+  const needed =
+    branches.length === 1
+      ? branches[0].ends
+      : shape.pins
+          .filter(({ type }) => type === "power" || type === "ground")
+          .map(({ id }) => pinRef(uid, id));
+  const pins = needed.filter((ref) => !leadsOn(ref));
+  if (pins.length === 0) return null;
+  return { code: "looseLeg", values: { part: defId, pin: pinName(netlist, pins[0]) }, pins };
+}
+
+function ledHint(
+  circuit: WorstCase,
+  { defId }: NetlistPart,
+  leds: Branch[],
+  unset: number,
+): WiringHint | null {
+  const loopsOf = (forwards: boolean): [Branch, Loop][] =>
+    leds.flatMap((led) =>
+      loopsThrough(circuit, led, { forwards, maxOhm: Infinity, pins: ~0 })
+        .slice(0, 1)
+        .map((loop): [Branch, Loop] => [led, loop]),
+    );
+  const loops = loopsOf(true);
+  if (loops.length === 0) {
+    const [reversed] = loopsOf(false);
+    return reversed
+      ? { code: "ledReversed", values: { part: defId }, pins: reversed[0].ends }
+      : null;
+  }
+  for (const [{ ends }, { source, amps, branches }] of loops) {
+    const pin = source.output?.pin;
+    if (pin !== undefined && unset & (1 << pin)) {
+      return {
+        code: "noPinMode",
+        values: { pin: pinName(circuit.netlist, source.ref) },
+        pins: [source.ref],
+      };
+    }
+    const values = { part: defId, milliamps: milliamps(amps) };
+    const isAdjustable = branches.some((b) => b.kind === "resistor" && circuit.movable.has(b));
+    if (amps > BRIGHT_AMPS && !isAdjustable) return { code: "ledBright", values, pins: ends };
+    if (amps < DIM_AMPS) return { code: "ledDim", values, pins: ends };
+  }
+  return null;
+}
+
+/**
+ * The one likeliest mistake in wiring a part that has no supply of its own. `unset` has the pins
+ * that the sketch set HIGH without making them outputs.
+ */
+export function partHint(
+  circuit: WorstCase,
+  part: NetlistPart,
+  branches: Branch[],
+  unset: number,
+): WiringHint | null {
+  const { netlist } = circuit;
+  const leds = branches.filter(({ kind }) => kind === "led");
+  return (
+    joinedLegs(part, branches) ??
+    sameSide(netlist, part, branches) ??
+    looseLeg(netlist, part, branches) ??
+    ledHint(circuit, part, leds, unset)
+  );
+}
