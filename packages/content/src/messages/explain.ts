@@ -4,6 +4,9 @@ import { blockMessages } from "@uno/content/messages/syntax-blocks";
 import { directiveMessages } from "@uno/content/messages/syntax-directives";
 import { nameMessages } from "@uno/content/messages/syntax-names";
 import { symbolMessages } from "@uno/content/messages/syntax-symbols";
+import { logicTrapMessages } from "@uno/content/messages/traps-logic";
+import { pinTrapMessages } from "@uno/content/messages/traps-pins";
+import { valueTrapMessages } from "@uno/content/messages/traps-values";
 import type { Message } from "@uno/sketch/diagnostic";
 
 export interface Explanation {
@@ -28,6 +31,9 @@ export const AREAS: Area[] = [
   blockMessages,
   nameMessages,
   directiveMessages,
+  logicTrapMessages,
+  valueTrapMessages,
+  pinTrapMessages,
   boardMessages,
 ];
 

@@ -1,0 +1,181 @@
+import { defineStrings } from "@uno/content/language";
+
+export const logicTrapMessages = defineStrings("logicTraps", {
+  en: {
+    assignmentInCondition: {
+      message: "One = stores a value. It does not compare.",
+      hint: "To ask whether two things are equal, write ==",
+    },
+    comparisonAsStatement: {
+      message: "== only compares, so this line changes nothing.",
+      hint: "To store a value, write one =",
+    },
+    commaInCondition: {
+      message: "Only the test after the comma counts.",
+      hint: "Join two tests with && (and) or with || (or).",
+    },
+    chainedComparison: {
+      message: "Comparisons cannot be chained as they are in maths.",
+      hint: "Write two and join them with &&, like this: 1 < x && x < 9",
+    },
+    orWithoutComparison: {
+      message: "A value on its own after || always counts as true.",
+      hint: "Compare again on each side: x == 1 || x == 2",
+    },
+    comparisonBindsFirst: {
+      message: "The board works out the comparison before the {{operator}}",
+      hint: "Add brackets: (x {{operator}} 1) == 0",
+    },
+    textsComparedByPlace: {
+      message: "This compares where two texts are stored, not their letters.",
+      hint: "Keep the text in a String, or write strcmp(a, b) == 0",
+    },
+    neverTrue: {
+      message: "This test is never true: {{name}} only holds {{lowest}} to {{highest}}.",
+      hint: "Give {{name}} a bigger type, such as long, or change the test.",
+    },
+    loopNeverEnds: {
+      message:
+        "This loop never ends: {{name}} only holds {{lowest}} to {{highest}}, then it starts again.",
+      hint: "Give {{name}} a type that can go further, such as long.",
+    },
+    readingNeverThere: {
+      message:
+        "This test always gives the same answer: {{name}} only gives {{lowest}} to {{highest}}.",
+      hint: "digitalRead gives LOW or HIGH. analogRead gives a number from 0 to 1023.",
+    },
+    countsAwayFromEnd: {
+      message: "{{name}} counts away from the end of this loop.",
+      hint: "Use ++ with <, and -- with >",
+    },
+    loopNeverRuns: {
+      message: "This loop never runs: its test is false for the first {{name}}.",
+      hint: "The test says how long to go on. Use < when counting up and > when counting down.",
+    },
+    semicolonEndsBlock: {
+      message: "This ; ends the {{keyword}}, so the lines below do not belong to it.",
+      hint: "Take the ; away.",
+    },
+    looksInsideBlock: {
+      message: "This line looks as if it belongs to the {{keyword}} above, but it does not.",
+      hint: "Put { and } around all the lines that belong to it.",
+    },
+    missingBreak: {
+      message: "After this line the sketch runs on into the next case.",
+      hint: "Add break; at the end of this case.",
+    },
+    functionNotCalled: {
+      message: "Without brackets, the function {{name}} does not run.",
+      hint: "Write {{name}}()",
+    },
+    declaredNotCalled: {
+      message: "With a type in front, this line does not run {{name}}.",
+      hint: "To run it, write just {{name}}();",
+    },
+    missingReturn: {
+      message: "{{name}} promises a result, but can end without giving one.",
+      hint: "End it with return and the result, or make it a void function.",
+    },
+    resultUnused: {
+      message: "This is worked out, but the result is thrown away.",
+      hint: "Store it with =, like this: x = x + 1;",
+    },
+    updateUndone: {
+      message: "This line leaves {{name}} as it was.",
+      hint: "Write just {{name}}{{operator}};",
+    },
+    signAfterEquals: {
+      message: "={{sign}} replaces the old value.",
+      hint: "To change the old value, turn it round: {{sign}}=",
+    },
+  },
+  de: {
+    assignmentInCondition: {
+      message: "Ein einzelnes = speichert einen Wert. Es vergleicht nicht.",
+      hint: "Um zu fragen, ob zwei Dinge gleich sind, schreibe ==",
+    },
+    comparisonAsStatement: {
+      message: "== vergleicht nur, darum ändert diese Zeile nichts.",
+      hint: "Um einen Wert zu speichern, schreibe ein einzelnes =",
+    },
+    commaInCondition: {
+      message: "Nur die Bedingung hinter dem Komma zählt.",
+      hint: "Verbinde zwei Bedingungen mit && (und) oder mit || (oder).",
+    },
+    chainedComparison: {
+      message: "Vergleiche lassen sich nicht verketten wie in Mathe.",
+      hint: "Schreibe zwei und verbinde sie mit &&, so: 1 < x && x < 9",
+    },
+    orWithoutComparison: {
+      message: "Ein einzelner Wert hinter || zählt immer als wahr.",
+      hint: "Vergleiche auf beiden Seiten: x == 1 || x == 2",
+    },
+    comparisonBindsFirst: {
+      message: "Das Board rechnet den Vergleich vor dem {{operator}} aus.",
+      hint: "Setze Klammern: (x {{operator}} 1) == 0",
+    },
+    textsComparedByPlace: {
+      message: "Das vergleicht, wo zwei Texte gespeichert sind, nicht ihre Buchstaben.",
+      hint: "Speichere den Text in einem String oder schreibe strcmp(a, b) == 0",
+    },
+    neverTrue: {
+      message: "Diese Bedingung ist nie wahr: In {{name}} passt nur {{lowest}} bis {{highest}}.",
+      hint: "Gib {{name}} einen größeren Typ, etwa long, oder ändere die Bedingung.",
+    },
+    loopNeverEnds: {
+      message:
+        "Diese Schleife endet nie: In {{name}} passt nur {{lowest}} bis {{highest}}, dann geht es von vorn los.",
+      hint: "Gib {{name}} einen Typ, der weiter zählen kann, etwa long.",
+    },
+    readingNeverThere: {
+      message:
+        "Diese Bedingung ergibt immer dasselbe: {{name}} liefert nur {{lowest}} bis {{highest}}.",
+      hint: "digitalRead liefert LOW oder HIGH. analogRead liefert eine Zahl von 0 bis 1023.",
+    },
+    countsAwayFromEnd: {
+      message: "{{name}} zählt vom Ende dieser Schleife weg.",
+      hint: "Nimm ++ zusammen mit < und -- zusammen mit >",
+    },
+    loopNeverRuns: {
+      message: "Diese Schleife läuft nie: Ihre Bedingung ist schon beim ersten {{name}} falsch.",
+      hint: "Die Bedingung sagt, wie lange es weitergeht. Nimm < beim Hochzählen und > beim Herunterzählen.",
+    },
+    semicolonEndsBlock: {
+      message: "Dieses ; beendet das {{keyword}}. Die Zeilen darunter gehören nicht mehr dazu.",
+      hint: "Lösche das ;",
+    },
+    looksInsideBlock: {
+      message:
+        "Diese Zeile sieht aus, als gehöre sie zum {{keyword}} darüber. Das tut sie aber nicht.",
+      hint: "Setze { und } um alle Zeilen, die dazugehören.",
+    },
+    missingBreak: {
+      message: "Nach dieser Zeile läuft der Sketch in das nächste case weiter.",
+      hint: "Ergänze break; am Ende von diesem case.",
+    },
+    functionNotCalled: {
+      message: "Ohne Klammern wird die Funktion {{name}} nicht ausgeführt.",
+      hint: "Schreibe {{name}}()",
+    },
+    declaredNotCalled: {
+      message: "Mit einem Typ davor führt diese Zeile {{name}} nicht aus.",
+      hint: "Zum Ausführen schreibe nur {{name}}();",
+    },
+    missingReturn: {
+      message: "{{name}} verspricht ein Ergebnis, kann aber ohne eines enden.",
+      hint: "Beende die Funktion mit return und dem Ergebnis, oder mache sie zu void.",
+    },
+    resultUnused: {
+      message: "Das wird ausgerechnet, aber das Ergebnis geht verloren.",
+      hint: "Speichere es mit =, so: x = x + 1;",
+    },
+    updateUndone: {
+      message: "Diese Zeile lässt {{name}} so, wie es war.",
+      hint: "Schreibe nur {{name}}{{operator}};",
+    },
+    signAfterEquals: {
+      message: "={{sign}} ersetzt den alten Wert.",
+      hint: "Um den alten Wert zu verändern, drehe es um: {{sign}}=",
+    },
+  },
+});

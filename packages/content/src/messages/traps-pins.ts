@@ -1,0 +1,104 @@
+import { defineStrings } from "@uno/content/language";
+
+export const pinTrapMessages = defineStrings("pinTraps", {
+  en: {
+    noSuchPin: {
+      message: "The Uno has no pin {{pin}}.",
+      hint: "Use a pin from 0 to 13, or from A0 to A5.",
+    },
+    notAnalogPin: {
+      message: "Pin {{pin}} cannot measure with analogRead.",
+      hint: "Use a pin from A0 to A5.",
+    },
+    notPwmPin: {
+      message: "Pin {{pin}} cannot dim. It only switches on and off.",
+      hint: "For analogWrite, use a pin with a ~ sign: 3, 5, 6, 9, 10 or 11.",
+    },
+    pwmTooHigh: {
+      message: "analogWrite takes 0 to 255, but here it gets {{value}}.",
+      hint: "Use 255 for full power.",
+    },
+    readingAsBrightness: {
+      message: "analogWrite takes 0 to 255, but here it gets up to {{value}}.",
+      hint: "Divide the value by 4 first.",
+    },
+    notAnOutput: {
+      message: "Pin {{pin}} is not an output yet, so it gives almost no power.",
+      hint: "Add this to setup(): pinMode({{name}}, OUTPUT);",
+    },
+    notInterruptPin: {
+      message: "Only pins 2 and 3 can start an interrupt.",
+      hint: "Write attachInterrupt(digitalPinToInterrupt(2), …) or the same with 3.",
+    },
+    pinComesFirst: {
+      message: "{{word}} stands where the pin belongs.",
+      hint: "The pin comes first, like this: {{name}}(13, {{word}})",
+    },
+    levelForMode: {
+      message: "pinMode takes INPUT, INPUT_PULLUP or OUTPUT, not {{word}}.",
+      hint: "To switch a pin on or off, use digitalWrite.",
+    },
+    modeForLevel: {
+      message: "digitalWrite takes HIGH or LOW, not {{word}}.",
+      hint: "To choose what a pin is for, use pinMode.",
+    },
+    serialPinInUse: {
+      message: "Serial already uses pin {{pin}} to talk to the computer.",
+      hint: "Use a pin from 2 to 13.",
+    },
+    serialNotStarted: {
+      message: "Serial is used, but it is never started.",
+      hint: "Add this to setup(): Serial.begin(9600);",
+    },
+  },
+  de: {
+    noSuchPin: {
+      message: "Der Uno hat keinen Pin {{pin}}.",
+      hint: "Nimm einen Pin von 0 bis 13 oder von A0 bis A5.",
+    },
+    notAnalogPin: {
+      message: "Pin {{pin}} kann nicht mit analogRead messen.",
+      hint: "Nimm einen Pin von A0 bis A5.",
+    },
+    notPwmPin: {
+      message: "Pin {{pin}} kann nicht dimmen. Er schaltet nur an und aus.",
+      hint: "Nimm für analogWrite einen Pin mit ~: 3, 5, 6, 9, 10 oder 11.",
+    },
+    pwmTooHigh: {
+      message: "analogWrite nimmt 0 bis 255, bekommt hier aber {{value}}.",
+      hint: "Nimm 255 für volle Stärke.",
+    },
+    readingAsBrightness: {
+      message: "analogWrite nimmt 0 bis 255, bekommt hier aber bis zu {{value}}.",
+      hint: "Teile den Wert vorher durch 4.",
+    },
+    notAnOutput: {
+      message: "Pin {{pin}} ist noch kein Ausgang und liefert darum fast keinen Strom.",
+      hint: "Ergänze in setup(): pinMode({{name}}, OUTPUT);",
+    },
+    notInterruptPin: {
+      message: "Nur die Pins 2 und 3 können einen Interrupt auslösen.",
+      hint: "Schreibe attachInterrupt(digitalPinToInterrupt(2), …) oder dasselbe mit 3.",
+    },
+    pinComesFirst: {
+      message: "{{word}} steht dort, wo der Pin hingehört.",
+      hint: "Der Pin kommt zuerst, so: {{name}}(13, {{word}})",
+    },
+    levelForMode: {
+      message: "pinMode nimmt INPUT, INPUT_PULLUP oder OUTPUT, nicht {{word}}.",
+      hint: "Zum An- und Ausschalten nimmst du digitalWrite.",
+    },
+    modeForLevel: {
+      message: "digitalWrite nimmt HIGH oder LOW, nicht {{word}}.",
+      hint: "Wofür ein Pin da ist, legst du mit pinMode fest.",
+    },
+    serialPinInUse: {
+      message: "Serial braucht Pin {{pin}} schon, um mit dem Computer zu reden.",
+      hint: "Nimm einen Pin von 2 bis 13.",
+    },
+    serialNotStarted: {
+      message: "Serial wird benutzt, aber nie gestartet.",
+      hint: "Ergänze in setup(): Serial.begin(9600);",
+    },
+  },
+});

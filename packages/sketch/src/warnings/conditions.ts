@@ -1,0 +1,136 @@
+import type { Expression } from "@uno/sketch/syntax/tree";
+import type { NodeOf } from "@uno/sketch/warnings/children";
+import type { Survey } from "@uno/sketch/warnings/survey";
+import {
+  ANALOG_MAX,
+  COMPARISONS,
+  isComparison,
+  rangeOf,
+  type Values,
+} from "@uno/sketch/warnings/values";
+
+/** Tests that do not ask what they seem to ask. */
+export function checkConditions(survey: Survey, values: Values): void {
+  for (const kind of ["if", "conditional", "while", "do", "for"] as const) {
+    for (const { test } of survey.all(kind)) {
+      if (!test) continue;
+      const isLoop = kind !== "if" && kind !== "conditional";
+      checkTruthValue(survey, test, isLoop);
+      if (kind !== "conditional") checkFixedOutcome(survey, values, test, isLoop);
+    }
+  }
+  for (const node of survey.all("binary")) {
+    if (isComparison(node)) checkComparison(survey, node);
+    else checkMixedOperators(survey, node);
+  }
+  for (const loop of survey.all("for")) checkDirection(survey, values, loop);
+}
+
+function checkTruthValue(survey: Survey, test: Expression, isLoop: boolean): void {
+  if (test.kind === "binary" && (test.operator === "&&" || test.operator === "||")) {
+    checkTruthValue(survey, test.left, isLoop);
+    checkTruthValue(survey, test.right, isLoop);
+  } else if (test.kind === "unary" && test.operator === "!") {
+    checkTruthValue(survey, test.operand, isLoop);
+  } else if (test.kind === "binary" && test.operator === ",") {
+    if (isComparison(test.left)) survey.warn(test.line, "commaInCondition");
+  } else if (test.kind === "assign" && !test.operator) {
+    // `while (c = *text++)` and `if ((n = next()))` fetch and test on purpose.
+    const isConstant = survey.facts.constantOf(test.value) !== undefined;
+    const fetches =
+      test.parenthesised || (isLoop && /^(?:call|unary|index|member)$/.test(test.value.kind));
+    if (isConstant || !fetches) survey.warn(test.line, "assignmentInCondition");
+  }
+}
+
+/** `byte b; b <= 255` is always true, and `digitalRead(2) > 500` never. */
+function checkFixedOutcome(
+  survey: Survey,
+  values: Values,
+  test: Expression,
+  isLoop: boolean,
+): void {
+  if (!isComparison(test)) return;
+  const flipped = survey.facts.constantOf(test.left) !== undefined;
+  const [subject, other] = flipped ? [test.right, test.left] : [test.left, test.right];
+  const limit = values.only(other);
+  const type = survey.facts.typeOf(subject);
+  if (
+    limit === undefined ||
+    type?.kind !== "integer" ||
+    survey.facts.constantOf(subject) !== undefined
+  )
+    return;
+
+  const reader = survey.coreFunctionOf(subject);
+  const name = reader ?? (subject.kind === "name" ? subject.name : undefined);
+  const [lowest, highest] =
+    reader === "digitalRead" ? [0, 1] : reader === "analogRead" ? [0, ANALOG_MAX] : rangeOf(type);
+  const limitType = survey.facts.typeOf(other);
+  const changesSign = type.signed
+    ? limitType?.kind === "integer" && !limitType.signed && limitType.size > 1
+    : limit < 0 && type.size > 1;
+  if (!name || changesSign) return;
+
+  const samples = [lowest, highest, Math.min(highest, Math.max(lowest, limit))];
+  const outcomes = samples.map((sample) =>
+    COMPARISONS[test.operator]?.(
+      ...((flipped ? [limit, sample] : [sample, limit]) as [number, number]),
+    ),
+  );
+  if (outcomes.some((outcome) => outcome !== outcomes[0])) return;
+  const shown = { name, lowest, highest };
+  if (reader) survey.warn(test.line, "readingNeverThere", shown);
+  else if (!outcomes[0]) survey.warn(test.line, "neverTrue", shown);
+  else if (isLoop) survey.warn(test.line, "loopNeverEnds", shown);
+}
+
+function checkComparison(survey: Survey, { operator, left, right, line }: NodeOf<"binary">): void {
+  const isOrdering = (symbol: string) => symbol[0] === "<" || symbol[0] === ">";
+  if (
+    isComparison(left) &&
+    !left.parenthesised &&
+    isOrdering(left.operator) === isOrdering(operator)
+  ) {
+    survey.warn(line, "chainedComparison");
+  }
+  const other = left.kind === "string" ? right : right.kind === "string" ? left : undefined;
+  const kind = other && survey.facts.typeOf(other)?.kind;
+  if (kind === "array" || kind === "pointer") survey.warn(line, "textsComparedByPlace");
+  if (kind === "integer") survey.warn(line, "textForCharacter");
+}
+
+function checkMixedOperators(survey: Survey, node: NodeOf<"binary">): void {
+  const { operator, left, right, line } = node;
+  const isBareValue =
+    right.kind === "character" ||
+    right.kind === "string" ||
+    (right.kind === "integer" && (!right.macro || right.value > 1));
+  if (operator === "||" && isBareValue && isComparison(left) && left.operator === "==") {
+    survey.warn(line, "orWithoutComparison");
+  }
+  const masks =
+    (operator === "&" || operator === "|") && isComparison(right) && !right.parenthesised;
+  if (masks && !isComparison(left) && survey.facts.constantOf(right) !== undefined) {
+    survey.warn(line, "comparisonBindsFirst", { operator });
+  }
+  const isPlain = (operand: Expression) =>
+    operand.kind === "integer" && operand.radix === 10 && !operand.macro;
+  const base = survey.facts.constantOf(left);
+  if (operator === "^" && isPlain(left) && (base === 2 || base === 10) && isPlain(right))
+    survey.warn(line, "caretIsNotPower");
+}
+
+function checkDirection(survey: Survey, values: Values, loop: NodeOf<"for">): void {
+  const counting = values.countingOf(loop);
+  if (!counting) return;
+  const { counter, start, step, operator, limit } = counting;
+  const type = survey.facts.declaredType(counter);
+  const runs = COMPARISONS[operator]?.(start, limit);
+  const movesAway = operator[0] === (step > 0 ? ">" : "<") || (operator === "==" && !runs);
+  // An unsigned counter may be meant to wrap round and so end the loop.
+  const mayWrap =
+    runs && type?.kind === "integer" && !type.signed && (operator === "<" || limit === 0);
+  if (movesAway && !mayWrap)
+    survey.warn(loop.line, runs ? "countsAwayFromEnd" : "loopNeverRuns", { name: counter.name });
+}

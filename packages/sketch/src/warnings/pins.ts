@@ -1,0 +1,149 @@
+import { type Expression, HEADER_LINE } from "@uno/sketch/syntax/tree";
+import type { NodeOf } from "@uno/sketch/warnings/children";
+import type { Survey } from "@uno/sketch/warnings/survey";
+import { ANALOG_MAX, type Values } from "@uno/sketch/warnings/values";
+
+const FIRST_ANALOG = 14;
+const ANALOG_COUNT = 6;
+const PIN_COUNT = FIRST_ANALOG + ANALOG_COUNT;
+const PWM_PINS = [3, 5, 6, 9, 10, 11];
+const PWM_MAX = 255;
+/** Libraries take 255 and negative numbers for "no pin". */
+const NO_PIN = 255;
+const LEVEL = /^(?:HIGH|LOW)$/;
+const MODE = /^(?:INPUT|OUTPUT|INPUT_PULLUP)$/;
+
+interface PinCall {
+  name: string;
+  line: number;
+  args: Expression[];
+  /** Undefined where they cannot be worked out. */
+  pins: number[] | undefined;
+}
+
+const pinName = (pin: number) =>
+  pin >= FIRST_ANALOG && pin < PIN_COUNT ? `A${pin - FIRST_ANALOG}` : pin;
+
+/** Calls that ask of a pin, or of the serial port, what it cannot do. */
+export function checkPins(survey: Survey, values: Values): void {
+  const calls: PinCall[] = [];
+  for (const call of survey.all("call")) {
+    const { args, line } = call;
+    const name = survey.coreFunctionOf(call);
+    if (name === "attachInterrupt") checkInterrupt(survey, values, call);
+    const parameter = args.length > 0 ? survey.parameterFor(call, args[0]) : undefined;
+    if (parameter?.line === HEADER_LINE && parameter.name === "pin")
+      calls.push({ name: name ?? "", line, args, pins: values.of(args[0]) });
+  }
+
+  const usesSerial = checkSerial(survey);
+  for (const call of calls) checkCall(survey, values, call, usesSerial);
+  checkOutputs(survey, values, calls);
+}
+
+function checkCall(
+  survey: Survey,
+  values: Values,
+  { name, line, args, pins = [] }: PinCall,
+  usesSerial: boolean,
+): void {
+  const [first, second] = args.map((argument) => argument.macro ?? "");
+  if (LEVEL.test(first) || MODE.test(first))
+    survey.warn(line, "pinComesFirst", { name, word: first });
+  else if (name === "pinMode" && LEVEL.test(second))
+    survey.warn(line, "levelForMode", { word: second });
+  else if (name === "digitalWrite" && MODE.test(second))
+    survey.warn(line, "modeForLevel", { word: second });
+
+  const missing = pins.find((pin) => pin >= PIN_COUNT && pin !== NO_PIN);
+  if (missing !== undefined) {
+    survey.warn(line, "noSuchPin", { pin: missing }, missing);
+  } else if (name === "analogRead") {
+    const pin = pins.find((each) => each >= ANALOG_COUNT && each < FIRST_ANALOG);
+    if (pin !== undefined) survey.warn(line, "notAnalogPin", { pin }, pin);
+  } else if (name === "analogWrite") {
+    const levels = values.of(args[1]);
+    const isSwitching =
+      levels?.every((level) => level === 0 || level === PWM_MAX) && levels.length === 1;
+    // A loop over a whole row of pins expects some of them only to switch.
+    const isRow = pins.length > 1 && args[0].kind !== "index";
+    const pin = isSwitching || isRow ? undefined : pins.find((each) => !PWM_PINS.includes(each));
+    if (pin !== undefined) survey.warn(line, "notPwmPin", { pin: pinName(pin) }, pin);
+    const level = Math.max(...(levels ?? [0]));
+    if (level > PWM_MAX)
+      survey.warn(line, level === ANALOG_MAX ? "readingAsBrightness" : "pwmTooHigh", {
+        value: level,
+      });
+  } else if (name === "pinMode" && usesSerial && pins.length === 1 && pins[0] < 2 && pins[0] >= 0) {
+    survey.warn(line, "serialPinInUse", { pin: pins[0] }, pins[0]);
+  }
+}
+
+function checkOutputs(survey: Survey, values: Values, calls: PinCall[]): void {
+  const outputs = new Set<number>();
+  const inputs = new Set<number>();
+  for (const { name, args, pins } of calls) {
+    const isInput =
+      name === "digitalRead" ||
+      name === "analogRead" ||
+      (name === "pinMode" && (values.only(args[1]) ?? 1) !== 1);
+    if (name === "digitalWrite" || (isInput && !pins)) continue;
+    // With one output that cannot be worked out, any pin may be one.
+    if (!pins || LEVEL.test(args[0].macro ?? "") || MODE.test(args[0].macro ?? "")) return;
+    for (const pin of pins) (isInput ? inputs : outputs).add(pin);
+  }
+
+  const writes = calls.filter(({ name }) => name === "digitalWrite");
+  const pulledLow = new Set(
+    writes.flatMap(({ args, pins = [] }) => (values.only(args[1]) === 1 ? [] : pins)),
+  );
+  const read = new Set(
+    calls.flatMap(({ name, pins = [] }) => (/Read$|^pulseIn/.test(name) ? pins : [])),
+  );
+  for (const { line, args, pins = [] } of writes) {
+    // HIGH on an input is the old way to switch its pull-up on.
+    const isPullUp = (pin: number) => read.has(pin) || (inputs.has(pin) && !pulledLow.has(pin));
+    const pin = pins.find(
+      (each) => each >= 0 && each < PIN_COUNT && !outputs.has(each) && !isPullUp(each),
+    );
+    const [argument] = args;
+    const name =
+      argument.macro ?? (argument.kind === "name" && pins.length === 1 ? argument.name : undefined);
+    if (pin !== undefined)
+      survey.warn(line, "notAnOutput", { pin: pinName(pin), name: name ?? pinName(pin) }, pin);
+  }
+}
+
+function checkInterrupt(
+  survey: Survey,
+  values: Values,
+  { args: [number], line }: NodeOf<"call">,
+): void {
+  const isConverted =
+    number.kind === "call" && survey.coreFunctionOf(number) === "digitalPinToInterrupt";
+  const value = isConverted ? values.only(number.args[0]) : values.only(number);
+  const allowed = isConverted ? [2, 3] : [0, 1];
+  if (value !== undefined && !allowed.includes(value)) survey.warn(line, "notInterruptPin");
+}
+
+/** Returns whether the port is opened. */
+function checkSerial(survey: Survey): boolean {
+  let firstUse: number | undefined;
+  let isHandedOn = false;
+  for (const name of survey.all("name")) {
+    if (name.name !== "Serial") continue;
+    const parent = survey.parentOf(name);
+    if (parent?.kind === "member") {
+      if (parent.name === "begin") return true;
+      firstUse ??= name.line;
+    } else if (
+      parent?.kind === "unary"
+        ? parent.operator === "&"
+        : parent?.kind !== "while" && parent?.kind !== "if"
+    ) {
+      isHandedOn = true;
+    }
+  }
+  if (firstUse !== undefined && !isHandedOn) survey.warn(firstUse, "serialNotStarted");
+  return false;
+}

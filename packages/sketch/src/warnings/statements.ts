@@ -1,0 +1,230 @@
+import type { Expression, Statement } from "@uno/sketch/syntax/tree";
+import { childrenOf, type Node, type NodeOf } from "@uno/sketch/warnings/children";
+import type { Survey } from "@uno/sketch/warnings/survey";
+
+/** Statements that do nothing, or that do not belong where their layout puts them. */
+export function checkStatements(survey: Survey): void {
+  for (const { expression } of survey.all("expression")) checkEffect(survey, expression);
+  for (const { step } of survey.all("for")) if (step) checkEffect(survey, step);
+  for (const name of survey.all("name")) checkUncalled(survey, name);
+  checkLayout(survey);
+  checkTokens(survey);
+  for (const declared of survey.all("function")) checkFunction(survey, declared);
+  for (const { body } of survey.all("switch")) checkFallThrough(survey, body.statements);
+}
+
+const isFunction = (survey: Survey, node: Expression) =>
+  (node.kind === "name" || node.kind === "member") &&
+  survey.facts.typeOf(node)?.kind === "function";
+
+function checkEffect(survey: Survey, node: Expression): void {
+  const { line } = node;
+  if (node.macro && node.kind !== "conditional") return;
+  if (node.kind === "binary" && node.operator === ",") {
+    const whole = node.left.kind === "assign" ? lastOperand(node.left.value) : undefined;
+    if (whole?.kind === "integer" && node.right.kind === "integer") {
+      const [before, after] = [whole.value, node.right.value];
+      survey.warn(line, "decimalComma", {
+        found: `${before},${after}`,
+        instead: `${before}.${after}`,
+      });
+    } else {
+      checkEffect(survey, node.right);
+    }
+  } else if ((node.kind === "name" || node.kind === "member") && isFunction(survey, node)) {
+    survey.warn(line, "functionNotCalled", { name: node.name });
+  } else if (node.kind === "binary" && node.operator === "==") {
+    survey.warn(line, "comparisonAsStatement");
+  } else if (
+    node.kind === "call"
+      ? survey.coreFunctionOf(node) === "map"
+      : node.kind !== "cast" && !hasEffect(survey, node)
+  ) {
+    survey.warn(line, "resultUnused");
+  } else if (
+    node.kind === "assign" &&
+    !node.operator &&
+    node.value.kind === "update" &&
+    !node.value.prefix
+  ) {
+    const variable = survey.variableOf(node.target);
+    if (variable && variable === survey.variableOf(node.value.operand)) {
+      survey.warn(line, "updateUndone", { name: variable.name, operator: node.value.operator });
+    }
+  }
+}
+
+const lastOperand = (node: Expression): Expression =>
+  node.kind === "binary" ? lastOperand(node.right) : node;
+
+function hasEffect(survey: Survey, node: Node): boolean {
+  if (/^(?:assign|update|call|new|delete|construct)$/.test(node.kind)) return true;
+  // An operator of a class may do anything.
+  const operand =
+    node.kind === "binary" ? node.left : node.kind === "unary" ? node.operand : undefined;
+  if (operand && survey.facts.typeOf(operand)?.kind === "record") return true;
+  return childrenOf(node).some((child) => child !== null && hasEffect(survey, child));
+}
+
+/** `if (millis > 1000)`: a function's name where a number belongs. */
+function checkUncalled(survey: Survey, name: NodeOf<"name">): void {
+  const parent = survey.parentOf(name);
+  if (!parent || (parent.kind === "call" && parent.callee === name) || !isFunction(survey, name))
+    return;
+  const { facts } = survey;
+  let wantsNumber = "test" in parent && parent.test === name;
+  if (parent.kind === "unary") wantsNumber = parent.operator === "!";
+  if (parent.kind === "binary")
+    wantsNumber =
+      facts.typeOf(parent.left === name ? parent.right : parent.left)?.kind === "integer";
+  if (parent.kind === "assign") wantsNumber = facts.typeOf(parent.target)?.kind === "integer";
+  if (parent.kind === "variable") wantsNumber = facts.declaredType(parent)?.kind === "integer";
+  if (wantsNumber) survey.warn(name.line, "functionNotCalled", { name: name.name });
+}
+
+/** The statement that an `if` or a loop controls last, and the keyword that controls it. */
+function lastBodyOf(statement: Statement): { body: Statement; keyword: string } | undefined {
+  if (statement.kind === "if") {
+    const { whenTrue, whenFalse } = statement;
+    if (whenFalse?.kind === "if") return lastBodyOf(whenFalse);
+    return whenFalse ? { body: whenFalse, keyword: "else" } : { body: whenTrue, keyword: "if" };
+  }
+  if (statement.kind === "while") return { body: statement.body, keyword: "while" };
+  return statement.kind === "for" || statement.kind === "forEach"
+    ? { body: statement.body, keyword: "for" }
+    : undefined;
+}
+
+function checkLayout(survey: Survey): void {
+  const indents = new Map<number, number>();
+  const emptyMacroLines = new Set<number>();
+  let previous = "";
+  for (const { line, indent, text, startsLine } of survey.sketch.tokens) {
+    if (!indents.has(line)) indents.set(line, indent);
+    // A lone `;` is deliberate, and one after a switched-off macro is not the learner's.
+    if (text === ";" && startsLine && previous !== ";") emptyMacroLines.add(line);
+    previous = text;
+  }
+  const isStray = (body: Statement) => body.kind === "empty" && !emptyMacroLines.has(body.line);
+  const indentOf = ({ line }: Statement) => indents.get(line) ?? 0;
+
+  for (const { whenTrue, whenFalse } of survey.all("if")) {
+    if (isStray(whenTrue) && !whenFalse)
+      survey.warn(whenTrue.line, "semicolonEndsBlock", { keyword: "if" });
+  }
+  for (const [statement, next] of survey.neighbours()) {
+    const { body, keyword } = lastBodyOf(statement) ?? {};
+    if (!body || !keyword || body.kind === "block") continue;
+    const looksInside = next.line > body.line && indentOf(next) > indentOf(statement);
+    if (isStray(body) && (next.kind === "block" || looksInside)) {
+      survey.warn(body.line, "semicolonEndsBlock", { keyword });
+    } else if (
+      looksInside &&
+      body.line > statement.line &&
+      indentOf(next) === indentOf(body) &&
+      next.kind !== "empty"
+    ) {
+      survey.warn(next.line, "looksInsideBlock", { keyword });
+    }
+  }
+}
+
+/** `x =+ 1` for `x += 1`. Only the spacing tells it from a sign. */
+function checkTokens(survey: Survey): void {
+  const { tokens } = survey.sketch;
+  for (let index = 1; index < tokens.length - 1; index++) {
+    const { text, spaced, line, expansion } = tokens[index];
+    if ((text !== "+" && text !== "-") || spaced || expansion || tokens[index - 1].text !== "=")
+      continue;
+    if (text === "+" || tokens[index + 1].spaced)
+      survey.warn(line, "signAfterEquals", { sign: text });
+  }
+}
+
+function checkFunction(survey: Survey, declared: NodeOf<"function">): void {
+  const { body, name, line } = declared;
+  if (!body) {
+    if (
+      survey.parentOf(declared)?.kind === "declarations" &&
+      survey.mentionsOf(declared).length === 0 &&
+      declared.type.parameters.length === 0
+    ) {
+      survey.warn(line, "declaredNotCalled", { name });
+    }
+    return;
+  }
+  const returns = survey.facts.declaredType(declared);
+  if (returns && returns.kind !== "void" && name !== "main" && completes(survey, body))
+    survey.warn(line, "missingReturn", { name });
+}
+
+/** The statement can end in the ordinary way, so that the next one runs. */
+function completes(survey: Survey, statement: Statement): boolean {
+  switch (statement.kind) {
+    case "return":
+    case "goto":
+    case "break":
+    case "continue":
+      return false;
+    case "block":
+      return statement.statements.reduce(
+        (reached, each) =>
+          /^(?:label|case|default)$/.test(each.kind) || (reached && completes(survey, each)),
+        true,
+      );
+    case "if":
+      return (
+        !statement.whenFalse ||
+        completes(survey, statement.whenTrue) ||
+        completes(survey, statement.whenFalse)
+      );
+    case "while":
+    case "for":
+    case "do": {
+      const isEndless = !statement.test || Boolean(survey.facts.constantOf(statement.test));
+      return (
+        breaksOut(statement.body) ||
+        (!isEndless && (statement.kind !== "do" || completes(survey, statement.body)))
+      );
+    }
+    case "switch": {
+      const type = survey.facts.typeOf(statement.value);
+      const coversAll =
+        (type?.kind === "integer" && type.enumeration) ||
+        statement.body.statements.some(({ kind }) => kind === "default");
+      return !coversAll || breaksOut(statement.body) || completes(survey, statement.body);
+    }
+    default:
+      return true;
+  }
+}
+
+function breaksOut(statement: Statement | null): boolean {
+  if (statement?.kind === "if")
+    return breaksOut(statement.whenTrue) || breaksOut(statement.whenFalse);
+  if (statement?.kind !== "block") return statement?.kind === "break";
+  return statement.statements.some(
+    (each, index, all) => all[index - 1]?.kind !== "return" && breaksOut(each),
+  );
+}
+
+/** Falling through is often meant, but not when the next case at once overwrites this one's work. */
+function checkFallThrough(survey: Survey, statements: Statement[]): void {
+  const targetOf = (statement: Statement | undefined) => {
+    const node = statement?.kind === "expression" ? statement.expression : undefined;
+    if (node?.kind === "assign") {
+      return !node.operator && survey.facts.constantOf(node.value) !== undefined
+        ? survey.variableOf(node.target)
+        : undefined;
+    }
+    if (node?.kind !== "call" || !/Write$/.test(survey.coreFunctionOf(node) ?? ""))
+      return undefined;
+    return survey.facts.constantOf(node.args[0]) ?? survey.variableOf(node.args[0]);
+  };
+  statements.forEach(({ kind }, index) => {
+    const target =
+      kind === "case" || kind === "default" ? targetOf(statements[index - 1]) : undefined;
+    if (target !== undefined && target === targetOf(statements[index + 1]))
+      survey.warn(statements[index - 1].line, "missingBreak");
+  });
+}

@@ -1,0 +1,131 @@
+import { isNumber } from "@uno/sketch/semantics/types";
+import type { Expression, VariableDeclaration } from "@uno/sketch/syntax/tree";
+import type { Node, NodeOf } from "@uno/sketch/warnings/children";
+import type { Survey } from "@uno/sketch/warnings/survey";
+import { firstValueOf, type Values } from "@uno/sketch/warnings/values";
+
+const isLoop = ({ kind }: Node) =>
+  kind === "for" || kind === "forEach" || kind === "while" || kind === "do";
+
+/** Variables that do not hold what the learner expects, and places outside an array. */
+export function checkVariables(survey: Survey, values: Values): void {
+  const globals = new Set(
+    survey.sketch.declarations.flatMap((node) => (node.kind === "variable" ? [node.name] : [])),
+  );
+  for (const variable of survey.all("variable")) {
+    const type = survey.facts.declaredType(variable);
+    const isLocal = survey.parentOf(variable)?.kind === "declarations" && !variable.storage;
+    if (!isLocal || !type || !isNumber(type) || variable.type.kind === "reference") continue;
+
+    const { name, line } = variable;
+    if (!variable.initialiser) checkSetBeforeRead(survey, variable);
+    else if (
+      globals.has(name) &&
+      survey.mentionsOf(variable).length === 0 &&
+      !isMeasured(survey, name)
+    )
+      survey.warn(line, "hidesGlobal", { name });
+    else if (isForgottenEachLoop(survey, variable))
+      survey.warn(line, "forgottenEachLoop", { name });
+  }
+
+  const leftEarly = new Set(
+    [...survey.all("break"), ...survey.all("return")].map((jump) => survey.around(jump, isLoop)),
+  );
+  for (const node of survey.all("index")) checkIndex(survey, values, node, leftEarly);
+}
+
+const isMeasured = (survey: Survey, name: string) =>
+  survey.all("sizeofValue").some(({ operand }) => operand.kind === "name" && operand.name === name);
+
+function checkSetBeforeRead(survey: Survey, variable: VariableDeclaration): void {
+  const [first] = survey.mentionsOf(variable);
+  if (
+    !first ||
+    !/^(?:reads|changes)$/.test(survey.accessOf(first)) ||
+    survey.all("goto").length > 0
+  )
+    return;
+
+  // In a loop, a read behind an `if` may wait for a value that a later line sets on an earlier pass.
+  const branch = survey.around(
+    first,
+    (node) => isLoop(node) || (isBranch(node) && !isAlwaysRun(survey, first, node)),
+  );
+  const loop = branch && !isLoop(branch) ? survey.around(branch, isLoop) : undefined;
+  const isSetLater =
+    loop &&
+    !survey.isInside(variable, loop) &&
+    survey.changesOf(variable).some((change) => setsAfresh(survey, change, variable));
+  if (!isSetLater) survey.warn(first.line, "readBeforeSet", { name: variable.name });
+}
+
+const isBranch = (node: Node) =>
+  node.kind === "if" ||
+  node.kind === "switch" ||
+  node.kind === "conditional" ||
+  (node.kind === "binary" && (node.operator === "&&" || node.operator === "||"));
+
+const isAlwaysRun = (survey: Survey, mention: Expression, branch: Node) =>
+  survey.isInside(
+    mention,
+    "test" in branch ? branch.test : branch.kind === "binary" ? branch.left : null,
+  );
+
+/** Not `n++` or `n = n + 1`, which need the old value. */
+function setsAfresh(survey: Survey, change: Expression, variable: VariableDeclaration): boolean {
+  const parent = survey.parentOf(change);
+  if (survey.accessOf(change) === "changes") return false;
+  return (
+    parent?.kind !== "assign" || !survey.isInside(survey.mentionsOf(variable)[0], parent.value)
+  );
+}
+
+/** A counter or toggle made inside loop(), which starts again on every pass. */
+function isForgottenEachLoop(survey: Survey, variable: VariableDeclaration): boolean {
+  const owner = survey.functionAround(variable);
+  const first = firstValueOf(variable);
+  const changes = survey.changesOf(variable);
+  if (owner?.kind !== "function" || owner.name !== "loop" || changes.length !== 1) return false;
+  if (!first || survey.facts.constantOf(first) !== 0 || survey.around(changes[0], isLoop))
+    return false;
+
+  const change = survey.parentOf(changes[0]);
+  if (change?.kind === "update") return survey.parentOf(change)?.kind === "expression";
+  if (change?.kind !== "assign") return false;
+  const { operator, value } = change;
+  const isSelf = (node: Expression) => survey.variableOf(node) === variable;
+  if (value.kind === "unary") return value.operator === "!" && isSelf(value.operand);
+  if (value.kind === "binary")
+    return (
+      value.operator === "+" && isSelf(value.left) && survey.facts.constantOf(value.right) === 1
+    );
+  return operator === "+" && survey.facts.constantOf(value) === 1;
+}
+
+function checkIndex(
+  survey: Survey,
+  values: Values,
+  node: NodeOf<"index">,
+  leftEarly: Set<Node | undefined>,
+): void {
+  const type = survey.facts.typeOf(node.target);
+  if (type?.kind !== "array" || !type.length) return;
+  const { length } = type;
+  const parent = survey.parentOf(node);
+  // The address just past the end is a proper way to mark it.
+  const last = parent?.kind === "unary" && parent.operator === "&" ? length : length - 1;
+  const indexes = values.of(node.index) ?? [];
+  const outside = indexes.filter((index) => index < 0 || index > last);
+  if (outside.length === 0) return;
+
+  const loop = survey.around(node, isLoop);
+  if (outside.length > 1 && loop && leftEarly.has(loop)) return;
+  let array = node.target;
+  while (array.kind === "index") array = array.target;
+  const name = "name" in array ? array.name : "[…]";
+  const shown = { name, index: outside[0], length, last: length - 1 };
+  if (indexes.length > 1 && loop?.kind === "for" && values.countingOf(loop))
+    survey.warn(node.line, "loopPastArrayEnd", shown, loop.line);
+  else survey.warn(node.line, "pastArrayEnd", shown);
+}
