@@ -36,11 +36,10 @@ export function rangeOf({ name, size, signed }: IntegerType): [number, number] {
   return signed ? [-count / 2, count / 2 - 1] : [0, count - 1];
 }
 
-export const isComparison = (node: {
-  kind: string;
-  operator?: unknown;
-}): node is NodeOf<"binary"> =>
-  node.kind === "binary" && (node.operator as BinaryOperator) in COMPARISONS;
+export const isComparison = (
+  node: Node,
+): node is NodeOf<"binary"> & { operator: ComparisonOperator } =>
+  node.kind === "binary" && node.operator in COMPARISONS;
 
 /** A `for` that moves one variable by a fixed step from a known start, and compares it with a known limit. */
 export interface Counting {
