@@ -1,14 +1,6 @@
 import { definePart } from "@uno/simulator/parts/definition";
 import { type PinSpec, pinRow } from "@uno/simulator/parts/pins";
 
-/** The brightness of the lights on the board, each from 0 to 1. */
-export interface BoardView {
-  on: number;
-  l: number;
-  tx: number;
-  rx: number;
-}
-
 const PWM_PINS = [3, 5, 6, 9, 10, 11];
 
 const digital = (pins: number[]): PinSpec[] =>

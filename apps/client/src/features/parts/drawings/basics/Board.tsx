@@ -1,7 +1,7 @@
 import type { PinDef } from "@uno/circuit/shape";
-import type { BoardView } from "@uno/simulator/parts/basics/board";
+import type { BoardView } from "@uno/simulator/snapshot";
 import { memo } from "react";
-import { Path, Rect } from "react-native-svg";
+import { Circle, Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { BoardHardware } from "@/features/parts/drawings/basics/BoardHardware";
 import { BOARD_LAYOUT } from "@/features/parts/drawings/basics/board-layout";
@@ -96,13 +96,14 @@ export function Board({ shape, view }: DrawingProps<BoardView>) {
   return (
     <>
       <BoardBody pins={shape.pins} />
+      {view?.reset && <Circle cx={55} cy={20} r={6.5} fill={MATERIAL.hole} opacity={0.5} />}
       {LIGHTS.map(({ id, box, colour }) => (
         <StatusLight
           key={id}
           x={box.x + 18}
           y={box.y + 5}
           colour={colour}
-          brightness={view?.[id] ?? 0}
+          brightness={Number(view?.[id] ?? 0)}
         />
       ))}
     </>
