@@ -1,4 +1,5 @@
 import {
+  BOARD_UID,
   type Circuit,
   type PinRef,
   type PlacedComponent,
@@ -92,7 +93,8 @@ export class Nets {
       this.members.set(part.uid, { part, shape, metals, firstMetal: this.linksOfMetal.length });
       for (const _ of metals.pins) this.linksOfMetal.push([]);
     }
-    this.plugs = findPlugs([...this.members.values()]);
+    // The board's pins are sockets themselves, so they plug into nothing.
+    this.plugs = findPlugs([...this.members.values()].filter(({ part }) => part.uid !== BOARD_UID));
 
     const sets = new UnionFind(this.linksOfMetal.length);
     const links: Link[] = [

@@ -24,6 +24,10 @@ export const RAILS: { ref: PinRef; name: string; volts: number }[] = [
   { ref: pinRef(BOARD_UID, "3V3"), name: "3.3V", volts: 3.3 },
 ];
 
+/** The board's pin that suits a module which takes at most this voltage. */
+export const supplyFor = (maxVolts: number = SUPPLY_VOLTS): string =>
+  maxVolts < SUPPLY_VOLTS ? "3.3V" : "5V";
+
 /** What analogRead gives. The tiny addition keeps rounding errors from costing a step. */
 export function analogValue(volts: number, reference: number = SUPPLY_VOLTS): number {
   const steps = Math.floor((volts / reference) * (ANALOG_MAX + 1) + 1e-3);

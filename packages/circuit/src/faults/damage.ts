@@ -5,7 +5,7 @@ import type { Netlist } from "@uno/circuit/netlist";
 import { pinName } from "@uno/circuit/pin-name";
 import { CLAMP_VOLTS } from "@uno/circuit/solver/devices";
 import type { Solution } from "@uno/circuit/solver/solve";
-import { RAILS, SUPPLY_VOLTS } from "@uno/circuit/uno";
+import { RAILS, SUPPLY_VOLTS, supplyFor } from "@uno/circuit/uno";
 
 export type Damage = Finding<FaultCode>;
 
@@ -78,7 +78,7 @@ export function findDamage(island: Island, { volts, amps }: Solution): Damage | 
       part: victim.defId,
       pin: pinName(netlist, victim.ends[0]),
       milliamps: milliamps(amps[slot]),
-      volts: netlist.parts.get(victim.uid)?.supply?.maxVolts ?? SUPPLY_VOLTS,
+      supply: supplyFor(netlist.parts.get(victim.uid)?.supply?.maxVolts),
     },
     pins: [...path.flatMap(({ ends }) => ends), ...RAILS.map(({ ref }) => ref)],
   };

@@ -11,7 +11,7 @@ import {
 } from "@uno/circuit/loops";
 import type { Wire } from "@uno/circuit/model";
 import { pinName } from "@uno/circuit/pin-name";
-import { GROUND_REF, PIN_AMPS } from "@uno/circuit/uno";
+import { GROUND_REF, PIN_AMPS, supplyFor } from "@uno/circuit/uno";
 
 /** Less than this across a supply trips the fuse of a USB port. */
 const SHORT_OHM = 5;
@@ -119,7 +119,11 @@ function findHighSupply(
   const rail = kind === "supply" ? netlist.rails.get(nodes[0]) : undefined;
   const volts = netlist.parts.get(uid)?.supply?.maxVolts ?? 0;
   if (!rail || rail.volts <= volts) return null;
-  return { code: "supplyTooHigh", values: { part: defId, volts }, pins: [ends[0], rail.ref] };
+  return {
+    code: "supplyTooHigh",
+    values: { part: defId, supply: supplyFor(volts) },
+    pins: [ends[0], rail.ref],
+  };
 }
 
 /** What is wrong with the wiring itself, whatever the sketch writes and the controls are set to. */

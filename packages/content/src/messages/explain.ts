@@ -1,5 +1,7 @@
 import type { Language, Localised } from "@uno/content/language";
 import { boardMessages } from "@uno/content/messages/board";
+import { faultMessages } from "@uno/content/messages/faults";
+import { pinReasonMessages } from "@uno/content/messages/pin-reasons";
 import { blockMessages } from "@uno/content/messages/syntax-blocks";
 import { directiveMessages } from "@uno/content/messages/syntax-directives";
 import { nameMessages } from "@uno/content/messages/syntax-names";
@@ -7,6 +9,7 @@ import { symbolMessages } from "@uno/content/messages/syntax-symbols";
 import { logicTrapMessages } from "@uno/content/messages/traps-logic";
 import { pinTrapMessages } from "@uno/content/messages/traps-pins";
 import { valueTrapMessages } from "@uno/content/messages/traps-values";
+import { wiringHintMessages } from "@uno/content/messages/wiring-hints";
 import type { Message } from "@uno/sketch/diagnostic";
 
 export interface Explanation {
@@ -35,6 +38,9 @@ export const AREAS: Area[] = [
   valueTrapMessages,
   pinTrapMessages,
   boardMessages,
+  faultMessages,
+  wiringHintMessages,
+  pinReasonMessages,
 ];
 
 /** Puts a package's message into words. */

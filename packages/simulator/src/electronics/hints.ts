@@ -4,7 +4,7 @@ import { partHint } from "@uno/circuit/hints/parts";
 import { type PinHistory, pinHints } from "@uno/circuit/hints/pins";
 import { BOARD_UID, pinRef } from "@uno/circuit/model";
 import { pinName } from "@uno/circuit/pin-name";
-import { IO_REFS } from "@uno/circuit/uno";
+import { IO_REFS, supplyFor } from "@uno/circuit/uno";
 import type { Bench } from "@uno/simulator/electronics/bench";
 import { type LibraryLink, miswiredPins } from "@uno/simulator/electronics/library-links";
 import type { LivePart } from "@uno/simulator/electronics/live-part";
@@ -21,7 +21,7 @@ function supplyHint(bench: Bench, part: LivePart, history: PinHistory): WiringHi
   const { netlist } = bench;
   const pins = [supply.plus, supply.minus].map((pin) => pinRef(part.uid, pin));
   const [pin, other] = pins.map((ref) => pinName(netlist, ref));
-  const values = { part: part.defId, pin, other, volts: supply.maxVolts < 5 ? 3.3 : 5 };
+  const values = { part: part.defId, pin, other, supply: supplyFor(supply.maxVolts) };
   if (part.powered)
     return part.isGrounded ? null : { code: "noCommonGround", values, pins: [pins[1]] };
   const isSwitched = netlist.ioPinsAt(part.probe(supply.plus).node) & history.outputs;

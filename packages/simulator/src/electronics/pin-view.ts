@@ -41,12 +41,8 @@ function reasonAt(bench: Bench, node: number, level: PinView["level"], self?: nu
   if (rail)
     return rail.volts === 0
       ? { code: "isGround" }
-      : { code: "isSupply", values: { volts: rail.volts } };
-  if (level === "floating") {
-    return {
-      code: netlist.branchesAt(node).length > 2 || self === undefined ? "undriven" : "deadEnd",
-    };
-  }
+      : { code: "isSupply", values: { supply: rail.name } };
+  if (level === "floating") return { code: "undriven" };
   const holder = netlist
     .branchesAt(node)
     .reduce((best, branch) => (weakness(bench, branch) < weakness(bench, best) ? branch : best));

@@ -1,0 +1,30 @@
+import { defineStrings } from "@uno/content/language";
+
+export const faultStrings = defineStrings("faults", {
+  en: {
+    consequence: "On a real board",
+    instead: "Try this",
+    removesWire: "The red wire from {{from}} to {{to}} will be removed.",
+    unplugsPart: "The part “{{part}}” will be unplugged.",
+    understood: "Understood",
+    takeBack: "Take back my change",
+    showPins: "Show me",
+    nextHint: "Next hint ({{number}} of {{total}})",
+    hideHint: "Hide this hint",
+    knobSupplied:
+      "A real knob needs 5V and GND on its outer legs, so the missing wires were added.",
+  },
+  de: {
+    consequence: "Auf einem echten Board",
+    instead: "Versuch es so",
+    removesWire: "Das rote Kabel von {{from}} zu {{to}} wird entfernt.",
+    unplugsPart: "Das Bauteil „{{part}}“ wird herausgezogen.",
+    understood: "Verstanden",
+    takeBack: "Meine Änderung zurücknehmen",
+    showPins: "Zeig es mir",
+    nextHint: "Nächster Tipp ({{number}} von {{total}})",
+    hideHint: "Diesen Tipp ausblenden",
+    knobSupplied:
+      "Ein echter Drehregler braucht 5V und GND an den äußeren Beinen. Die fehlenden Kabel wurden ergänzt.",
+  },
+});

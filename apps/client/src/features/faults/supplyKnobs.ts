@@ -1,0 +1,18 @@
+import { randomUUID } from "expo-crypto";
+import { withKnobsSupplied } from "@/features/faults/knobSupply";
+import { faultStrings } from "@/features/faults/strings";
+import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
+import { notify } from "@/lib/notify";
+import { stringsNow } from "@/lib/useStrings";
+
+/**
+ * In a free project, a knob whose wiper alone is wired still works, and the learner is told why it
+ * now has two more wires. In a task or exercise, wiring them is part of the lesson.
+ */
+export function supplyKnobs(): void {
+  const { kind, circuit } = projectStore.getState().project;
+  const supplied = kind === "free" ? withKnobsSupplied(circuit, randomUUID) : circuit;
+  if (supplied !== circuit && projectActions.editCircuit(() => supplied)) {
+    notify({ text: stringsNow(faultStrings)("knobSupplied") });
+  }
+}

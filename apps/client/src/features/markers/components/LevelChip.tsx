@@ -1,0 +1,44 @@
+import type { PinRef } from "@uno/circuit/model";
+import { printedName } from "@uno/circuit/pin-name";
+import { board } from "@uno/simulator/parts/basics/board";
+import { memo, type ReactNode } from "react";
+import { Pressable } from "react-native";
+import { Text } from "@/components/Text";
+import { LevelIcon } from "@/features/markers/components/LevelGlyph";
+import { describeLevel } from "@/features/markers/describeLevel";
+import { markerStrings } from "@/features/markers/strings";
+import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useLanguage } from "@/lib/useStrings";
+
+interface Props {
+  /** One of the board's. */
+  pin: PinRef;
+  /** Leaves out the level's word where the glyph says it all. */
+  compact?: boolean;
+  onPress?: (pin: PinRef) => void;
+}
+
+/** A pin's live level, as high as a line of code. Only this chip redraws when the pin changes. */
+export const LevelChip = memo(function LevelChip({ pin, compact, onPress }: Props): ReactNode {
+  const view = useSnapshot(({ pins }) => pins[pin]);
+  const language = useLanguage();
+  const name = printedName(board.shape, pin);
+  const level = describeLevel(view, language);
+  const isNumber = view?.level === "analog" || view?.level === "pwm";
+  const isWorded = isNumber || (!compact && view !== undefined);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${markerStrings(language)("pin", { name })}: ${level}`}
+      testID={`chip:${pin}`}
+      hitSlop={12}
+      onPress={() => onPress?.(pin)}
+      className="border-gray-6 bg-gray-2 hover:bg-gray-3 active:bg-gray-5 h-5 flex-row items-center gap-1 rounded-full border pr-1.5 pl-0.5"
+    >
+      <LevelIcon view={view} />
+      <Text variant="label" selectable={false} numberOfLines={1}>
+        {isWorded ? `${name}: ${level}` : name}
+      </Text>
+    </Pressable>
+  );
+});

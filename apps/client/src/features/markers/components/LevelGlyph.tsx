@@ -1,0 +1,91 @@
+import type { PinView } from "@uno/simulator/snapshot";
+import type { ReactNode } from "react";
+import Svg, { Circle, Path, Rect } from "react-native-svg";
+import { palettes } from "@/lib/theme/palettes";
+
+/** Markers lie on parts, whose colours are the same in light and dark. */
+const { high, low, floating, contrast } = palettes.light.level;
+const RADIUS = 4.4;
+const SIDE = 8.2;
+const RIM = { stroke: contrast, strokeWidth: 0.7 };
+const LETTER = { stroke: contrast, strokeWidth: 1.15, fill: "none" };
+
+export type Level = Pick<PinView, "level" | "share" | "pulsed">;
+
+/** A slice from twelve o'clock. Even the smallest share leaves a sliver of each colour. */
+function slice(share: number): string {
+  const turn = Math.max(0.06, Math.min(0.94, share));
+  const [x, y] = [Math.sin(turn * 2 * Math.PI) * RADIUS, -Math.cos(turn * 2 * Math.PI) * RADIUS];
+  return `M0 0V${-RADIUS}A${RADIUS} ${RADIUS} 0 ${turn > 0.5 ? 1 : 0} 1 ${x.toFixed(2)} ${y.toFixed(2)}Z`;
+}
+
+/** A diamond that fills from the bottom, like a gauge. */
+function gauge(share: number): string {
+  const top = 5 - 10 * share;
+  const half = 5 - Math.abs(top);
+  return top > 0 ? `M0 5L${-half} ${top}H${half}Z` : `M0 5L-5 0L${-half} ${top}H${half}L5 0Z`;
+}
+
+function Pulse({ colour }: { colour: string }): ReactNode {
+  return <Circle cx={3} cy={-4} r={2.2} fill={colour} {...RIM} />;
+}
+
+/** A level in a box of 10 units around the origin. Each has its own shape as well as its colour. */
+export function LevelGlyph({ view }: { view?: Level }): ReactNode {
+  switch (view?.level) {
+    case "high":
+      return (
+        <>
+          <Circle r={RADIUS} fill={high} {...RIM} />
+          <Path d="M-1.6-2.4v4.8M1.6-2.4v4.8M-1.6 0h3.2" {...LETTER} />
+          {view.pulsed && <Pulse colour={low} />}
+        </>
+      );
+    case "low":
+      return (
+        <>
+          <Rect
+            x={-SIDE / 2}
+            y={-SIDE / 2}
+            width={SIDE}
+            height={SIDE}
+            rx={1.2}
+            fill={low}
+            {...RIM}
+          />
+          <Path d="M-1.2-2.4v4.3h3.1" {...LETTER} />
+          {view.pulsed && <Pulse colour={high} />}
+        </>
+      );
+    case "pwm":
+      return (
+        <>
+          <Circle r={RADIUS} fill={low} {...RIM} />
+          <Path d={slice(view.share)} fill={high} {...RIM} strokeLinejoin="round" />
+        </>
+      );
+    case "analog":
+      return (
+        <>
+          <Path d={gauge(1)} fill={low} {...RIM} />
+          <Path d={gauge(view.share)} fill={high} {...RIM} strokeLinejoin="round" />
+        </>
+      );
+    default:
+      return (
+        <>
+          <Circle r={2.7} fill="none" stroke={contrast} strokeOpacity={0.55} strokeWidth={2.2} />
+          <Circle r={2.7} fill="none" stroke={floating} strokeWidth={1.5} />
+        </>
+      );
+  }
+}
+
+/** The same glyph for use among text. */
+export function LevelIcon({ view, size = 16 }: { view?: Level; size?: number }): ReactNode {
+  return (
+    <Svg width={size} height={size} viewBox="-5.5 -6.5 11.5 12" aria-hidden>
+      <LevelGlyph view={view} />
+    </Svg>
+  );
+}

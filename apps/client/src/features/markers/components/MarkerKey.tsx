@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Text } from "@/components/Text";
+import { type Level, LevelIcon } from "@/features/markers/components/LevelGlyph";
+import { markerStrings } from "@/features/markers/strings";
+import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useStrings } from "@/lib/useStrings";
+
+const useShown = (level: Level["level"]): boolean =>
+  useSnapshot(({ pins }) => Object.values(pins).some((view) => view.mode && view.level === level));
+
+function Entry({ view, children }: { view?: Level; children: string }): ReactNode {
+  return (
+    <View className="flex-row items-center gap-0.5">
+      <LevelIcon view={view} size={14} />
+      <Text variant="label" tone="muted" selectable={false}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+/** What the colours mean. The two mixed markers join the key only while a pin shows one. */
+export function MarkerKey(): ReactNode {
+  const t = useStrings(markerStrings);
+  const hasPwm = useShown("pwm");
+  const hasAnalog = useShown("analog");
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t("key")}
+      className="flex-row flex-wrap items-center gap-x-2.5"
+    >
+      <Entry view={{ level: "high", share: 1 }}>HIGH</Entry>
+      <Entry view={{ level: "low", share: 0 }}>LOW</Entry>
+      <Entry>{t("floating")}</Entry>
+      {hasPwm && <Entry view={{ level: "pwm", share: 0.4 }}>PWM</Entry>}
+      {hasAnalog && <Entry view={{ level: "analog", share: 0.5 }}>analog</Entry>}
+    </View>
+  );
+}

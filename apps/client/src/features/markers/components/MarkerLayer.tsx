@@ -1,0 +1,70 @@
+import { PITCH } from "@uno/circuit/model";
+import { IO_REFS } from "@uno/circuit/uno";
+import type { PinView } from "@uno/simulator/snapshot";
+import { memo, type ReactNode, useMemo } from "react";
+import { G, Path, Rect } from "react-native-svg";
+import { useShownCircuit } from "@/features/canvas/stores/canvasStore";
+import { LevelGlyph } from "@/features/markers/components/LevelGlyph";
+import { percentOf } from "@/features/markers/describeLevel";
+import { type MarkedPin, markedPins } from "@/features/markers/markedPins";
+import { Label } from "@/features/parts/kit/Label";
+import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { palettes } from "@/lib/theme/palettes";
+
+const { gray } = palettes.light;
+const TAG = { width: 27, height: 12, size: 9.5 };
+/** Clear of the pin's printed name. */
+const TAG_DISTANCE = 31;
+/** A tag is three pins wide, so neighbours take turns in three rows. */
+const TAG_ROWS = 3;
+const BOARD_MIDDLE_Y = 105;
+
+function tagText(view: PinView | undefined): string | undefined {
+  return view?.level === "pwm" ? `${percentOf(view)}%` : view?.analog?.toString();
+}
+
+/** A number on the board itself, where no wire runs. */
+function ValueTag({ x, y, text }: MarkedPin & { text: string }): ReactNode {
+  const inwards = y < BOARD_MIDDLE_Y ? 1 : -1;
+  const row = (x / PITCH + 1) % TAG_ROWS;
+  const middle = inwards * (TAG_DISTANCE + row * (TAG.height + 1));
+  return (
+    <>
+      <Path
+        d={`M0 ${inwards * (TAG_DISTANCE - TAG.height + 2)}V${middle}`}
+        stroke={gray[1]}
+        strokeWidth={1}
+      />
+      <Rect
+        x={-TAG.width / 2}
+        y={middle - TAG.height / 2}
+        width={TAG.width}
+        height={TAG.height}
+        rx={3}
+        fill={gray[1]}
+      />
+      <Label x={0} y={middle} size={TAG.size} colour={gray[12]}>
+        {text}
+      </Label>
+    </>
+  );
+}
+
+const Marker = memo(function Marker(marked: MarkedPin): ReactNode {
+  const { pin, x, y } = marked;
+  const view = useSnapshot(({ pins }) => pins[pin]);
+  const text = IO_REFS.includes(pin) ? tagText(view) : undefined;
+  return (
+    <G transform={`translate(${x} ${y})`} testID={`marker:${pin}`}>
+      {text && <ValueTag {...marked} text={text} />}
+      <LevelGlyph view={view} />
+    </G>
+  );
+});
+
+/** The pins' levels, as an SVG fragment in canvas units. Each marker follows its own pin. */
+export function MarkerLayer(): ReactNode {
+  const circuit = useShownCircuit();
+  const pins = useMemo(() => markedPins(circuit), [circuit]);
+  return pins.map((marked) => <Marker key={marked.pin} {...marked} />);
+}

@@ -1,0 +1,28 @@
+import { defineStrings } from "@uno/content/language";
+
+export const markerStrings = defineStrings("markers", {
+  en: {
+    floating: "floating",
+    volts: "{{volts}} V",
+    pin: "Pin {{name}}",
+    hole: "Hole {{name}}",
+    mode: { input: "input", pullup: "input with pull-up", output: "output" },
+    off: "The board is off. Press Run or Step.",
+    pulsed: "A very short pulse has just passed.",
+    lines_one: "Used in line {{lines}}",
+    lines_other: "Used in lines {{lines}}",
+    key: "Red with an H is HIGH, blue with an L is LOW, and a grey ring is floating",
+  },
+  de: {
+    floating: "offen",
+    volts: "{{volts}} V",
+    pin: "Pin {{name}}",
+    hole: "Loch {{name}}",
+    mode: { input: "Eingang", pullup: "Eingang mit Pull-up", output: "Ausgang" },
+    off: "Das Board ist aus. Starte den Sketch.",
+    pulsed: "Gerade kam ein sehr kurzer Puls vorbei.",
+    lines_one: "Kommt in Zeile {{lines}} vor",
+    lines_other: "Kommt in den Zeilen {{lines}} vor",
+    key: "Rot mit H ist HIGH, Blau mit L ist LOW, und ein grauer Ring ist offen",
+  },
+});
