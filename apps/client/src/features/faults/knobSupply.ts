@@ -31,15 +31,8 @@ function missingWires(circuit: Circuit, uid: string): [PinRef, PinRef][] {
 
 /** Adds the 5V and GND wires that knobs lack. It is the same circuit if there are none to add. */
 export function withKnobsSupplied(circuit: Circuit, newId: () => string): Circuit {
-  return circuit.components
-    .filter(({ defId }) => defId === "knob")
-    .reduce((sofar, { uid }) => {
-      const added = missingWires(sofar, uid).map(([fromPin, toPin]) => ({
-        id: newId(),
-        fromPin,
-        toPin,
-        path: [],
-      }));
-      return added.length > 0 ? { ...sofar, wires: [...sofar.wires, ...added] } : sofar;
-    }, circuit);
+  const added = circuit.components
+    .flatMap(({ uid, defId }) => (defId === "knob" ? missingWires(circuit, uid) : []))
+    .map(([fromPin, toPin]) => ({ id: newId(), fromPin, toPin, path: [] }));
+  return added.length > 0 ? { ...circuit, wires: [...circuit.wires, ...added] } : circuit;
 }

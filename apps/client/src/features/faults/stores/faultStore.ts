@@ -1,6 +1,5 @@
 import type { Circuit } from "@uno/circuit/model";
 import { findFault } from "@uno/simulator/electronics/check";
-import { pinUseAfterSetup } from "@uno/simulator/running/pin-use";
 import type { Fault } from "@uno/simulator/snapshot";
 import { create } from "zustand";
 import { isLatestWire, remedied } from "@/features/faults/remedy";
@@ -37,8 +36,8 @@ function publish(): void {
 }
 
 function checkWiring(): void {
-  const { code, circuit } = projectStore.getState().project;
-  ofWiring = findFault(circuit, pinUseAfterSetup(code, circuit));
+  const { circuit } = projectStore.getState().project;
+  ofWiring = findFault(circuit);
   publish();
 }
 

@@ -1,5 +1,6 @@
 import { type ReactNode, useMemo } from "react";
 import { useShownCircuit } from "@/features/canvas/stores/canvasStore";
+import { useFaultyWireId } from "@/features/faults/stores/faultStore";
 import { useProject } from "@/features/projects/stores/projectStore";
 import { wireColours } from "@/features/wires/colours";
 import { NetGlow } from "@/features/wires/components/NetGlow";
@@ -11,10 +12,11 @@ export function WireLayer(): ReactNode {
   // Colours come from the saved circuit, so they hold still while legs pass over holes.
   const saved = useProject(({ project }) => project.circuit);
   const colours = useMemo(() => wireColours(saved), [saved]);
+  const faultyId = useFaultyWireId();
   return (
     <>
       <NetGlow circuit={shown} />
-      <Wires wires={shown.wires} colours={colours} withTestIds />
+      <Wires wires={shown.wires} colours={colours} faultyId={faultyId} withTestIds />
     </>
   );
 }
