@@ -1,0 +1,38 @@
+import { useMemo } from "react";
+import { Platform, type TextStyle, useWindowDimensions } from "react-native";
+import { TYPEFACE } from "@/lib/theme/fonts";
+import { useFormFactor } from "@/lib/useFormFactor";
+
+/** Room between the code and the edges of its field. */
+export const PADDING = 8;
+/** JetBrains Mono's advance, in ems. */
+const ADVANCE = 0.6;
+
+/** Safari on a touch screen zooms the whole page for a field under 16 px. */
+const zoomsSmallFields = () => Platform.OS === "web" && CSS.supports("-webkit-touch-callout", "none");
+
+/** Every layer of the editor lines up by these. They already include the system's text size. */
+export interface CodeMetrics {
+  lineHeight: number;
+  columnWidth: number;
+  font: TextStyle;
+  topOf(line: number): number;
+  leftOf(column: number): number;
+}
+
+export function useCodeMetrics(): CodeMetrics {
+  const { fontScale } = useWindowDimensions();
+  const isPhone = useFormFactor() === "phone";
+  return useMemo(() => {
+    const fontSize = Math.round((zoomsSmallFields() ? 16 : isPhone ? 14 : 15) * fontScale);
+    const lineHeight = Math.round(26 * Math.max(1, fontScale));
+    const columnWidth = fontSize * ADVANCE;
+    return {
+      lineHeight,
+      columnWidth,
+      font: { ...TYPEFACE.regular, fontSize, lineHeight },
+      topOf: (line) => PADDING + (line - 1) * lineHeight,
+      leftOf: (column) => PADDING + column * columnWidth,
+    };
+  }, [fontScale, isPhone]);
+}
