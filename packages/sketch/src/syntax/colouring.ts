@@ -1,7 +1,8 @@
 import { type Lexeme, Lexer } from "@uno/sketch/syntax/lexer";
 import { KEYWORDS, TYPE_KEYWORDS } from "@uno/sketch/syntax/token";
 
-export type Colour = "plain" | "comment" | "keyword" | "type" | "function" | "constant" | "text" | "high" | "low";
+export type Colour =
+  "plain" | "comment" | "keyword" | "type" | "function" | "constant" | "text" | "high" | "low";
 
 export interface Span {
   text: string;
@@ -27,11 +28,16 @@ export function colourLines(source: string, first = 1, last = Number.POSITIVE_IN
     let colour: Colour = "plain";
     if (line >= first || lexeme === "comment" || lexeme === "string") {
       CALL.lastIndex = lexer.end;
-      colour = isDirective ? "keyword" : isInclude && lexeme !== "comment" ? "text" : colourOf(lexeme, text, CALL.test(source));
+      colour = isDirective
+        ? "keyword"
+        : isInclude && lexeme !== "comment"
+          ? "text"
+          : colourOf(lexeme, text, CALL.test(source));
     }
     previous = previous === "#" ? `#${text}` : text;
 
-    const pieces = lexeme === "name" || lexeme === "symbol" || lexeme === "space" ? [text] : text.split("\n");
+    const pieces =
+      lexeme === "name" || lexeme === "symbol" || lexeme === "space" ? [text] : text.split("\n");
     for (let index = 0; index < pieces.length; index++) {
       if (index > 0 && ++line >= first && line <= last) lines.push([]);
       if (line >= first && line <= last) addSpan(lines[lines.length - 1], pieces[index], colour);

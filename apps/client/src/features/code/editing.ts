@@ -9,10 +9,15 @@ export interface Draft {
   end: number;
 }
 
-export const withCaret = (text: string, caret: number): Draft => ({ text, start: caret, end: caret });
+export const withCaret = (text: string, caret: number): Draft => ({
+  text,
+  start: caret,
+  end: caret,
+});
 
 const lineStart = (text: string, at: number) => (at === 0 ? 0 : text.lastIndexOf("\n", at - 1) + 1);
-const indentAt = (text: string, at: number) => /^[ \t]*/.exec(text.slice(lineStart(text, at), at))?.[0] ?? "";
+const indentAt = (text: string, at: number) =>
+  /^[ \t]*/.exec(text.slice(lineStart(text, at), at))?.[0] ?? "";
 
 export const columnsOf = (line: string): number => line.replace(/\t/g, INDENT).length;
 
@@ -32,8 +37,13 @@ export function type(draft: Draft, piece: string): Draft {
   if (piece === "\n") return breakLine(draft);
   const { text, start, end } = draft;
   const from = lineStart(text, start);
-  const opener = piece === "}" && text.slice(from, start).trim() === "" ? openBraceBefore(text, start) : undefined;
-  return opener === undefined ? replace(draft, start, end, piece) : replace(draft, from, end, `${indentAt(text, opener)}}`);
+  const opener =
+    piece === "}" && text.slice(from, start).trim() === ""
+      ? openBraceBefore(text, start)
+      : undefined;
+  return opener === undefined
+    ? replace(draft, start, end, piece)
+    : replace(draft, from, end, `${indentAt(text, opener)}}`);
 }
 
 function openBraceBefore(text: string, offset: number): number | undefined {
@@ -69,10 +79,17 @@ export function shift(draft: Draft, direction: "right" | "left"): Draft {
   const lineEnd = text.indexOf("\n", Math.max(start, end - 1));
   const to = lineEnd < 0 ? text.length : lineEnd;
   const lines = text.slice(from, to).split("\n");
-  const moved = lines.map((line) => (direction === "right" ? line && INDENT + line : line.replace(/^(?: {1,2}|\t)/, "")));
+  const moved = lines.map((line) =>
+    direction === "right" ? line && INDENT + line : line.replace(/^(?: {1,2}|\t)/, ""),
+  );
   const shifted = replace(draft, from, to, moved.join("\n")).text;
-  const newStart = start === from ? from : Math.max(from, start + moved[0].length - lines[0].length);
-  return { text: shifted, start: newStart, end: Math.max(newStart, end + shifted.length - text.length) };
+  const newStart =
+    start === from ? from : Math.max(from, start + moved[0].length - lines[0].length);
+  return {
+    text: shifted,
+    start: newStart,
+    end: Math.max(newStart, end + shifted.length - text.length),
+  };
 }
 
 /**
@@ -84,9 +101,13 @@ export function adopt(before: Draft, text: string, reportedCaret?: number): Draf
   const tail = text.length - caret;
   const key = text[caret - 1];
   const end = before.text.length - tail;
-  const isOneKey = end >= caret - 1 && before.text.startsWith(text.slice(0, caret - 1)) && before.text.endsWith(text.slice(caret));
+  const isOneKey =
+    end >= caret - 1 &&
+    before.text.startsWith(text.slice(0, caret - 1)) &&
+    before.text.endsWith(text.slice(caret));
   const isTyped = isOneKey && (end === caret - 1 || before.start === caret - 1);
-  if (isTyped && (key === "\n" || key === "}")) return type({ text: before.text, start: caret - 1, end }, key);
+  if (isTyped && (key === "\n" || key === "}"))
+    return type({ text: before.text, start: caret - 1, end }, key);
 
   const tidy = tidySource(text);
   return withCaret(tidy, Math.max(0, tidy.length - tail));

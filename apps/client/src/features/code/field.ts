@@ -1,6 +1,6 @@
 import { StyleSheet, type TextInputProps } from "react-native";
-import type { Editing, Selection } from "@/features/code/hooks/useEditing";
 import { type CodeMetrics, PADDING } from "@/features/code/hooks/useCodeMetrics";
+import type { Editing, Selection } from "@/features/code/hooks/useEditing";
 import { codeStrings } from "@/features/code/strings";
 import { useTheme } from "@/lib/theme/useTheme";
 import { useStrings } from "@/lib/useStrings";
@@ -18,7 +18,12 @@ export interface CodeFieldProps {
 }
 
 /** What the text field is told on every platform. Above all, to leave the code as it is typed. */
-export function useFieldProps({ editing: { actions }, metrics, testID, onSelect }: CodeFieldProps): TextInputProps {
+export function useFieldProps({
+  editing: { actions },
+  metrics,
+  testID,
+  onSelect,
+}: CodeFieldProps): TextInputProps {
   const t = useStrings(codeStrings);
   const { gray } = useTheme();
   return {
@@ -31,7 +36,11 @@ export function useFieldProps({ editing: { actions }, metrics, testID, onSelect 
     autoComplete: "off",
     autoCorrect: false,
     spellCheck: false,
-    style: [StyleSheet.absoluteFill, metrics.font, { color: gray[12], padding: PADDING, paddingTop: PADDING }],
+    style: [
+      StyleSheet.absoluteFill,
+      metrics.font,
+      { color: gray[12], padding: PADDING, paddingTop: PADDING },
+    ],
     onFocus: () => actions.setFocused(true),
     onBlur: () => actions.setFocused(false),
     onSelectionChange: ({ nativeEvent }) => onSelect(nativeEvent.selection),

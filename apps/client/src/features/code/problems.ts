@@ -9,6 +9,8 @@ export interface Problem extends Diagnostic {
 export function problemsOf(diagnostics: Diagnostics | null): Problem[] {
   return [
     ...(diagnostics?.errors ?? []).map((error): Problem => ({ ...error, severity: "error" })),
-    ...(diagnostics?.warnings ?? []).map((warning): Problem => ({ ...warning, severity: "warning" })),
+    ...(diagnostics?.warnings ?? []).map(
+      (warning): Problem => ({ ...warning, severity: "warning" }),
+    ),
   ];
 }

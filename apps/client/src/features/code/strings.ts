@@ -20,9 +20,6 @@ export const codeStrings = defineStrings("code", {
     warnings_other: "{{count}} warnings",
     error: "Line {{line}}",
     warning: "Line {{line}}, warning",
-    hideProblems: "Hide the list",
-    showProblems: "Show the list",
-    chip: "Line {{line}}, pin {{pin}}: {{level}}",
   },
   de: {
     sketch: "Sketch",
@@ -43,8 +40,5 @@ export const codeStrings = defineStrings("code", {
     warnings_other: "{{count}} Warnungen",
     error: "Zeile {{line}}",
     warning: "Zeile {{line}}, Warnung",
-    hideProblems: "Liste verbergen",
-    showProblems: "Liste zeigen",
-    chip: "Zeile {{line}}, Pin {{pin}}: {{level}}",
   },
 });

@@ -30,6 +30,14 @@ const light = {
     contrast: "#261a05",
   },
   status: { success: "#14632f", error: "#b01c1c", warning: "#7d4c00", info: "#1b4fb8" },
+  code: {
+    comment: "#5d615a",
+    keyword: "#7a2fb0",
+    type: "#00666b",
+    function: "#854400",
+    constant: "#9c1f74",
+    text: "#14632f",
+  },
   level: { high: "#d81f26", low: "#1660e0", floating: "#74746e", contrast: "#ffffff" },
 };
 
@@ -66,6 +74,14 @@ const dark: Palette = {
     contrast: "#261a05",
   },
   status: { success: "#5fdc8b", error: "#ff9088", warning: "#fbc064", info: "#85b6ff" },
+  code: {
+    comment: "#a6aaa0",
+    keyword: "#d3a4fb",
+    type: "#62d6d6",
+    function: "#fbc878",
+    constant: "#f79fd3",
+    text: "#84dc9c",
+  },
   level: light.level,
 };
 

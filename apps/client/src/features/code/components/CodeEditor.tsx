@@ -15,12 +15,19 @@ interface Props {
 }
 
 /** The editor without the simulation, as a box in a page. */
-export function CodeEditor({ code, onChange, maxLines = 18, testID = "starter-code" }: Props): ReactNode {
+export function CodeEditor({
+  code,
+  onChange,
+  maxLines = 18,
+  testID = "starter-code",
+}: Props): ReactNode {
   const editing = useEditing(code, onChange);
   const viewport = useViewport();
   const lines = Math.min(maxLines, code.split("\n").length);
   return (
-    <View className={`overflow-hidden rounded-lg border ${editing.isFocused ? "border-accent-8" : "border-gray-9"}`}>
+    <View
+      className={`overflow-hidden rounded-lg border ${editing.isFocused ? "border-accent-8" : "border-gray-9"}`}
+    >
       <View style={{ height: viewport.metrics.topOf(lines + 2) }}>
         <CodeSurface editing={editing} viewport={viewport} testID={testID} />
       </View>

@@ -14,7 +14,8 @@ export function CodeField(props: CodeFieldProps): ReactNode {
 
   useEffect(() => {
     // After plain typing the caret is right already, and moving it would upset the keyboard.
-    if (placed && placed.text !== typed.current) input.current?.setSelection(placed.start, placed.end);
+    if (placed && placed.text !== typed.current)
+      input.current?.setSelection(placed.start, placed.end);
     if (placed) typed.current = placed.text;
   }, [placed]);
 

@@ -18,7 +18,10 @@ interface LineProps {
 const ColouredLine = memo(
   function ColouredLine({ line, spans, metrics }: LineProps): ReactNode {
     return (
-      <Text className="text-gray-12 absolute" style={[metrics.font, UNWRAPPED, { left: PADDING, top: metrics.topOf(line) }]}>
+      <Text
+        className="text-gray-12 absolute"
+        style={[metrics.font, UNWRAPPED, { left: PADDING, top: metrics.topOf(line) }]}
+      >
         <Spans lines={[spans]} />
       </Text>
     );
@@ -26,7 +29,10 @@ const ColouredLine = memo(
   (before, after) =>
     before.metrics === after.metrics &&
     before.spans.length === after.spans.length &&
-    before.spans.every(({ text, colour }, index) => text === after.spans[index].text && colour === after.spans[index].colour),
+    before.spans.every(
+      ({ text, colour }, index) =>
+        text === after.spans[index].text && colour === after.spans[index].colour,
+    ),
 );
 
 /** A textarea has one colour, so its text is invisible and lies exactly over coloured lines. */
@@ -65,14 +71,28 @@ export function CodeField(props: CodeFieldProps): ReactNode {
       <View aria-hidden className="pointer-events-none absolute inset-0">
         {colourLines(text, firstLine, lastLine).map((spans, index) => (
           // biome-ignore lint/suspicious/noArrayIndexKey: the key is the line's number
-          <ColouredLine key={firstLine + index} line={firstLine + index} spans={spans} metrics={metrics} />
+          <ColouredLine
+            key={firstLine + index}
+            line={firstLine + index}
+            spans={spans}
+            metrics={metrics}
+          />
         ))}
       </View>
       <TextInput
         ref={input}
         {...shared}
         value={text}
-        style={[shared.style, UNWRAPPED, { color: "transparent", caretColor: gray[12], overflow: "hidden", outlineStyle: "none" } as object]}
+        style={[
+          shared.style,
+          UNWRAPPED,
+          {
+            color: "transparent",
+            caretColor: gray[12],
+            overflow: "hidden",
+            outlineStyle: "none",
+          } as object,
+        ]}
         onChangeText={(changed) => actions.adopt(changed, area().selectionEnd)}
         onKeyPress={(event) => onKey(event as unknown as KeyboardEvent)}
         // The browser scrolls the textarea itself for a caret that is briefly past its edge.

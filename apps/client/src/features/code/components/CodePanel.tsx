@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { CodeSurface } from "@/features/code/components/CodeSurface";
 import { CodeToolbar } from "@/features/code/components/CodeToolbar";
+import { PinChips } from "@/features/code/components/PinChips";
 import { ProblemList } from "@/features/code/components/ProblemList";
 import { SymbolRow } from "@/features/code/components/SymbolRow";
 import { TypingHistory } from "@/features/code/history";
@@ -34,10 +35,23 @@ function SketchEditor({ history }: { history: TypingHistory }): ReactNode {
 
   return (
     <View ref={ref} onLayout={onLayout} className="flex-1" style={{ paddingBottom: covered }}>
-      <CodeToolbar {...{ actions, isFocused, isListOpen }} canUndo={history.canUndo} canRedo={history.canRedo} onToggleList={toggleList} />
+      <CodeToolbar
+        {...{ actions, isFocused, isListOpen }}
+        canUndo={history.canUndo}
+        canRedo={history.canRedo}
+        onToggleList={toggleList}
+      />
       <View className="flex-1">
-        <CodeSurface {...{ editing, viewport, marks, breakpoints }} testID="code-input" onToggleBreakpoint={simulationActions.toggleBreakpoint} />
-        {problems.length > 0 && isListOpen && <ProblemList problems={problems} openIndex={openIndex} onOpen={open} />}
+        <CodeSurface
+          {...{ editing, viewport, marks, breakpoints }}
+          testID="code-input"
+          onToggleBreakpoint={simulationActions.toggleBreakpoint}
+        >
+          <PinChips editing={editing} viewport={viewport} />
+        </CodeSurface>
+        {problems.length > 0 && isListOpen && (
+          <ProblemList problems={problems} openIndex={openIndex} onOpen={open} />
+        )}
       </View>
       {isFocused && typesByTouch() && <SymbolRow actions={actions} />}
     </View>

@@ -30,12 +30,23 @@ interface Props {
 }
 
 /** The gutter and the code, scrolling together. Only the lines near the view are drawn. */
-export function CodeSurface({ editing, viewport, testID, marks = NO_MARKS, breakpoints, onToggleBreakpoint, children }: Props): ReactNode {
+export function CodeSurface({
+  editing,
+  viewport,
+  testID,
+  marks = NO_MARKS,
+  breakpoints,
+  onToggleBreakpoint,
+  children,
+}: Props): ReactNode {
   const { text, placed, isFocused, actions } = editing;
   const { store, metrics } = viewport;
   const { lineCount, columns } = useMemo(() => {
     const lines = text.split("\n");
-    return { lineCount: lines.length, columns: lines.reduce((most, line) => Math.max(most, columnsOf(line)), 0) };
+    return {
+      lineCount: lines.length,
+      columns: lines.reduce((most, line) => Math.max(most, columnsOf(line)), 0),
+    };
   }, [text]);
   const lastLine = Math.min(lineCount, useStore(store, viewport.lastLine));
   const firstLine = Math.min(lastLine, useStore(store, viewport.firstLine));
@@ -60,14 +71,21 @@ export function CodeSurface({ editing, viewport, testID, marks = NO_MARKS, break
     <ScrollView
       ref={viewport.vertical}
       className="bg-gray-1 flex-1"
-      contentContainerStyle={{ flexDirection: "row", flexGrow: 1, minHeight: metrics.topOf(lineCount + 2) }}
+      contentContainerStyle={{
+        flexDirection: "row",
+        flexGrow: 1,
+        minHeight: metrics.topOf(lineCount + 2),
+      }}
       keyboardShouldPersistTaps="always"
       nestedScrollEnabled
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => store.setState({ y: nativeEvent.contentOffset.y })}
       onLayout={({ nativeEvent }) => store.setState({ height: nativeEvent.layout.height })}
     >
-      <Gutter {...{ firstLine, lastLine, lineCount, marks, breakpoints, metrics }} onPress={onToggleBreakpoint} />
+      <Gutter
+        {...{ firstLine, lastLine, lineCount, marks, breakpoints, metrics }}
+        onPress={onToggleBreakpoint}
+      />
       <ScrollView
         ref={viewport.horizontal}
         horizontal
@@ -89,7 +107,10 @@ export function CodeSurface({ editing, viewport, testID, marks = NO_MARKS, break
         <CodeField
           {...{ editing, metrics, firstLine, lastLine, testID }}
           onSelect={actions.select}
-          onBreakpointKey={onToggleBreakpoint && (() => onToggleBreakpoint(placeOf(text, actions.current().end).line))}
+          onBreakpointKey={
+            onToggleBreakpoint &&
+            (() => onToggleBreakpoint(placeOf(text, actions.current().end).line))
+          }
         />
         {children}
       </ScrollView>

@@ -36,8 +36,17 @@ function Verdict({ isFocused, isListOpen, onToggleList }: Props): ReactNode {
   const { errors = [], warnings = [] } = diagnostics ?? {};
 
   if (errors.length + warnings.length === 0) {
-    if (isCurrent) return <Text variant="strong" tone="success">{t("allGood")}</Text>;
-    return isFocused && !typesByTouch() ? <Text aria-live="off" variant="caption" tone="muted" numberOfLines={2}>{t("leave")}</Text> : null;
+    if (isCurrent)
+      return (
+        <Text variant="strong" tone="success">
+          {t("allGood")}
+        </Text>
+      );
+    return isFocused && !typesByTouch() ? (
+      <Text aria-live="off" variant="caption" tone="muted" numberOfLines={2}>
+        {t("leave")}
+      </Text>
+    ) : null;
   }
   const tone = errors.length > 0 ? "error" : "warning";
   return (
@@ -48,7 +57,9 @@ function Verdict({ isFocused, isListOpen, onToggleList }: Props): ReactNode {
       className="hover:bg-gray-3 active:bg-gray-5 min-h-11 flex-row items-center gap-1 self-start rounded-lg px-1"
     >
       <Text variant="strong" tone={tone} numberOfLines={1} className="shrink">
-        {errors.length > 0 ? t("errors", { count: errors.length }) : t("warnings", { count: warnings.length })}
+        {errors.length > 0
+          ? t("errors", { count: errors.length })
+          : t("warnings", { count: warnings.length })}
       </Text>
       <Icon glyph={isListOpen ? CaretDownIcon : CaretUpIcon} tone={tone} size={14} weight="bold" />
     </Pressable>
@@ -70,8 +81,23 @@ export const CodeToolbar = memo(function CodeToolbar(props: Props): ReactNode {
       <View role="status" className="flex-1 pl-2">
         <Verdict {...props} />
       </View>
-      <Button label={t("undo")} icon={ArrowCounterClockwiseIcon} layout="icon" look="quiet" disabled={!canUndo} onPress={actions.undo} />
-      {canRedo && <Button label={t("redo")} icon={ArrowClockwiseIcon} layout="icon" look="quiet" onPress={actions.redo} />}
+      <Button
+        label={t("undo")}
+        icon={ArrowCounterClockwiseIcon}
+        layout="icon"
+        look="quiet"
+        disabled={!canUndo}
+        onPress={actions.undo}
+      />
+      {canRedo && (
+        <Button
+          label={t("redo")}
+          icon={ArrowClockwiseIcon}
+          layout="icon"
+          look="quiet"
+          onPress={actions.redo}
+        />
+      )}
       <Button
         label={t(isEnlarged ? "shrink" : "grow")}
         icon={isEnlarged ? ArrowsInSimpleIcon : ArrowsOutSimpleIcon}

@@ -15,7 +15,10 @@ import { useStrings } from "@/lib/useStrings";
 const SIGN_SIZE = 16;
 const NUMBER_SCALE = 0.85;
 
-function lookOf({ gray, accent, status, level }: Palette, mark?: Mark): { ground?: string; ink: string; sign?: Glyph } {
+function lookOf(
+  { gray, accent, status, level }: Palette,
+  mark?: Mark,
+): { ground?: string; ink: string; sign?: Glyph } {
   if (mark === "error") return { ground: level.high, ink: level.contrast, sign: XCircleIcon };
   if (mark === "current") return { ground: accent[9], ink: accent.contrast, sign: CaretRightIcon };
   if (mark === "warning") return { ground: accent[3], ink: status.warning, sign: WarningIcon };
@@ -30,7 +33,13 @@ interface RowProps {
   onPress?(line: number): void;
 }
 
-const GutterRow = memo(function GutterRow({ line, mark, hasBreakpoint, metrics, onPress }: RowProps): ReactNode {
+const GutterRow = memo(function GutterRow({
+  line,
+  mark,
+  hasBreakpoint,
+  metrics,
+  onPress,
+}: RowProps): ReactNode {
   const t = useStrings(codeStrings);
   const theme = useTheme();
   const { ground, ink, sign } = lookOf(theme, mark);
@@ -39,15 +48,26 @@ const GutterRow = memo(function GutterRow({ line, mark, hasBreakpoint, metrics, 
   return (
     <Pressable
       testID={`gutter:${line}`}
-      {...(onPress ? { role: "switch", "aria-label": t("breakpoint", { line }), "aria-checked": hasBreakpoint } : { "aria-hidden": true })}
+      {...(onPress
+        ? { role: "switch", "aria-label": t("breakpoint", { line }), "aria-checked": hasBreakpoint }
+        : { "aria-hidden": true })}
       tabIndex={-1}
       disabled={!onPress}
       onPress={() => onPress?.(line)}
       className="hover:bg-gray-4 active:bg-gray-5 absolute right-0 left-0 flex-row items-center justify-between pr-1.5 pl-0.5"
-      style={[{ top: topOf(line), height: lineHeight }, ground ? { backgroundColor: ground } : null]}
+      style={[
+        { top: topOf(line), height: lineHeight },
+        ground ? { backgroundColor: ground } : null,
+      ]}
     >
-      <View>{Sign && <Sign size={SIGN_SIZE} weight="fill" color={ground ? ink : theme.code.keyword} />}</View>
-      <Text selectable={false} allowFontScaling={false} style={[font, { color: ink, fontSize: (font.fontSize ?? 0) * NUMBER_SCALE }]}>
+      <View>
+        {Sign && <Sign size={SIGN_SIZE} weight="fill" color={ground ? ink : theme.code.keyword} />}
+      </View>
+      <Text
+        selectable={false}
+        allowFontScaling={false}
+        style={[font, { color: ink, fontSize: (font.fontSize ?? 0) * NUMBER_SCALE }]}
+      >
         {line}
       </Text>
     </Pressable>
@@ -64,14 +84,29 @@ interface Props {
   onPress?(line: number): void;
 }
 
-export function Gutter({ firstLine, lastLine, lineCount, marks, breakpoints = [], metrics, onPress }: Props): ReactNode {
+export function Gutter({
+  firstLine,
+  lastLine,
+  lineCount,
+  marks,
+  breakpoints = [],
+  metrics,
+  onPress,
+}: Props): ReactNode {
   const digits = Math.max(2, String(lineCount).length);
   const width = Math.ceil(SIGN_SIZE + digits * metrics.columnWidth * NUMBER_SCALE + PADDING + 4);
   const lines = Array.from({ length: lastLine - firstLine + 1 }, (_, index) => firstLine + index);
   return (
     <View className="border-gray-6 bg-gray-2 border-r" style={{ width }}>
       {lines.map((line) => (
-        <GutterRow key={line} line={line} mark={marks.get(line)} hasBreakpoint={breakpoints.includes(line)} metrics={metrics} onPress={onPress} />
+        <GutterRow
+          key={line}
+          line={line}
+          mark={marks.get(line)}
+          hasBreakpoint={breakpoints.includes(line)}
+          metrics={metrics}
+          onPress={onPress}
+        />
       ))}
     </View>
   );

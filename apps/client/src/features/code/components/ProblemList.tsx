@@ -12,7 +12,15 @@ import { useLanguage, useStrings } from "@/lib/useStrings";
 
 const SIGNS = { error: XCircleIcon, warning: WarningIcon };
 
-function ProblemRow({ problem, isOpen, onPress }: { problem: Problem; isOpen: boolean; onPress(): void }): ReactNode {
+function ProblemRow({
+  problem,
+  isOpen,
+  onPress,
+}: {
+  problem: Problem;
+  isOpen: boolean;
+  onPress(): void;
+}): ReactNode {
   const t = useStrings(codeStrings);
   const { message, hint } = explain(problem, useLanguage());
   const { severity, line } = problem;
@@ -43,13 +51,22 @@ interface Props {
   onOpen(index: number): void;
 }
 
-export const ProblemList = memo(function ProblemList({ problems, openIndex, onOpen }: Props): ReactNode {
+export const ProblemList = memo(function ProblemList({
+  problems,
+  openIndex,
+  onOpen,
+}: Props): ReactNode {
   return (
     <KeepsFocus className="border-gray-6 max-h-[48%] border-t">
       <ScrollView keyboardShouldPersistTaps="always">
         {problems.map((problem, index) => (
           // biome-ignore lint/suspicious/noArrayIndexKey: a line can have the same problem twice
-          <ProblemRow key={index} problem={problem} isOpen={index === openIndex} onPress={() => onOpen(index)} />
+          <ProblemRow
+            key={index}
+            problem={problem}
+            isOpen={index === openIndex}
+            onPress={() => onOpen(index)}
+          />
         ))}
       </ScrollView>
     </KeepsFocus>

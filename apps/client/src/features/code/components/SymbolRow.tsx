@@ -11,15 +11,34 @@ import { useStrings } from "@/lib/useStrings";
 const SYMBOLS = `; ( ) { } = , " . < > + - * / ! [ ] && || _ ' % # :`.split(" ");
 
 /** The symbols of C, which a touch keyboard hides two layers deep. */
-export const SymbolRow = memo(function SymbolRow({ actions }: { actions: EditingActions }): ReactNode {
+export const SymbolRow = memo(function SymbolRow({
+  actions,
+}: {
+  actions: EditingActions;
+}): ReactNode {
   const t = useStrings(codeStrings);
   return (
     <KeepsFocus className="border-gray-6 bg-gray-2 border-t">
-      <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false} contentContainerClassName="gap-0.5 p-1">
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-0.5 p-1"
+      >
         {SYMBOLS.map((symbol) => (
-          <Button key={symbol} label={t("type", { symbol })} caption={symbol} onPress={() => actions.type(symbol)} />
+          <Button
+            key={symbol}
+            label={t("type", { symbol })}
+            caption={symbol}
+            onPress={() => actions.type(symbol)}
+          />
         ))}
-        <Button label={t("indent")} icon={ArrowLineRightIcon} layout="icon" onPress={() => actions.shift("right")} />
+        <Button
+          label={t("indent")}
+          icon={ArrowLineRightIcon}
+          layout="icon"
+          onPress={() => actions.shift("right")}
+        />
       </ScrollView>
     </KeepsFocus>
   );

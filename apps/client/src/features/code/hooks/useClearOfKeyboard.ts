@@ -24,7 +24,10 @@ export function useClearOfKeyboard(isFocused: boolean): Clearance {
 
   return {
     ref,
-    onLayout: () => ref.current?.measureInWindow((_x, top, _width, own) => setRoomBelow(Dimensions.get("window").height - top - own)),
+    onLayout: () =>
+      ref.current?.measureInWindow((_x, top, _width, own) =>
+        setRoomBelow(Dimensions.get("window").height - top - own),
+      ),
     covered: isTyping ? Math.max(0, height - roomBelow) : 0,
   };
 }

@@ -9,7 +9,8 @@ export const PADDING = 8;
 const ADVANCE = 0.6;
 
 /** Safari on a touch screen zooms the whole page for a field under 16 px. */
-const zoomsSmallFields = () => Platform.OS === "web" && CSS.supports("-webkit-touch-callout", "none");
+const zoomsSmallFields = () =>
+  Platform.OS === "web" && CSS.supports("-webkit-touch-callout", "none");
 
 /** Every layer of the editor lines up by these. They already include the system's text size. */
 export interface CodeMetrics {

@@ -27,14 +27,21 @@ export interface Editing {
 }
 
 /** Edits a text that somebody else keeps. Pass a history to have undo outlive the editor. */
-export function useEditing(text: string, onChange: (text: string) => void, kept?: TypingHistory): Editing {
+export function useEditing(
+  text: string,
+  onChange: (text: string) => void,
+  kept?: TypingHistory,
+): Editing {
   const [own] = useState(() => new TypingHistory());
   const [placed, setPlaced] = useState<Draft | null>(null);
   const [isFocused, setFocused] = useState(false);
   const history = kept ?? own;
   const latest = useRef({ draft: withCaret(text, 0), onChange });
   const { draft } = latest.current;
-  latest.current = { draft: draft.text === text ? draft : withCaret(text, Math.min(draft.end, text.length)), onChange };
+  latest.current = {
+    draft: draft.text === text ? draft : withCaret(text, Math.min(draft.end, text.length)),
+    onChange,
+  };
 
   const actions = useMemo((): EditingActions => {
     const current = () => latest.current.draft;

@@ -1,22 +1,30 @@
 import { useEffect, useMemo } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { useCanvas } from "@/features/canvas/stores/canvasStore";
 import type { Viewport } from "@/features/code/hooks/useViewport";
 import type { Mark, Marks } from "@/features/code/marks";
 import type { Problem } from "@/features/code/problems";
 import { useSimulation, useSnapshot } from "@/features/simulation/stores/simulationStore";
-import { useShallow } from "zustand/react/shallow";
-import { useStore } from "zustand";
 
 /** The lines that stand out. The running line and a selected pin's lines are also brought into view. */
 export function useMarks(problems: Problem[], viewport: Viewport, isTyping: boolean): Marks {
   const currentLine = useSnapshot((snapshot) => snapshot.currentLine);
   const haltedLine = useSnapshot((snapshot) => snapshot.halted?.line);
   // At full speed the line jumps about too fast to follow, and nothing may pull the view from a typist.
-  const follows = useSimulation(({ snapshot, slowMotion }) => snapshot.status === "paused" || (slowMotion && !isTyping));
+  const follows = useSimulation(
+    ({ snapshot, slowMotion }) => snapshot.status === "paused" || (slowMotion && !isTyping),
+  );
   const height = useStore(viewport.store, (view) => view.height);
   const pin = useCanvas(({ selection }) => (selection?.kind === "pin" ? selection.ref : null));
   const pinLines = useSnapshot(
-    useShallow(({ linePins }) => (pin ? Object.keys(linePins).map(Number).filter((line) => linePins[line].includes(pin)) : [])),
+    useShallow(({ linePins }) =>
+      pin
+        ? Object.keys(linePins)
+            .map(Number)
+            .filter((line) => linePins[line].includes(pin))
+        : [],
+    ),
   );
 
   useEffect(() => {

@@ -22,6 +22,7 @@ export interface Viewport {
   /** The first and last line to draw, with some to spare. */
   firstLine(view: View): number;
   lastLine(view: View): number;
+  isInView(line: number): boolean;
   /** Brings a line to the middle, unless it is in view already. */
   showLine(line: number): void;
   /** Scrolls as little as it takes. */
@@ -49,11 +50,16 @@ export function useViewport(): Viewport {
       horizontal,
       firstLine: ({ y }) => Math.max(0, blockAt(y) - 1) * BLOCK + 1,
       lastLine: ({ y, height }) => (blockAt(y + height) + 2) * BLOCK,
+      isInView(line) {
+        const { y, height } = store.getState();
+        return topOf(line) >= y && topOf(line + 1) <= y + height;
+      },
       showLine(line) {
         const { y, height } = store.getState();
         const top = topOf(line);
         const margin = Math.min(lineHeight, (height - lineHeight) / 2);
-        if (top < y + margin || top + lineHeight > y + height - margin) scroll("y", top - (height - lineHeight) / 2);
+        if (top < y + margin || top + lineHeight > y + height - margin)
+          scroll("y", top - (height - lineHeight) / 2);
         scroll("x", 0);
       },
       showCaret(line, column) {
@@ -62,7 +68,12 @@ export function useViewport(): Viewport {
         const left = leftOf(column);
         const margin = 3 * columnWidth;
         scroll("y", Math.min(top, Math.max(y, top + lineHeight * 1.5 - height)));
-        scroll("x", left + margin < width && left < x + margin ? 0 : Math.min(left - margin, Math.max(x, left + margin - width)));
+        scroll(
+          "x",
+          left + margin < width && left < x + margin
+            ? 0
+            : Math.min(left - margin, Math.max(x, left + margin - width)),
+        );
       },
     };
   }, [metrics, store]);

@@ -23,18 +23,17 @@ function LessonBar(): ReactNode {
 
 /** Beside the circuit on a wide screen, under it on a tall one. */
 function Panels({ beside }: { beside: boolean }): ReactNode {
-  const { code, serial } = usePanels();
+  const { code, serial, isCodeEnlarged, isTyping } = usePanels();
+  const width = code && isCodeEnlarged ? "w-[64%] max-w-full" : "w-[42%] max-w-2xl";
   if (!code && !serial) return null;
   return (
-    <View
-      className={`border-gray-6 bg-gray-1 ${beside ? "w-[42%] max-w-2xl border-l" : "flex-1 border-t"}`}
-    >
+    <View className={`border-gray-6 bg-gray-1 ${beside ? `${width} border-l` : "flex-1 border-t"}`}>
       {code && (
         <View className="flex-[2]">
           <CodePanel />
         </View>
       )}
-      {serial && (
+      {serial && !isTyping && (
         <View className={`border-gray-6 flex-1 ${code ? "min-h-52 border-t" : "border-t-0"}`}>
           <SerialPanel />
         </View>
@@ -48,6 +47,11 @@ export function WorkbenchScreen(): ReactNode {
   const phone = useFormFactor() === "phone";
   const { width, height } = useWindowDimensions();
   const beside = !phone && (width > height || width >= 1000);
+  const codeWantsRoom = usePanels(
+    (panels) => panels.code && (panels.isCodeEnlarged || panels.isTyping),
+  );
+  const isTyping = usePanels((panels) => panels.isTyping);
+  const hidesCanvas = codeWantsRoom && !beside;
   if (loading) return <View className="bg-gray-2 flex-1" />;
   return (
     <View className="bg-gray-2 flex-1">
@@ -57,9 +61,9 @@ export function WorkbenchScreen(): ReactNode {
         <EditBar />
       </View>
       <View className={`flex-1 ${beside ? "flex-row" : "flex-col"}`}>
-        <View className="flex-1">
+        <View className={hidesCanvas ? (isTyping ? "hidden" : "flex-none") : "flex-1"}>
           <LessonBar />
-          <View className="flex-1 overflow-hidden">
+          <View className={`flex-1 overflow-hidden ${hidesCanvas ? "hidden" : "flex"}`}>
             <Canvas />
           </View>
           <HintBar />
@@ -67,7 +71,7 @@ export function WorkbenchScreen(): ReactNode {
         </View>
         <Panels beside={beside} />
       </View>
-      {phone && (
+      {phone && !isTyping && (
         <View className="border-gray-6 border-t px-2 py-1">
           <RunBar />
         </View>

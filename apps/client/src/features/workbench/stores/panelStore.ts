@@ -6,11 +6,22 @@ export type Panel = "code" | "serial";
 
 const formFactor = (): FormFactor => formFactorOf(Dimensions.get("window").width);
 
-/** Which panels are open. */
-export const usePanels = create<Record<Panel, boolean>>(() => ({
+interface Panels extends Record<Panel, boolean> {
+  isCodeEnlarged: boolean;
+  /** The on-screen keyboard is up for the code. */
+  isTyping: boolean;
+}
+
+/** Which panels are open, and how much room the code has. */
+export const usePanels = create<Panels>(() => ({
+  isCodeEnlarged: false,
+  isTyping: false,
   code: formFactor() !== "phone",
   serial: formFactor() === "desktop",
 }));
+
+export const setCodeEnlarged = (isCodeEnlarged: boolean): void =>
+  usePanels.setState({ isCodeEnlarged });
 
 export function showPanel(panel: Panel, open = true): void {
   // A phone has room for one panel beside the circuit.
