@@ -43,6 +43,10 @@ export function CodeField(props: CodeFieldProps): ReactNode {
   const { gray } = useTheme();
   const input = useRef<TextInput>(null);
   const lastKey = useRef("");
+  const lines = colourLines(text, firstLine, lastLine).map((spans, index) => ({
+    spans,
+    line: firstLine + index,
+  }));
   const area = () => input.current as unknown as HTMLTextAreaElement;
 
   useLayoutEffect(() => {
@@ -69,14 +73,8 @@ export function CodeField(props: CodeFieldProps): ReactNode {
   return (
     <>
       <View aria-hidden className="pointer-events-none absolute inset-0">
-        {colourLines(text, firstLine, lastLine).map((spans, index) => (
-          // biome-ignore lint/suspicious/noArrayIndexKey: the key is the line's number
-          <ColouredLine
-            key={firstLine + index}
-            line={firstLine + index}
-            spans={spans}
-            metrics={metrics}
-          />
+        {lines.map(({ line, spans }) => (
+          <ColouredLine key={line} line={line} spans={spans} metrics={metrics} />
         ))}
       </View>
       <TextInput

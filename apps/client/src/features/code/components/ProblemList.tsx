@@ -60,9 +60,8 @@ export const ProblemList = memo(function ProblemList({
     <KeepsFocus className="border-gray-6 max-h-[48%] border-t">
       <ScrollView keyboardShouldPersistTaps="always">
         {problems.map((problem, index) => (
-          // biome-ignore lint/suspicious/noArrayIndexKey: a line can have the same problem twice
           <ProblemRow
-            key={index}
+            key={JSON.stringify(problem)}
             problem={problem}
             isOpen={index === openIndex}
             onPress={() => onOpen(index)}
