@@ -36,6 +36,20 @@ export async function buildApp(): Promise<void> {
   execSync(`node scripts/expo.mjs export --platform web --output-dir ../../${WEB_FOLDER}`, {
     stdio: ["ignore", process.stderr, process.stderr],
   });
+  const { generateSW } = await import("workbox-build");
+  const { warnings } = await generateSW({
+    globDirectory: WEB_FOLDER,
+    globPatterns: ["**/*"],
+    // The default would skip the fonts, which are exported under a folder named node_modules.
+    globIgnores: ["metadata.json"],
+    swDest: `${WEB_FOLDER}/sw.js`,
+    navigateFallback: "/index.html",
+    maximumFileSizeToCacheInBytes: 16 * 2 ** 20,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    clientsClaim: true,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join("\n"));
   await build({
     entryPoints: ["apps/cli/src/main.ts"],
     outfile: "dist/cli.mjs",

@@ -1,4 +1,4 @@
-import type { Language } from "@uno/content/language";
+import { defineStrings, type Language } from "@uno/content/language";
 
 const DIGIT_BANDS = [
   "black",
@@ -37,3 +37,40 @@ export function formatOhms(ohms: number, language: Language): string {
   const number = String(Number((rounded / scale).toPrecision(3)));
   return `${language === "de" ? number.replace(".", ",") : number} ${prefix}Ω`;
 }
+
+const bandNames = defineStrings("bands", {
+  en: {
+    black: "black",
+    brown: "brown",
+    red: "red",
+    orange: "orange",
+    yellow: "yellow",
+    green: "green",
+    blue: "blue",
+    violet: "violet",
+    grey: "grey",
+    white: "white",
+    gold: "gold",
+    silver: "silver",
+  },
+  de: {
+    black: "schwarz",
+    brown: "braun",
+    red: "rot",
+    orange: "orange",
+    yellow: "gelb",
+    green: "grün",
+    blue: "blau",
+    violet: "violett",
+    grey: "grau",
+    white: "weiß",
+    gold: "gold",
+    silver: "silber",
+  },
+});
+
+/** "red, red, brown, gold". */
+export const describeBands = (ohms: number, language: Language): string =>
+  resistorBands(ohms)
+    .map((band) => bandNames(language)(band))
+    .join(", ");

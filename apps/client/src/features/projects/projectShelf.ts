@@ -63,9 +63,9 @@ export function createProjectShelf({ archive, shapeOf, onConflict }: Options): P
       unsaved.delete(id);
       const copy = onConflict(project);
       save(copy);
-      // At once, since the page may be closing.
+      // The pointer to the copy follows at once, since the page may be closing.
       archive.saveNow();
-      return;
+      return write(copy.id);
     }
     const text = encodeRecord(toRecord(project));
     await store.set(PREFIX + id, text);

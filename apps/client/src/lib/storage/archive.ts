@@ -43,6 +43,7 @@ function parseJson(text: string): unknown {
 export function createArchive(store: Store, report: (trouble: Trouble) => void): Archive {
   const status = createStore(() => ({ failing: false }));
   const due = new Map<string, () => Promise<void>>();
+  const newerKeys = new Set<string>();
   let timer: ReturnType<typeof setTimeout> | undefined;
   let saving = Promise.resolve();
 
@@ -51,7 +52,8 @@ export function createArchive(store: Store, report: (trouble: Trouble) => void):
     if (text === null) return { state: "missing" };
     const json = parseJson(text);
     if (newerRecord.safeParse(json).success) {
-      report("newer");
+      if (!newerKeys.has(key)) report("newer");
+      newerKeys.add(key);
       return { state: "newer" };
     }
     const parsed = schema.safeParse(json);

@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { NoticeHost } from "@/components/NoticeHost";
+import { useOfflineCopy } from "@/features/navigation/hooks/useOfflineCopy";
 import { useSavedWork } from "@/features/navigation/hooks/useSavedWork";
 import { FONT_NAMES } from "@/lib/theme/fonts";
 import { useLanguage } from "@/lib/useStrings";
@@ -24,6 +25,7 @@ export function AppFrame(): ReactNode {
   const ready = useSavedWork() && (WEB || fontsLoaded || fontError !== null);
   const { top, left, right } = useSafeAreaInsets();
   const language = useLanguage();
+  useOfflineCopy();
 
   useEffect(() => {
     if (WEB) document.documentElement.lang = language;
