@@ -9,7 +9,9 @@ test.use({ serviceWorkers: "allow", baseURL: `http://127.0.0.1:${port}` });
 test.skip(({ hasTouch }) => hasTouch, "installing is for the desktop");
 
 function startBin(folder, ...args) {
-  return spawn(process.execPath, [`${folder}/cli.mjs`, ...args], { env: { ...process.env, BROWSER: "none" } });
+  return spawn(process.execPath, [`${folder}/cli.mjs`, ...args], {
+    env: { ...process.env, BROWSER: "none" },
+  });
 }
 
 async function serve(folder) {
@@ -18,7 +20,10 @@ async function serve(folder) {
   return async () => server.kill() && (await once(server, "exit"));
 }
 
-test("the app installs, runs with the server stopped, and updates without losing work", async ({ app, page }, info) => {
+test("the app installs, runs with the server stopped, and updates without losing work", async ({
+  app,
+  page,
+}, info) => {
   const folder = info.outputPath("dist");
   cpSync("dist", folder, { recursive: true });
   let stop = await serve(folder);

@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { ProjectSheet } from "@/features/projects/components/ProjectSheet";
+import { RealBuildSheet } from "@/features/projects/components/RealBuildSheet";
 import { useProject } from "@/features/projects/stores/projectStore";
 import { projectStrings } from "@/features/projects/strings";
 import { archive } from "@/lib/storage/deviceArchive";
@@ -15,7 +16,8 @@ import { useStrings } from "@/lib/useStrings";
 /** Names the open project, says when it is not saved, and opens the list. */
 export function ProjectButton(): ReactNode {
   const t = useStrings(projectStrings);
-  const [open, setOpen] = useState(false);
+  const [sheet, setSheet] = useState<"projects" | "build">();
+  const close = (): void => setSheet(undefined);
   const name = useProject(({ project }) => project.name) || t("untitled");
   const failing = useStore(archive.status, (status) => status.failing);
   const phone = useFormFactor() === "phone";
@@ -24,7 +26,7 @@ export function ProjectButton(): ReactNode {
     <>
       <Pressable
         role="button"
-        onPress={() => setOpen(true)}
+        onPress={() => setSheet("projects")}
         className={`hover:bg-gray-3 active:bg-gray-5 min-h-12 shrink items-center rounded-lg px-2 ${phone ? "justify-center gap-0.5" : "flex-row gap-2"}`}
       >
         <Icon glyph={failing ? WarningIcon : FolderOpenIcon} tone={failing ? "error" : "normal"} />
@@ -39,7 +41,8 @@ export function ProjectButton(): ReactNode {
           </Text>
         </View>
       </Pressable>
-      {open && <ProjectSheet onClose={() => setOpen(false)} />}
+      {sheet === "projects" && <ProjectSheet onClose={close} onBuild={() => setSheet("build")} />}
+      {sheet === "build" && <RealBuildSheet onClose={close} />}
     </>
   );
 }

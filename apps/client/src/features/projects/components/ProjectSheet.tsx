@@ -1,4 +1,6 @@
+import { realBuildStrings } from "@uno/content/real-build/strings";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
+import { HammerIcon } from "phosphor-react-native/src/icons/Hammer";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { type ReactNode, useEffect, useState } from "react";
@@ -81,8 +83,15 @@ function ProjectEntry({
   );
 }
 
-export function ProjectSheet({ onClose }: { onClose: () => void }): ReactNode {
+export function ProjectSheet({
+  onClose,
+  onBuild,
+}: {
+  onClose: () => void;
+  onBuild: () => void;
+}): ReactNode {
   const t = useStrings(projectStrings);
+  const build = useStrings(realBuildStrings)("title");
   const open = useProject(({ project }) => project);
   const [projects, setProjects] = useState<Project[]>();
   const [deleted, setDeleted] = useState<string[]>([]);
@@ -131,6 +140,7 @@ export function ProjectSheet({ onClose }: { onClose: () => void }): ReactNode {
               autoCapitalize="sentences"
               onChangeText={projectActions.rename}
             />
+            <Button label={build} icon={HammerIcon} onPress={onBuild} />
             <Text variant="heading">{t("saved")}</Text>
           </View>
         }
