@@ -40,7 +40,6 @@ export async function buildApp(): Promise<void> {
   const { warnings } = await generateSW({
     globDirectory: WEB_FOLDER,
     globPatterns: ["**/*"],
-    // The default would skip the fonts, which are exported under a folder named node_modules.
     globIgnores: ["metadata.json"],
     swDest: `${WEB_FOLDER}/sw.js`,
     navigateFallback: "/index.html",
