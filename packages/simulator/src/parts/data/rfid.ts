@@ -18,7 +18,6 @@ export interface RfidState {
   /** The reader expects encrypted talk, and so cannot hear a new card. */
   encrypted: boolean;
   antennaOn: boolean;
-  trouble: "rfid-no-spi" | "rfid-no-init" | null;
 }
 
 export interface RfidView {
@@ -30,6 +29,11 @@ export interface RfidView {
 export function cardInField(part: Part<RfidState>): MifareCard | null {
   const { cards, presented, leavesAt } = part.state;
   return part.control(PRESENT[presented]) === 1 || part.now < leavesAt ? cards[presented] : null;
+}
+
+/** The hand stays a little longer, as it does while a card is being read. */
+export function keepCard(part: Part<RfidState>): void {
+  part.state.leavesAt = part.now + LINGER_MICROS;
 }
 
 /** An RC522 module with the card and key fob that it is sold with. */
@@ -60,13 +64,12 @@ export const rfid = definePart<RfidState, RfidView>({
       openSector: null,
       encrypted: false,
       antennaOn: false,
-      trouble: null,
     }),
     onControl(part, id) {
       if (part.control(id) === 0) return;
+      keepCard(part);
       Object.assign(part.state, {
         presented: PRESENT.indexOf(id),
-        leavesAt: part.now + LINGER_MICROS,
         phase: "idle",
         openSector: null,
       });
@@ -75,6 +78,5 @@ export const rfid = definePart<RfidState, RfidView>({
       powered: part.powered,
       card: cardInField(part) ? part.state.presented : null,
     }),
-    hints: ({ state }) => (state.trouble ? [{ code: state.trouble, pins: ["SDA"] }] : []),
   },
 });

@@ -58,8 +58,8 @@ export const shiftRegister = definePart<ShiftRegisterState, ShiftRegisterView>({
     view: ({ state }) => ({ outputs: state.enabled ? state.latched : null }),
     hints(part) {
       const needs = [
-        { pin: "OE", level: 0, code: "shift-register-disabled" },
-        { pin: "MR", level: 1, code: "shift-register-reset" },
+        { pin: "OE", level: 0, code: "shiftRegisterDisabled" },
+        { pin: "MR", level: 1, code: "shiftRegisterReset" },
       ];
       return needs
         .filter(

@@ -175,5 +175,5 @@ export function lcdHints({ text }: Hd44780) {
   const garbled = text.some(
     (code, at) => (code === 0xc2 || code === 0xc3) && text[at + 1] >> 6 === 2,
   );
-  return garbled ? [{ code: "lcd-special-letter", pins: [] }] : [];
+  return garbled ? [{ code: "lcdSpecialLetter", pins: [] }] : [];
 }

@@ -9,21 +9,18 @@ import {
   writeData,
 } from "@uno/simulator/parts/displays/hd44780";
 import {
-  addressHints,
   I2C_PULLUPS,
   type I2cDevice,
-  type I2cState,
 } from "@uno/simulator/parts/displays/i2c";
 import { LCD_SIZE, type LcdView } from "@uno/simulator/parts/displays/lcd";
 import { GND, moduleSupply, VCC } from "@uno/simulator/parts/module";
 import { pinRow } from "@uno/simulator/parts/pins";
 
-const ADDRESS = 0x27;
 
 /** What the backpack's port pins are wired to. The upper four carry data. */
 export const PORT = { registerSelect: 0x01, enable: 0x04, backlight: 0x08 };
 
-interface BackpackState extends I2cState {
+interface BackpackState {
   chip: Hd44780;
   port: number;
   /** The first half of a byte, while the second is awaited. */
@@ -43,15 +40,13 @@ export const lcdI2c = definePart<BackpackState, LcdView>({
       chip: createHd44780(),
       port: PORT.backlight,
       upperHalf: null,
-      addressed: false,
-      calledAs: null,
     }),
     view: ({ powered, state, now }) => ({
       ...(powered ? pictureOf(state.chip, now) : BLANK_PICTURE),
       contrast: Number(powered),
       backlight: powered && state.port & PORT.backlight ? 1 : 0,
     }),
-    hints: ({ state }) => [...addressHints(state, ADDRESS), ...lcdHints(state.chip)],
+    hints: ({ state }) => lcdHints(state.chip),
   },
 });
 
@@ -73,7 +68,7 @@ function setPort(state: BackpackState, port: number): void {
 
 export const LCD_BACKPACK: I2cDevice<BackpackState> = {
   definition: lcdI2c,
-  address: ADDRESS,
+  address: 0x27,
   receive({ state }, bytes) {
     for (let index = 0; index < bytes.length; index++) setPort(state, bytes.charCodeAt(index));
   },

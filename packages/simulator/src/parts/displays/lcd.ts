@@ -63,8 +63,8 @@ export const lcd = definePart<Hd44780, LcdView>({
       const reading = part.level("RW") !== 0 && part.boardPin("RW") === null;
       const faded = contrastOf(part) === 0 && part.boardPin("V0") === null;
       return [
-        ...(reading ? [{ code: "lcd-read-mode", pins: ["RW"] }] : []),
-        ...(faded ? [{ code: "lcd-contrast", pins: ["V0"] }] : []),
+        ...(reading ? [{ code: "lcdReadMode", pins: ["RW"] }] : []),
+        ...(faded ? [{ code: "lcdContrast", pins: ["V0"] }] : []),
         ...lcdHints(part.state),
       ];
     },

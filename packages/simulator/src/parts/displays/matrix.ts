@@ -86,7 +86,7 @@ export const matrix = definePart<Max7219, MatrixView>({
     }),
     hints: ({ state }) =>
       !state.everAwake && state.registers.slice(1, 9).some((row) => row !== 0)
-        ? [{ code: "matrix-asleep", pins: ["DIN"] }]
+        ? [{ code: "matrixAsleep", pins: ["DIN"] }]
         : [],
   },
 });

@@ -1,9 +1,7 @@
 import { definePart } from "@uno/simulator/parts/definition";
 import {
-  addressHints,
   I2C_PULLUPS,
   type I2cDevice,
-  type I2cState,
 } from "@uno/simulator/parts/displays/i2c";
 import {
   createSsd1306,
@@ -15,11 +13,10 @@ import {
 import { GND, moduleSupply, VCC } from "@uno/simulator/parts/module";
 import { pinRow } from "@uno/simulator/parts/pins";
 
-const ADDRESS = 0x3c;
 /** In a transmission's first byte: pixels follow, not commands. */
 export const PIXEL_DATA = 0x40;
 
-interface OledState extends I2cState {
+interface OledState {
   chip: Ssd1306;
   /** What the library has printed into the picture, for those who cannot see it. */
   text: string;
@@ -48,8 +45,6 @@ export const oled = definePart<OledState, OledView>({
       chip: createSsd1306(),
       text: "",
       rows: [],
-      addressed: false,
-      calledAs: null,
     }),
     view({ state, now }) {
       const { chip } = state;
@@ -57,13 +52,12 @@ export const oled = definePart<OledState, OledView>({
       if (state.rows.length === 0 || chip.scroll.since !== null) state.rows = pixelRows(chip, now);
       return { rows: state.rows, text: state.text, brightness: 0.4 + (0.6 * chip.contrast) / 0xff };
     },
-    hints: ({ state }) => addressHints(state, ADDRESS),
   },
 });
 
 export const OLED_CONTROLLER: I2cDevice<OledState> = {
   definition: oled,
-  address: ADDRESS,
+  address: 0x3c,
   receive({ state, now }, bytes) {
     const pixels = bytes.charCodeAt(0) & PIXEL_DATA;
     for (let index = 1; index < bytes.length; index++) {

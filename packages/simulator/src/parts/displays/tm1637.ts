@@ -5,8 +5,6 @@ interface Tm1637State {
   segments: number[];
   on: boolean;
   level: number;
-  /** The sketch has sent digits without ever choosing a brightness. */
-  leftDark: boolean;
 }
 
 export interface Tm1637View {
@@ -23,12 +21,11 @@ export const tm1637 = definePart<Tm1637State, Tm1637View>({
   model: {
     supply: moduleSupply(3, 30),
     elements: ["CLK", "DIO"].map((to) => ({ kind: "resistor", from: "VCC", to, ohm: 10_000 })),
-    initialState: () => ({ segments: [0, 0, 0, 0], on: false, level: 0, leftDark: false }),
+    initialState: () => ({ segments: [0, 0, 0, 0], on: false, level: 0 }),
     view: ({ state }) => ({
       segments: state.segments.map((digit) => (state.on ? digit & 0x7f : 0)),
       colon: state.on && state.segments[1] >= 0x80,
       brightness: (state.level + 1) / 8,
     }),
-    hints: ({ state }) => (state.leftDark ? [{ code: "tm1637-dark", pins: ["DIO"] }] : []),
   },
 });

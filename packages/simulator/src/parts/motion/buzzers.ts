@@ -31,7 +31,7 @@ export const activeBuzzer = definePart<undefined, BuzzerView>({
     view: (part) => ({ pitch: part.amps("body") > SOUNDING_AMPS ? OWN_HERTZ : 0 }),
     hints: (part) =>
       part.amps("body") < -SOUNDING_AMPS
-        ? [{ code: "buzzer-reversed", pins: ["PLUS", "MINUS"] }]
+        ? [{ code: "buzzerReversed", pins: ["PLUS", "MINUS"] }]
         : [],
   },
 });

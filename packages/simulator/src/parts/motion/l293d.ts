@@ -42,13 +42,13 @@ export const l293d = definePart({
       const unset = (enable: string, inputs: string[]): boolean =>
         part.level(enable) === null && inputs.some((pin) => part.boardPin(pin) !== null);
       return [
-        ...(part.volts("VM") ? [] : [{ code: "driver-no-motor-supply", pins: ["VM"] }]),
+        ...(part.volts("VM") ? [] : [{ code: "driverNoMotorSupply", pins: ["VM"] }]),
         ...[
           ["EN1", "IN1", "IN2"],
           ["EN2", "IN3", "IN4"],
         ]
           .filter(([enable, ...inputs]) => part.boardPin(enable) === null && unset(enable, inputs))
-          .map(([pin]) => ({ code: "driver-not-enabled", values: { pin }, pins: [pin] })),
+          .map(([pin]) => ({ code: "driverNotEnabled", values: { pin }, pins: [pin] })),
       ];
     },
   },

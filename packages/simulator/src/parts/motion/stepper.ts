@@ -17,7 +17,7 @@ interface StepperState {
   settling: boolean;
   /** Steps in a row that the rotor could not follow. */
   missed: number;
-  trouble: "stepper-order" | "stepper-too-fast" | null;
+  trouble: "stepperOrder" | "stepperTooFast" | null;
 }
 
 export interface StepperView {
@@ -48,7 +48,7 @@ function follow(state: StepperState, field: number, now: number): void {
     state.halfSteps += turn;
     state.missed = 0;
   } else if (++state.missed > 2) {
-    state.trouble = opposite ? "stepper-order" : "stepper-too-fast";
+    state.trouble = opposite ? "stepperOrder" : "stepperTooFast";
   }
 }
 
