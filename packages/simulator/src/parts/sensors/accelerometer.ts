@@ -1,7 +1,7 @@
 import type { Element } from "@uno/circuit/element";
 import { definePart, type Part } from "@uno/simulator/parts/definition";
 import { GND, moduleShape, moduleSupply, VCC } from "@uno/simulator/parts/module";
-import { sensed } from "@uno/simulator/parts/sensors/sensed";
+import { sensed, sliders } from "@uno/simulator/parts/sensors/sensed";
 
 const ZERO_VOLTS = 1.65;
 const VOLTS_PER_G = 0.33;
@@ -26,7 +26,7 @@ const axis = (pin: string, share: (x: number, y: number) => number): Element<Par
 export const accelerometer = definePart<undefined, AccelerometerView>({
   id: "accelerometer",
   shape: moduleShape(60, 90, [VCC, ["X", "analog"], ["Y", "analog"], ["Z", "analog"], GND]),
-  controls: [sensed("tiltX", [-90, 90], 0, "°"), sensed("tiltY", [-90, 90], 0, "°")],
+  ...sliders(sensed("tiltX", [-90, 90], 0, "°"), sensed("tiltY", [-90, 90], 0, "°")),
   model: {
     supply: moduleSupply(3, 0.4),
     elements: [

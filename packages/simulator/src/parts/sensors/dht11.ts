@@ -1,6 +1,6 @@
 import { definePart } from "@uno/simulator/parts/definition";
 import { GND, moduleShape, moduleSupply, VCC } from "@uno/simulator/parts/module";
-import { sensed } from "@uno/simulator/parts/sensors/sensed";
+import { sensed, sliders } from "@uno/simulator/parts/sensors/sensed";
 
 export interface Dht11View {
   temperature: number;
@@ -12,7 +12,7 @@ export interface Dht11View {
 export const dht11 = definePart<undefined, Dht11View>({
   id: "dht11",
   shape: moduleShape(60, 100, [VCC, ["DATA", "digital"], GND]),
-  controls: [sensed("temperature", [0, 50], 22, "°C"), sensed("humidity", [20, 90], 45, "%")],
+  ...sliders(sensed("temperature", [0, 50], 22, "°C"), sensed("humidity", [20, 90], 45, "%")),
   model: {
     supply: moduleSupply(3, 1),
     elements: [{ kind: "resistor", from: "VCC", to: "DATA", ohm: 10_000 }],

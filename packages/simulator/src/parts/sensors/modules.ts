@@ -2,7 +2,7 @@ import type { Element } from "@uno/circuit/element";
 import type { PartShape } from "@uno/circuit/shape";
 import { type Control, definePart, type Part } from "@uno/simulator/parts/definition";
 import { GND, moduleShape, moduleSupply, VCC } from "@uno/simulator/parts/module";
-import { type SensorView, sensed } from "@uno/simulator/parts/sensors/sensed";
+import { type SensorView, sensed, sliders } from "@uno/simulator/parts/sensors/sensed";
 
 export interface SensorModuleView extends SensorView {
   powered: boolean;
@@ -35,7 +35,7 @@ function sensorModule({ id, shape, control, analog, digital }: SensorModule) {
   return definePart<undefined, SensorModuleView>({
     id,
     shape,
-    controls: [control],
+    ...sliders(control),
     model: {
       elements,
       // Little enough that a pin can power it, as sketches do to spare the probes.

@@ -1,7 +1,7 @@
 import type { PartShape } from "@uno/circuit/shape";
 import { type Control, definePart } from "@uno/simulator/parts/definition";
 import { moduleShape } from "@uno/simulator/parts/module";
-import { type SensorView, sensed } from "@uno/simulator/parts/sensors/sensed";
+import { type SensorView, sensed, sliders } from "@uno/simulator/parts/sensors/sensed";
 
 const KELVIN = 273.15;
 
@@ -26,7 +26,7 @@ function resistiveSensor(
   return definePart<undefined, SensorView>({
     id,
     shape: twoLegs(height),
-    controls: [control],
+    ...sliders(control),
     model: {
       elements: [
         { kind: "resistor", from: "1", to: "2", ohm: (part) => ohmAt(part.control(control.id)) },

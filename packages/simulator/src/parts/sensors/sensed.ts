@@ -14,3 +14,9 @@ export const sensed = (
   unit: string,
   step = 1,
 ): Control => ({ id, kind: "slider", min, max, step, initial, unit, saved: true });
+
+/** Sliders, with their starting places as default settings so that a drawing always has a value. */
+export const sliders = (...controls: Control[]) => ({
+  controls,
+  defaultProps: Object.fromEntries(controls.map(({ id, initial }) => [id, initial])),
+});

@@ -1,11 +1,11 @@
 import { definePart } from "@uno/simulator/parts/definition";
 import { GND, moduleShape, moduleSupply, VCC } from "@uno/simulator/parts/module";
-import { type SensorView, sensed } from "@uno/simulator/parts/sensors/sensed";
+import { type SensorView, sensed, sliders } from "@uno/simulator/parts/sensors/sensed";
 
 export const tmp36 = definePart<undefined, SensorView>({
   id: "tmp36",
   shape: moduleShape(40, 50, [VCC, ["OUT", "analog"], GND]),
-  controls: [sensed("temperature", [-40, 125], 22, "°C")],
+  ...sliders(sensed("temperature", [-40, 125], 22, "°C")),
   model: {
     supply: moduleSupply(2.7, 0.05),
     elements: [

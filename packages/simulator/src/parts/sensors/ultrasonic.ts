@@ -1,6 +1,6 @@
 import { definePart } from "@uno/simulator/parts/definition";
 import { GND, moduleShape, moduleSupply, VCC } from "@uno/simulator/parts/module";
-import { type SensorView, sensed } from "@uno/simulator/parts/sensors/sensed";
+import { type SensorView, sensed, sliders } from "@uno/simulator/parts/sensors/sensed";
 
 /** There and back at 343 m/s. */
 const MICROS_PER_CM = 2 / 0.0343;
@@ -14,7 +14,7 @@ interface UltrasonicState {
 export const ultrasonic = definePart<UltrasonicState, SensorView>({
   id: "ultrasonic",
   shape: moduleShape(150, 80, [VCC, ["TRIG", "digital"], ["ECHO", "digital"], GND]),
-  controls: [sensed("distance", [2, 400], 50, "cm")],
+  ...sliders(sensed("distance", [2, 400], 50, "cm")),
   model: {
     supply: moduleSupply(4.2, 15),
     elements: [
