@@ -33,7 +33,9 @@ export const adafruitSsd1306: Library = {
 #define SSD1306_SWITCHCAPVCC 0x02
 #define SSD1306_LCDWIDTH 128
 #define SSD1306_LCDHEIGHT 32
-${Object.entries(COMMANDS).map(([name, code]) => `#define SSD1306_${name} ${code}`).join("\n")}
+${Object.entries(COMMANDS)
+  .map(([name, code]) => `#define SSD1306_${name} ${code}`)
+  .join("\n")}
 
 void __oledCanvas(uint8_t *buffer, uint8_t width, uint8_t height);
 void __oledCommand(uint8_t address, uint8_t value);
@@ -110,7 +112,8 @@ public:
       const { buffer, width, height, text } = canvasOf(call);
       const pixels = call.memory.readBytes(buffer, buffer ? width * Math.ceil(height / 8) : 0);
       const bytes = String.fromCharCode(PIXEL_DATA) + pixels;
-      for (const { state } of transmitTo(call, OLED_CONTROLLER, address, bytes)) state.text = text.trim();
+      for (const { state } of transmitTo(call, OLED_CONTROLLER, address, bytes))
+        state.text = text.trim();
       spend(call, bytes.length * BYTE_MICROS);
     },
     "Adafruit_SSD1306::getPixel"(call, _self, x, y) {

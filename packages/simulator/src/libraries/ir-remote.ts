@@ -2,7 +2,12 @@ import { IO_REFS } from "@uno/circuit/uno";
 import { type Call, cyclesAt, microsOf } from "@uno/simulator/board/board";
 import { NEVER, NO_PIN } from "@uno/simulator/board/chip-state";
 import { Wave } from "@uno/simulator/board/signals";
-import { type Library, libraryState, raiseHint, wiredParts } from "@uno/simulator/libraries/library";
+import {
+  type Library,
+  libraryState,
+  raiseHint,
+  wiredParts,
+} from "@uno/simulator/libraries/library";
 import { irReceiver } from "@uno/simulator/parts/data/ir-receiver";
 import { necBits, necTimings, REMOTE_KEYS, REPEAT_MICROS } from "@uno/simulator/parts/data/remote";
 
@@ -11,7 +16,8 @@ const REPEAT = 0x100;
 /** The pins whose PWM runs on the timer that the library takes. */
 const TIMER_PINS = [3, 11];
 
-const PROTOCOLS = "UNKNOWN PULSE_WIDTH PULSE_DISTANCE APPLE DENON JVC LG NEC NEC2 ONKYO PANASONIC KASEIKYO RC5 RC6 SAMSUNG SHARP SONY WHYNTER";
+const PROTOCOLS =
+  "UNKNOWN PULSE_WIDTH PULSE_DISTANCE APPLE DENON JVC LG NEC NEC2 ONKYO PANASONIC KASEIKYO RC5 RC6 SAMSUNG SHARP SONY WHYNTER";
 
 const HEADER = `
 #define VERSION_IRREMOTE "4.7.1"
@@ -147,7 +153,8 @@ const listening = (call: Call): { since: number } =>
 function warnOfSharedTimer(call: Call): void {
   const { tonePin, waves } = call.host.chip;
   const pin = tonePin === NO_PIN ? TIMER_PINS.find((each) => waves[each] & Wave.Pwm) : tonePin;
-  if (pin !== undefined) raiseHint(call, { code: "irSharesTimer", values: { pin }, pins: [IO_REFS[pin]] });
+  if (pin !== undefined)
+    raiseHint(call, { code: "irSharesTimer", values: { pin }, pins: [IO_REFS[pin]] });
 }
 
 export const irRemote: Library = {
@@ -169,6 +176,7 @@ export const irRemote: Library = {
       return NOTHING;
     },
     __necBits: (_call, command) => necBits(command),
-    __necTiming: (_call, command, repeat, index) => Math.round(necTimings(command, repeat !== 0)[index] ?? 0),
+    __necTiming: (_call, command, repeat, index) =>
+      Math.round(necTimings(command, repeat !== 0)[index] ?? 0),
   },
 };

@@ -1,3 +1,13 @@
+import { adafruitGfx } from "@uno/simulator/libraries/gfx/adafruit-gfx";
+import { adafruitSsd1306 } from "@uno/simulator/libraries/adafruit-ssd1306";
+import { dhtLibrary } from "@uno/simulator/libraries/dht";
+import { irRemote } from "@uno/simulator/libraries/ir-remote";
+import { ledControl } from "@uno/simulator/libraries/led-control";
+import { liquidCrystal } from "@uno/simulator/libraries/liquid-crystal";
+import { mfrc522 } from "@uno/simulator/libraries/mfrc522/mfrc522";
+import { servoLibrary } from "@uno/simulator/libraries/servo";
+import { stepperLibrary } from "@uno/simulator/libraries/stepper";
+import { tm1637Display } from "@uno/simulator/libraries/tm1637-display";
 import { arduino } from "@uno/simulator/core/arduino";
 import { eeprom } from "@uno/simulator/libraries/eeprom";
 import type { Library } from "@uno/simulator/libraries/library";
@@ -14,4 +24,14 @@ export const LIBRARIES: Library[] = [
   spi,
   wire,
   // For parts
+  adafruitGfx,
+  adafruitSsd1306,
+  dhtLibrary,
+  irRemote,
+  ledControl,
+  liquidCrystal,
+  mfrc522,
+  servoLibrary,
+  stepperLibrary,
+  tm1637Display,
 ];

@@ -15,8 +15,13 @@ const BYTE_MICROS = 90;
 const hex = (address: number): string => `0x${address.toString(16).toUpperCase()}`;
 
 /** Sends bytes that are meant for this kind of part, and returns the parts that took them. */
-export function transmitTo<State>(call: Call, device: I2cDevice<State>, address: number, bytes: string): Part<State>[] {
-  const parts = wiredParts(call, device.definition, BUS);
+export function transmitTo<State>(
+  call: Call,
+  device: I2cDevice<State>,
+  address: number,
+  bytes: string,
+): Part<State>[] {
+  const parts = wiredParts(call, device.definition, BUS) as Part<State>[];
   if (address === device.address) {
     for (const part of parts) device.receive(part, bytes);
     return parts;

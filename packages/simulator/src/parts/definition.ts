@@ -100,8 +100,8 @@ export interface PartDefinition<State = unknown, View extends object = object> {
 /** Checks a definition against its own state and view, and lets it join a list of any parts. */
 export function definePart<State = undefined, View extends object = object>(
   definition: PartDefinition<State, View>,
-): PartDefinition<State, View> & PartDefinition {
-  return definition as PartDefinition<State, View> & PartDefinition;
+): PartDefinition & PartDefinition<State, View> {
+  return definition as PartDefinition & PartDefinition<State, View>;
 }
 
 /** The lowest and highest value of any kind of control. */

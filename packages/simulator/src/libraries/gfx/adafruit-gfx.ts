@@ -1,12 +1,35 @@
 import type { Board, Call } from "@uno/simulator/board/board";
-import { brushOf, type Canvas, canvasOf, visibleHeight, visibleWidth } from "@uno/simulator/libraries/gfx/canvas";
-import { type Brush, box, ellipse, fill, line, outline, triangle, triangleEdges } from "@uno/simulator/libraries/gfx/shapes";
-import { drawCharacter, noteText, printCharacter, textBounds } from "@uno/simulator/libraries/gfx/text";
+import {
+  brushOf,
+  type Canvas,
+  canvasOf,
+  visibleHeight,
+  visibleWidth,
+} from "@uno/simulator/libraries/gfx/canvas";
+import {
+  type Brush,
+  box,
+  ellipse,
+  fill,
+  line,
+  outline,
+  triangle,
+  triangleEdges,
+} from "@uno/simulator/libraries/gfx/shapes";
+import {
+  drawCharacter,
+  noteText,
+  printCharacter,
+  textBounds,
+} from "@uno/simulator/libraries/gfx/text";
 import type { Library } from "@uno/simulator/libraries/library";
 import type { Native, Natives } from "@uno/sketch/machine/native";
 
 /** Each takes these whole numbers and then a colour. */
-const SHAPES: Record<string, [parameters: string, draw: (brush: Brush, ...values: number[]) => void]> = {
+const SHAPES: Record<
+  string,
+  [parameters: string, draw: (brush: Brush, ...values: number[]) => void]
+> = {
   drawPixel: ["x y", (brush, x, y) => brush(x, y, 1, 1)],
   drawFastHLine: ["x y w", (brush, x, y, w) => brush(x, y, w, 1)],
   drawFastVLine: ["x y h", (brush, x, y, h) => brush(x, y, 1, h)],
@@ -91,12 +114,19 @@ const reading =
   (call) =>
     read(canvasOf(call));
 
-function drawBitmap(call: Call, ...[, x, y, bytes, width, height, ink, paper, lowBitLeft]: number[]): void {
+function drawBitmap(
+  call: Call,
+  ...[, x, y, bytes, width, height, ink, paper, lowBitLeft]: number[]
+): void {
   const brushes = [paper > 2 ? null : brushOf(call, paper), brushOf(call, ink)];
   const rowBytes = Math.ceil(width / 8);
   const canvas = canvasOf(call);
   for (let row = Math.max(0, -y); row < Math.min(height, visibleHeight(canvas) - y); row++) {
-    for (let column = Math.max(0, -x); column < Math.min(width, visibleWidth(canvas) - x); column++) {
+    for (
+      let column = Math.max(0, -x);
+      column < Math.min(width, visibleWidth(canvas) - x);
+      column++
+    ) {
       const byte = call.memory.readByte(bytes + row * rowBytes + (column >> 3));
       const bit = lowBitLeft ? column & 7 : 7 - (column & 7);
       call.cycles += 20;

@@ -28,26 +28,49 @@ export interface Canvas {
 }
 
 const freshCanvas = (): Canvas => ({
-  buffer: 0, width: 0, height: 0, rotation: 0, cursorX: 0, cursorY: 0, scaleX: 1, scaleY: 1,
-  ink: 0xffff, paper: 0xffff, wraps: true, cp437: false, text: "",
+  buffer: 0,
+  width: 0,
+  height: 0,
+  rotation: 0,
+  cursorX: 0,
+  cursorY: 0,
+  scaleX: 1,
+  scaleY: 1,
+  ink: 0xffff,
+  paper: 0xffff,
+  wraps: true,
+  cp437: false,
+  text: "",
 });
 
 // One screen's pixels take half of the Uno's memory, so a sketch has a single canvas.
 export const canvasOf = (call: Call): Canvas => libraryState(call, "Adafruit_GFX", freshCanvas);
 
-export const visibleWidth = ({ rotation, width, height }: Canvas): number => (rotation & 1 ? height : width);
-export const visibleHeight = ({ rotation, width, height }: Canvas): number => (rotation & 1 ? width : height);
+export const visibleWidth = ({ rotation, width, height }: Canvas): number =>
+  rotation & 1 ? height : width;
+export const visibleHeight = ({ rotation, width, height }: Canvas): number =>
+  rotation & 1 ? width : height;
 
 type Block = [x: number, y: number, width: number, height: number];
 
-function unrotated({ rotation, width, height }: Canvas, x: number, y: number, w: number, h: number): Block {
+function unrotated(
+  { rotation, width, height }: Canvas,
+  x: number,
+  y: number,
+  w: number,
+  h: number,
+): Block {
   if (rotation === 0) return [x, y, w, h];
   if (rotation === 1) return [width - y - h, x, h, w];
   return rotation === 2 ? [width - x - w, height - y - h, w, h] : [y, height - x - w, h, w];
 }
 
 /** Calls `visit` with the address of each byte that a block touches, and the bits that it covers. */
-export function eachByte(canvas: Canvas, block: Block, visit: (address: number, mask: number) => void): void {
+export function eachByte(
+  canvas: Canvas,
+  block: Block,
+  visit: (address: number, mask: number) => void,
+): void {
   if (canvas.buffer === 0) return;
   const [x, y, width, height] = unrotated(canvas, ...block);
   const right = Math.min(canvas.width, x + width);

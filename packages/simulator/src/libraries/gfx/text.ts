@@ -1,7 +1,12 @@
 import type { Call } from "@uno/simulator/board/board";
 import { brushOf, type Canvas, canvasOf, visibleWidth } from "@uno/simulator/libraries/gfx/canvas";
 import { raiseHint } from "@uno/simulator/libraries/library";
-import { characterTable, GLYPH_HEIGHT, GLYPH_WIDTH, glyphRows } from "@uno/simulator/parts/displays/dot-font";
+import {
+  characterTable,
+  GLYPH_HEIGHT,
+  GLYPH_WIDTH,
+  glyphRows,
+} from "@uno/simulator/parts/displays/dot-font";
 
 const CELL_WIDTH = GLYPH_WIDTH + 1;
 const [NEWLINE, RETURN] = [10, 13];
@@ -9,8 +14,29 @@ const [NEWLINE, RETURN] = [10, 13];
 const TEXT_KEPT = 168;
 
 const cp437Character = characterTable({
-  0: " ", 1: "☺", 3: "♥", 24: "↑", 25: "↓", 26: "→", 27: "←", 129: "ü", 132: "ä", 142: "Ä", 148: "ö", 153: "Ö", 154: "Ü",
-  219: "█", 225: "ß", 227: "π", 230: "µ", 234: "Ω", 241: "±", 246: "÷", 248: "°", 250: "·", 253: "²",
+  0: " ",
+  1: "☺",
+  3: "♥",
+  24: "↑",
+  25: "↓",
+  26: "→",
+  27: "←",
+  129: "ü",
+  132: "ä",
+  142: "Ä",
+  148: "ö",
+  153: "Ö",
+  154: "Ü",
+  219: "█",
+  225: "ß",
+  227: "π",
+  230: "µ",
+  234: "Ω",
+  241: "±",
+  246: "÷",
+  248: "°",
+  250: "·",
+  253: "²",
 });
 
 /** Without cp437(), the real library's upper characters are off by one. */
@@ -46,7 +72,8 @@ function advance(canvas: Canvas, code: number, place: () => void): void {
 }
 
 export function noteText(canvas: Canvas, text: string): void {
-  if (text !== " " || !canvas.text.endsWith(" ")) canvas.text = (canvas.text + text).slice(-TEXT_KEPT);
+  if (text !== " " || !canvas.text.endsWith(" "))
+    canvas.text = (canvas.text + text).slice(-TEXT_KEPT);
 }
 
 export function printCharacter(call: Call, code: number): void {

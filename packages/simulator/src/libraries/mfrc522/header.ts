@@ -14,7 +14,18 @@ export const STATUS = {
 export const statusCode = (name: string): number =>
   name === "MIFARE_NACK" ? 0xff : Object.keys(STATUS).indexOf(name);
 
-const CARD_TYPES = ["UNKNOWN", "ISO_14443_4", "ISO_18092", "MIFARE_MINI", "MIFARE_1K", "MIFARE_4K", "MIFARE_UL", "MIFARE_PLUS", "MIFARE_DESFIRE", "TNP3XXX"];
+const CARD_TYPES = [
+  "UNKNOWN",
+  "ISO_14443_4",
+  "ISO_18092",
+  "MIFARE_MINI",
+  "MIFARE_1K",
+  "MIFARE_4K",
+  "MIFARE_UL",
+  "MIFARE_PLUS",
+  "MIFARE_DESFIRE",
+  "TNP3XXX",
+];
 
 export const MFRC522_HEADER = `
 #include <SPI.h>
@@ -40,7 +51,9 @@ public:
   enum PICC_Command : byte { PICC_CMD_MF_AUTH_KEY_A = 0x60, PICC_CMD_MF_AUTH_KEY_B = 0x61 };
   enum MIFARE_Misc { MF_ACK = 0xA, MF_KEY_SIZE = 6 };
   enum PICC_Type : byte { ${CARD_TYPES.map((type) => `PICC_TYPE_${type}`).join(", ")}, PICC_TYPE_NOT_COMPLETE = 0xFF };
-  enum StatusCode : byte { ${Object.keys(STATUS).map((name) => `STATUS_${name} = ${statusCode(name)}`).join(", ")} };
+  enum StatusCode : byte { ${Object.keys(STATUS)
+    .map((name) => `STATUS_${name} = ${statusCode(name)}`)
+    .join(", ")} };
   struct Uid { byte size; byte uidByte[10]; byte sak; };
   struct MIFARE_Key { byte keyByte[MF_KEY_SIZE]; };
 
@@ -104,7 +117,9 @@ public:
   }
 
   static const __FlashStringHelper *GetStatusCodeName(StatusCode code) {
-    ${Object.entries(STATUS).map(([name, text]) => `if (code == STATUS_${name}) return F("${text}");`).join("\n    ")}
+    ${Object.entries(STATUS)
+      .map(([name, text]) => `if (code == STATUS_${name}) return F("${text}");`)
+      .join("\n    ")}
     return F("Unknown error");
   }
   static PICC_Type PICC_GetType(byte sak) { return sak == 0x08 ? PICC_TYPE_MIFARE_1K : PICC_TYPE_UNKNOWN; }

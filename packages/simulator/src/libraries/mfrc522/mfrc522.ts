@@ -2,7 +2,16 @@ import { IO_REFS } from "@uno/circuit/uno";
 import type { Call } from "@uno/simulator/board/board";
 import { type Library, raiseHint, spend, wiredParts } from "@uno/simulator/libraries/library";
 import { MFRC522_HEADER, type STATUS, statusCode } from "@uno/simulator/libraries/mfrc522/header";
-import { BLOCK_BYTES, CLASSIC_1K_SAK, KEY_BYTES, keyFits, type MifareCard, readBlock, sectorOf, writeBlock } from "@uno/simulator/parts/data/mifare-card";
+import {
+  BLOCK_BYTES,
+  CLASSIC_1K_SAK,
+  KEY_BYTES,
+  keyFits,
+  type MifareCard,
+  readBlock,
+  sectorOf,
+  writeBlock,
+} from "@uno/simulator/parts/data/mifare-card";
 import { cardInField, keepCard, type RfidState, rfid } from "@uno/simulator/parts/data/rfid";
 import type { Part } from "@uno/simulator/parts/definition";
 
@@ -23,7 +32,11 @@ function readerOn(call: Call, select: number): Part<RfidState> | undefined {
 }
 
 /** One exchange with the card on the reader. A card that is asked out of turn starts afresh. */
-function talk(call: Call, select: number, answer: (state: RfidState, card: MifareCard) => Status): number {
+function talk(
+  call: Call,
+  select: number,
+  answer: (state: RfidState, card: MifareCard) => Status,
+): number {
   const reader = readerOn(call, select);
   const card = reader && cardInField(reader);
   let status: Status = "TIMEOUT";
@@ -101,7 +114,9 @@ export const mfrc522: Library = {
       }),
     __rfidWrite: (call, select, block, buffer) =>
       talk(call, select, (state, card) =>
-        isOpen(state, block) && writeBlock(card, block, bytesAt(call, buffer, BLOCK_BYTES)) ? "OK" : "MIFARE_NACK",
+        isOpen(state, block) && writeBlock(card, block, bytesAt(call, buffer, BLOCK_BYTES))
+          ? "OK"
+          : "MIFARE_NACK",
       ),
   },
 };

@@ -3,7 +3,7 @@ import type { Part, PartDefinition } from "@uno/simulator/parts/definition";
 
 /** A kind of part on the I2C bus. */
 export interface I2cDevice<State = unknown> {
-  definition: PartDefinition<State>;
+  definition: PartDefinition;
   address: number;
   /** One transmission, a byte in each character. */
   receive(part: Part<State>, bytes: string): void;

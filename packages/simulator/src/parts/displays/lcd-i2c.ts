@@ -8,14 +8,10 @@ import {
   runInstruction,
   writeData,
 } from "@uno/simulator/parts/displays/hd44780";
-import {
-  I2C_PULLUPS,
-  type I2cDevice,
-} from "@uno/simulator/parts/displays/i2c";
+import { I2C_PULLUPS, type I2cDevice } from "@uno/simulator/parts/displays/i2c";
 import { LCD_SIZE, type LcdView } from "@uno/simulator/parts/displays/lcd";
 import { GND, moduleSupply, VCC } from "@uno/simulator/parts/module";
 import { pinRow } from "@uno/simulator/parts/pins";
-
 
 /** What the backpack's port pins are wired to. The upper four carry data. */
 export const PORT = { registerSelect: 0x01, enable: 0x04, backlight: 0x08 };

@@ -1,8 +1,5 @@
 import { definePart } from "@uno/simulator/parts/definition";
-import {
-  I2C_PULLUPS,
-  type I2cDevice,
-} from "@uno/simulator/parts/displays/i2c";
+import { I2C_PULLUPS, type I2cDevice } from "@uno/simulator/parts/displays/i2c";
 import {
   createSsd1306,
   pixelRows,

@@ -1,7 +1,7 @@
 import type { Point } from "@uno/circuit/model";
 import { Circle, Path } from "react-native-svg";
-import { Plastic } from "@/features/parts/kit/Plastic";
 import { MATERIAL } from "@/features/parts/kit/materials";
+import { Plastic } from "@/features/parts/kit/Plastic";
 
 /** The little screw with which a module's sensitivity is set. */
 export function Trimmer({ x, y, colour = "#3f6fb5" }: Point & { colour?: string }) {

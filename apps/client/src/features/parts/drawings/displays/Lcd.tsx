@@ -1,6 +1,9 @@
-import type { DrawingProps } from "@/features/parts/drawing";
 import type { Point } from "@uno/circuit/model";
-import { Rect, Path } from "react-native-svg";
+import { GLYPH_WIDTH } from "@uno/simulator/parts/displays/dot-font";
+import { LCD_COLUMNS } from "@uno/simulator/parts/displays/hd44780";
+import type { LcdView } from "@uno/simulator/parts/displays/lcd";
+import { Path, Rect } from "react-native-svg";
+import type { DrawingProps } from "@/features/parts/drawing";
 import { Chip } from "@/features/parts/kit/Chip";
 import { perceived } from "@/features/parts/kit/Glow";
 import { Label } from "@/features/parts/kit/Label";
@@ -9,9 +12,6 @@ import { PinHeader } from "@/features/parts/kit/PinHeader";
 import { Plastic } from "@/features/parts/kit/Plastic";
 import { boxesPath } from "@/features/parts/kit/paths";
 import { Trimmer } from "@/features/parts/kit/Trimmer";
-import type { LcdView } from "@uno/simulator/parts/displays/lcd";
-import { GLYPH_WIDTH } from "@uno/simulator/parts/displays/dot-font";
-import { LCD_COLUMNS } from "@uno/simulator/parts/displays/hd44780";
 
 const DOT = { width: 2.4, height: 3 };
 const GLASS = { x: 14, y: 43, width: 232, height: 60, rx: 2 };
@@ -51,7 +51,9 @@ export function Lcd({ shape, view }: DrawingProps<LcdView>) {
       <Rect {...GLASS} fill="#7f9450" />
       <Rect {...GLASS} fill="#bfe04a" opacity={perceived(view?.backlight ?? 0)} />
       <Path d={CELLS_PATH} fill={INK} opacity={0.09} />
-      {view && <Path d={boxesPath(litDots(view.cells), 2.2, 2.75)} fill={INK} opacity={view.contrast} />}
+      {view && (
+        <Path d={boxesPath(litDots(view.cells), 2.2, 2.75)} fill={INK} opacity={view.contrast} />
+      )}
     </>
   );
 }
@@ -64,7 +66,9 @@ export function LcdI2c(props: DrawingProps<LcdView>) {
       <ModuleBoard x={64} y={4} width={130} height={28} colour="black" holes="none" />
       <Chip x={74} y={13} width={42} height={11} label="PCF8574" />
       <Trimmer x={131} y={18} />
-      <Label x={167} y={18} size={7}>I2C 0x27</Label>
+      <Label x={167} y={18} size={7}>
+        I2C 0x27
+      </Label>
     </>
   );
 }

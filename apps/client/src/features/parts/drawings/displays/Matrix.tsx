@@ -1,15 +1,17 @@
-import type { DrawingProps } from "@/features/parts/drawing";
+import type { MatrixView } from "@uno/simulator/parts/displays/matrix";
 import { Path } from "react-native-svg";
+import type { DrawingProps } from "@/features/parts/drawing";
 import { perceived } from "@/features/parts/kit/Glow";
 import { Label } from "@/features/parts/kit/Label";
 import { ModuleBoard } from "@/features/parts/kit/ModuleBoard";
+import { LIGHT_COLOUR, MATERIAL } from "@/features/parts/kit/materials";
 import { PinHeader } from "@/features/parts/kit/PinHeader";
 import { Plastic } from "@/features/parts/kit/Plastic";
-import { MATERIAL, LIGHT_COLOUR } from "@/features/parts/kit/materials";
 import { dotsPath, pointRow } from "@/features/parts/kit/paths";
-import type { MatrixView } from "@uno/simulator/parts/displays/matrix";
 
-const DOTS = Array.from({ length: 8 }, (_, row) => pointRow({ x: 11.5, y: 44 + row * 11 }, 8, 11)).flat();
+const DOTS = Array.from({ length: 8 }, (_, row) =>
+  pointRow({ x: 11.5, y: 44 + row * 11 }, 8, 11),
+).flat();
 const DARK_PATH = dotsPath(DOTS, 4.2);
 
 export function Matrix({ shape, view }: DrawingProps<MatrixView>) {
@@ -28,7 +30,9 @@ export function Matrix({ shape, view }: DrawingProps<MatrixView>) {
         strokeOpacity={0.35}
         opacity={0.55 + 0.45 * perceived(view?.brightness ?? 0)}
       />
-      <Label x={50} y={135} size={5}>MAX7219</Label>
+      <Label x={50} y={135} size={5}>
+        MAX7219
+      </Label>
     </>
   );
 }

@@ -1,12 +1,12 @@
-import type { DrawingProps } from "@/features/parts/drawing";
-import { Rect, Path } from "react-native-svg";
-import { Label } from "@/features/parts/kit/Label";
-import { ModuleBoard } from "@/features/parts/kit/ModuleBoard";
-import { PinHeader } from "@/features/parts/kit/PinHeader";
-import { Plastic } from "@/features/parts/kit/Plastic";
-import { MATERIAL } from "@/features/parts/kit/materials";
 import type { OledView } from "@uno/simulator/parts/displays/oled";
 import { OLED_HEIGHT, OLED_WIDTH } from "@uno/simulator/parts/displays/ssd1306";
+import { Path, Rect } from "react-native-svg";
+import type { DrawingProps } from "@/features/parts/drawing";
+import { Label } from "@/features/parts/kit/Label";
+import { ModuleBoard } from "@/features/parts/kit/ModuleBoard";
+import { MATERIAL } from "@/features/parts/kit/materials";
+import { PinHeader } from "@/features/parts/kit/PinHeader";
+import { Plastic } from "@/features/parts/kit/Plastic";
 
 const SCREEN = { x: 11, y: 38, width: OLED_WIDTH, height: OLED_HEIGHT };
 
@@ -30,7 +30,9 @@ export function Oled({ shape, view }: DrawingProps<OledView>) {
       <Plastic x={5} y={33} width={140} height={78} radius={1} colour="#1b1d22" />
       <Rect {...SCREEN} fill="#050608" />
       <Rect x={55} y={107} width={40} height={13} fill={MATERIAL.copper} />
-      <Label x={118} y={24}>0x3C</Label>
+      <Label x={118} y={24}>
+        0x3C
+      </Label>
       {view && <Path d={pixelsPath(view.rows)} fill="#d6f3ff" opacity={view.brightness} />}
     </>
   );

@@ -1,20 +1,27 @@
-import type { DrawingProps } from "@/features/parts/drawing";
+import type { Tm1637View } from "@uno/simulator/parts/displays/tm1637";
 import { Path } from "react-native-svg";
+import type { DrawingProps } from "@/features/parts/drawing";
 import { Label } from "@/features/parts/kit/Label";
 import { ModuleBoard } from "@/features/parts/kit/ModuleBoard";
+import { LIGHT_COLOUR, MATERIAL } from "@/features/parts/kit/materials";
 import { PinHeader } from "@/features/parts/kit/PinHeader";
 import { Plastic } from "@/features/parts/kit/Plastic";
-import { MATERIAL, LIGHT_COLOUR } from "@/features/parts/kit/materials";
 import { dotsPath } from "@/features/parts/kit/paths";
 import { SegmentDigit } from "@/features/parts/kit/SegmentDigit";
-import type { Tm1637View } from "@uno/simulator/parts/displays/tm1637";
 
 const DIGIT_X = [14, 43, 80, 109];
-const COLON_PATH = dotsPath([{ x: 75.5, y: 23 }, { x: 74.5, y: 37 }], 2);
+const COLON_PATH = dotsPath(
+  [
+    { x: 75.5, y: 23 },
+    { x: 74.5, y: 37 },
+  ],
+  2,
+);
 
 export function Tm1637({ shape, view }: DrawingProps<Tm1637View>) {
   const segmentsOf = (digit: number) =>
-    view && Array.from({ length: 7 }, (_, bit) => ((view.segments[digit] >> bit) & 1) * view.brightness);
+    view &&
+    Array.from({ length: 7 }, (_, bit) => ((view.segments[digit] >> bit) & 1) * view.brightness);
   return (
     <>
       <ModuleBoard width={150} height={80} holes="none" />
@@ -24,7 +31,9 @@ export function Tm1637({ shape, view }: DrawingProps<Tm1637View>) {
         <SegmentDigit key={x} x={x} y={11} height={38} segments={segmentsOf(digit)} />
       ))}
       <Path d={COLON_PATH} fill={view?.colon ? LIGHT_COLOUR.red : MATERIAL.plasticLight} />
-      <Label x={122} y={68}>TM1637</Label>
+      <Label x={122} y={68}>
+        TM1637
+      </Label>
     </>
   );
 }

@@ -1,11 +1,11 @@
+import type { RotorView } from "@uno/simulator/parts/motion/rotor";
+import { Circle, G, Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
-import { Circle, Rect, Path, G } from "react-native-svg";
 import { Label } from "@/features/parts/kit/Label";
 import { Legs } from "@/features/parts/kit/Legs";
-import { Plastic } from "@/features/parts/kit/Plastic";
 import { MATERIAL } from "@/features/parts/kit/materials";
+import { Plastic } from "@/features/parts/kit/Plastic";
 import { dotsPath, pointRing } from "@/features/parts/kit/paths";
-import type { RotorView } from "@uno/simulator/parts/motion/rotor";
 
 const GEARBOX = "#e6b422";
 
@@ -14,11 +14,23 @@ export function DcMotor({ shape, view }: DrawingProps<RotorView>) {
     <>
       <Legs pins={shape.pins} length={16} />
       <Plastic x={23} y={126} width={34} height={12} />
-      <Plastic x={21} y={98} width={38} height={30} radius={4} colour={MATERIAL.metal} edge={MATERIAL.metalDark} />
+      <Plastic
+        x={21}
+        y={98}
+        width={38}
+        height={30}
+        radius={4}
+        colour={MATERIAL.metal}
+        edge={MATERIAL.metalDark}
+      />
       <Plastic x={17} y={14} width={46} height={88} radius={5} colour={GEARBOX} edge="#9c7710" />
       {view && <Label x={40} y={90} size={8} colour={MATERIAL.ink}>{`${view.rpm}/min`}</Label>}
-      <Label x={30} y={119} size={9} colour={MATERIAL.ink}>+</Label>
-      <Label x={50} y={119} size={9} colour={MATERIAL.ink}>−</Label>
+      <Label x={30} y={119} size={9} colour={MATERIAL.ink}>
+        +
+      </Label>
+      <Label x={50} y={119} size={9} colour={MATERIAL.ink}>
+        −
+      </Label>
       <G transform={`translate(40 40) rotate(${view?.angle ?? 0})`}>
         <Circle r={38} fill={MATERIAL.plastic} stroke={MATERIAL.plasticEdge} />
         <Circle r={27} fill={GEARBOX} />

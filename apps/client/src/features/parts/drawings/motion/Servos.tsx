@@ -1,14 +1,14 @@
-import type { DrawingProps } from "@/features/parts/drawing";
 import type { PartShape } from "@uno/circuit/shape";
-import { Circle, Path, G } from "react-native-svg";
+import type { RotorView } from "@uno/simulator/parts/motion/rotor";
+import type { ServoView } from "@uno/simulator/parts/motion/servos";
+import { Circle, G, Path } from "react-native-svg";
+import type { DrawingProps } from "@/features/parts/drawing";
 import { Label } from "@/features/parts/kit/Label";
 import { Legs } from "@/features/parts/kit/Legs";
+import { LIGHT_COLOUR, MATERIAL } from "@/features/parts/kit/materials";
 import { PinLabels } from "@/features/parts/kit/PinLabels";
 import { Plastic } from "@/features/parts/kit/Plastic";
-import { MATERIAL, LIGHT_COLOUR } from "@/features/parts/kit/materials";
-import { dotsPath, pointRow, pointRing } from "@/features/parts/kit/paths";
-import type { ServoView } from "@uno/simulator/parts/motion/servos";
-import type { RotorView } from "@uno/simulator/parts/motion/rotor";
+import { dotsPath, pointRing, pointRow } from "@/features/parts/kit/paths";
 
 const SHAFT = { x: 60, y: 52 };
 /** Brown, red and orange, as on the real cable. */
@@ -26,15 +26,32 @@ function ServoBody({ shape, colour, caption }: ServoBodyProps) {
   return (
     <>
       {shape.pins.map(({ x }, index) => (
-        <Path key={x} d={`M${54 + 6 * index} 86v8L${x} 102v4`} fill="none" stroke={STRANDS[index]} strokeWidth={4.5} />
+        <Path
+          key={x}
+          d={`M${54 + 6 * index} 86v8L${x} 102v4`}
+          fill="none"
+          stroke={STRANDS[index]}
+          strokeWidth={4.5}
+        />
       ))}
       <Legs pins={shape.pins} />
       <Plastic x={43} y={104} width={34} height={19} />
       <PinLabels pins={shape.pins} inset={10.5} />
       <Plastic x={24} y={53} width={96} height={18} colour={colour} />
-      <Path d={dotsPath([{ x: 30, y: 62 }, { x: 114, y: 62 }], 2.6)} fill={MATERIAL.hole} />
+      <Path
+        d={dotsPath(
+          [
+            { x: 30, y: 62 },
+            { x: 114, y: 62 },
+          ],
+          2.6,
+        )}
+        fill={MATERIAL.hole}
+      />
       <Plastic x={36} y={34} width={72} height={54} radius={4} colour={colour} />
-      <Label x={86} y={80} size={8}>{caption}</Label>
+      <Label x={86} y={80} size={8}>
+        {caption}
+      </Label>
     </>
   );
 }
@@ -58,7 +75,11 @@ export function Servo({ shape, view }: DrawingProps<ServoView>) {
 export function ContinuousServo({ shape, view }: DrawingProps<RotorView>) {
   return (
     <>
-      <ServoBody shape={shape} colour={MATERIAL.plasticLight} caption={view ? `${view.rpm}/min` : "360°"} />
+      <ServoBody
+        shape={shape}
+        colour={MATERIAL.plasticLight}
+        caption={view ? `${view.rpm}/min` : "360°"}
+      />
       <G transform={`translate(${SHAFT.x} ${SHAFT.y - 6}) rotate(${view?.angle ?? 0})`}>
         <Circle r={27} {...HORN} />
         <Path d={dotsPath(pointRing({ x: 0, y: 0 }, 6, 18), 2.2)} fill={MATERIAL.metalDark} />

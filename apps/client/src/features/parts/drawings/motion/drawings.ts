@@ -5,4 +5,12 @@ import { L293d } from "@/features/parts/drawings/motion/L293d";
 import { ContinuousServo, Servo } from "@/features/parts/drawings/motion/Servos";
 import { Stepper } from "@/features/parts/drawings/motion/Stepper";
 
-export const MOTION_DRAWINGS: Drawings = { "active-buzzer": ActiveBuzzer, "passive-buzzer": PassiveBuzzer, servo: Servo, "continuous-servo": ContinuousServo, "dc-motor": DcMotor, l293d: L293d, stepper: Stepper };
+export const MOTION_DRAWINGS: Drawings = {
+  "active-buzzer": ActiveBuzzer,
+  "passive-buzzer": PassiveBuzzer,
+  servo: Servo,
+  "continuous-servo": ContinuousServo,
+  "dc-motor": DcMotor,
+  l293d: L293d,
+  stepper: Stepper,
+};

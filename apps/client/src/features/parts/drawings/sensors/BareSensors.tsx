@@ -1,22 +1,47 @@
-import type { DrawingProps } from "@/features/parts/drawing";
+import type { SensorView } from "@uno/simulator/parts/sensors/sensed";
 import { Circle, Path } from "react-native-svg";
+import type { DrawingProps } from "@/features/parts/drawing";
 import { Glow } from "@/features/parts/kit/Glow";
 import { Label } from "@/features/parts/kit/Label";
-import { Legs, Lead } from "@/features/parts/kit/Legs";
+import { Lead, Legs } from "@/features/parts/kit/Legs";
+import { LIGHT_COLOUR, MATERIAL } from "@/features/parts/kit/materials";
 import { Plastic } from "@/features/parts/kit/Plastic";
-import { MATERIAL, LIGHT_COLOUR } from "@/features/parts/kit/materials";
 import { dotsPath } from "@/features/parts/kit/paths";
-import type { SensorView } from "@uno/simulator/parts/sensors/sensed";
 
 export function Photoresistor({ shape, props, view }: DrawingProps<SensorView>) {
   const light = view?.value ?? Number(props.light);
   return (
     <>
-      <Glow x={20} y={17} radius={26} colour={LIGHT_COLOUR.yellow} brightness={(light / 100) ** 2} />
+      <Glow
+        x={20}
+        y={17}
+        radius={26}
+        colour={LIGHT_COLOUR.yellow}
+        brightness={(light / 100) ** 2}
+      />
       <Legs pins={shape.pins} length={28} />
-      <Path d="M11 4h18a16 16 0 0 1 0 26h-18a16 16 0 0 1 0-26z" fill="#e8d9b8" stroke="#a8552e" strokeWidth={1.4} />
-      <Path d="M12 9h14a2 2 0 0 1 0 4h-12a2 2 0 0 0 0 4h12a2 2 0 0 1 0 4h-12a2 2 0 0 0 0 4h14" fill="none" stroke="#b4502a" strokeWidth={1.6} />
-      <Path d={dotsPath([{ x: 8, y: 17 }, { x: 32, y: 17 }], 1.5)} fill={MATERIAL.metalDark} />
+      <Path
+        d="M11 4h18a16 16 0 0 1 0 26h-18a16 16 0 0 1 0-26z"
+        fill="#e8d9b8"
+        stroke="#a8552e"
+        strokeWidth={1.4}
+      />
+      <Path
+        d="M12 9h14a2 2 0 0 1 0 4h-12a2 2 0 0 0 0 4h12a2 2 0 0 1 0 4h-12a2 2 0 0 0 0 4h14"
+        fill="none"
+        stroke="#b4502a"
+        strokeWidth={1.6}
+      />
+      <Path
+        d={dotsPath(
+          [
+            { x: 8, y: 17 },
+            { x: 32, y: 17 },
+          ],
+          1.5,
+        )}
+        fill={MATERIAL.metalDark}
+      />
     </>
   );
 }
@@ -25,8 +50,15 @@ export function Thermistor(_: DrawingProps) {
   return (
     <>
       <Lead d="M10 50V38L17 22M30 50V38L23 22" />
-      <Path d="M20 3a11 11 0 0 1 7 19.5l-1 5h-4l-2-3l-2 3h-4l-1-5A11 11 0 0 1 20 3z" fill={MATERIAL.plastic} stroke={MATERIAL.plasticEdge} strokeWidth={0.8} />
-      <Label x={20} y={14} size={7}>NTC</Label>
+      <Path
+        d="M20 3a11 11 0 0 1 7 19.5l-1 5h-4l-2-3l-2 3h-4l-1-5A11 11 0 0 1 20 3z"
+        fill={MATERIAL.plastic}
+        stroke={MATERIAL.plasticEdge}
+        strokeWidth={0.8}
+      />
+      <Label x={20} y={14} size={7}>
+        NTC
+      </Label>
     </>
   );
 }
@@ -35,9 +67,16 @@ export function Tmp36({ shape }: DrawingProps) {
   return (
     <>
       <Legs pins={shape.pins} length={22} />
-      <Path d="M5 10a15 8 0 0 1 30 0z" fill={MATERIAL.plasticLight} stroke={MATERIAL.plasticEdge} strokeWidth={0.7} />
+      <Path
+        d="M5 10a15 8 0 0 1 30 0z"
+        fill={MATERIAL.plasticLight}
+        stroke={MATERIAL.plasticEdge}
+        strokeWidth={0.7}
+      />
       <Plastic x={5} y={10} width={30} height={21} radius={1} />
-      <Label x={20} y={20.5} size={8} colour={MATERIAL.metalLight}>TMP36</Label>
+      <Label x={20} y={20.5} size={8} colour={MATERIAL.metalLight}>
+        TMP36
+      </Label>
     </>
   );
 }

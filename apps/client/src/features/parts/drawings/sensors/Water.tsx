@@ -1,12 +1,12 @@
+import type { SensorModuleView } from "@uno/simulator/parts/sensors/modules";
+import { Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
-import { Rect, Path } from "react-native-svg";
 import { StatusLight } from "@/features/parts/kit/Glow";
 import { Label } from "@/features/parts/kit/Label";
 import { ModuleBoard } from "@/features/parts/kit/ModuleBoard";
-import { PinHeader } from "@/features/parts/kit/PinHeader";
 import { MATERIAL } from "@/features/parts/kit/materials";
+import { PinHeader } from "@/features/parts/kit/PinHeader";
 import { boxesPath, pointRow } from "@/features/parts/kit/paths";
-import type { SensorModuleView } from "@uno/simulator/parts/sensors/modules";
 
 const TRACKS_PATH = boxesPath(pointRow({ x: 7.5, y: 46 }, 10, 5), 2.4, 80);
 const UNITS_PER_MM = 2;
@@ -19,7 +19,9 @@ export function Water({ shape, props, view }: DrawingProps<SensorModuleView>) {
       <ModuleBoard width={60} height={140} colour="red" holes="none" />
       <PinHeader pins={shape.pins} />
       <Path d={TRACKS_PATH} fill={MATERIAL.metalLight} />
-      {depth > 0 && <Rect width={60} height={6 + depth * UNITS_PER_MM} rx={4} fill="#4fb6e0" opacity={0.65} />}
+      {depth > 0 && (
+        <Rect width={60} height={6 + depth * UNITS_PER_MM} rx={4} fill="#4fb6e0" opacity={0.65} />
+      )}
       <Label x={30} y={96} size={7}>{`${depth} mm`}</Label>
       <StatusLight x={30} y={110} brightness={Number(view?.powered ?? false)} />
     </>

@@ -1,0 +1,11 @@
+import type { RotorView } from "@uno/simulator/parts/motion/rotor";
+import type { Localised } from "@uno/content/language";
+
+export function showRotation({ rpm }: RotorView): Localised {
+  if (rpm === 0) return { en: "still", de: "steht" };
+  const [en, de] = rpm > 0 ? ["clockwise", "rechtsherum"] : ["anticlockwise", "linksherum"];
+  return {
+    en: `${Math.abs(rpm)} turns a minute ${en}`,
+    de: `${Math.abs(rpm)} Umdrehungen pro Minute ${de}`,
+  };
+}
