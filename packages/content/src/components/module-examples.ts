@@ -1,4 +1,5 @@
 import type { CircuitPlan, Connection } from "@uno/content/circuit-plan";
+import { wiredPart } from "@uno/content/components/example-parts";
 import { definitionOf } from "@uno/simulator/parts/registry";
 
 /** Connections written as "board.5V bb.a3", with commas between them. */
@@ -10,10 +11,7 @@ export function wiredModule(defId: string, wiring: Record<string, string>): Circ
   const shape = definitionOf(defId)?.shape;
   const pinsOnTop = shape?.pins[0].exit === "up";
   const place = pinsOnTop ? { x: 160, y: 270 } : { x: 350, y: 180 - (shape?.height ?? 0) };
-  return {
-    parts: [{ uid: defId, defId, ...place }],
-    connections: Object.entries(wiring).map(([pin, to]) => [`board.${to}`, `${defId}.${pin}`]),
-  };
+  return wiredPart(defId, place, wiring);
 }
 
 export const BREADBOARD_BESIDE = { uid: "bb", defId: "breadboard", x: 340, y: 0 };

@@ -1,6 +1,7 @@
 import type { Language, Localised } from "@uno/content/language";
 import { boardMessages } from "@uno/content/messages/board";
 import { faultMessages } from "@uno/content/messages/faults";
+import { moduleMessages } from "@uno/content/messages/modules";
 import { pinReasonMessages } from "@uno/content/messages/pin-reasons";
 import { blockMessages } from "@uno/content/messages/syntax-blocks";
 import { directiveMessages } from "@uno/content/messages/syntax-directives";
@@ -41,6 +42,7 @@ export const AREAS: Area[] = [
   faultMessages,
   wiringHintMessages,
   pinReasonMessages,
+  moduleMessages,
 ];
 
 /** Puts a package's message into words. */

@@ -1,18 +1,18 @@
-import { adafruitGfx } from "@uno/simulator/libraries/gfx/adafruit-gfx";
+import { arduino } from "@uno/simulator/core/arduino";
 import { adafruitSsd1306 } from "@uno/simulator/libraries/adafruit-ssd1306";
 import { dhtLibrary } from "@uno/simulator/libraries/dht";
+import { eeprom } from "@uno/simulator/libraries/eeprom";
+import { adafruitGfx } from "@uno/simulator/libraries/gfx/adafruit-gfx";
 import { irRemote } from "@uno/simulator/libraries/ir-remote";
 import { ledControl } from "@uno/simulator/libraries/led-control";
+import type { Library } from "@uno/simulator/libraries/library";
 import { liquidCrystal } from "@uno/simulator/libraries/liquid-crystal";
 import { mfrc522 } from "@uno/simulator/libraries/mfrc522/mfrc522";
+import { pitches } from "@uno/simulator/libraries/pitches";
 import { servoLibrary } from "@uno/simulator/libraries/servo";
+import { spi } from "@uno/simulator/libraries/spi";
 import { stepperLibrary } from "@uno/simulator/libraries/stepper";
 import { tm1637Display } from "@uno/simulator/libraries/tm1637-display";
-import { arduino } from "@uno/simulator/core/arduino";
-import { eeprom } from "@uno/simulator/libraries/eeprom";
-import type { Library } from "@uno/simulator/libraries/library";
-import { pitches } from "@uno/simulator/libraries/pitches";
-import { spi } from "@uno/simulator/libraries/spi";
 import { wire } from "@uno/simulator/libraries/wire";
 
 /** All that a sketch can include. */

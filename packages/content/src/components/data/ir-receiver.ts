@@ -1,9 +1,9 @@
+import type { ComponentEntry } from "@uno/content/components/entry";
+import { wiredModule } from "@uno/content/components/module-examples";
+import type { Localised } from "@uno/content/language";
+import { bilingualSketch } from "@uno/content/sketch-text";
 import type { IrReceiverView } from "@uno/simulator/parts/data/ir-receiver";
 import { REMOTE_KEYS } from "@uno/simulator/parts/data/remote";
-import type { ComponentEntry } from "@uno/content/components/entry";
-import { bilingualSketch } from "@uno/content/sketch-text";
-import type { Localised } from "@uno/content/language";
-import { wiredModule } from "@uno/content/components/module-examples";
 
 const KEY_NAMES: Record<string, Localised> = {
   power: { en: "On/off", de: "Ein/Aus" },
@@ -26,8 +26,16 @@ export const irReceiver: ComponentEntry<IrReceiverView> = {
     de: "Eine Fernbedienung blinkt einen Code mit unsichtbarem Infrarotlicht. Der Empfänger sieht die Blitze, und die Bibliothek IRremote macht daraus eine Zahl. Jede Taste hat ihre eigene. Hältst du sie gedrückt, wiederholt sie sich.",
   },
   wiringNotes: {
-    en: ["OUT goes to a digital pin, GND to GND, and VCC to 5V.", "The library uses the same timer as tone() and as analogWrite on pins 3 and 11.", "A real remote may have other numbers. The sketch prints them for you."],
-    de: ["OUT kommt an einen digitalen Pin, GND an GND und VCC an 5V.", "Die Bibliothek nutzt denselben Timer wie tone() und wie analogWrite an Pin 3 und 11.", "Eine echte Fernbedienung kann andere Zahlen haben. Der Sketch gibt sie dir aus."],
+    en: [
+      "OUT goes to a digital pin, GND to GND, and VCC to 5V.",
+      "The library uses the same timer as tone() and as analogWrite on pins 3 and 11.",
+      "A real remote may have other numbers. The sketch prints them for you.",
+    ],
+    de: [
+      "OUT kommt an einen digitalen Pin, GND an GND und VCC an 5V.",
+      "Die Bibliothek nutzt denselben Timer wie tone() und wie analogWrite an Pin 3 und 11.",
+      "Eine echte Fernbedienung kann andere Zahlen haben. Der Sketch gibt sie dir aus.",
+    ],
   },
   starterCode: bilingualSketch(`
 #include <IRremote.hpp>
@@ -58,7 +66,10 @@ void loop() {
   },
   example: wiredModule("ir-receiver", { OUT: "D2", GND: "GND3", VCC: "5V" }),
   controls: Object.fromEntries(
-    REMOTE_KEYS.map(({ id, label }) => [id, KEY_NAMES[id] ?? { en: `Key ${label}`, de: `Taste ${label}` }]),
+    REMOTE_KEYS.map(({ id, label }) => [
+      id,
+      KEY_NAMES[id] ?? { en: `Key ${label}`, de: `Taste ${label}` },
+    ]),
   ),
   shows: ({ key }) => key ?? { en: "no key yet", de: "noch keine Taste" },
 };

@@ -1,9 +1,9 @@
-import type { ShiftRegisterView } from "@uno/simulator/parts/data/shift-register";
-import type { ComponentEntry } from "@uno/content/components/entry";
-import { bilingualSketch } from "@uno/content/sketch-text";
 import type { CircuitPlan } from "@uno/content/circuit-plan";
+import type { ComponentEntry } from "@uno/content/components/entry";
+import { BREADBOARD_BESIDE, joins } from "@uno/content/components/module-examples";
 import { onOrOff } from "@uno/content/components/states";
-import { joins, BREADBOARD_BESIDE } from "@uno/content/components/module-examples";
+import { bilingualSketch } from "@uno/content/sketch-text";
+import type { ShiftRegisterView } from "@uno/simulator/parts/data/shift-register";
 
 /** Each LED's breadboard column, and the hole of the output that feeds it. */
 const LIGHTS = [
@@ -22,8 +22,18 @@ export const shiftRegister: ComponentEntry<ShiftRegisterView> = {
     de: "Der 74HC595 macht aus drei Pins acht Ausgänge. Das Board schiebt acht Bits hinein, eins nach dem anderen, wie Perlen auf eine Schnur. Ein Puls an STCP zeigt sie dann alle auf einmal an Q0 bis Q7.",
   },
   wiringNotes: {
-    en: ["Plug it across the breadboard's gap, with its notch to the left.", "VCC and MR go to 5V. GND and OE go to GND.", "DS (data), SHCP (clock) and STCP (latch) go to three digital pins.", "Each LED needs its own resistor. 470 Ω spares the chip when all eight are on."],
-    de: ["Stecke es über die Rille des Steckbretts, mit der Kerbe nach links.", "VCC und MR kommen an 5V. GND und OE kommen an GND.", "DS (Daten), SHCP (Takt) und STCP (Übernahme) kommen an drei digitale Pins.", "Jede LED braucht ihren eigenen Widerstand. 470 Ω schonen den Chip, wenn alle acht an sind."],
+    en: [
+      "Plug it across the breadboard's gap, with its notch to the left.",
+      "VCC and MR go to 5V. GND and OE go to GND.",
+      "DS (data), SHCP (clock) and STCP (latch) go to three digital pins.",
+      "Each LED needs its own resistor. 470 Ω spares the chip when all eight are on.",
+    ],
+    de: [
+      "Stecke es über die Rille des Steckbretts, mit der Kerbe nach links.",
+      "VCC und MR kommen an 5V. GND und OE kommen an GND.",
+      "DS (Daten), SHCP (Takt) und STCP (Übernahme) kommen an drei digitale Pins.",
+      "Jede LED braucht ihren eigenen Widerstand. 470 Ω schonen den Chip, wenn alle acht an sind.",
+    ],
   },
   starterCode: bilingualSketch(`
 const int DATA = 2;   // DS
@@ -55,7 +65,14 @@ void loop() {
       BREADBOARD_BESIDE,
       { uid: "shift-register", defId: "shift-register", x: 380, y: 90 },
       ...LIGHTS.flatMap(({ column }, bit): CircuitPlan["parts"] => [
-        { uid: `r${bit}`, defId: "resistor", x: 340 + 10 * column, y: 80, rotation: 90, props: { resistanceOhm: 470 } },
+        {
+          uid: `r${bit}`,
+          defId: "resistor",
+          x: 340 + 10 * column,
+          y: 80,
+          rotation: 90,
+          props: { resistanceOhm: 470 },
+        },
         { uid: `led${bit}`, defId: "led", x: 340 + 10 * column, y: 20 },
       ]),
     ],

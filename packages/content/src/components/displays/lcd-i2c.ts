@@ -1,13 +1,22 @@
-import type { LcdView } from "@uno/simulator/parts/displays/lcd";
-import type { ComponentEntry } from "@uno/content/components/entry";
-import { bilingualSketch } from "@uno/content/sketch-text";
-import { wiredModule } from "@uno/content/components/module-examples";
 import { showLcd } from "@uno/content/components/displays/lcd";
+import type { ComponentEntry } from "@uno/content/components/entry";
+import { wiredModule } from "@uno/content/components/module-examples";
+import { bilingualSketch } from "@uno/content/sketch-text";
+import type { LcdView } from "@uno/simulator/parts/displays/lcd";
 
 export const lcdI2c: ComponentEntry<LcdView> = {
   id: "lcd-i2c",
   name: { en: "I2C LCD", de: "I2C-LCD" },
-  keywords: ["16x2", "1602", "PCF8574", "LiquidCrystal_I2C", "backpack", "display", "Anzeige", "Bildschirm"],
+  keywords: [
+    "16x2",
+    "1602",
+    "PCF8574",
+    "LiquidCrystal_I2C",
+    "backpack",
+    "display",
+    "Anzeige",
+    "Bildschirm",
+  ],
   info: {
     en: "This is the two-line text display with a helper chip on its back. The chip listens on a pair of wires called I2C, so four wires are enough. Each part on those wires has an address, like a house number. This one has 0x27.",
     de: "Das ist die zweizeilige Textanzeige mit einem Hilfs-Chip auf dem Rücken. Der Chip hört auf zwei Leitungen namens I2C, darum reichen vier Kabel. Jedes Teil an diesen Leitungen hat eine Adresse, wie eine Hausnummer. Dieses hat 0x27.",

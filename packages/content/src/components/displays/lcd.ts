@@ -1,8 +1,8 @@
-import type { LcdView } from "@uno/simulator/parts/displays/lcd";
 import type { ComponentEntry } from "@uno/content/components/entry";
-import { bilingualSketch } from "@uno/content/sketch-text";
+import { BREADBOARD_BESIDE, joins } from "@uno/content/components/module-examples";
 import type { Localised } from "@uno/content/language";
-import { joins, BREADBOARD_BESIDE } from "@uno/content/components/module-examples";
+import { bilingualSketch } from "@uno/content/sketch-text";
+import type { LcdView } from "@uno/simulator/parts/displays/lcd";
 
 export const showLcd = ({ lines }: LcdView): Localised | string =>
   lines.join(" ").trim() || { en: "blank", de: "leer" };
@@ -10,7 +10,17 @@ export const showLcd = ({ lines }: LcdView): Localised | string =>
 export const lcd: ComponentEntry<LcdView> = {
   id: "lcd",
   name: { en: "LCD", de: "LCD" },
-  keywords: ["16x2", "1602", "HD44780", "LiquidCrystal", "display", "screen", "text", "Anzeige", "Bildschirm"],
+  keywords: [
+    "16x2",
+    "1602",
+    "HD44780",
+    "LiquidCrystal",
+    "display",
+    "screen",
+    "text",
+    "Anzeige",
+    "Bildschirm",
+  ],
   info: {
     en: "This display shows two lines of 16 letters. Each letter is made of 5 by 8 dots, and you can design eight signs of your own. The LiquidCrystal library sends it your text.",
     de: "Diese Anzeige zeigt zwei Zeilen mit je 16 Zeichen. Jedes Zeichen besteht aus 5 mal 8 Punkten, und acht Zeichen darfst du selbst entwerfen. Die Bibliothek LiquidCrystal schickt ihr deinen Text.",

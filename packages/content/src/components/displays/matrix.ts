@@ -1,7 +1,7 @@
-import type { MatrixView } from "@uno/simulator/parts/displays/matrix";
 import type { ComponentEntry } from "@uno/content/components/entry";
-import { bilingualSketch } from "@uno/content/sketch-text";
 import { wiredModule } from "@uno/content/components/module-examples";
+import { bilingualSketch } from "@uno/content/sketch-text";
+import type { MatrixView } from "@uno/simulator/parts/displays/matrix";
 
 export const matrix: ComponentEntry<MatrixView> = {
   id: "matrix",
@@ -61,7 +61,10 @@ void loop() {
   },
   example: wiredModule("matrix", { VCC: "5V", GND: "GND3", DIN: "D12", CS: "D11", CLK: "D10" }),
   shows({ rows }) {
-    const lit = rows.map((row) => row.toString(2)).join("").replace(/0/g, "").length;
+    const lit = rows
+      .map((row) => row.toString(2))
+      .join("")
+      .replace(/0/g, "").length;
     return { en: `${lit} of 64 dots lit`, de: `${lit} von 64 Punkten an` };
   },
 };

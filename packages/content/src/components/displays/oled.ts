@@ -1,19 +1,36 @@
-import type { OledView } from "@uno/simulator/parts/displays/oled";
 import type { ComponentEntry } from "@uno/content/components/entry";
-import { bilingualSketch } from "@uno/content/sketch-text";
 import { wiredModule } from "@uno/content/components/module-examples";
+import { bilingualSketch } from "@uno/content/sketch-text";
+import type { OledView } from "@uno/simulator/parts/displays/oled";
 
 export const oled: ComponentEntry<OledView> = {
   id: "oled",
   name: { en: "OLED display", de: "OLED-Anzeige" },
-  keywords: ["SSD1306", "128x64", "Adafruit_GFX", "graphics", "screen", "pixel", "Bildschirm", "Grafik"],
+  keywords: [
+    "SSD1306",
+    "128x64",
+    "Adafruit_GFX",
+    "graphics",
+    "screen",
+    "pixel",
+    "Bildschirm",
+    "Grafik",
+  ],
   info: {
     en: "This tiny screen has 128 by 64 dots that each shine by themselves. You can draw text, lines, boxes and circles. The sketch paints in the board's memory first, and display() then shows the picture.",
     de: "Dieser winzige Bildschirm hat 128 mal 64 Punkte, die selbst leuchten. Du kannst Text, Linien, Kästen und Kreise zeichnen. Der Sketch malt zuerst im Speicher des Boards, und display() zeigt dann das Bild.",
   },
   wiringNotes: {
-    en: ["VCC goes to 5V, and GND to GND. Read the labels: some real ones have these two swapped.", "SDA must go to A4, and SCL to A5. Its address is 0x3C.", "The picture takes half of the Uno's memory, so keep the rest of your sketch small."],
-    de: ["VCC kommt an 5V und GND an GND. Lies die Aufschrift: Bei manchen echten sind die beiden vertauscht.", "SDA muss an A4 und SCL an A5. Die Adresse ist 0x3C.", "Das Bild braucht den halben Speicher des Uno. Halte den Rest deines Sketches darum klein."],
+    en: [
+      "VCC goes to 5V, and GND to GND. Read the labels: some real ones have these two swapped.",
+      "SDA must go to A4, and SCL to A5. Its address is 0x3C.",
+      "The picture takes half of the Uno's memory, so keep the rest of your sketch small.",
+    ],
+    de: [
+      "VCC kommt an 5V und GND an GND. Lies die Aufschrift: Bei manchen echten sind die beiden vertauscht.",
+      "SDA muss an A4 und SCL an A5. Die Adresse ist 0x3C.",
+      "Das Bild braucht den halben Speicher des Uno. Halte den Rest deines Sketches darum klein.",
+    ],
   },
   starterCode: bilingualSketch(`
 #include <Adafruit_GFX.h>

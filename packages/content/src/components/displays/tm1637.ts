@@ -1,9 +1,9 @@
-import type { Tm1637View } from "@uno/simulator/parts/displays/tm1637";
 import type { ComponentEntry } from "@uno/content/components/entry";
-import { bilingualSketch } from "@uno/content/sketch-text";
-import { onOrOff } from "@uno/content/components/states";
 import { wiredModule } from "@uno/content/components/module-examples";
 import { segmentText } from "@uno/content/components/segments";
+import { onOrOff } from "@uno/content/components/states";
+import { bilingualSketch } from "@uno/content/sketch-text";
+import type { Tm1637View } from "@uno/simulator/parts/displays/tm1637";
 
 export const tm1637: ComponentEntry<Tm1637View> = {
   id: "tm1637",
@@ -14,8 +14,16 @@ export const tm1637: ComponentEntry<Tm1637View> = {
     de: "Vier Ziffern und ein Doppelpunkt ergeben eine Anzeige für Uhren, Timer und Punktestände. Ihr Chip TM1637 lässt die Ziffern von allein leuchten. Dein Sketch muss nur eine Zahl schicken.",
   },
   wiringNotes: {
-    en: ["VCC goes to 5V, and GND to GND.", "CLK and DIO go to any two digital pins. The sketch names CLK first.", "It stays dark until the sketch calls setBrightness."],
-    de: ["VCC kommt an 5V und GND an GND.", "CLK und DIO kommen an zwei beliebige digitale Pins. Der Sketch nennt CLK zuerst.", "Sie bleibt dunkel, bis der Sketch setBrightness aufruft."],
+    en: [
+      "VCC goes to 5V, and GND to GND.",
+      "CLK and DIO go to any two digital pins. The sketch names CLK first.",
+      "It stays dark until the sketch calls setBrightness.",
+    ],
+    de: [
+      "VCC kommt an 5V und GND an GND.",
+      "CLK und DIO kommen an zwei beliebige digitale Pins. Der Sketch nennt CLK zuerst.",
+      "Sie bleibt dunkel, bis der Sketch setBrightness aufruft.",
+    ],
   },
   starterCode: bilingualSketch(`
 #include <TM1637Display.h>
@@ -41,5 +49,8 @@ void loop() {
   },
   example: wiredModule("tm1637", { CLK: "D2", DIO: "D3", VCC: "5V", GND: "GND3" }),
   shows: ({ segments, colon }) =>
-    (colon ? `${segmentText(segments.slice(0, 2))}:${segmentText(segments.slice(2))}` : segmentText(segments)).trim() || onOrOff(false),
+    (colon
+      ? `${segmentText(segments.slice(0, 2))}:${segmentText(segments.slice(2))}`
+      : segmentText(segments)
+    ).trim() || onOrOff(false),
 };

@@ -1,8 +1,8 @@
-import type { BuzzerView } from "@uno/simulator/parts/motion/buzzers";
 import type { ComponentEntry } from "@uno/content/components/entry";
-import { bilingualSketch } from "@uno/content/sketch-text";
-import type { Localised } from "@uno/content/language";
 import { wiredModule } from "@uno/content/components/module-examples";
+import type { Localised } from "@uno/content/language";
+import { bilingualSketch } from "@uno/content/sketch-text";
+import type { BuzzerView } from "@uno/simulator/parts/motion/buzzers";
 
 const showPitch = ({ pitch }: BuzzerView): Localised | string =>
   pitch > 0 ? `${pitch} Hz` : { en: "silent", de: "still" };
@@ -16,8 +16,16 @@ export const activeBuzzer: ComponentEntry<BuzzerView> = {
     de: "Dieser Summer piept, sobald er Strom bekommt. Seinen einen hohen Ton macht er selbst, darum reichen HIGH und LOW. Die App bleibt stumm: Du siehst stattdessen Wellen und die Tonhöhe.",
   },
   wiringNotes: {
-    en: ["The leg marked + goes to a digital pin, and the other to GND.", "The wrong way round it stays silent.", "For melodies, take the passive buzzer."],
-    de: ["Das Bein mit dem + kommt an einen digitalen Pin, das andere an GND.", "Falsch herum bleibt er still.", "Für Melodien nimmst du den passiven Summer."],
+    en: [
+      "The leg marked + goes to a digital pin, and the other to GND.",
+      "The wrong way round it stays silent.",
+      "For melodies, take the passive buzzer.",
+    ],
+    de: [
+      "Das Bein mit dem + kommt an einen digitalen Pin, das andere an GND.",
+      "Falsch herum bleibt er still.",
+      "Für Melodien nimmst du den passiven Summer.",
+    ],
   },
   starterCode: bilingualSketch(`
 const int BUZZER = 8;
@@ -48,14 +56,32 @@ void loop() {
 export const passiveBuzzer: ComponentEntry<BuzzerView> = {
   id: "passive-buzzer",
   name: { en: "Passive buzzer", de: "Passiver Summer" },
-  keywords: ["piezo", "speaker", "tone", "melody", "music", "Lautsprecher", "Melodie", "Musik", "Buzzer"],
+  keywords: [
+    "piezo",
+    "speaker",
+    "tone",
+    "melody",
+    "music",
+    "Lautsprecher",
+    "Melodie",
+    "Musik",
+    "Buzzer",
+  ],
   info: {
     en: "A thin disc inside bends each time that the pin switches. tone() switches it hundreds of times a second, and that makes a note. More hertz (Hz) means a higher note. The app makes no sound, and shows the pitch instead.",
     de: "Eine dünne Scheibe darin biegt sich jedes Mal, wenn der Pin schaltet. tone() schaltet ihn Hunderte Male pro Sekunde, und so entsteht ein Ton. Mehr Hertz (Hz) heißt höher. Die App bleibt stumm und zeigt die Tonhöhe.",
   },
   wiringNotes: {
-    en: ["The leg marked + goes to a digital pin, and the other to GND.", "A steady HIGH makes only one click. Use tone().", "Some real ones hold a coil instead of a piezo disc. Give those a 220 Ω resistor in series."],
-    de: ["Das Bein mit dem + kommt an einen digitalen Pin, das andere an GND.", "Ein dauerndes HIGH macht nur einmal Klick. Nimm tone().", "In manchen echten steckt eine Spule statt einer Piezo-Scheibe. Gib ihnen 220 Ω in Reihe."],
+    en: [
+      "The leg marked + goes to a digital pin, and the other to GND.",
+      "A steady HIGH makes only one click. Use tone().",
+      "Some real ones hold a coil instead of a piezo disc. Give those a 220 Ω resistor in series.",
+    ],
+    de: [
+      "Das Bein mit dem + kommt an einen digitalen Pin, das andere an GND.",
+      "Ein dauerndes HIGH macht nur einmal Klick. Nimm tone().",
+      "In manchen echten steckt eine Spule statt einer Piezo-Scheibe. Gib ihnen 220 Ω in Reihe.",
+    ],
   },
   starterCode: bilingualSketch(`
 const int BUZZER = 8;

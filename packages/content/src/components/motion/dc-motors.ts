@@ -1,8 +1,8 @@
-import type { RotorView } from "@uno/simulator/parts/motion/rotor";
 import type { ComponentEntry } from "@uno/content/components/entry";
-import { bilingualSketch } from "@uno/content/sketch-text";
-import { joins, BREADBOARD_BESIDE } from "@uno/content/components/module-examples";
+import { BREADBOARD_BESIDE, joins } from "@uno/content/components/module-examples";
 import { showRotation } from "@uno/content/components/motion/rotation";
+import { bilingualSketch } from "@uno/content/sketch-text";
+import type { RotorView } from "@uno/simulator/parts/motion/rotor";
 
 const MOTOR = { uid: "dc-motor", defId: "dc-motor", x: 690, y: -40 };
 
@@ -15,8 +15,16 @@ export const dcMotor: ComponentEntry<RotorView> = {
     de: "Dieser Motor dreht sich, solange Strom fließt. Mehr Spannung macht ihn schneller, und mit vertauschten Kabeln läuft er andersherum. Das gelbe Getriebe macht ihn langsam und stark genug für ein Roboterrad.",
   },
   wiringNotes: {
-    en: ["Never wire it straight to a pin: it needs far more current than a pin can give.", "Let a transistor switch it, with 1 kΩ between the pin and the base.", "Put a diode across the motor, with its ring towards 5V. It catches the kick when the motor switches off."],
-    de: ["Schließe ihn nie direkt an einen Pin an: Er braucht viel mehr Strom, als ein Pin liefern kann.", "Lass ihn von einem Transistor schalten, mit 1 kΩ zwischen Pin und Basis.", "Setze eine Diode parallel zum Motor, mit dem Ring zu 5V. Sie fängt den Stoß beim Abschalten ab."],
+    en: [
+      "Never wire it straight to a pin: it needs far more current than a pin can give.",
+      "Let a transistor switch it, with 1 kΩ between the pin and the base.",
+      "Put a diode across the motor, with its ring towards 5V. It catches the kick when the motor switches off.",
+    ],
+    de: [
+      "Schließe ihn nie direkt an einen Pin an: Er braucht viel mehr Strom, als ein Pin liefern kann.",
+      "Lass ihn von einem Transistor schalten, mit 1 kΩ zwischen Pin und Basis.",
+      "Setze eine Diode parallel zum Motor, mit dem Ring zu 5V. Sie fängt den Stoß beim Abschalten ab.",
+    ],
   },
   starterCode: bilingualSketch(`
 const int MOTOR = 9;
@@ -61,8 +69,18 @@ export const l293d: ComponentEntry = {
     de: "Der Chip L293D lässt zwei Motoren vorwärts und rückwärts laufen. Jeder OUT-Pin macht seinen IN-Pin nach, aber mit genug Kraft für einen Motor. EN schaltet zwei Ausgänge ein, und PWM dort bestimmt das Tempo.",
   },
   wiringNotes: {
-    en: ["Plug it across the breadboard's gap, with its notch to the left.", "VCC (top left) goes to 5V. VM (bottom right) feeds the motors: 5V for a small one, else a battery.", "The middle pins are GND. The motor goes between OUT1 and OUT2.", "IN1, IN2 and EN1 go to the board. The protecting diodes are built in."],
-    de: ["Stecke ihn über die Rille des Steckbretts, mit der Kerbe nach links.", "VCC (oben links) kommt an 5V. VM (unten rechts) versorgt die Motoren: 5V für einen kleinen, sonst eine Batterie.", "Die mittleren Pins sind GND. Der Motor kommt zwischen OUT1 und OUT2.", "IN1, IN2 und EN1 kommen ans Board. Die Schutzdioden sind eingebaut."],
+    en: [
+      "Plug it across the breadboard's gap, with its notch to the left.",
+      "VCC (top left) goes to 5V. VM (bottom right) feeds the motors: 5V for a small one, else a battery.",
+      "The middle pins are GND. The motor goes between OUT1 and OUT2.",
+      "IN1, IN2 and EN1 go to the board. The protecting diodes are built in.",
+    ],
+    de: [
+      "Stecke ihn über die Rille des Steckbretts, mit der Kerbe nach links.",
+      "VCC (oben links) kommt an 5V. VM (unten rechts) versorgt die Motoren: 5V für einen kleinen, sonst eine Batterie.",
+      "Die mittleren Pins sind GND. Der Motor kommt zwischen OUT1 und OUT2.",
+      "IN1, IN2 und EN1 kommen ans Board. Die Schutzdioden sind eingebaut.",
+    ],
   },
   starterCode: bilingualSketch(`
 const int EN1 = 9;
@@ -98,7 +116,8 @@ void loop() {
   },
   example: {
     parts: [BREADBOARD_BESIDE, { uid: "l293d", defId: "l293d", x: 400, y: 90 }, MOTOR],
-    connections: joins(`board.5V bb.bp1, board.GND3 bb.bn1, bb.g6 bb.bp3, bb.a9 bb.bn8, bb.a13 bb.bp11,
+    connections:
+      joins(`board.5V bb.bp1, board.GND3 bb.bn1, bb.g6 bb.bp3, bb.a9 bb.bn8, bb.a13 bb.bp11,
       board.D9 bb.d6, board.D8 bb.c7, board.D7 bb.d12, dc-motor.PLUS bb.b8, dc-motor.MINUS bb.c11`),
   },
 };

@@ -1,7 +1,15 @@
 import type { ComponentEntry } from "@uno/content/components/entry";
 import { activeBuzzer, passiveBuzzer } from "@uno/content/components/motion/buzzers";
 import { dcMotor, l293d } from "@uno/content/components/motion/dc-motors";
-import { servo, continuousServo } from "@uno/content/components/motion/servos";
+import { continuousServo, servo } from "@uno/content/components/motion/servos";
 import { stepper } from "@uno/content/components/motion/stepper";
 
-export const MOTION_ENTRIES: ComponentEntry[] = [activeBuzzer, passiveBuzzer, servo, continuousServo, dcMotor, l293d, stepper];
+export const MOTION_ENTRIES: ComponentEntry[] = [
+  activeBuzzer,
+  passiveBuzzer,
+  servo,
+  continuousServo,
+  dcMotor,
+  l293d,
+  stepper,
+];

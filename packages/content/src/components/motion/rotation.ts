@@ -1,5 +1,5 @@
-import type { RotorView } from "@uno/simulator/parts/motion/rotor";
 import type { Localised } from "@uno/content/language";
+import type { RotorView } from "@uno/simulator/parts/motion/rotor";
 
 export function showRotation({ rpm }: RotorView): Localised {
   if (rpm === 0) return { en: "still", de: "steht" };

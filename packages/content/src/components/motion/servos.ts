@@ -1,9 +1,9 @@
-import type { ServoView } from "@uno/simulator/parts/motion/servos";
-import type { RotorView } from "@uno/simulator/parts/motion/rotor";
 import type { ComponentEntry } from "@uno/content/components/entry";
-import { bilingualSketch } from "@uno/content/sketch-text";
 import { wiredModule } from "@uno/content/components/module-examples";
 import { showRotation } from "@uno/content/components/motion/rotation";
+import { bilingualSketch } from "@uno/content/sketch-text";
+import type { RotorView } from "@uno/simulator/parts/motion/rotor";
+import type { ServoView } from "@uno/simulator/parts/motion/servos";
 
 const WIRING = { GND: "GND3", VCC: "5V", SIG: "D9" };
 
@@ -16,8 +16,16 @@ export const servo: ComponentEntry<ServoView> = {
     de: "Ein Servo dreht seinen Arm auf den Winkel, den du verlangst, von 0 bis 180 Grad, und hält ihn dort. Für den Weg braucht er einen Moment. Servos lenken Modellautos, heben Schranken und bewegen Roboterarme.",
   },
   wiringNotes: {
-    en: ["Brown goes to GND, red to 5V, and orange (SIG) to a digital pin.", "While a servo is attached, analogWrite does not work on pins 9 and 10.", "One small servo can run from the board. Several need their own supply, with the GNDs joined."],
-    de: ["Braun kommt an GND, Rot an 5V und Orange (SIG) an einen digitalen Pin.", "Solange ein Servo angemeldet ist, geht analogWrite an Pin 9 und 10 nicht.", "Ein kleiner Servo kann vom Board leben. Mehrere brauchen eigenen Strom, mit verbundenem GND."],
+    en: [
+      "Brown goes to GND, red to 5V, and orange (SIG) to a digital pin.",
+      "While a servo is attached, analogWrite does not work on pins 9 and 10.",
+      "One small servo can run from the board. Several need their own supply, with the GNDs joined.",
+    ],
+    de: [
+      "Braun kommt an GND, Rot an 5V und Orange (SIG) an einen digitalen Pin.",
+      "Solange ein Servo angemeldet ist, geht analogWrite an Pin 9 und 10 nicht.",
+      "Ein kleiner Servo kann vom Board leben. Mehrere brauchen eigenen Strom, mit verbundenem GND.",
+    ],
   },
   starterCode: bilingualSketch(`
 #include <Servo.h>
@@ -54,8 +62,14 @@ export const continuousServo: ComponentEntry<RotorView> = {
     de: "Dieser Servo dreht sich immer weiter, wie ein Rad. Die Zahl in write() ist sein Tempo und kein Winkel: Bei 90 steht er, 0 ist Vollgas in die eine Richtung und 180 in die andere.",
   },
   wiringNotes: {
-    en: ["Brown goes to GND, red to 5V, and orange (SIG) to a digital pin.", "If a real one creeps at 90, turn its little screw until it stands still."],
-    de: ["Braun kommt an GND, Rot an 5V und Orange (SIG) an einen digitalen Pin.", "Kriecht ein echter bei 90 weiter, dreh an seiner kleinen Schraube, bis er steht."],
+    en: [
+      "Brown goes to GND, red to 5V, and orange (SIG) to a digital pin.",
+      "If a real one creeps at 90, turn its little screw until it stands still.",
+    ],
+    de: [
+      "Braun kommt an GND, Rot an 5V und Orange (SIG) an einen digitalen Pin.",
+      "Kriecht ein echter bei 90 weiter, dreh an seiner kleinen Schraube, bis er steht.",
+    ],
   },
   starterCode: bilingualSketch(`
 #include <Servo.h>

@@ -1,7 +1,7 @@
-import type { StepperView } from "@uno/simulator/parts/motion/stepper";
 import type { ComponentEntry } from "@uno/content/components/entry";
-import { bilingualSketch } from "@uno/content/sketch-text";
 import { wiredModule } from "@uno/content/components/module-examples";
+import { bilingualSketch } from "@uno/content/sketch-text";
+import type { StepperView } from "@uno/simulator/parts/motion/stepper";
 
 export const stepper: ComponentEntry<StepperView> = {
   id: "stepper",
@@ -12,8 +12,16 @@ export const stepper: ComponentEntry<StepperView> = {
     de: "Vier Spulen ziehen diesen Motor in winzigen Schritten herum, 2048 für eine Umdrehung. So weißt du immer, wie weit er gekommen ist. Die grüne Treiberplatine schaltet die Spulen, und ihre Lämpchen zeigen, welche an sind.",
   },
   wiringNotes: {
-    en: ["+ goes to 5V, and − to GND. IN1 to IN4 go to four digital pins.", "In the sketch the order is IN1, IN3, IN2, IN4. The middle two are swapped!", "It manages about 15 turns a minute. Much faster, it only hums."],
-    de: ["+ kommt an 5V und − an GND. IN1 bis IN4 kommen an vier digitale Pins.", "Im Sketch ist die Reihenfolge IN1, IN3, IN2, IN4. Die mittleren sind vertauscht!", "Er schafft etwa 15 Umdrehungen pro Minute. Viel schneller brummt er nur."],
+    en: [
+      "+ goes to 5V, and − to GND. IN1 to IN4 go to four digital pins.",
+      "In the sketch the order is IN1, IN3, IN2, IN4. The middle two are swapped!",
+      "It manages about 15 turns a minute. Much faster, it only hums.",
+    ],
+    de: [
+      "+ kommt an 5V und − an GND. IN1 bis IN4 kommen an vier digitale Pins.",
+      "Im Sketch ist die Reihenfolge IN1, IN3, IN2, IN4. Die mittleren sind vertauscht!",
+      "Er schafft etwa 15 Umdrehungen pro Minute. Viel schneller brummt er nur.",
+    ],
   },
   starterCode: bilingualSketch(`
 #include <Stepper.h>
@@ -38,6 +46,13 @@ void loop() {
     en: "Can you make it tick like the second hand of a clock?",
     de: "Kannst du ihn ticken lassen wie den Sekundenzeiger einer Uhr?",
   },
-  example: wiredModule("stepper", { IN1: "D8", IN2: "D9", IN3: "D10", IN4: "D11", GND: "GND3", VCC: "5V" }),
+  example: wiredModule("stepper", {
+    IN1: "D8",
+    IN2: "D9",
+    IN3: "D10",
+    IN4: "D11",
+    GND: "GND3",
+    VCC: "5V",
+  }),
   shows: ({ angle }) => `${angle}°`,
 };

@@ -1,7 +1,7 @@
-import type { AccelerometerView } from "@uno/simulator/parts/sensors/accelerometer";
 import type { ComponentEntry } from "@uno/content/components/entry";
-import { bilingualSketch } from "@uno/content/sketch-text";
 import { wiredModule } from "@uno/content/components/module-examples";
+import { bilingualSketch } from "@uno/content/sketch-text";
+import type { AccelerometerView } from "@uno/simulator/parts/sensors/accelerometer";
 
 export const accelerometer: ComponentEntry<AccelerometerView> = {
   id: "accelerometer",
@@ -12,8 +12,16 @@ export const accelerometer: ComponentEntry<AccelerometerView> = {
     de: "Dieser Chip spürt, wohin die Schwerkraft zieht, in drei Richtungen: X, Y und Z. Liegt er flach, messen X und Y etwa 337. Kippst du ihn, ändern sie sich um bis zu 68. Mit so einem Chip dreht ein Handy sein Bild.",
   },
   wiringNotes: {
-    en: ["VCC goes to 5V, and GND to GND. The module makes its own 3.3 V for the chip.", "X, Y and Z each go to an analog pin.", "Each real one has slightly different numbers. Note them while it lies flat."],
-    de: ["VCC kommt an 5V und GND an GND. Die 3,3 V für den Chip macht das Modul selbst.", "X, Y und Z kommen an je einen analogen Pin.", "Jeder echte hat etwas andere Zahlen. Notiere sie, während er flach liegt."],
+    en: [
+      "VCC goes to 5V, and GND to GND. The module makes its own 3.3 V for the chip.",
+      "X, Y and Z each go to an analog pin.",
+      "Each real one has slightly different numbers. Note them while it lies flat.",
+    ],
+    de: [
+      "VCC kommt an 5V und GND an GND. Die 3,3 V für den Chip macht das Modul selbst.",
+      "X, Y und Z kommen an je einen analogen Pin.",
+      "Jeder echte hat etwas andere Zahlen. Notiere sie, während er flach liegt.",
+    ],
   },
   starterCode: bilingualSketch(`
 const int FLAT = 337;

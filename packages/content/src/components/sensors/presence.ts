@@ -1,9 +1,9 @@
-import type { SensorView } from "@uno/simulator/parts/sensors/sensed";
+import type { ComponentEntry } from "@uno/content/components/entry";
+import { wiredModule } from "@uno/content/components/module-examples";
+import { bilingualSketch } from "@uno/content/sketch-text";
 import type { SensorModuleView } from "@uno/simulator/parts/sensors/modules";
 import type { PirView } from "@uno/simulator/parts/sensors/pir";
-import type { ComponentEntry } from "@uno/content/components/entry";
-import { bilingualSketch } from "@uno/content/sketch-text";
-import { wiredModule } from "@uno/content/components/module-examples";
+import type { SensorView } from "@uno/simulator/parts/sensors/sensed";
 
 const distance = { en: "Distance", de: "Abstand" };
 
@@ -16,8 +16,16 @@ export const ultrasonic: ComponentEntry<SensorView> = {
     de: "Dieser Sensor misst wie eine Fledermaus. Er schickt einen unhörbar hohen Piep los und wartet auf das Echo. ECHO bleibt so lange HIGH, wie der Schall unterwegs ist: 58 Mikrosekunden für jeden Zentimeter.",
   },
   wiringNotes: {
-    en: ["VCC goes to 5V, and GND to GND.", "TRIG goes to an output pin, and ECHO to an input pin.", "It sees from 2 to 400 cm. Soft things such as cushions swallow the echo."],
-    de: ["VCC kommt an 5V und GND an GND.", "TRIG kommt an einen Ausgang und ECHO an einen Eingang.", "Er sieht von 2 bis 400 cm. Weiche Dinge wie Kissen schlucken das Echo."],
+    en: [
+      "VCC goes to 5V, and GND to GND.",
+      "TRIG goes to an output pin, and ECHO to an input pin.",
+      "It sees from 2 to 400 cm. Soft things such as cushions swallow the echo.",
+    ],
+    de: [
+      "VCC kommt an 5V und GND an GND.",
+      "TRIG kommt an einen Ausgang und ECHO an einen Eingang.",
+      "Er sieht von 2 bis 400 cm. Weiche Dinge wie Kissen schlucken das Echo.",
+    ],
   },
   starterCode: bilingualSketch(`
 const int TRIG = 7;
@@ -59,8 +67,16 @@ export const pir: ComponentEntry<PirView> = {
     de: "Unter der weißen Kuppel sitzt ein Auge für Wärme. Geht ein Mensch oder ein Tier vorbei, wird OUT HIGH und bleibt es ein paar Sekunden. Wer ganz still hält, ist für ihn unsichtbar.",
   },
   wiringNotes: {
-    en: ["VCC goes to 5V, GND to GND, and OUT to a digital pin.", "A real one needs about a minute to settle after you switch it on.", "Its two screws set how far it sees and how long OUT stays HIGH."],
-    de: ["VCC kommt an 5V, GND an GND und OUT an einen digitalen Pin.", "Ein echter braucht nach dem Einschalten etwa eine Minute, bis er ruhig ist.", "Seine zwei Schrauben stellen ein, wie weit er sieht und wie lange OUT HIGH bleibt."],
+    en: [
+      "VCC goes to 5V, GND to GND, and OUT to a digital pin.",
+      "A real one needs about a minute to settle after you switch it on.",
+      "Its two screws set how far it sees and how long OUT stays HIGH.",
+    ],
+    de: [
+      "VCC kommt an 5V, GND an GND und OUT an einen digitalen Pin.",
+      "Ein echter braucht nach dem Einschalten etwa eine Minute, bis er ruhig ist.",
+      "Seine zwei Schrauben stellen ein, wie weit er sieht und wie lange OUT HIGH bleibt.",
+    ],
   },
   starterCode: bilingualSketch(`
 const int SENSOR = 2;
@@ -86,7 +102,8 @@ void loop() {
   },
   example: wiredModule("pir", { VCC: "5V", OUT: "D2", GND: "GND3" }),
   controls: { motion: { en: "Wave", de: "Winken" } },
-  shows: ({ motion }) => (motion ? { en: "motion", de: "Bewegung" } : { en: "all still", de: "alles ruhig" }),
+  shows: ({ motion }) =>
+    motion ? { en: "motion", de: "Bewegung" } : { en: "all still", de: "alles ruhig" },
 };
 
 export const irObstacle: ComponentEntry<SensorModuleView> = {
@@ -98,8 +115,16 @@ export const irObstacle: ComponentEntry<SensorModuleView> = {
     de: "Die klare LED leuchtet mit unsichtbarem Infrarotlicht, und die dunkle passt auf, ob es zurückkommt. Ist etwas nah, wird OUT LOW. Wie weit es weg ist, weiß der Sensor nicht.",
   },
   wiringNotes: {
-    en: ["VCC goes to 5V, GND to GND, and OUT to a digital pin.", "LOW means an obstacle, and HIGH means a free way.", "Here it switches at 10 cm. On a real one the screw sets that, and black things are hard to see."],
-    de: ["VCC kommt an 5V, GND an GND und OUT an einen digitalen Pin.", "LOW heißt Hindernis, und HIGH heißt freie Bahn.", "Hier schaltet er bei 10 cm. Beim echten stellt das die Schraube ein, und Schwarzes sieht er schlecht."],
+    en: [
+      "VCC goes to 5V, GND to GND, and OUT to a digital pin.",
+      "LOW means an obstacle, and HIGH means a free way.",
+      "Here it switches at 10 cm. On a real one the screw sets that, and black things are hard to see.",
+    ],
+    de: [
+      "VCC kommt an 5V, GND an GND und OUT an einen digitalen Pin.",
+      "LOW heißt Hindernis, und HIGH heißt freie Bahn.",
+      "Hier schaltet er bei 10 cm. Beim echten stellt das die Schraube ein, und Schwarzes sieht er schlecht.",
+    ],
   },
   starterCode: bilingualSketch(`
 const int SENSOR = 2;

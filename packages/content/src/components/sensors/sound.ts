@@ -1,7 +1,7 @@
-import type { SensorModuleView } from "@uno/simulator/parts/sensors/modules";
 import type { ComponentEntry } from "@uno/content/components/entry";
-import { bilingualSketch } from "@uno/content/sketch-text";
 import { wiredModule } from "@uno/content/components/module-examples";
+import { bilingualSketch } from "@uno/content/sketch-text";
+import type { SensorModuleView } from "@uno/simulator/parts/sensors/modules";
 
 export const sound: ComponentEntry<SensorModuleView> = {
   id: "sound",
@@ -12,8 +12,16 @@ export const sound: ComponentEntry<SensorModuleView> = {
     de: "Ein kleines Mikrofon hört, wie laut es ist. DO wird bei einem lauten Geräusch HIGH, etwa beim Klatschen. AO liefert eine Zahl, die mit dem Lärm wächst. Wörter versteht es nicht.",
   },
   wiringNotes: {
-    en: ["VCC goes to 5V, and GND to GND.", "DO goes to a digital pin, and AO to an analog pin. One of them is enough.", "On a real one, turn the screw until the second light just goes out. Its AO jumps about much more than here."],
-    de: ["VCC kommt an 5V und GND an GND.", "DO kommt an einen digitalen Pin und AO an einen analogen. Einer von beiden reicht.", "Dreh beim echten an der Schraube, bis das zweite Lämpchen gerade ausgeht. Sein AO zappelt viel mehr als hier."],
+    en: [
+      "VCC goes to 5V, and GND to GND.",
+      "DO goes to a digital pin, and AO to an analog pin. One of them is enough.",
+      "On a real one, turn the screw until the second light just goes out. Its AO jumps about much more than here.",
+    ],
+    de: [
+      "VCC kommt an 5V und GND an GND.",
+      "DO kommt an einen digitalen Pin und AO an einen analogen. Einer von beiden reicht.",
+      "Dreh beim echten an der Schraube, bis das zweite Lämpchen gerade ausgeht. Sein AO zappelt viel mehr als hier.",
+    ],
   },
   starterCode: bilingualSketch(`
 const int LOUD = 2;
