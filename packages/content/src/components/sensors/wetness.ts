@@ -1,5 +1,5 @@
 import type { ComponentEntry } from "@uno/content/components/entry";
-import { joins, wiredModule } from "@uno/content/components/module-examples";
+import { wiredModule } from "@uno/content/components/module-examples";
 import { bilingualSketch } from "@uno/content/sketch-text";
 import type { SensorModuleView } from "@uno/simulator/parts/sensors/modules";
 

@@ -7,7 +7,7 @@ import { Lead } from "@/features/parts/kit/Legs";
 import { ModuleBoard } from "@/features/parts/kit/ModuleBoard";
 import { LIGHT_COLOUR, MATERIAL } from "@/features/parts/kit/materials";
 import { PinHeader } from "@/features/parts/kit/PinHeader";
-import { dotsPath } from "@/features/parts/kit/paths";
+import { dotsPath, pointRing } from "@/features/parts/kit/paths";
 import { Trimmer } from "@/features/parts/kit/Trimmer";
 
 type ModuleProps = DrawingProps<SensorModuleView>;

@@ -6,7 +6,7 @@ import { ModuleBoard } from "@/features/parts/kit/ModuleBoard";
 import { LIGHT_COLOUR, MATERIAL } from "@/features/parts/kit/materials";
 import { PinHeader } from "@/features/parts/kit/PinHeader";
 import { Plastic } from "@/features/parts/kit/Plastic";
-import { dotsPath } from "@/features/parts/kit/paths";
+import { dotsPath, pointRing } from "@/features/parts/kit/paths";
 import { Trimmer } from "@/features/parts/kit/Trimmer";
 
 const DOME = { x: 50, y: 38 };
