@@ -1,0 +1,36 @@
+import { type Circuit, pinRef } from "@uno/circuit/model";
+import { desk, part } from "@uno/simulator/electronics/testing/desk";
+import type { PartDefinition } from "@uno/simulator/parts/definition";
+import { definitionOf } from "@uno/simulator/parts/registry";
+
+/** Whole numbers below a limit, the same for the same seed. */
+export function seededDice(seed: number): (below: number) => number {
+  let state = Math.imul(seed + 1, 0x9e3779b1);
+  return (below) => {
+    state = Math.imul(state, 1_664_525) + 1_013_904_223;
+    return Math.floor(((state >>> 0) / 2 ** 32) * below);
+  };
+}
+
+/** Parts of these kinds and the board, wired at random. */
+export function tangle(
+  seed: number,
+  kinds: PartDefinition[],
+  partCount: number,
+  wireCount: number,
+): Circuit {
+  const roll = seededDice(seed);
+  const parts = Array.from({ length: partCount }, (_, at) =>
+    part(`p${at}`, kinds[roll(kinds.length)].id, {
+      resistanceOhm: 10 ** roll(8),
+      knobValue: roll(3) * 512,
+    }),
+  );
+  const { components } = desk(parts);
+  const anyPin = (): string => {
+    const { uid, defId } = components[roll(4) === 0 ? 0 : roll(components.length)];
+    const pins = definitionOf(defId)?.shape.pins ?? [];
+    return pinRef(uid, pins[roll(pins.length)].id);
+  };
+  return desk(parts, ...Array.from({ length: wireCount }, () => `${anyPin()} ${anyPin()}`));
+}
