@@ -14,6 +14,8 @@ export interface ComponentEntry<View = never> {
   info: Localised;
   /** One point each. */
   wiringNotes: Localised<string[]>;
+  /** For the picture of its pins, where the printed label says too little. */
+  pinNames?: Record<string, Localised>;
   /** Runs on the example as it stands. */
   starterCode: Localised;
   /** What to do and watch for once the example runs. */

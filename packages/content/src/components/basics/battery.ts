@@ -23,6 +23,7 @@ export const batteryEntry: ComponentEntry = {
       "Zum Messen halbierst du die Spannung mit zwei gleichen Widerständen und verbindest Minus mit GND.",
     ],
   },
+  pinNames: { POS: { en: "plus", de: "Plus" }, NEG: { en: "minus", de: "Minus" } },
   tryIt: {
     en: "You have built a battery tester. Read the voltage in the serial monitor.",
     de: "Das ist ein Batterietester. Lies die Spannung im seriellen Monitor ab.",

@@ -32,6 +32,7 @@ export const diodeEntry: ComponentEntry<ConductingView> = {
       "Parallel zu einem Motor, mit dem Ring zu Plus, fängt sie den Spannungsstoß beim Abschalten ab.",
     ],
   },
+  pinNames: { A: { en: "anode", de: "Anode" }, K: { en: "cathode", de: "Kathode" } },
   tryIt: {
     en: "Read in the serial monitor how much of the 5 volts arrives. Then wire the diode the other way round.",
     de: "Lies im seriellen Monitor, wie viel von den 5 Volt ankommt. Schließe die Diode dann andersherum an.",

@@ -26,6 +26,11 @@ export const mosfetEntry: ComponentEntry<ConductingView> = {
       "Wenn du eine Batterie nimmst, verbinde ihren Minuspol mit GND.",
     ],
   },
+  pinNames: {
+    G: { en: "gate", de: "Gate" },
+    D: { en: "drain", de: "Drain" },
+    S: { en: "source", de: "Source" },
+  },
   tryIt: {
     en: "A 5 volt pin dims an LED that runs on 9 volts. Change the numbers in analogWrite.",
     de: "Ein Pin mit 5 Volt dimmt eine LED, die mit 9 Volt läuft. Ändere die Zahlen in analogWrite.",

@@ -24,6 +24,11 @@ export const npnEntry: ComponentEntry<ConductingView> = {
       "E kommt an GND. Was du schalten willst, sitzt zwischen Plus und C.",
     ],
   },
+  pinNames: {
+    E: { en: "emitter", de: "Emitter" },
+    B: { en: "base", de: "Basis" },
+    C: { en: "collector", de: "Kollektor" },
+  },
   tryIt: {
     en: "The LED gets its current from 5V, not from pin 8. Take out the wire at the base and it stays dark.",
     de: "Die LED bekommt ihren Strom von 5V, nicht von Pin 8. Nimm das Kabel an der Basis weg, dann bleibt sie dunkel.",

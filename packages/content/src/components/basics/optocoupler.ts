@@ -24,6 +24,12 @@ export const optocouplerEntry: ComponentEntry<ConductingView> = {
       "Er schaltet nur kleine Ströme, genug für eine LED.",
     ],
   },
+  pinNames: {
+    A: { en: "anode", de: "Anode" },
+    K: { en: "cathode", de: "Kathode" },
+    C: { en: "collector", de: "Kollektor" },
+    E: { en: "emitter", de: "Emitter" },
+  },
   tryIt: {
     en: "Follow the wires: the battery's circuit never touches the board, and yet its LED blinks.",
     de: "Folge den Kabeln: Der Stromkreis der Batterie berührt das Board nirgends, und trotzdem blinkt seine LED.",

@@ -24,6 +24,11 @@ export const relayEntry: ComponentEntry<RelayView> = {
       "Schalte immer nur Batterien. Strom aus der Steckdose ist lebensgefährlich.",
     ],
   },
+  pinNames: {
+    IN: { en: "signal", de: "Signal" },
+    VCC: { en: "5V", de: "5V" },
+    GND: { en: "GND", de: "GND" },
+  },
   tryIt: {
     en: "Watch the switch flip. Move the wire from NO to NC: when does the LED light now?",
     de: "Schau zu, wie der Schalter umspringt. Stecke das Kabel von NO auf NC: Wann leuchtet die LED jetzt?",

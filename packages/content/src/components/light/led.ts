@@ -36,6 +36,7 @@ export const ledEntry: ComponentEntry<LedView> = {
       "Baue immer einen Widerstand in ihren Weg, egal auf welcher Seite. 220 Ω passen gut.",
     ],
   },
+  pinNames: { A: { en: "+ anode", de: "+ Anode" }, K: { en: "− cathode", de: "− Kathode" } },
   tryIt: {
     en: "Change both 500s to 100. Then tap the LED and pick another colour.",
     de: "Ändere beide 500 in 100. Tippe dann die LED an und wähle eine andere Farbe.",

@@ -24,6 +24,12 @@ export const rgbLedEntry: ComponentEntry<LightsView> = {
       "Jede Farbe braucht einen eigenen Widerstand mit 220 Ω und einen Pin mit ~.",
     ],
   },
+  pinNames: {
+    R: { en: "red", de: "Rot" },
+    K: { en: "minus", de: "Minus" },
+    G: { en: "green", de: "Grün" },
+    B: { en: "blue", de: "Blau" },
+  },
   tryIt: {
     en: "Mix your own colour from three numbers between 0 and 255. Can you find orange?",
     de: "Mische deine eigene Farbe aus drei Zahlen von 0 bis 255. Findest du Orange?",

@@ -22,6 +22,11 @@ export const trafficLightEntry: ComponentEntry<LightsView> = {
       "GND kommt an GND. Das Modul braucht keine 5V.",
     ],
   },
+  pinNames: {
+    R: { en: "red", de: "Rot" },
+    Y: { en: "yellow", de: "Gelb" },
+    G: { en: "green", de: "Grün" },
+  },
   tryIt: {
     en: "Make green last longer. Can you let it blink before yellow comes?",
     de: "Mach die Grünphase länger. Kannst du Grün blinken lassen, bevor Gelb kommt?",

@@ -1,5 +1,17 @@
-import type { ReactNode } from "react";
+import { COMPONENTS } from "@uno/content/components/catalogue";
+import { router } from "expo-router";
+import { Screen } from "@/components/Screen";
+import { PartList } from "@/features/catalogue/components/PartList";
+import { catalogueStrings } from "@/features/catalogue/strings";
+import { useStrings } from "@/lib/useStrings";
 
-export function CatalogueScreen(): ReactNode {
-  return null;
+const openInfo = (defId: string) => router.navigate(`/catalogue/${defId}`);
+
+export function CatalogueScreen() {
+  const t = useStrings(catalogueStrings);
+  return (
+    <Screen title={t("title")} subtitle={t("subtitle", { count: COMPONENTS.length })} fixed>
+      <PartList onPick={openInfo} tileTestId={(defId) => `catalogue-item:${defId}`} />
+    </Screen>
+  );
 }

@@ -1,6 +1,10 @@
 import type { Point } from "@uno/circuit/model";
 import { Text } from "react-native-svg";
 import { MATERIAL } from "@/features/parts/kit/materials";
+import { FONT } from "@/lib/theme/fonts";
+
+/** Of the text's size. */
+export const LETTER_WIDTH = 0.6;
 
 interface LabelProps extends Point {
   children: string;
@@ -11,7 +15,7 @@ interface LabelProps extends Point {
   upright?: boolean;
 }
 
-/** Printed text, centred on y. Each letter is 0.6 of its size wide. */
+/** Printed text, centred on y. */
 export function Label({
   x,
   y,
@@ -25,7 +29,7 @@ export function Label({
     <Text
       x={x}
       y={y + size * 0.36}
-      fontFamily="JetBrainsMono_700Bold"
+      fontFamily={FONT.bold}
       fontSize={size}
       fill={colour}
       textAnchor={anchor}

@@ -1,6 +1,7 @@
 import type { Drawings } from "@/features/parts/drawing";
 import { Keypad } from "@/features/parts/drawings/controls/Keypad";
-import { Encoder, Joystick, Knob, SlidePot } from "@/features/parts/drawings/controls/Knobs";
+import { Knob } from "@/features/parts/drawings/controls/Knob";
+import { Encoder, Joystick, SlidePot } from "@/features/parts/drawings/controls/Modules";
 import {
   DipSwitch,
   PushButton,

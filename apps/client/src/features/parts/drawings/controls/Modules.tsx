@@ -1,65 +1,18 @@
 import { ANALOG_MAX } from "@uno/circuit/uno";
 import type { EncoderView } from "@uno/simulator/parts/controls/encoder";
 import { type JoystickView, STICK_REST } from "@uno/simulator/parts/controls/joystick";
-import type { KnobView } from "@uno/simulator/parts/controls/knob";
 import { SLIDE_TRACK, type SlidePotView } from "@uno/simulator/parts/controls/slide-pot";
-import { Circle, G, Path, Rect } from "react-native-svg";
+import { Circle, Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
+import { Grip } from "@/features/parts/drawings/controls/Grip";
 import { Label } from "@/features/parts/kit/Label";
-import { Legs } from "@/features/parts/kit/Legs";
 import { ModuleBoard } from "@/features/parts/kit/ModuleBoard";
 import { MATERIAL } from "@/features/parts/kit/materials";
 import { PinHeader } from "@/features/parts/kit/PinHeader";
 import { Plastic } from "@/features/parts/kit/Plastic";
-import { dotsPath, pointRing, pointRow } from "@/features/parts/kit/paths";
+import { pointRow } from "@/features/parts/kit/paths";
 
 const STEEL = { colour: MATERIAL.metal, edge: MATERIAL.metalDark };
-const KNOB_SWEEP = 270;
-
-interface GripProps {
-  x: number;
-  y: number;
-  radius: number;
-  degrees: number;
-}
-
-/** A ribbed cap with a pointer, seen from above. */
-function Grip({ x, y, radius, degrees }: GripProps) {
-  return (
-    <G transform={`translate(${x} ${y}) rotate(${degrees})`}>
-      <Path
-        d={dotsPath(pointRing({ x: 0, y: 0 }, 18, radius * 0.88), radius * 0.12)}
-        fill={MATERIAL.plasticEdge}
-      />
-      <Circle r={radius * 0.88} fill={MATERIAL.plasticLight} />
-      <Circle r={radius * 0.72} fill={MATERIAL.plastic} />
-      <Path
-        d={`M0 ${-radius * 0.3}V${-radius * 0.78}`}
-        stroke={MATERIAL.silk}
-        strokeWidth={radius * 0.12}
-        strokeLinecap="round"
-      />
-    </G>
-  );
-}
-
-/** On the workbench the live dial covers the grip. */
-export function Knob({ shape, props, view }: DrawingProps<KnobView>) {
-  const share = (view?.value ?? props.knobValue ?? 0) / ANALOG_MAX;
-  return (
-    <>
-      <Legs pins={shape.pins} width={3} />
-      <ModuleBoard y={1} width={100} height={112} colour="black" />
-      <Circle cx={50} cy={50} r={37} fill={MATERIAL.metal} stroke={MATERIAL.metalDark} />
-      <Grip x={50} y={50} radius={30} degrees={(share - 0.5) * KNOB_SWEEP} />
-      {shape.pins.map((pin) => (
-        <Label key={pin.id} x={pin.x} y={107} size={7.5}>
-          {pin.label}
-        </Label>
-      ))}
-    </>
-  );
-}
 
 const SCALE = pointRow({ x: SLIDE_TRACK.x, y: 47 }, 11, SLIDE_TRACK.width / 10)
   .map(({ x, y }) => `M${x} ${y}v-4`)

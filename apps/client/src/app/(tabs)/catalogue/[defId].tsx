@@ -1,0 +1,3 @@
+import { PartInfoScreen } from "@/features/catalogue/components/PartInfoScreen";
+
+export default PartInfoScreen;

@@ -1,0 +1,34 @@
+import { CATEGORIES, type Category } from "@uno/content/components/catalogue";
+import { ScrollView, View } from "react-native";
+import { Button } from "@/components/Button";
+import { catalogueStrings } from "@/features/catalogue/strings";
+import { useLanguage, useStrings } from "@/lib/useStrings";
+
+interface Props {
+  /** Null stands for all of them. */
+  chosen: Category | null;
+  onChoose: (category: Category | null) => void;
+}
+
+export function CategoryChips({ chosen, onChoose }: Props) {
+  const t = useStrings(catalogueStrings);
+  const language = useLanguage();
+  return (
+    <View>
+      <ScrollView horizontal keyboardShouldPersistTaps="handled">
+        <View role="radiogroup" aria-label={t("categories")} className="flex-row gap-2 px-4 pb-2">
+          {[null, ...CATEGORIES].map((category) => (
+            <Button
+              key={category?.id ?? "all"}
+              role="radio"
+              aria-checked={category === chosen}
+              label={category?.name[language] ?? t("all")}
+              look={category === chosen ? "selected" : "secondary"}
+              onPress={() => onChoose(category)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

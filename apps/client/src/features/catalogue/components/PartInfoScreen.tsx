@@ -1,0 +1,105 @@
+import { buildCircuit } from "@uno/content/circuit-plan";
+import { CATEGORIES, findComponent } from "@uno/content/components/catalogue";
+import type { ComponentEntry } from "@uno/content/components/entry";
+import { router, useLocalSearchParams } from "expo-router";
+import { CircuitryIcon } from "phosphor-react-native/src/icons/Circuitry";
+import { View } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { Button } from "@/components/Button";
+import { Screen } from "@/components/Screen";
+import { Text } from "@/components/Text";
+import { InfoCard } from "@/features/catalogue/components/InfoCard";
+import { JoinedHoles } from "@/features/catalogue/components/JoinedHoles";
+import { PartCarousel } from "@/features/catalogue/components/PartCarousel";
+import { StarterCode } from "@/features/catalogue/components/StarterCode";
+import { useStarterEdits } from "@/features/catalogue/stores/starterEdits";
+import { catalogueStrings } from "@/features/catalogue/strings";
+import { NotFoundScreen } from "@/features/navigation/components/DeadEnds";
+import { projectActions } from "@/features/projects/stores/projectStore";
+import { useFormFactor } from "@/lib/useFormFactor";
+import { useLanguage, useStrings } from "@/lib/useStrings";
+
+function OpenButton({ entry }: { entry: ComponentEntry }) {
+  const t = useStrings(catalogueStrings);
+  const language = useLanguage();
+  const open = () => {
+    projectActions.create({
+      name: entry.name[language],
+      circuit: buildCircuit(entry.example),
+      code: useStarterEdits.getState()[entry.id] ?? entry.starterCode[language],
+    });
+    router.navigate("/workbench");
+  };
+  return <Button label={t("open")} icon={CircuitryIcon} look="primary" onPress={open} />;
+}
+
+function WiringNotes({ notes }: { notes: string[] }) {
+  const t = useStrings(catalogueStrings);
+  return (
+    <InfoCard title={t("wiring")}>
+      <View role="list" className="gap-2">
+        {notes.map((note) => (
+          <View key={note} role="listitem" className="flex-row gap-3">
+            <View className="bg-gray-11 mt-2 h-1.5 w-1.5 rounded-full" />
+            <Text className="flex-1">{note}</Text>
+          </View>
+        ))}
+      </View>
+    </InfoCard>
+  );
+}
+
+function PartInfo({ entry }: { entry: ComponentEntry }) {
+  const t = useStrings(catalogueStrings);
+  const language = useLanguage();
+  const formFactor = useFormFactor();
+  const phone = formFactor === "phone";
+  const [columns, column] =
+    formFactor === "desktop" ? ["flex-row", "flex-1"] : ["flex-col", "flex-none"];
+  const category = CATEGORIES.find(({ entries }) => entries.includes(entry));
+  return (
+    <Screen
+      title={entry.name[language]}
+      subtitle={category?.name[language]}
+      back="/catalogue"
+      action={!phone && <OpenButton entry={entry} />}
+      fixed
+    >
+      <KeyboardAwareScrollView
+        bottomOffset={48}
+        keyboardShouldPersistTaps="handled"
+        style={{ flex: 1 }}
+      >
+        <View className="gap-4 p-4">
+          <View className={`gap-4 ${columns}`}>
+            <View className={`gap-4 ${column}`}>
+              <PartCarousel entry={entry} />
+              <InfoCard title={t("whatItDoes")}>
+                <Text>{entry.info[language]}</Text>
+              </InfoCard>
+            </View>
+            <View className={`gap-4 ${column}`}>
+              {entry.id === "breadboard" && <JoinedHoles />}
+              <WiringNotes notes={entry.wiringNotes[language]} />
+              <InfoCard title={t("tryIt")}>
+                <Text>{entry.tryIt[language]}</Text>
+              </InfoCard>
+            </View>
+          </View>
+          <StarterCode entry={entry} />
+        </View>
+      </KeyboardAwareScrollView>
+      {phone && (
+        <View className="border-gray-6 border-t px-4 py-2">
+          <OpenButton entry={entry} />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+export function PartInfoScreen() {
+  const { defId } = useLocalSearchParams<{ defId: string }>();
+  const entry = findComponent(defId);
+  return entry ? <PartInfo key={entry.id} entry={entry} /> : <NotFoundScreen />;
+}

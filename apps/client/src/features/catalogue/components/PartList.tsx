@@ -1,0 +1,93 @@
+import type { Category } from "@uno/content/components/catalogue";
+import { searchComponents } from "@uno/content/components/search";
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { type ReactNode, useDeferredValue, useMemo, useRef, useState } from "react";
+import { Platform, ScrollView, View } from "react-native";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { SearchField } from "@/components/SearchField";
+import { CategoryChips } from "@/features/catalogue/components/CategoryChips";
+import { PartTile } from "@/features/catalogue/components/PartTile";
+import { catalogueStrings } from "@/features/catalogue/strings";
+import { useStrings } from "@/lib/useStrings";
+import { useWidth } from "@/lib/useWidth";
+
+const GAP = 8;
+/** Wide enough for the longest word of a name. */
+const MIN_TILE_WIDTH = 140;
+/** Drawn at once. The rest follow without holding up a tap. */
+const FIRST_TILES = 12;
+
+/** A browser would also dismiss it when a search scrolls the list back to the top. */
+const DISMISS_KEYBOARD = Platform.OS === "web" ? "none" : "on-drag";
+
+function tileWidthIn(width: number): number {
+  const columns = Math.max(2, Math.floor((width + GAP) / (MIN_TILE_WIDTH + GAP)));
+  return Math.floor((width + GAP) / columns) - GAP;
+}
+
+interface Props {
+  /** Keep its identity, or every tile is drawn again. */
+  onPick: (defId: string) => void;
+  /** Puts something around each tile, such as a drag gesture. */
+  wrap?: (defId: string, tile: ReactNode) => ReactNode;
+  tileTestId?: (defId: string) => string;
+}
+
+/** The searchable grid of parts, for the Catalogue and the workbench's picker. It fills its parent. */
+export function PartList({ onPick, wrap = (_, tile) => tile, tileTestId }: Props) {
+  const t = useStrings(catalogueStrings);
+  const [width, onLayout] = useWidth();
+  const scroller = useRef<ScrollView>(null);
+  // A search looks everywhere, so each of the two clears the other.
+  const [{ query, category }, setFilter] = useState({
+    query: "",
+    category: null as Category | null,
+  });
+  const filterBy = (query: string, category: Category | null) => {
+    setFilter({ query, category });
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  };
+  const found = useMemo(() => category?.entries ?? searchComponents(query), [query, category]);
+  const shown = useDeferredValue(width > 0 ? found : null) ?? found.slice(0, FIRST_TILES);
+
+  return (
+    <View className="flex-1">
+      <View className="px-4 pt-3 pb-2">
+        <SearchField label={t("search")} value={query} onChange={(text) => filterBy(text, null)} />
+      </View>
+      <CategoryChips chosen={category} onChoose={(chosen) => filterBy("", chosen)} />
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={DISMISS_KEYBOARD}
+      >
+        <View className="mx-4 mb-4 flex-row flex-wrap" style={{ gap: GAP }} onLayout={onLayout}>
+          {width > 0 &&
+            shown.map((entry) => (
+              <View key={entry.id} className="flex-row">
+                {wrap(
+                  entry.id,
+                  <PartTile
+                    entry={entry}
+                    width={tileWidthIn(width)}
+                    testID={tileTestId?.(entry.id)}
+                    onPick={onPick}
+                  />,
+                )}
+              </View>
+            ))}
+        </View>
+        {shown.length === 0 && (
+          <EmptyState
+            icon={MagnifyingGlassIcon}
+            title={t("nothing.title")}
+            text={t("nothing.text")}
+          >
+            <Button label={t("nothing.action")} onPress={() => filterBy("", null)} />
+          </EmptyState>
+        )}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ComponentEntry } from "@uno/content/components/entry";
+import { memo } from "react";
+import { Pressable } from "react-native";
+import { Text } from "@/components/Text";
+import { PartPicture } from "@/features/parts/components/PartPicture";
+import { useLanguage } from "@/lib/useStrings";
+
+interface Props {
+  entry: ComponentEntry;
+  width: number;
+  testID?: string;
+  onPick: (defId: string) => void;
+}
+
+export const PartTile = memo(function PartTile({ entry, width, testID, onPick }: Props) {
+  const name = entry.name[useLanguage()];
+  return (
+    <Pressable
+      role="button"
+      aria-label={name}
+      testID={testID}
+      onPress={() => onPick(entry.id)}
+      className="border-gray-6 bg-gray-1 hover:bg-gray-3 active:bg-gray-5 grow items-center gap-1 rounded-xl border px-1 py-2"
+      style={{ width }}
+    >
+      <PartPicture defId={entry.id} width={width - 20} height={Math.round(width * 0.56)} />
+      <Text variant="caption" selectable={false} className="max-w-full text-center">
+        {name}
+      </Text>
+    </Pressable>
+  );
+});

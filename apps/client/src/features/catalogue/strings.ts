@@ -1,0 +1,63 @@
+import { defineStrings } from "@uno/content/language";
+
+export const catalogueStrings = defineStrings("catalogue", {
+  en: {
+    title: "Catalogue",
+    subtitle: "{{count}} parts to try out",
+    search: "Search parts",
+    categories: "Kinds of part",
+    all: "All",
+    nothing: {
+      title: "No part found",
+      text: "Try a shorter word, or say what it does, like “light” or “motor”.",
+      action: "Show all parts",
+    },
+    slide: { photo: "A real one", part: "Drawing", pins: "Its pins", example: "Example wiring" },
+    pictureOf: "{{caption}}: {{name}}",
+    slideCount: "{{number}} of {{total}}",
+    previous: "Previous picture",
+    next: "Next picture",
+    whatItDoes: "What it does",
+    wiring: "How to wire it",
+    holes: {
+      title: "Which holes are joined",
+      text: "Holes on the same coloured strip are joined inside.",
+    },
+    tryIt: "Try it",
+    starterCode: "Starter code",
+    restoreCode: "Undo my changes",
+    open: "Open on workbench",
+  },
+  de: {
+    title: "Katalog",
+    subtitle: "{{count}} Bauteile zum Ausprobieren",
+    search: "Bauteile suchen",
+    categories: "Arten von Bauteilen",
+    all: "Alle",
+    nothing: {
+      title: "Kein Bauteil gefunden",
+      text: "Versuche ein kürzeres Wort oder sag, was es tut, etwa „Licht“ oder „Motor“.",
+      action: "Alle Bauteile zeigen",
+    },
+    slide: {
+      photo: "In echt",
+      part: "Zeichnung",
+      pins: "Die Anschlüsse",
+      example: "Beispielschaltung",
+    },
+    pictureOf: "{{caption}}: {{name}}",
+    slideCount: "{{number}} von {{total}}",
+    previous: "Voriges Bild",
+    next: "Nächstes Bild",
+    whatItDoes: "Was es macht",
+    wiring: "So schließt du es an",
+    holes: {
+      title: "Welche Löcher verbunden sind",
+      text: "Löcher auf demselben farbigen Streifen sind innen verbunden.",
+    },
+    tryIt: "Probiere es aus",
+    starterCode: "Startcode",
+    restoreCode: "Änderungen verwerfen",
+    open: "Auf der Werkbank öffnen",
+  },
+});

@@ -1,0 +1,58 @@
+import { ANALOG_MAX } from "@uno/circuit/uno";
+import type { KnobView } from "@uno/simulator/parts/controls/knob";
+import { Path } from "react-native-svg";
+import type { DrawingProps } from "@/features/parts/drawing";
+import { Grip } from "@/features/parts/drawings/controls/Grip";
+import { Label } from "@/features/parts/kit/Label";
+import { Legs } from "@/features/parts/kit/Legs";
+import { ModuleBoard } from "@/features/parts/kit/ModuleBoard";
+import { MATERIAL } from "@/features/parts/kit/materials";
+import { useLanguage } from "@/lib/useStrings";
+
+const CENTRE = 50;
+const SWEEP = 270;
+const TRACK_RADIUS = 37;
+const AMBER = "#f5a91f";
+
+const degreesAt = (share: number): number => (share - 0.5) * SWEEP;
+
+function pointAt(share: number, radius: number): string {
+  const angle = (degreesAt(share) * Math.PI) / 180;
+  return `${CENTRE + radius * Math.sin(angle)} ${CENTRE - radius * Math.cos(angle)}`;
+}
+
+const arcTo = (share: number): string =>
+  `M${pointAt(0, TRACK_RADIUS)}A${TRACK_RADIUS} ${TRACK_RADIUS} 0 ${share * SWEEP > 180 ? 1 : 0} 1 ${pointAt(share, TRACK_RADIUS)}`;
+
+const TICKS = Array.from(
+  { length: 11 },
+  (_, tick) => `M${pointAt(tick / 10, 42)}L${pointAt(tick / 10, 45)}`,
+).join("");
+const TRACK = { fill: "none", strokeWidth: 4.5, strokeLinecap: "round" } as const;
+
+/** The cap shows the position, and the line below it the wiper's voltage while the board runs. */
+export function Knob({ shape, props, view }: DrawingProps<KnobView>) {
+  const language = useLanguage();
+  const value = view?.value ?? props.knobValue ?? 0;
+  const share = value / ANALOG_MAX;
+  const volts = view?.volts?.toFixed(2).replace(".", language === "de" ? "," : ".");
+  return (
+    <>
+      <Legs pins={shape.pins} width={3} />
+      <ModuleBoard y={1} width={100} height={112} colour="black" />
+      <Path d={TICKS} stroke={MATERIAL.metal} strokeWidth={1} />
+      <Path d={arcTo(1)} stroke={MATERIAL.plasticLight} {...TRACK} />
+      <Path d={arcTo(share)} stroke={AMBER} {...TRACK} />
+      <Grip x={CENTRE} y={CENTRE} radius={32} degrees={degreesAt(share)} />
+      <Label x={CENTRE} y={CENTRE} size={11}>{`${value}`}</Label>
+      <Label x={CENTRE} y={92} size={9} colour={volts ? AMBER : MATERIAL.metal}>
+        {volts ? `${volts} V` : "10 kΩ"}
+      </Label>
+      {shape.pins.map((pin) => (
+        <Label key={pin.id} x={pin.x} y={106} size={7.5}>
+          {pin.label}
+        </Label>
+      ))}
+    </>
+  );
+}
