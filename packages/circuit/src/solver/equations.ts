@@ -7,11 +7,11 @@ export class Equations {
     this.rows = Array.from({ length: size }, () => new Float64Array(size + 1));
   }
 
-  /** Starts afresh, with this conductance from every node to 0 V. */
-  reset(leak: number, volts: Float64Array): void {
+  /** Starts afresh, with conductances from every node: `leak` to 0 V, `inertia` to where it is. */
+  reset(leak: number, inertia: number, volts: Float64Array): void {
     this.rows.forEach((row, node) => {
       row.fill(0);
-      row[node] = leak;
+      row[node] = leak + inertia;
       row[this.size] = -leak * volts[node];
     });
   }

@@ -5,7 +5,10 @@ import { UnionFind } from "@uno/circuit/union-find";
 
 /** From every node to ground, so that the equations have an answer however little is wired. */
 const LEAK_SIEMENS = 1e-11;
-const MAX_ROUNDS = 150;
+const QUICK_ROUNDS = 80;
+const CAREFUL_ROUNDS = 200;
+const FIRST_INERTIA_SIEMENS = 10;
+const INERTIA_DECAY = 0.8;
 const SETTLED_VOLTS = 1e-7;
 const LONGEST_STEP_VOLTS = 10;
 
@@ -23,51 +26,88 @@ export interface Solution {
   amps: Float64Array;
 }
 
-/**
- * Newton's method on the nodal equations. A node that overshoots gets a shorter leash, and the
- * rounds are counted, so that a circuit with no steady state still ends with finite numbers.
- */
-export function solve(
-  { freeCount, fixedVolts, devices }: Network,
-  values: ArrayLike<number>,
-): Solution {
-  const volts = new Float64Array(freeCount + fixedVolts.length);
-  volts.set(fixedVolts, freeCount);
-  const amps = new Float64Array(devices.length);
-  const equations = new Equations(freeCount);
-  const pass: Pass = { volts, equations, hold: () => {} };
-  const evaluate = (): void => {
-    equations.reset(LEAK_SIEMENS, volts);
-    for (let index = 0; index < devices.length; index++) {
-      amps[index] = LAWS[devices[index].kind](pass, devices[index], values[index]);
-    }
-  };
+/** Newton's method on the nodal equations. */
+class Solver implements Pass {
+  readonly volts: Float64Array;
+  readonly amps: Float64Array;
+  readonly equations: Equations;
+  private held: UnionFind | null = null;
 
-  const steps = new Float64Array(freeCount);
-  const taken = new Float64Array(freeCount);
-  const leashes = new Float64Array(freeCount).fill(LONGEST_STEP_VOLTS);
-  for (let round = 0, settled = freeCount === 0; !settled && round < MAX_ROUNDS; round++) {
-    evaluate();
-    equations.solve(steps);
-    settled = true;
+  constructor(
+    private readonly network: Network,
+    private readonly values: ArrayLike<number>,
+  ) {
+    const { freeCount, fixedVolts, devices } = network;
+    this.volts = new Float64Array(freeCount + fixedVolts.length);
+    this.volts.set(fixedVolts, freeCount);
+    this.amps = new Float64Array(devices.length);
+    this.equations = new Equations(freeCount);
+  }
+
+  hold(a: number, b: number): void {
+    const fixed = this.network.freeCount;
+    this.held?.join(Math.min(a, fixed), Math.min(b, fixed));
+  }
+
+  /**
+   * Starts from 0 V, and tells whether the voltages came to rest. A node that swings to and fro gets
+   * a shorter leash. With `inertia` the nodes creep at first, as if each had a capacitor.
+   */
+  settle(rounds: number, inertia: number): boolean {
+    const {
+      volts,
+      network: { freeCount },
+    } = this;
+    const steps = new Float64Array(freeCount);
+    const taken = new Float64Array(freeCount);
+    const leashes = new Float64Array(freeCount).fill(LONGEST_STEP_VOLTS);
+    volts.fill(0, 0, freeCount);
+    for (let round = 0, drag = inertia; round < rounds; round++, drag *= INERTIA_DECAY) {
+      this.evaluate(drag);
+      this.equations.solve(steps);
+      let settled = drag < LEAK_SIEMENS;
+      for (let node = 0; node < freeCount; node++) {
+        const step = steps[node];
+        const swings = step * taken[node] < 0 && Math.abs(step) > Math.abs(taken[node]) / 2;
+        const leash = swings ? leashes[node] / 2 : leashes[node] * 1.2;
+        leashes[node] = Math.max(SETTLED_VOLTS, Math.min(LONGEST_STEP_VOLTS, leash));
+        taken[node] = Math.max(-leashes[node], Math.min(leashes[node], step));
+        volts[node] += taken[node];
+        if (Math.abs(step) > SETTLED_VOLTS) settled = false;
+      }
+      if (settled) return true;
+    }
+    return false;
+  }
+
+  solution(): Solution {
+    const {
+      volts,
+      amps,
+      network: { freeCount },
+    } = this;
+    const held = new UnionFind(freeCount + 1);
+    this.held = held;
+    this.evaluate(0);
+    const floating = new Uint8Array(volts.length);
     for (let node = 0; node < freeCount; node++) {
-      const step = steps[node];
-      const overshot = step * taken[node] < 0 && Math.abs(step) > Math.abs(taken[node]) / 2;
-      leashes[node] = overshot
-        ? Math.max(leashes[node] / 2, SETTLED_VOLTS)
-        : Math.min(leashes[node] * 1.2, LONGEST_STEP_VOLTS);
-      taken[node] = Math.max(-leashes[node], Math.min(leashes[node], step));
-      volts[node] += taken[node];
-      if (Math.abs(step) > SETTLED_VOLTS) settled = false;
+      floating[node] = held.find(node) === held.find(freeCount) ? 0 : 1;
     }
+    return { volts, floating, amps };
   }
 
-  const held = new UnionFind(freeCount + 1);
-  pass.hold = (a, b) => held.join(Math.min(a, freeCount), Math.min(b, freeCount));
-  evaluate();
-  const floating = new Uint8Array(volts.length);
-  for (let node = 0; node < freeCount; node++) {
-    floating[node] = held.find(node) === held.find(freeCount) ? 0 : 1;
+  private evaluate(inertia: number): void {
+    const { devices } = this.network;
+    this.equations.reset(LEAK_SIEMENS, inertia, this.volts);
+    for (let index = 0; index < devices.length; index++) {
+      this.amps[index] = LAWS[devices[index].kind](this, devices[index], this.values[index]);
+    }
   }
-  return { volts, floating, amps };
+}
+
+/** The rounds are counted, so that a circuit with no steady state still ends with finite numbers. */
+export function solve(network: Network, values: ArrayLike<number>): Solution {
+  const solver = new Solver(network, values);
+  if (!solver.settle(QUICK_ROUNDS, 0)) solver.settle(CAREFUL_ROUNDS, FIRST_INERTIA_SIEMENS);
+  return solver.solution();
 }
