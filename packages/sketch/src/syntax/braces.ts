@@ -10,6 +10,7 @@ interface Pair {
   close: number | null;
   /** The token that starts the line of the `if`, loop or function. */
   head: Token;
+  isFunction: boolean;
   children: Pair[];
 }
 
@@ -23,42 +24,52 @@ export function countUnclosedBraces(tokens: Token[]): number {
 }
 
 export function findBraceMistake(tokens: Token[]): Diagnostic | null {
-  const file: Pair = { open: -1, close: null, head: tokens[0], children: [] };
+  const file: Pair = { open: -1, close: null, head: tokens[0], isFunction: false, children: [] };
   const open = [file];
   const brackets: number[] = [];
-  let bracketsStart = 0;
-  let records = 0;
+  let lastBracket = 0;
 
   for (let index = 0; index < tokens.length; index++) {
     const { text } = tokens[index];
-    if (text === "(") brackets.push(index);
-    else if (text === ")") bracketsStart = brackets.pop() ?? index;
-    else if (text === "{") {
-      const afterBrackets = tokens[index - 1]?.text === ")";
+    const inner = open[open.length - 1];
+    if (text === "(") {
+      brackets.push(index);
+    } else if (text === ")") {
+      lastBracket = brackets.pop() ?? index;
+    } else if (text === "{") {
+      const followsBrackets = tokens[index - 1]?.text === ")";
       const start = lineStart(
         tokens,
-        afterBrackets ? bracketsStart : opensAlone(tokens, index) ? index : Math.max(0, index - 1),
+        followsBrackets ? lastBracket : opensAlone(tokens, index) ? index : index - 1,
       );
-      const pair: Pair = { open: index, close: null, head: tokens[start], children: [] };
-      const isFunction = afterBrackets && definesFunction(tokens, bracketsStart);
-      if (
-        isFunction &&
-        open.length > 1 &&
-        pair.head.indent <= open[1].head.indent &&
-        (records === 0 || /^(?:setup|loop)$/.test(tokens[bracketsStart - 1].text))
-      ) {
-        return missingClose(tokens, open[open.length - 1], start);
-      }
-      if (open.length === 1)
-        records = /^(?:class|struct)$/.test(pair.head.text) && !afterBrackets ? 1 : 0;
-      open[open.length - 1].children.push(pair);
+      const isFunction = followsBrackets && definesFunction(tokens, lastBracket);
+      const pair: Pair = {
+        open: index,
+        close: null,
+        head: tokens[start],
+        isFunction,
+        children: [],
+      };
+      if (isFunction && cannotBeInside(pair, open, tokens[lastBracket - 1].text))
+        return missingClose(tokens, inner, start);
+      inner.children.push(pair);
       open.push(pair);
     } else if (text === "}") {
-      if (open.length === 1) return spareClose(tokens, file, index);
-      (open.pop() as Pair).close = index;
+      if (inner === file) return spareClose(tokens, file, index);
+      inner.close = index;
+      open.pop();
     }
   }
   return open.length > 1 ? missingClose(tokens, open[open.length - 1], tokens.length - 1) : null;
+}
+
+/** A function shows that the function before it should have ended. A method may be in a class. */
+function cannotBeInside({ head }: Pair, open: Pair[], name: string): boolean {
+  if (open.length === 1) return false;
+  const outer = open[1].isFunction ? open[1] : open[2];
+  return (
+    name === "setup" || name === "loop" || (outer !== undefined && head.indent <= outer.head.indent)
+  );
 }
 
 /** The `{` is a bare block or a row of a table, and belongs to no line above. */
@@ -93,16 +104,28 @@ function missingClose(tokens: Token[], unclosed: Pair, end: number): Diagnostic 
     pair = thief;
   }
 
+  const doubled = [pair.open - 1, pair.open + 1].find((index) => tokens[index]?.text === "{");
+  if (doubled !== undefined && tokens[Math.min(doubled, pair.open) - 1]?.text !== "=") {
+    return {
+      line: tokens[Math.max(doubled, pair.open)].line,
+      code: "unexpectedToken",
+      values: { found: "{" },
+    };
+  }
+
   const limit = pair.close ?? end;
   const children = new Map(pair.children.map((child) => [child.open, child.close]));
-  const isIndented =
-    tokens[pair.open + 1].indent > pair.head.indent || !tokens[pair.open + 1].startsLine;
+  const first = tokens[pair.open + 1];
+  const isControlled = pair !== unclosed || !pair.isFunction;
+  // A function's body runs to its last line, however ragged it is.
+  const mayEndEarly =
+    !first.startsLine ||
+    (isControlled && pair.head.indent > 0) ||
+    (!pair.isFunction && first.indent > pair.head.indent);
   let after = pair.open + 1;
   for (; after < limit; after = (children.get(after) ?? after) + 1) {
     const { startsLine, indent, text } = tokens[after];
-    // A function's body runs to its last line, however ragged it is.
-    const mayEndEarly =
-      isIndented && (pair !== unclosed || CONTROL.test(pair.head.text) || pair.head.text === "}");
+
     if (mayEndEarly && startsLine && indent <= pair.head.indent && !LABEL.test(text)) break;
   }
   return {
@@ -136,7 +159,8 @@ function spareClose(tokens: Token[], file: Pair, stray: number): Diagnostic {
   if (suspect === stray && codeFollows && outer.head.indent >= tokens[stray].indent)
     suspect = outer.close ?? stray;
 
-  const header = findHeaderWithoutBrace(tokens, suspect, outer?.open ?? 0);
+  const isFlat = outer !== undefined && tokens[outer.open + 1].indent === outer.head.indent;
+  const header = findHeaderWithoutBrace(tokens, suspect, outer?.open ?? 0, isFlat);
   if (header) return { line: header.line, code: "missingOpeningBrace" };
   return {
     line: tokens[suspect].line,
@@ -145,9 +169,14 @@ function spareClose(tokens: Token[], file: Pair, stray: number): Diagnostic {
 }
 
 /** The `if` or loop that lines up with this `}`, but has no `{`. */
-function findHeaderWithoutBrace(tokens: Token[], closer: number, from: number): Token | null {
+function findHeaderWithoutBrace(
+  tokens: Token[],
+  closer: number,
+  from: number,
+  isFlat: boolean,
+): Token | null {
   const { indent } = tokens[closer];
-  const isFlat = tokens[closer - 1]?.indent === indent;
+
   let hasBrace = false;
   for (let index = closer - 1; index > from; index--) {
     const token = tokens[index];

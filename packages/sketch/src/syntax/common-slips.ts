@@ -6,11 +6,13 @@ import {
   isWord,
   STATEMENT_KEYWORDS,
   type Token,
+  TYPE_KEYWORDS,
   UNSUPPORTED_KEYWORDS,
 } from "@uno/sketch/syntax/token";
 
 const LONGEST_QUOTE = 24;
 const LONGEST_LINE = 200;
+const TYPE_WORDS = [...TYPE_KEYWORDS, "const", "static", "volatile", "byte", "String", "boolean"];
 
 /** Two symbols that were meant as one. */
 const OPERATOR_SLIPS = new Map(
@@ -35,6 +37,7 @@ const OPERATOR_SLIPS = new Map(
 /** Words from other languages, and words run together. */
 const FOREIGN_KEYWORDS = new Map(
   Object.entries({
+    fi: "if",
     elif: "else if",
     elseif: "else if",
     elsif: "else if",
@@ -67,7 +70,9 @@ export function findCommonSlip(cursor: Cursor): Mistake | null {
   const flaw = token.flaw ?? (token.startsLine ? null : previous.flaw);
   if (flaw) return new Mistake(flaw);
   if (UNSUPPORTED_KEYWORDS.has(token.text)) return unsupported(token.line, token.text);
-  return findKeywordSlip(cursor) ?? findNote(cursor) ?? findOperatorSlip(cursor);
+  return (
+    findKeywordSlip(cursor) ?? findTypeSlip(cursor) ?? findNote(cursor) ?? findOperatorSlip(cursor)
+  );
 }
 
 /** `If (…) {`, `retrun x;`, `elif`: a name where only a keyword makes sense. */
@@ -91,6 +96,21 @@ function findKeywordSlip(cursor: Cursor): Mistake | null {
   return fits && !isProse(cursor, offset)
     ? mistake(line, "misspeltKeyword", { name, instead })
     : null;
+}
+
+/** `unsigned Long x`, `for (Int i`: a slip in a type's word that does not start its statement. */
+function findTypeSlip(cursor: Cursor): Mistake | null {
+  for (const offset of [-1, 0]) {
+    const { kind, text: name, line } = cursor.peek(offset);
+    const next = cursor.peek(offset + 1);
+    if (kind !== "name" || cursor.typeNames.has(name) || next.startsLine || !isWord(next)) continue;
+    const instead = closestName(name, TYPE_WORDS);
+    const isRearranged =
+      instead && [...instead].sort().join("") === [...name.toLowerCase()].sort().join("");
+    if (instead && (isRearranged || name.length > 5))
+      return mistake(line, "misspeltKeyword", { name, instead });
+  }
+  return null;
 }
 
 /** Three words in a row, the first two unknown, are a sentence and not code. */

@@ -108,6 +108,9 @@ export class Cursor {
 
   /** Keeps one error a line: a second is nearly always an echo of the first. */
   report(error: Diagnostic): void {
-    if (!this.errors.some((earlier) => earlier.line === error.line)) this.errors.push(error);
+    // After an error, a type may be unknown only because its declaration was skipped.
+    const mayEcho = error.code === "unknownType" && this.errors.length > 0;
+    if (!mayEcho && !this.errors.some((earlier) => earlier.line === error.line))
+      this.errors.push(error);
   }
 }

@@ -122,6 +122,15 @@ function parseVariable(
   if (type.kind === "builtin" && type.name === "void" && cursor.at("{")) {
     throw mistake(line, "functionWithoutBrackets", { name });
   }
+  const value = cursor.peek(1);
+  if (
+    type.kind === "array" &&
+    cursor.at("=") &&
+    (value.kind === "number" ||
+      (cursor.unclosedBraces < 0 && value.text !== "{" && value.kind !== "string"))
+  ) {
+    throw mistake(line, "listWithoutBraces");
+  }
   const variable = variableFrom(declarator, flags);
   cursor.declareValue(name);
   if (isField && cursor.accept(":")) variable.bitWidth = parseAssignment(cursor);

@@ -74,7 +74,14 @@ function missingSymbol(cursor: Cursor, symbol: string, inList: boolean): Mistake
   }
   if (OPENING[token.text] && !token.startsLine && token.text !== "}" && symbol !== "]")
     return wrong(symbol);
-  return mistake(previous.line, "missingClosing", { symbol, opening });
+  const line = symbol === "]" ? Math.min(previous.line, lineOfOpening(cursor)) : previous.line;
+  return mistake(line, "missingClosing", { symbol, opening });
+}
+
+function lineOfOpening(cursor: Cursor): number {
+  let offset = -1;
+  while (cursor.peek(offset).text !== "[" && offset > -LIMITS.chain) offset--;
+  return cursor.peek(offset).line;
 }
 
 /** The bracket that is open here has its partner further on in the same statement. */
@@ -190,6 +197,8 @@ export function missingValue(cursor: Cursor): Mistake {
   if (typeLength(cursor, 0) > 0)
     return mistake(token.line, "typeInsteadOfValue", { name: token.text });
   if (token.kind === "keyword") return mistake(token.line, "keywordAsName", { name: token.text });
+  if (previous.text === "[" && token.text === "=")
+    return mistake(token.line, "missingClosing", { symbol: "]", opening: "[" });
   if (token.text === ";" && CLOSING[previous.text]) {
     return mistake(token.line, "missingClosing", {
       symbol: CLOSING[previous.text],
@@ -201,8 +210,13 @@ export function missingValue(cursor: Cursor): Mistake {
 
 /** A name that is already declared somewhere, such as the one after a dot. */
 export function expectMemberName(cursor: Cursor): string {
-  if (cursor.token.kind === "name") return cursor.advance().text;
   const { token, previous } = cursor;
+  const isFullStop =
+    previous.text === "." &&
+    token.startsLine &&
+    token.indent <= previous.indent &&
+    cursor.peek(-2).text === ")";
+  if (token.kind === "name" && !isFullStop) return cursor.advance().text;
   if (token.text === "operator" || token.text === "~")
     throw unsupported(token.line, previous.text + token.text);
   if (previous.text === "." && token.startsLine)
@@ -213,11 +227,12 @@ export function expectMemberName(cursor: Cursor): string {
 /** The name that a declaration brings in. */
 export function expectNewName(cursor: Cursor): string {
   const { token, previous } = cursor;
-  if (token.kind === "name") return cursor.advance().text;
+  const endsWithComma = previous.text === "," && token.startsLine;
+  if (token.kind === "name" && (!endsWithComma || /^[,;=[({}]$/.test(cursor.peek(1).text)))
+    return cursor.advance().text;
   const { line, text, expansion } = token;
   if (expansion) throw mistake(line, "nameIsMacro", { name: expansion.name });
-  if (previous.text === "," && token.startsLine)
-    throw mistake(previous.line, "wrongSymbol", { found: ",", instead: ";" });
+  if (endsWithComma) throw mistake(previous.line, "wrongSymbol", { found: ",", instead: ";" });
   if (token.kind === "keyword" && /^[=;,([)}]$/.test(cursor.peek(1).text))
     throw mistake(line, "keywordAsName", { name: text });
   if (token.kind === "number") {
@@ -248,10 +263,10 @@ export function missingType(cursor: Cursor): Mistake {
   const isCalled = kind === "name" && next.text === "(";
 
   if (isCalled && name === "ISR") return unsupported(line, "ISR");
-  if (kind === "name" && next.text === "<" && !cursor.valueNames.has(name))
-    return unsupported(line, `${name}<…>`);
   const slip = findCommonSlip(cursor);
   if (slip) return slip;
+  if (kind === "name" && next.text === "<" && !cursor.valueNames.has(name))
+    return unsupported(line, `${name}<…>`);
 
   const nameFollows =
     (isWord(next) && !next.startsLine) ||

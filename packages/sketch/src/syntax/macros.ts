@@ -1,4 +1,4 @@
-import { LIMITS, mistake, pastLimit } from "@uno/sketch/syntax/mistake";
+import { LIMITS, Mistake, mistake, pastLimit } from "@uno/sketch/syntax/mistake";
 import { type Expansion, isWord, type Token, tokenAt } from "@uno/sketch/syntax/token";
 import { tokenise } from "@uno/sketch/syntax/tokenise";
 
@@ -93,6 +93,7 @@ export class MacroExpander {
     for (let depth = 0; ; ) {
       const token = this.take(input);
       if (!token) throw mistake(use.line, "missingClosing", { symbol: ")", opening: "(" });
+      if (token.kind === "invalid" && token.flaw) throw new Mistake(token.flaw);
       this.spend(1, use.line);
       if (token.text === "(") depth++;
       if (token.text === ")" && depth-- === 0) break;

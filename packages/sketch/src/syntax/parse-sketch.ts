@@ -44,7 +44,7 @@ export function parseSketch(source: string, table: HeaderTable): ParsedSketch {
   const { tokens: written, runawayComment } = tokenise(source);
   const tokens = preprocessor.run(written);
   // Text that cannot be cut into tokens makes nonsense of whatever follows, so it is reported alone.
-  const unreadable = findUnreadable(tokens, written);
+  const unreadable = findUnreadable(tokens);
   if (unreadable.length > 0) return { ...parsed, errors: unreadable };
   if (preprocessor.errors.length > 0) return { ...parsed, errors: preprocessor.errors };
 
@@ -66,36 +66,30 @@ export function parseSketch(source: string, table: HeaderTable): ParsedSketch {
 }
 
 /** One error a line, and one for each wrongly spelled name however often it is used. */
-function findUnreadable(tokens: Token[], written: Token[]): Diagnostic[] {
-  const errors: Diagnostic[] = [];
-  const last = written[written.length - 2];
-  // These two swallow what a directive or a macro's brackets were waiting for.
-  const swallowing =
-    tokens.length < written.length
-      ? written.find(
-          (token) =>
-            token.flaw?.code === "unclosedQuote" &&
-            token.text[0] === '"' &&
-            token.line >= (tokens[tokens.length - 2]?.line ?? 0),
-        )
-      : undefined;
-  for (const { kind, flaw } of [
-    ...tokens,
-    swallowing ?? tokens[0],
-    last?.flaw?.code === "unclosedComment" ? last : tokens[0],
-  ]) {
-    if (kind !== "invalid" || !flaw || errors.length >= LIMITS.errors) continue;
+function findUnreadable(tokens: Token[]): Diagnostic[] {
+  const byLine = new Map<number, Diagnostic>();
+  const names = new Set<unknown>();
+  for (const { kind, flaw } of tokens) {
+    if (kind !== "invalid" || !flaw || byLine.size >= LIMITS.errors) continue;
     const name = flaw.values?.name;
-    if (!errors.some((error) => error.line === flaw.line || (name && error.values?.name === name)))
-      errors.push(flaw);
+    // What looks stray before a lone quote is most likely meant to be inside the text.
+    if (flaw.code === "unclosedQuote" || !(byLine.has(flaw.line) || (name && names.has(name))))
+      byLine.set(flaw.line, flaw);
+    names.add(name);
   }
-  return errors;
+  return [...byLine.values()];
 }
 
 /** Keeps the errors that come before the missing or spare brace. Later ones are its echoes. */
 function withBraceMistake(errors: Diagnostic[], tokens: Token[]): Diagnostic[] {
   const brace = findBraceMistake(tokens);
-  if (!brace) return errors;
+  // With a spare }, a function or list that lacks its { is the whole explanation.
+  const lacksOpening = errors.some(
+    ({ code }) => code === "missingOpeningBrace" || code === "listWithoutBraces",
+  );
+  const isPastLimit = errors.some(({ values }) => values?.limit);
+  if (!brace || isPastLimit || (lacksOpening && brace.code !== "missingClosingBrace"))
+    return errors;
   const earlier = errors.filter(
     (error) =>
       error.line < brace.line || (error.line === brace.line && BRACE_ERRORS.test(error.code)),

@@ -7,6 +7,7 @@ import {
   expectSemicolon,
 } from "@uno/sketch/syntax/expectations";
 import { parseAssignment } from "@uno/sketch/syntax/expressions";
+import { mistake } from "@uno/sketch/syntax/mistake";
 import { parseUntilClosed } from "@uno/sketch/syntax/recovery";
 import {
   parseAttributes,
@@ -59,6 +60,8 @@ export function parseRecord(cursor: Cursor): Tag {
       record.bases.push({ path: base, access: isAccess(written) ? written : access });
     } while (cursor.accept(","));
   } else if (!cursor.at("{")) {
+    const lacksBrace = cursor.unclosedBraces < 0 && !isKnown && !cursor.at(";") && !cursor.at("*");
+    if (lacksBrace) throw mistake(line, "missingOpeningBrace");
     return { path, definition: isKnown && !cursor.at(";") ? null : record };
   }
 

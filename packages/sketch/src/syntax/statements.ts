@@ -11,6 +11,7 @@ import { parseAssignment, parseExpression, parseValue } from "@uno/sketch/syntax
 import { LIMITS, mistake, pastLimit } from "@uno/sketch/syntax/mistake";
 import { parseUntilClosed } from "@uno/sketch/syntax/recovery";
 import { parsePlainType, startsTypeId } from "@uno/sketch/syntax/specifiers";
+import { closestName } from "@uno/sketch/syntax/spelling";
 import type { Token } from "@uno/sketch/syntax/token";
 import type {
   Block,
@@ -94,7 +95,13 @@ function parseKeywordStatement(cursor: Cursor): Statement | null {
     case "do": {
       cursor.advance();
       const body = parseBody(cursor);
-      if (!cursor.at("while")) throw mistake(cursor.previous.line, "doWithoutWhile");
+      if (!cursor.at("while")) {
+        const { text: name, line: at } = cursor.token;
+        const instead = closestName(name, ["while"]);
+        throw instead
+          ? mistake(at, "misspeltKeyword", { name, instead })
+          : mistake(cursor.previous.line, "doWithoutWhile");
+      }
       const { test } = parseCondition(cursor);
       expectSemicolon(cursor);
       return { kind: "do", line, body, test };

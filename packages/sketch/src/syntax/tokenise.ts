@@ -75,6 +75,8 @@ export function tokenise(source: string): Tokenised {
       continue;
     }
 
+    // A comment without an end is wrong wherever it starts, also in a directive's line.
+    if (lexeme === "comment") startsLine = true;
     const flaw = findFlaw(lexeme, text, lexer.unclosed, firstLine);
     let kind: TokenKind = flaw ? "invalid" : lexeme;
     if (kind === "name") {
