@@ -1,3 +1,4 @@
+import { PITCH } from "@uno/circuit/model";
 import type { CircuitPlan, Connection } from "@uno/content/circuit-plan";
 import { wiredPart } from "@uno/content/components/example-parts";
 import { definitionOf } from "@uno/simulator/parts/registry";
@@ -10,7 +11,11 @@ export const joins = (text: string): Connection[] =>
 export function wiredModule(defId: string, wiring: Record<string, string>): CircuitPlan {
   const shape = definitionOf(defId)?.shape;
   const pinsOnTop = shape?.pins[0].exit === "up";
-  const place = pinsOnTop ? { x: 160, y: 270 } : { x: 350, y: 180 - (shape?.height ?? 0) };
+  // Wires from the digital pins come down between the board and the module, one to a lane.
+  const lanes = Math.max(3, Object.values(wiring).filter((pin) => pin.startsWith("D")).length);
+  const place = pinsOnTop
+    ? { x: 160, y: 270 }
+    : { x: 320 + lanes * PITCH, y: 180 - (shape?.height ?? 0) };
   return wiredPart(defId, place, wiring);
 }
 
