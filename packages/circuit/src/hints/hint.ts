@@ -10,3 +10,16 @@ export const uidOf = (ref: PinRef): string => splitPinRef(ref).uid;
 export function neighboursOf({ nets }: Netlist, ref: PinRef): PinRef[] {
   return nets.legsOf(nets.netOf(ref)).filter((leg) => uidOf(leg) !== uidOf(ref));
 }
+
+/** Leaves out the hints that only tell what follows from another one. */
+export function withoutEchoes(netlist: Netlist, hints: WiringHint[]): WiringHint[] {
+  const causes = hints.filter(({ code }) => code !== "noLoop" && code !== "floatingInput");
+  const explained = new Set(causes.flatMap(({ pins }) => pins.map(uidOf)));
+  return hints.filter(({ code, pins }) => {
+    if (code === "noLoop") return causes.length === 0;
+    return (
+      code !== "floatingInput" ||
+      !neighboursOf(netlist, pins[0]).some((leg) => explained.has(uidOf(leg)))
+    );
+  });
+}

@@ -1,10 +1,12 @@
 import type { Branch } from "@uno/circuit/branch";
 import { milliamps } from "@uno/circuit/finding";
-import { neighboursOf, type WiringHint } from "@uno/circuit/hints/hint";
+import { neighboursOf, uidOf, type WiringHint } from "@uno/circuit/hints/hint";
 import { type Loop, loopsThrough, type WorstCase } from "@uno/circuit/loops";
-import { pinRef } from "@uno/circuit/model";
+import { BOARD_UID, type PinRef, pinRef } from "@uno/circuit/model";
 import type { Netlist, NetlistPart } from "@uno/circuit/netlist";
 import { pinName } from "@uno/circuit/pin-name";
+import type { PinDef } from "@uno/circuit/shape";
+import { supplyFor } from "@uno/circuit/uno";
 
 const BRIGHT_AMPS = 0.025;
 const DIM_AMPS = 0.0004;
@@ -43,17 +45,30 @@ function looseLeg(
   { uid, defId, shape }: NetlistPart,
   branches: Branch[],
 ): WiringHint | null {
-  const leadsOn = (ref: string): boolean => neighboursOf(netlist, ref).length > 0;
+  const refsOf = (...types: PinDef["type"][]): PinRef[] =>
+    shape.pins.filter(({ type }) => types.includes(type)).map(({ id }) => pinRef(uid, id));
+  const leadsOn = (ref: PinRef): boolean => neighboursOf(netlist, ref).length > 0;
   if (!shape.pins.some(({ id }) => leadsOn(pinRef(uid, id)))) return null;
-  const needed =
-    branches.length === 1
-      ? branches[0].ends
-      : shape.pins
-          .filter(({ type }) => type === "power" || type === "ground")
-          .map(({ id }) => pinRef(uid, id));
+  const needed = branches.length === 1 ? branches[0].ends : refsOf("power", "ground");
   const pins = needed.filter((ref) => !leadsOn(ref));
   if (pins.length === 0) return null;
-  return { code: "looseLeg", values: { part: defId, pin: pinName(netlist, pins[0]) }, pins };
+
+  const [[plus], [minus]] = [refsOf("power"), refsOf("ground")];
+  if (branches.length === 1 || !plus || !minus) {
+    return { code: "looseLeg", values: { part: defId, pin: pinName(netlist, pins[0]) }, pins };
+  }
+  // A knob needs only two legs to serve as the resistor of another part.
+  const feedsPart = refsOf("analog").some((ref) =>
+    neighboursOf(netlist, ref).some((leg) => uidOf(leg) !== BOARD_UID),
+  );
+  if (feedsPart && pins.length === 1) return null;
+  const values = {
+    part: defId,
+    pin: pinName(netlist, plus),
+    other: pinName(netlist, minus),
+    supply: supplyFor(),
+  };
+  return { code: "noSupply", values, pins };
 }
 
 function ledHint(
@@ -71,9 +86,11 @@ function ledHint(
   const loops = loopsOf(true);
   if (loops.length === 0) {
     const [reversed] = loopsOf(false);
-    return reversed
-      ? { code: "ledReversed", values: { part: defId }, pins: reversed[0].ends }
-      : null;
+    if (reversed) return { code: "ledReversed", values: { part: defId }, pins: reversed[0].ends };
+    const wired = leds.find(({ ends }) =>
+      ends.every((end) => neighboursOf(circuit.netlist, end).length > 0),
+    );
+    return wired ? { code: "noLoop", values: { part: defId }, pins: wired.ends } : null;
   }
   for (const [{ ends }, { source, amps, branches }] of loops) {
     const pin = source.output?.pin;

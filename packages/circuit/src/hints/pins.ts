@@ -1,3 +1,4 @@
+import type { Branch } from "@uno/circuit/branch";
 import { neighboursOf, type WiringHint } from "@uno/circuit/hints/hint";
 import type { Netlist } from "@uno/circuit/netlist";
 import { pinName } from "@uno/circuit/pin-name";
@@ -20,6 +21,18 @@ export interface PinHistory {
 }
 
 const pinsIn = (mask: number): number[] => [...IO_REFS.keys()].filter((pin) => (mask >> pin) & 1);
+
+/** A switch to the supply and nothing else, which cannot change a pin that is pulled up anyway. */
+function switchesOnlyToSupply(netlist: Netlist, pin: number): boolean {
+  const parts = netlist
+    .branchesAt(netlist.nodeOf(IO_REFS[pin]))
+    .filter((branch) => branch.pin === undefined);
+  const endsOnSupply = ({ nodes }: Branch): boolean =>
+    nodes.some((node) => netlist.rails.get(node)?.volts);
+  return (
+    parts.length > 0 && parts.every((branch) => branch.kind === "switch" && endsOnSupply(branch))
+  );
+}
 
 /** Where the sketch and the wiring do not agree. */
 export function pinHints(netlist: Netlist, history: PinHistory, usesSerial: boolean): WiringHint[] {
@@ -49,6 +62,9 @@ export function pinHints(netlist: Netlist, history: PinHistory, usesSerial: bool
     ...pinsIn(floating & ~(isMisplaced ? 1 << wanted : 0)).map((pin) =>
       about("floatingInput", pin),
     ),
+    ...pinsIn(pullups & digitalReads)
+      .filter((pin) => switchesOnlyToSupply(netlist, pin))
+      .map((pin) => about("pullupToSupply", pin)),
     ...pinsIn(usesSerial ? occupied & SERIAL_PINS : 0).map((pin) => about("serialPins", pin)),
     ...pinsIn(strained).map((pin) => about("pinStrained", pin)),
   ];

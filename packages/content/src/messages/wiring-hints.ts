@@ -29,9 +29,13 @@ export const wiringHintMessages = withPartNames(
         message: "{{part}}: the leg {{pin}} leads nowhere.",
         hint: "Current needs a whole loop, from a pin or 5V through the part to GND.",
       },
+      noLoop: {
+        message: "{{part}}: no current can flow through it.",
+        hint: "Follow its wires. One side must reach a pin or 5V, and the other GND.",
+      },
       ledReversed: {
         message: "{{part}}: it is the wrong way round, so it stays dark.",
-        hint: "The long leg (+) goes towards the pin, and the short leg (−) towards GND.",
+        hint: "Plus (+) goes towards the pin, and minus (−) towards GND.",
       },
       ledBright: {
         message: "{{part}}: {{milliamps}} mA is more than is good for it.",
@@ -49,6 +53,10 @@ export const wiringHintMessages = withPartNames(
         message:
           "Pin {{pin}} floats at times: nothing holds it HIGH or LOW, so it reads by chance.",
         hint: "Check its wires. For a button, use INPUT_PULLUP and GND, or add 10 kΩ from the pin to GND.",
+      },
+      pullupToSupply: {
+        message: "Pin {{pin}} is always HIGH: its pull-up and its switch both lead to 5V.",
+        hint: "With INPUT_PULLUP, wire the other side of the switch to GND.",
       },
       otherPin: {
         message: "Your sketch uses pin {{pin}}, but your part is on pin {{other}}.",
@@ -104,9 +112,13 @@ export const wiringHintMessages = withPartNames(
         message: "{{part}}: Das Bein {{pin}} führt nirgendwohin.",
         hint: "Strom braucht einen ganzen Kreis: von einem Pin oder 5V durch das Bauteil zu GND.",
       },
+      noLoop: {
+        message: "{{part}}: Hier kann kein Strom fließen.",
+        hint: "Verfolge die Kabel. Eine Seite muss zu einem Pin oder 5V führen, die andere zu GND.",
+      },
       ledReversed: {
         message: "{{part}}: falsch herum eingebaut, deshalb bleibt es dunkel.",
-        hint: "Das lange Bein (+) zeigt zum Pin und das kurze (−) zu GND.",
+        hint: "Plus (+) zeigt zum Pin und Minus (−) zu GND.",
       },
       ledBright: {
         message: "{{part}}: {{milliamps}} mA sind auf Dauer zu viel.",
@@ -124,6 +136,10 @@ export const wiringHintMessages = withPartNames(
         message:
           "Pin {{pin}} ist zeitweise offen: Nichts hält ihn auf HIGH oder LOW, er liest Zufall.",
         hint: "Prüfe seine Kabel. Nimm für einen Taster INPUT_PULLUP und GND, oder setze 10 kΩ vom Pin zu GND.",
+      },
+      pullupToSupply: {
+        message: "Pin {{pin}} ist immer HIGH: Sein Pull-up und sein Schalter führen beide zu 5V.",
+        hint: "Verbinde bei INPUT_PULLUP die andere Seite des Schalters mit GND.",
       },
       otherPin: {
         message: "Dein Sketch nutzt Pin {{pin}}, aber dein Bauteil hängt an Pin {{other}}.",

@@ -1,7 +1,7 @@
 import type { PinHistory } from "@uno/circuit/hints/pins";
 import type { Circuit, PinRef } from "@uno/circuit/model";
 import { Bench, type BenchMemory } from "@uno/simulator/electronics/bench";
-import type { ChipPin } from "@uno/simulator/electronics/chip-pins";
+import { type ChipPin, emptyHistory } from "@uno/simulator/electronics/chip-pins";
 import { ChipSide } from "@uno/simulator/electronics/chip-side";
 import type { Electronics, SavedElectronics, Views } from "@uno/simulator/electronics/electronics";
 import { HintFinder } from "@uno/simulator/electronics/hints";
@@ -65,6 +65,11 @@ class WiredElectronics extends ChipSide implements Electronics {
     this.history.floatingReads = 0;
     this.history.strained = 0;
     this.build(this.bench?.memory).wake();
+  }
+
+  forgetPinUse(): void {
+    this.history = emptyHistory();
+    this.links.all.length = 0;
   }
 
   save(): Saved {

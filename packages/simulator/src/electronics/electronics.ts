@@ -70,6 +70,8 @@ export interface Electronics {
 
   /** Parts that stay keep their state. A saved control follows its props when those change. */
   setCircuit(circuit: Circuit, now: number): void;
+  /** The sketch starts over: hints no longer draw on what it did with the pins before. */
+  forgetPinUse(): void;
   save(): SavedElectronics;
   /** Exact: the circuit, the controls and held pins go back too. */
   restore(saved: SavedElectronics): void;

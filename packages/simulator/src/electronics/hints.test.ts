@@ -36,6 +36,16 @@ describe("hints", () => {
       "an LED on the breadboard",
       desk(PLUGGED, "D13 bb.e1", "bb.e9 bb.bn5", "bb.bn1 GND2", "5V bb.bp1"),
     ],
+    [
+      "a knob as the resistor of an LED",
+      desk(
+        [part("k", "knob"), resistor("r", 220), LED],
+        "D13 k.VCC",
+        "k.OUT r.1",
+        "r.2 led.A",
+        "led.K GND1",
+      ),
+    ],
     ["a bare board", desk([])],
     ["parts that are only lying about", desk([LED, BUTTON, BREADBOARD])],
   ])("has none for %s", (_, circuit) => {
@@ -48,7 +58,7 @@ describe("hints", () => {
     ["centreGap", desk(PLUGGED, "D13 bb.e1", "bb.f9 GND2")],
     ["railsApart", desk(PLUGGED, "D13 bb.e1", "bb.e9 bb.tn5", "bb.bn1 GND2")],
     ["buttonSameSide", desk([BUTTON], "D2 btn.1a", "btn.1b GND1")],
-    ["looseLeg", desk([part("k", "knob")], "k.OUT A0")],
+    ["noLoop", desk([resistor("r", 220), LED], "D13 r.1", "r.2 led.A", "led.K AREF")],
     ["noSupply", desk([SONAR], "s.VCC 5V")],
     ["noSupply", desk([SONAR], "s.GND GND1")],
     ["lowSupply", desk([SONAR], "s.VCC 3V3", "s.GND GND1")],
@@ -74,6 +84,24 @@ describe("hints", () => {
     expect(running(circuit).hints(false)).toMatchObject([
       { code: "otherPin", values: { pin: "13", other: "12" } },
     ]);
+  });
+
+  it("tell a knob's missing supply, and not also that its pin floats", () => {
+    const electronics = createElectronics(desk([part("k", "knob")], "k.OUT A0"));
+    electronics.readVolts(14, 0);
+    expect(electronics.hints(false)).toMatchObject([
+      { code: "noSupply", pins: ["k.GND", "k.VCC"] },
+    ]);
+  });
+
+  it("follow the sketch that runs now", () => {
+    const electronics = createElectronics(desk([BUTTON], "D2 btn.1a", "btn.2a 5V"));
+    electronics.read(2, 0);
+    expect(codesOf(electronics)).toEqual(["floatingInput"]);
+    electronics.forgetPinUse();
+    electronics.drive(2, Drive.Pullup, 0, 1);
+    electronics.read(2, 0);
+    expect(codesOf(electronics)).toEqual(["pullupToSupply"]);
   });
 
   it("warn of pins 0 and 1 only while Serial is in use", () => {

@@ -1,5 +1,5 @@
 import { breadboardHints } from "@uno/circuit/hints/breadboard";
-import type { WiringHint } from "@uno/circuit/hints/hint";
+import { type WiringHint, withoutEchoes } from "@uno/circuit/hints/hint";
 import { partHint } from "@uno/circuit/hints/parts";
 import { type PinHistory, pinHints } from "@uno/circuit/hints/pins";
 import { BOARD_UID, pinRef } from "@uno/circuit/model";
@@ -62,11 +62,11 @@ function wiringHints(
       : partHint(worstCase, listed, part.branches, unset);
     return own ?? wrongPinHint(bench, part, links) ?? [];
   });
-  return [
+  return withoutEchoes(netlist, [
     ...breadboardHints(netlist, circuit.wires),
     ...ofParts,
     ...pinHints(netlist, history, usesSerial),
-  ];
+  ]);
 }
 
 /** Finds the harmless mistakes, looking at the wiring again only when something has changed. */
