@@ -173,6 +173,13 @@ export class LivePart implements Part {
     return pins === 0 ? null : 31 - Math.clz32(pins & -pins);
   }
 
+  chained(output: string, input: string): Part[] {
+    const { node } = this.probe(output);
+    return [...this.bench.parts.values()].filter(
+      (part) => part.defId === this.defId && part.powered && part.probe(input).node === node,
+    );
+  }
+
   schedule(micros: number, tag: number): void {
     this.bench.schedule({ at: this.now + Math.max(micros, 0), uid: this.uid, tag });
   }

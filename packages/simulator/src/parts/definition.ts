@@ -62,6 +62,8 @@ export interface Part<State = unknown> {
   brightness(id: string): number;
   /** The I/O pin (0 to 19) that is wired to this pin, directly or through one resistor. */
   boardPin(pin: string): number | null;
+  /** The powered parts of the same kind whose `input` is wired to this part's `output`. */
+  chained(output: string, input: string): Part<State>[];
   /** Has `onTimer` called with this tag, so many microseconds from now. */
   schedule(micros: number, tag: number): void;
   /** A library calls this after changing `state`, if the part's elements depend on it. */

@@ -39,9 +39,9 @@ export const fourDigitEntry: ComponentEntry<LightsView> = {
   },
   starterCode: bilingualSketch(`
 // «The pins of segments A to G|Die Pins der Segmente A bis G»
-const int pins[7] = {8, 12, 4, 5, 6, 9, 3};
+const int pins[7] = {7, 9, 4, 5, 6, 8, 3};
 // «The pins of digits D1 to D4|Die Pins der Ziffern D1 bis D4»
-const int places[4] = {7, 10, 11, 2};
+const int places[4] = {10, 11, 12, 2};
 
 // «One bit for each segment: gfedcba|Ein Bit für jedes Segment: gfedcba»
 const byte shapes[10] = {
@@ -80,9 +80,9 @@ void loop() {
 }
 `),
   example: mergePlans(
-    wiredPart("four-digit", { x: 490, y: 60 }, { D1: "D7", D2: "D10", D3: "D11", D4: "D2" }),
+    wiredPart("four-digit", { x: 500, y: 60 }, { D1: "D10", D2: "D11", D3: "D12", D4: "D2" }),
     resistorFan(
-      Object.entries({ B: 12, F: 9, A: 8, E: 6, D: 5, C: 4, G: 3 }).map(([segment, pin]) => [
+      Object.entries({ B: 9, F: 8, A: 7, E: 6, D: 5, C: 4, G: 3 }).map(([segment, pin]) => [
         `board.D${pin}`,
         `four-digit.${segment}`,
       ]),

@@ -71,7 +71,7 @@ void loop() {
 }
 `),
   example: mergePlans(
-    wiredPart("seven-segment", { x: 480, y: 60 }, { COM1: "GND3" }),
+    wiredPart("seven-segment", { x: 510, y: 60 }, { COM1: "GND3" }),
     resistorFan(
       [..."BAFGEDC"].map((segment, row) => [`board.D${8 - row}`, `seven-segment.${segment}`]),
       { x: 390, y: 30 },

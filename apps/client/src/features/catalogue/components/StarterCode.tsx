@@ -1,9 +1,9 @@
 import type { ComponentEntry } from "@uno/content/components/entry";
 import { Button } from "@/components/Button";
-import { Field } from "@/components/Field";
 import { InfoCard } from "@/features/catalogue/components/InfoCard";
 import { editStarter, useStarterEdits } from "@/features/catalogue/stores/starterEdits";
 import { catalogueStrings } from "@/features/catalogue/strings";
+import { CodeEditor } from "@/features/code/components/CodeEditor";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
 export function StarterCode({ entry }: { entry: ComponentEntry }) {
@@ -12,14 +12,7 @@ export function StarterCode({ entry }: { entry: ComponentEntry }) {
   const code = useStarterEdits((edits) => edits[entry.id]) ?? original;
   return (
     <InfoCard title={t("starterCode")}>
-      <Field
-        label={t("starterCode")}
-        hideLabel
-        multiline
-        numberOfLines={16}
-        value={code}
-        onChangeText={(text) => editStarter(entry.id, text)}
-      />
+      <CodeEditor code={code} onChange={(text) => editStarter(entry.id, text)} maxLines={60} />
       {code !== original && (
         <Button
           label={t("restoreCode")}

@@ -42,7 +42,7 @@ export function SegmentDigit({
       {SEGMENT_PATHS.map((d, index) => {
         const brightness = segments?.[index] ?? 0;
         // Against black, even a multiplexed segment looks bright.
-        const opacity = perceived(perceived(brightness));
+        const opacity = perceived(perceived(4 * brightness));
         return brightness > 0 && <Path key={d} d={d} fill={colour} opacity={opacity} />;
       })}
     </G>

@@ -97,9 +97,13 @@ export function TiltSwitch({ props, view }: DrawingProps<SwitchView>) {
   return (
     <>
       <Lead
-        d={tilted ? "M30 70V44q0-17 8-16M40 70V44q-8-8-2-8" : "M30 70V58l1-10M40 70V58l-1-10"}
+        d={
+          tilted
+            ? "M30 70V60L13 46V30q0-6 11-5M40 70V58L19 42v-6q0-4 5-3"
+            : "M30 70V58l1-10M40 70V58l-1-10"
+        }
       />
-      <G transform={tilted ? "translate(-6 -21) rotate(100 35 50) translate(0 4)" : undefined}>
+      <G transform={tilted ? "translate(-12 -21) rotate(100 35 50)" : undefined}>
         <Plastic
           x={24}
           y={10}
