@@ -30,11 +30,15 @@ const RECORDS = [...COMPONENTS]
 
 type SearchRecord = (typeof RECORDS)[number];
 
-const fuzzy = new Fuse(RECORDS, {
-  keys: ["names", "keywords"],
-  threshold: 0.34,
-  ignoreLocation: true,
-});
+/** Names come before keywords, since the earlier of two equal matches wins. */
+const WORDS = (["names", "keywords"] as const).flatMap((kind) =>
+  RECORDS.flatMap((record) => record[kind].map((word) => ({ word, record }))),
+);
+
+const fuzzy = new Fuse(
+  WORDS.map(({ word }) => word),
+  { threshold: 0.34 },
+);
 
 /** From the best kind of match to the weakest. */
 const MATCHES: ((record: SearchRecord, word: string) => boolean)[] = [
@@ -69,6 +73,6 @@ export function searchComponents(typed: string): ComponentEntry[] {
   let found = spelledRight(word);
   if (found.length === 0) found = byWords(query);
   // Near misses would bury a right answer, so they count only when there is none.
-  if (found.length === 0) found = fuzzy.search(word).map(({ item }) => item);
+  if (found.length === 0) found = fuzzy.search(word).map(({ refIndex }) => WORDS[refIndex].record);
   return [...new Set(found)].map(({ entry }) => entry);
 }
