@@ -1,15 +1,14 @@
+import { checkSketch, factsOf, findFunction } from "@uno/sketch/checker/check-sketch";
+import type { Unit } from "@uno/sketch/checker/context";
+import { generate, type Roots } from "@uno/sketch/codegen/generate";
 import type { Diagnostic } from "@uno/sketch/diagnostic";
-import type { Natives } from "@uno/sketch/machine/native";
 import type { Program } from "@uno/sketch/machine/program";
-
-/** What a host offers to sketches. Make one and keep it: it caches its checked headers. */
-export class Environment<Host> {
-  /** `headers` holds C++ text by name. The runtime's own header precedes "Arduino.h". */
-  constructor(
-    readonly headers: Record<string, string>,
-    readonly natives: Natives<Host>,
-  ) {}
-}
+import type { Environment } from "@uno/sketch/runtime/environment";
+import type { FunctionSymbol } from "@uno/sketch/semantics/symbols";
+import type { TypedExpression } from "@uno/sketch/semantics/typed-tree";
+import { LIMITS } from "@uno/sketch/syntax/mistake";
+import { parseSketch } from "@uno/sketch/syntax/parse-sketch";
+import { findWarnings } from "@uno/sketch/warnings/find-warnings";
 
 /** A call of a header's function whose first parameter is named `pin`. */
 export interface PinCall {
@@ -27,4 +26,56 @@ export interface Compiled<Host> {
   program: Program<Host> | null;
 }
 
-export declare function compile<Host>(code: string, environment: Environment<Host>): Compiled<Host>;
+const refuse = <Host>(errors: Diagnostic[]): Compiled<Host> => ({
+  errors: errors.slice(0, LIMITS.errors),
+  warnings: [],
+  pinCalls: [],
+  program: null,
+});
+
+export function compile<Host>(code: string, environment: Environment<Host>): Compiled<Host> {
+  try {
+    return translate(code, environment);
+  } catch (error) {
+    // The limits on nesting leave room on any usual engine, but stacks differ in size.
+    if (!(error instanceof RangeError)) throw error;
+    return refuse([{ code: "tooComplex", line: 1 }]);
+  }
+}
+
+function translate<Host>(code: string, environment: Environment<Host>): Compiled<Host> {
+  const parsed = parseSketch(code, environment.headers);
+  if (parsed.errors.length > 0) return refuse(parsed.errors);
+  const unit = checkSketch(parsed, environment.headers);
+  if (unit.errors.length > 0) return refuse(unit.errors);
+  const program = generate(rootsOf(unit), (symbol) => environment.bind(symbol));
+  if (Array.isArray(program)) return refuse(program);
+  const warnings = [...unit.warnings, ...findWarnings(parsed, factsOf(unit, parsed.headers))];
+  return {
+    errors: [],
+    warnings: warnings.sort((a, b) => a.line - b.line),
+    pinCalls: unit.pinCalls.map((call) => ({ ...call, pin: steadyValue(call.pin) ?? null })),
+    program,
+  };
+}
+
+function rootsOf({ scope, globals }: Unit): Roots {
+  const required = (name: string) => findFunction(scope, name) as FunctionSymbol;
+  const [isDue, handler] = [
+    findFunction(scope, "__serialWaiting"),
+    findFunction(scope, "serialEvent"),
+  ];
+  return {
+    globals,
+    setup: required("setup"),
+    loop: required("loop"),
+    endOfLoop: required("__endOfLoop"),
+    serialEvent: isDue && handler?.body ? { isDue, handler } : null,
+  };
+}
+
+function steadyValue(value: TypedExpression): number | undefined {
+  if (value.kind !== "variable" || value.constant !== undefined) return value.constant;
+  const { isAssigned, isAddressed, initial } = value.variable;
+  return isAssigned || isAddressed ? undefined : initial?.constant;
+}

@@ -1,6 +1,9 @@
 import type { Language, Localised } from "@uno/content/language";
 import { boardMessages } from "@uno/content/messages/board";
+import { checkingMessages } from "@uno/content/messages/checking";
+import { classMessages } from "@uno/content/messages/classes";
 import { faultMessages } from "@uno/content/messages/faults";
+import { machineMessages } from "@uno/content/messages/machine";
 import { moduleMessages } from "@uno/content/messages/modules";
 import { pinReasonMessages } from "@uno/content/messages/pin-reasons";
 import { blockMessages } from "@uno/content/messages/syntax-blocks";
@@ -10,6 +13,7 @@ import { symbolMessages } from "@uno/content/messages/syntax-symbols";
 import { logicTrapMessages } from "@uno/content/messages/traps-logic";
 import { pinTrapMessages } from "@uno/content/messages/traps-pins";
 import { valueTrapMessages } from "@uno/content/messages/traps-values";
+import { valueMessages } from "@uno/content/messages/values";
 import { wiringHintMessages } from "@uno/content/messages/wiring-hints";
 import type { Message } from "@uno/sketch/diagnostic";
 
@@ -31,6 +35,10 @@ type Area = ((language: Language) => (key: never, values?: Message["values"]) =>
 
 export const AREAS: Area[] = [
   // Each code belongs to one area.
+  checkingMessages,
+  valueMessages,
+  classMessages,
+  machineMessages,
   symbolMessages,
   blockMessages,
   nameMessages,

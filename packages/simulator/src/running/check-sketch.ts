@@ -3,8 +3,9 @@ import { type Board, groupPinCalls, type LinePinCalls } from "@uno/simulator/boa
 import { LIBRARIES } from "@uno/simulator/libraries/registry";
 import type { Check } from "@uno/simulator/simulation";
 import type { Snapshot } from "@uno/simulator/snapshot";
-import { compile, Environment } from "@uno/sketch/compile";
+import { compile } from "@uno/sketch/compile";
 import type { Program } from "@uno/sketch/machine/program";
+import { Environment } from "@uno/sketch/runtime/environment";
 
 export interface CheckedSketch extends Check {
   /** Null where there is an error. */

@@ -7,6 +7,7 @@ import type {
   Parameter,
   VariableDeclaration,
 } from "@uno/sketch/syntax/tree";
+import { HEADER_LINE } from "@uno/sketch/syntax/tree";
 
 export interface Variable extends Declared {
   kind: "variable";
@@ -17,7 +18,6 @@ export interface Variable extends Declared {
   isDefined: boolean;
   /** Known when compiling. */
   constant: number | undefined;
-  /** A static variable's first value. */
   initial: TypedExpression | null;
   /** Something points to it, so it cannot live in a register. */
   isAddressed: boolean;
@@ -99,3 +99,20 @@ export const newVariable = (
 
 export const qualifiedName = ({ owner, name }: FunctionSymbol): string =>
   owner ? `${owner.name}::${name}` : name;
+
+export const newFunction = (name: string, type: FunctionType, scope: Scope): FunctionSymbol => ({
+  name,
+  line: HEADER_LINE,
+  type,
+  owner: null,
+  hasThis: false,
+  isConst: false,
+  isExplicit: false,
+  access: "public",
+  slot: -1,
+  isPure: false,
+  defaults: type.parameters.map(() => null),
+  scope,
+  source: null,
+  body: null,
+});

@@ -60,7 +60,7 @@ export type TypedExpression = {
       signature: FunctionType;
       args: TypedExpression[];
     }
-  /** Makes `value` at `address` unless that is null, and yields the address. */
+  /** Makes `value` at `address`, and yields the address. */
   | { kind: "place"; address: TypedExpression; value: TypedExpression }
   // Values that are made in a place
   | { kind: "construct"; target: FunctionSymbol; args: TypedExpression[]; clear: boolean }

@@ -62,7 +62,9 @@ export interface RecordType {
   virtuals: FunctionSymbol[];
   tableOffset: number;
   /** Methods that the compiler writes when a class leaves them out, made on first use. */
-  implicit: Partial<Record<"create" | "copy" | "assign", FunctionSymbol | null>>;
+  implicit: Partial<
+    Record<"create" | "copy" | "assign" | "make" | "destroy", FunctionSymbol | null>
+  >;
 }
 
 export interface FunctionType {
@@ -99,6 +101,8 @@ export const LONG = integer("long", 4, true);
 export const UNSIGNED_LONG = integer("unsigned long", 4, false);
 export const WIDE = integer("long long", 8, true);
 export const UNSIGNED_WIDE = integer("unsigned long long", 8, false);
+/** The parameter type `__object`: any variable, as its address and size. */
+export const OBJECT_SPAN = integer("__object", 4, false);
 export const FLOAT: FloatType = { kind: "float", name: "float" };
 export const DOUBLE: FloatType = { kind: "float", name: "double" };
 
@@ -127,6 +131,10 @@ export const pointerTo = (to: Type, toConst = false): PointerType => ({
 });
 
 export const plain = (type: Type): Declared => ({ type, isConst: false, isReference: false });
+
+/** A reference is kept as a pointer. */
+export const storedType = ({ type, isConst, isReference }: Declared): Type =>
+  isReference ? pointerTo(type, isConst) : type;
 
 export function sizeOf(type: Type): number {
   switch (type.kind) {

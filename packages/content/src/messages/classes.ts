@@ -1,0 +1,121 @@
+import { defineStrings } from "@uno/content/language";
+
+/** Mistakes with structs and classes. */
+export const classMessages = defineStrings("classes", {
+  en: {
+    notAnObject: {
+      message: ".{{name}} does not work here, because this is {{type}}.",
+      hint: "Only objects have parts after a dot. Check the name in front of the dot.",
+    },
+    arrowNeeded: {
+      message: "This is a pointer, so a dot does not work.",
+      hint: "Write ->{{name}}",
+    },
+    dotNeeded: {
+      message: "This is not a pointer, so -> does not work.",
+      hint: "Write .{{name}}",
+    },
+    methodNotCalled: {
+      message: "{{name}} is a function, and its brackets are missing.",
+      hint: "Write {{name}}( ) with any values inside the brackets.",
+    },
+    objectNeeded: {
+      message: "{{name}} belongs to an object of {{owner}}.",
+      hint: "Write the object's name and a dot in front of it.",
+    },
+    privateMember: {
+      message: "{{name}} is private to {{owner}}.",
+      hint: "In your own class, write public: above it.",
+    },
+    thisOutsideClass: {
+      message: "this only exists inside a class's functions.",
+      hint: "Use the object's name instead.",
+    },
+    hasNoMembers: {
+      message: "{{name}} is not a class or an enum.",
+      hint: "Check the name.",
+    },
+    incompleteType: {
+      message: "{{type}} is not fully written at this point.",
+      hint: "Move {{type}} above this line. Inside itself, a struct can only hold a pointer to its own kind.",
+    },
+    noConstructor: {
+      message: "{{type}} has no constructor that takes these values.",
+      hint: "Write a constructor. A plain struct without starting values inside can be filled with { }.",
+    },
+    methodNotAnnounced: {
+      message: "{{owner}} does not announce a {{name}} like this one.",
+      hint: "Write it inside the class too, with the same types in the brackets.",
+    },
+    abstractClass: {
+      message: "An object of {{type}} cannot be made, because {{name}} is not written.",
+      hint: "Write the function {{name}} in your class.",
+    },
+    multipleBases: {
+      message: "A class with more than one base class is not supported in the simulator.",
+      hint: "Keep one base class, and make the other one a variable inside your class.",
+    },
+    fieldOrder: {
+      message: ".{{name}} comes too early: .{{expected}} is next.",
+      hint: "Name the parts in the same order as in the struct, and leave none out in between.",
+    },
+  },
+  de: {
+    notAnObject: {
+      message: ".{{name}} geht hier nicht, denn das ist {{type}}.",
+      hint: "Nur Objekte haben Teile hinter einem Punkt. Prüfe den Namen vor dem Punkt.",
+    },
+    arrowNeeded: {
+      message: "Das ist ein Zeiger, deshalb geht kein Punkt.",
+      hint: "Schreibe ->{{name}}",
+    },
+    dotNeeded: {
+      message: "Das ist kein Zeiger, deshalb geht -> nicht.",
+      hint: "Schreibe .{{name}}",
+    },
+    methodNotCalled: {
+      message: "{{name}} ist eine Funktion, und ihre Klammern fehlen.",
+      hint: "Schreibe {{name}}( ) und die Werte in die Klammern.",
+    },
+    objectNeeded: {
+      message: "{{name}} gehört zu einem Objekt von {{owner}}.",
+      hint: "Schreibe den Namen des Objekts und einen Punkt davor.",
+    },
+    privateMember: {
+      message: "{{name}} ist in {{owner}} privat.",
+      hint: "Schreibe in deiner eigenen Klasse public: darüber.",
+    },
+    thisOutsideClass: {
+      message: "this gibt es nur in den Funktionen einer Klasse.",
+      hint: "Nimm stattdessen den Namen des Objekts.",
+    },
+    hasNoMembers: {
+      message: "{{name}} ist keine Klasse und kein enum.",
+      hint: "Prüfe den Namen.",
+    },
+    incompleteType: {
+      message: "{{type}} ist an dieser Stelle noch nicht fertig beschrieben.",
+      hint: "Verschiebe {{type}} über diese Zeile. In sich selbst kann ein struct nur einen Zeiger auf seine Art haben.",
+    },
+    noConstructor: {
+      message: "{{type}} hat keinen Konstruktor für diese Werte.",
+      hint: "Schreibe einen Konstruktor. Ein einfaches struct ohne Startwerte darin kannst du mit { } füllen.",
+    },
+    methodNotAnnounced: {
+      message: "{{owner}} kündigt kein solches {{name}} an.",
+      hint: "Schreibe es auch in die Klasse, mit denselben Typen in den Klammern.",
+    },
+    abstractClass: {
+      message: "Ein Objekt von {{type}} geht nicht, weil {{name}} nicht geschrieben ist.",
+      hint: "Schreibe die Funktion {{name}} in deiner Klasse.",
+    },
+    multipleBases: {
+      message: "Eine Klasse mit mehr als einer Basisklasse wird im Simulator nicht unterstützt.",
+      hint: "Behalte eine Basisklasse und mach die andere zu einer Variable in deiner Klasse.",
+    },
+    fieldOrder: {
+      message: ".{{name}} kommt zu früh: Als Nächstes ist .{{expected}} dran.",
+      hint: "Nenne die Teile in derselben Reihenfolge wie im struct und lass dazwischen keines aus.",
+    },
+  },
+});

@@ -1,0 +1,168 @@
+import { attempt, type Context, requireSoundHeader, type Unit } from "@uno/sketch/checker/context";
+import { checkDeclaration } from "@uno/sketch/checker/declarations";
+import { announceFunction } from "@uno/sketch/checker/functions";
+import { find } from "@uno/sketch/checker/names";
+import type { Diagnostic } from "@uno/sketch/diagnostic";
+import type { Facts } from "@uno/sketch/semantics/facts";
+import { type FunctionSymbol, newScope, type Scope } from "@uno/sketch/semantics/symbols";
+import type { Header, HeaderTable } from "@uno/sketch/syntax/headers";
+import type { ParsedSketch } from "@uno/sketch/syntax/parse-sketch";
+import { closestName } from "@uno/sketch/syntax/spelling";
+import {
+  type Declaration,
+  type Expression,
+  type FunctionDeclaration,
+  HEADER_LINE,
+} from "@uno/sketch/syntax/tree";
+
+const checkedHeaders = new WeakMap<Header, Unit>();
+
+function newUnit(headers: Header[], core: Header, isHeader: boolean): Unit {
+  const outer = headers.reduce<Scope | null>(
+    (parent, header) => ({ ...checkHeader(header, core).scope, parent }),
+    null,
+  );
+  return {
+    isHeader,
+    errors: [],
+    warnings: [],
+    scope: newScope(outer),
+    globals: [],
+    waitingBodies: [],
+    uses: new Map(),
+    localNames: new Map(),
+    globalNames: new Map(),
+    unknownNames: new Set(),
+    macroNames: () => [],
+    libraryOf: () => undefined,
+    pinCalls: [],
+    typed: new Map(),
+    declarations: new Map(),
+    declaredTypes: new Map(),
+  };
+}
+
+const contextOf = (unit: Unit): Context => ({
+  unit,
+  scope: unit.scope,
+  function: null,
+  line: HEADER_LINE,
+});
+
+/** A header is checked once, but each of its bodies only when it is needed. */
+function checkHeader(header: Header, core: Header): Unit {
+  const known = checkedHeaders.get(header);
+  if (known) return known;
+  const unit = newUnit(header === core ? [] : [core, ...header.includes], core, true);
+  const c = contextOf(unit);
+  for (const node of header.declarations) attempt(c, node.line, () => checkDeclaration(c, node));
+  requireSoundHeader(unit, header.name);
+  checkedHeaders.set(header, unit);
+  return unit;
+}
+
+const isFreeDefinition = (node: Declaration): node is FunctionDeclaration =>
+  node.kind === "function" && node.body !== null && node.scope.length === 0;
+
+/** The IDE spots a function in a global's value only as `&name`, or as the one argument. */
+function pointsToFunction(node: Declaration, functions: FunctionDeclaration[]): boolean {
+  if (node.kind !== "variable" || !node.initialiser) return false;
+  const isFunction = (value: Expression) =>
+    value.kind === "name" && functions.some(({ name }) => name === value.name);
+  const search = (values: Expression[], isCall: boolean): boolean =>
+    values.some(
+      (value) =>
+        (isCall && values.length === 1 && isFunction(value)) ||
+        (value.kind === "unary" && isFunction(value.operand)) ||
+        (value.kind === "list" && search(value.items, false)) ||
+        ("args" in value && search(value.args, true)),
+    );
+  const { initialiser } = node;
+  return initialiser.kind === "value"
+    ? search([initialiser.value], false)
+    : search(initialiser.args, true);
+}
+
+/** As the IDE does before the first function: one with default arguments gets no prototype. */
+function addPrototypes(c: Context, functions: FunctionDeclaration[], all: Declaration[]): void {
+  const announced = new Set(all.flatMap((n) => (n.kind === "function" && !n.body ? [n.name] : [])));
+  for (const node of functions) {
+    if (node.type.parameters.some(({ defaultValue }) => defaultValue)) continue;
+    const before = c.unit.errors.length;
+    attempt(c, node.line, () => announceFunction(c, node));
+    // A prototype of the learner's own stands where its types are known.
+    if (announced.has(node.name)) c.unit.errors.length = before;
+  }
+}
+
+export function findFunction(scope: Scope, name: string): FunctionSymbol | undefined {
+  const entity = find(scope, name);
+  return entity?.kind === "functions"
+    ? entity.overloads.find(({ type }) => type.parameters.length === 0)
+    : undefined;
+}
+
+function missingParts(unit: Unit, functions: FunctionDeclaration[]): Diagnostic[] {
+  const errors: Diagnostic[] = [];
+  for (const name of ["setup", "loop"]) {
+    if (findFunction(unit.scope, name)?.body) continue;
+    const nearest =
+      closestName(
+        name,
+        functions.map((node) => node.name),
+      ) ?? name;
+    const near = functions.find((node) => node.name === nearest);
+    const line = (near ?? functions[0])?.line ?? 1;
+    errors.push({ code: near ? "misnamedMain" : "missingMain", line, values: { name } });
+  }
+  for (const [used, line] of unit.uses) {
+    const isMissing = "isDefined" in used ? !used.isDefined : !used.body && !used.isPure;
+    const code = used.name.startsWith("__") ? "unsupportedFeature" : "neverDefined";
+    if (isMissing) errors.push({ code, line, values: { name: used.name, what: used.name } });
+  }
+  return errors;
+}
+
+/** One error a line, top to bottom. */
+function tidy(errors: Diagnostic[]): Diagnostic[] {
+  const lines = new Set<number>();
+  return errors
+    .filter(({ line }) => !lines.has(line) && lines.add(line))
+    .sort((a, b) => a.line - b.line);
+}
+
+export function checkSketch(
+  { headers, declarations, macroNames }: ParsedSketch,
+  table: HeaderTable,
+): Unit {
+  const libraryOf = (name: string) => table.declaring(name);
+  const unit = { ...newUnit(headers, headers[0], false), macroNames, libraryOf };
+  const c = contextOf(unit);
+  for (const node of declarations) {
+    if ("name" in node && !unit.globalNames.has(node.name))
+      unit.globalNames.set(node.name, node.line);
+  }
+  const functions = declarations.filter(isFreeDefinition);
+  const first = declarations.find((n) => isFreeDefinition(n) || pointsToFunction(n, functions));
+  for (const node of declarations) {
+    if (node === first) addPrototypes(c, functions, declarations);
+    attempt(c, node.line, () => checkDeclaration(c, node));
+  }
+  unit.errors = tidy(unit.errors.length > 0 ? unit.errors : missingParts(unit, functions));
+  return unit;
+}
+
+export const factsOf = (unit: Unit, headers: Header[]): Facts => ({
+  typeOf: (expression) => {
+    const typed = unit.typed.get(expression);
+    return typed?.kind === "function" && expression.kind !== "unary"
+      ? typed.target.type
+      : typed?.type;
+  },
+  constantOf: (expression) => unit.typed.get(expression)?.constant,
+  declarationOf: (expression) => unit.declarations.get(expression),
+  declaredType: (node) =>
+    node.line === HEADER_LINE
+      ? headers.map((header) => checkedHeaders.get(header)?.declaredTypes.get(node)).find(Boolean)
+      : unit.declaredTypes.get(node),
+});

@@ -1,0 +1,106 @@
+import type { Diagnostic, Message } from "@uno/sketch/diagnostic";
+import type { DeclaringNode } from "@uno/sketch/semantics/facts";
+import type { FunctionSymbol, Scope, Variable } from "@uno/sketch/semantics/symbols";
+import type { JumpTarget, SwitchCase, TypedExpression } from "@uno/sketch/semantics/typed-tree";
+import type { IntegerType, Type } from "@uno/sketch/semantics/types";
+import { type Expression, HEADER_LINE } from "@uno/sketch/syntax/tree";
+
+/** What is gathered while one file, a header or the sketch, is checked. */
+export interface Unit {
+  isHeader: boolean;
+  errors: Diagnostic[];
+  warnings: Diagnostic[];
+  /** The file's outermost scope. */
+  scope: Scope;
+  /** Globals and static members, in the order of their definitions. */
+  globals: Variable[];
+  /** Bodies that wait until the outermost class around them is complete. */
+  waitingBodies: FunctionSymbol[];
+  /** The line of each call, to blame one whose function never gets a body. */
+  uses: Map<FunctionSymbol | Variable, number>;
+  /** Where names are declared that may be out of sight, to explain why. */
+  localNames: Map<string, number>;
+  globalNames: Map<string, number>;
+  /** An unknown name is reported once. */
+  unknownNames: Set<string>;
+  macroNames(): string[];
+  /** The header that would declare this type. */
+  libraryOf(name: string): string | undefined;
+  /** Calls of a header's function whose first parameter is named `pin`. */
+  pinCalls: { line: number; name: string; pin: TypedExpression }[];
+  typed: Map<Expression, TypedExpression>;
+  declarations: Map<Expression, DeclaringNode>;
+  declaredTypes: Map<DeclaringNode, Type>;
+}
+
+export interface SwitchContext {
+  type: IntegerType;
+  cases: SwitchCase[];
+  fallback: JumpTarget | null;
+  /** The first variable that gets a value directly in the switch's body. */
+  initialised: Variable | null;
+  scope: Scope;
+}
+
+export interface FunctionContext {
+  symbol: FunctionSymbol;
+  self: Variable | null;
+  locals: Set<Variable>;
+  loops: number;
+  switch: SwitchContext | null;
+  labels: Map<string, { target: JumpTarget; line: number; isDefined: boolean }>;
+}
+
+export interface Context {
+  unit: Unit;
+  scope: Scope;
+  function: FunctionContext | null;
+  /** The line that an error is put on. */
+  line: number;
+}
+
+/** Abandons a statement or declaration. Without a diagnostic, the cause is reported already. */
+export class CheckError {
+  constructor(readonly diagnostic: Diagnostic | null) {}
+}
+
+export function fail(c: Context, code: string, values?: Message["values"]): never {
+  throw new CheckError({ code, values, line: c.line });
+}
+
+/** For valid C++ that the simulator leaves out. */
+export function unsupported(c: Context, what: string): never {
+  fail(c, "unsupportedFeature", { what });
+}
+
+/** Runs one step of the check on a line, and records its error. */
+export function attempt<T>(c: Context, line: number, step: () => T): T | null {
+  const { scope } = c;
+  if (line !== HEADER_LINE) c.line = line;
+  try {
+    return step();
+  } catch (error) {
+    if (!(error instanceof CheckError)) throw error;
+    if (error.diagnostic) c.unit.errors.push(error.diagnostic);
+    c.scope = scope;
+    return null;
+  }
+}
+
+/** An error in a header is a bug of the simulator, not a mistake of the learner. */
+export function requireSoundHeader(unit: Unit, where: string): void {
+  const [mistake] = unit.isHeader ? unit.errors.splice(0) : [];
+  if (mistake) throw new Error(`${where}: ${JSON.stringify(mistake)}`);
+}
+
+export function inScope<T>(c: Context, scope: Scope, step: () => T): T {
+  const outer = c.scope;
+  c.scope = scope;
+  const result = step();
+  c.scope = outer;
+  return result;
+}
+
+export function noteUse(c: Context, used: FunctionSymbol | Variable): void {
+  if (used.line !== HEADER_LINE && !c.unit.uses.has(used)) c.unit.uses.set(used, c.line);
+}

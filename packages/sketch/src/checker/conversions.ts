@@ -1,0 +1,151 @@
+import { type Context, fail } from "@uno/sketch/checker/context";
+import { construct, copyOf, initialiseFromList } from "@uno/sketch/checker/initialisers";
+import {
+  addressOf,
+  arithmetic,
+  asPlace,
+  constant,
+  convertTo,
+  decay,
+  dereference,
+  materialise,
+  temporary,
+} from "@uno/sketch/checker/nodes";
+import { callFunction, constructWith } from "@uno/sketch/checker/overloads";
+import {
+  type Argument,
+  bindsDirectly,
+  conversionMethod,
+  convertingConstructor,
+  isScopedEnum,
+  promotedType,
+  Rank,
+  rankArgument,
+} from "@uno/sketch/checker/ranking";
+import { isPlace, type TypedExpression } from "@uno/sketch/semantics/typed-tree";
+import {
+  BOOL,
+  CHAR,
+  type Declared,
+  distanceToBase,
+  INT,
+  isNumber,
+  isScalar,
+  OBJECT_SPAN,
+  plain,
+  pointerTo,
+  sizeOf,
+  type Type,
+  typeName,
+  VOID,
+} from "@uno/sketch/semantics/types";
+
+const isText = (type: Type): boolean =>
+  (type.kind === "pointer" && type.to === CHAR) ||
+  (type.kind === "array" && type.of === CHAR) ||
+  (type.kind === "record" && type.name === "String");
+
+/** The name of a value's type, in which all kinds of text are alike to a learner. */
+export const describeType = (type: Type): string =>
+  type.kind === "record" && type.name === "StringSumHelper" ? "String" : typeName(type);
+
+export function requireValue(c: Context, value: TypedExpression): void {
+  if (value.type.kind !== "void") return;
+  if (value.kind === "call") fail(c, "noResult", { name: value.target.name });
+  fail(c, "noValue");
+}
+
+export function failConversion(c: Context, value: TypedExpression, to: Type): never {
+  requireValue(c, value);
+  const values = { from: describeType(value.type), to: describeType(to) };
+  if (isText(value.type) && isNumber(to)) fail(c, "textAsNumber", values);
+  if (isText(to) && isNumber(value.type)) fail(c, "numberAsText", values);
+  if (isText(to) && value.type.kind === "record" && isText(value.type)) fail(c, "stringAsChars");
+  return fail(c, "wrongType", values);
+}
+
+/** The conversion that happens without being asked for. Its result can fill a variable of that type. */
+export function convert(c: Context, value: Argument, to: Type): TypedExpression {
+  if (value.kind === "list") return initialiseFromList(c, to, value);
+  if (value.type === to && isScalar(to)) return value;
+  if (rankArgument(value, plain(to)) === Rank.none) failConversion(c, value, to);
+  if (to.kind === "record") {
+    if (distanceToBase(value.type, to) >= 0) return copyOf(c, value, to);
+    const made = convertingConstructor(value, to);
+    if (made) return constructWith(c, made.method, [value]);
+  }
+  const converted = callConversion(c, value, to, false);
+  return to.kind === "record" ? copyOf(c, converted, to) : convertTo(decay(converted), to);
+}
+
+function callConversion(
+  c: Context,
+  value: TypedExpression,
+  to: Type,
+  isAsked: boolean,
+): TypedExpression {
+  const choice = conversionMethod(value.type, to, isAsked);
+  return choice ? callFunction(c, choice.method, value, []) : value;
+}
+
+/** The address that a reference holds. */
+export function bindReference(c: Context, value: Argument, to: Declared): TypedExpression {
+  if (value.kind !== "list") {
+    const isInlined = value.constant !== undefined && value.kind === "variable" && to.isConst;
+    const place = to.isConst ? value : asPlace(value);
+    if (!isInlined && bindsDirectly(place, to.type)) return addressOf(materialise(place), to.type);
+    if (!to.isConst) fail(c, "referenceNeedsVariable", { type: describeType(to.type) });
+  }
+  return addressOf(temporary(convert(c, value, to.type)));
+}
+
+/** The value that initialises a variable, a field or a result. */
+export const convertFor = (c: Context, value: Argument, to: Declared): TypedExpression =>
+  to.isReference ? bindReference(c, value, to) : convert(c, value, to.type);
+
+export function passArgument(c: Context, value: Argument, to: Declared): TypedExpression {
+  if (to.type === OBJECT_SPAN && value.kind !== "list") {
+    const address = convertTo(addressOf(materialise(value)), OBJECT_SPAN);
+    return arithmetic("|", address, constant(OBJECT_SPAN, sizeOf(value.type) * 0x10000));
+  }
+  const converted = convertFor(c, value, to);
+  return converted.type.kind === "record" ? addressOf(temporary(converted)) : converted;
+}
+
+/** A number or a pointer where the value can be one, as the built-in operators want it. */
+export function asOperand(c: Context, value: TypedExpression): TypedExpression {
+  requireValue(c, value);
+  if (value.type.kind !== "record") return decay(value);
+  const only = value.type.conversions.find((method) => !method.isExplicit);
+  return only ? callFunction(c, only, value, []) : callConversion(c, value, INT, false);
+}
+
+export function promote(value: TypedExpression): TypedExpression {
+  if (value.type.kind !== "integer") return value;
+  const isNarrow = value.kind === "field" && value.field.bits && value.field.bits.width < 16;
+  return convertTo(value, isNarrow ? INT : promotedType(value.type));
+}
+
+export function asCondition(c: Context, value: TypedExpression): TypedExpression {
+  const tested = decay(callConversion(c, value, BOOL, true));
+  if (!isScalar(tested.type) || isScopedEnum(tested.type)) failConversion(c, value, BOOL);
+  return convertTo(tested, BOOL);
+}
+
+export function cast(c: Context, value: TypedExpression, to: Declared): TypedExpression {
+  const { type } = to;
+  if (type.kind === "void") return { kind: "convert", type: VOID, operand: value };
+  requireValue(c, value);
+  if (to.isReference && isPlace(value)) {
+    return dereference(convertTo(addressOf(value), pointerTo(type, to.isConst)));
+  }
+  if (type.kind === "record") return construct(c, type, [value]);
+  const operand = decay(callConversion(c, value, type, true));
+  const kinds = [operand.type.kind, type.kind];
+  const isPossible =
+    isScalar(type) &&
+    isScalar(operand.type) &&
+    !(kinds.includes("float") && kinds.includes("pointer"));
+  if (!isPossible) failConversion(c, value, type);
+  return convertTo(operand, type);
+}

@@ -1,0 +1,161 @@
+import { CheckError, type Context, fail, unsupported } from "@uno/sketch/checker/context";
+import type { Entity, Scope } from "@uno/sketch/semantics/symbols";
+import {
+  type Declared,
+  distanceToBase,
+  type RecordType,
+  sameType,
+} from "@uno/sketch/semantics/types";
+import { closestName } from "@uno/sketch/syntax/spelling";
+import { type Access, HEADER_LINE, type Path } from "@uno/sketch/syntax/tree";
+
+/** The chip's registers and their bits, and the rest of what avr-libc offers for the bare chip. */
+const CHIP_NAME =
+  /^((PORT|DDR|PIN)[B-D]\d?|(P|DD)[B-D]\d|(TCCR|TCNT|OCR|ICR|TIMSK|TIFR|UCSR|UBRR|UDR|PCMSK|DIDR)\d[A-CHL]?|ADC(SR[AB]|[HLW])?|ADMUX|SREG|SP[CSD]R|TW[BCSDA]R|EI(CRA|MSK|FR)|PC(ICR|IFR)|MCU[CS]R|WDTCSR|EE[CDA]R|PRR|ACSR|SMCR|CLKPR|ISR|\w+_vect|__\w+)$/;
+
+/** A variable may share its name with a class, which then stays known under this key. */
+const hiddenTypeKey = (name: string): string => `type ${name}`;
+
+/** Among a class's members, its base classes count too. */
+export function findIn(scope: Scope, name: string): Entity | undefined {
+  const entity = scope.names.get(name);
+  return entity ?? (scope.record?.base ? findIn(scope.record.base.members, name) : undefined);
+}
+
+export function find(from: Scope, name: string): Entity | undefined {
+  for (let scope: Scope | null = from; scope; scope = scope.parent) {
+    const entity = findIn(scope, name);
+    if (entity) return entity;
+  }
+}
+
+function findTypeIn(scope: Scope, name: string): Entity | undefined {
+  const entity = findIn(scope, name);
+  const isType = entity?.kind === "type" || entity?.kind === "broken";
+  return isType ? entity : scope.names.get(hiddenTypeKey(name));
+}
+
+export function findType(c: Context, path: Path): Declared {
+  const name = path[path.length - 1];
+  let entity: Entity | undefined;
+  const qualified = path.length > 1 ? scopeOf(c, path.slice(0, -1)) : null;
+  if (qualified?.record) entity = findTypeIn(qualified, name);
+  for (let scope = qualified ?? (c.scope as Scope | null); scope && !entity; scope = scope.parent) {
+    entity = findTypeIn(scope, name);
+  }
+  if (entity?.kind === "type") return entity.declared;
+  if (entity) throw new CheckError(null);
+  if (qualified?.record) return failUnknownMember(c, qualified.record, name);
+  const line = c.unit.globalNames.get(name);
+  return line ? fail(c, "typeDeclaredLater", { name, line }) : failUnknownName(c, name, false);
+}
+
+/** The members of the class or enum that a path names. */
+export function scopeOf(c: Context, path: Path): Scope {
+  if (path.length === 1 && path[0] === "") return c.unit.scope;
+  const { type } = findType(c, path);
+  if (type.kind === "record") return type.members;
+  if (type.kind === "integer" && type.enumeration) return type.enumeration.members;
+  return fail(c, "hasNoMembers", { name: path[path.length - 1] });
+}
+
+export function lookUp(c: Context, name: string, path: Path, isCalled: boolean): Entity {
+  const scope = path.length > 0 ? scopeOf(c, path) : c.scope;
+  const isMember = path.length > 0 && scope !== c.unit.scope;
+  const entity = isMember ? findIn(scope, name) : find(scope, name);
+  if (entity?.kind === "broken") throw new CheckError(null);
+  if (entity) return entity;
+  if (!isMember) return failUnknownName(c, name, isCalled);
+  if (scope.record) return failUnknownMember(c, scope.record, name);
+  return failMissingMember(c, [...scope.names.keys()], path[path.length - 1], name, false);
+}
+
+function namesIn(scope: Scope): string[] {
+  const inherited = scope.record?.base ? namesIn(scope.record.base.members) : [];
+  return [...scope.names.keys(), ...inherited].filter((name) => /^[A-Za-z]\w*$/.test(name));
+}
+
+function failUnknownName(c: Context, name: string, isCalled: boolean): never {
+  const { unknownNames, localNames, globalNames } = c.unit;
+  if (unknownNames.has(name)) throw new CheckError(null);
+  unknownNames.add(name);
+  if (CHIP_NAME.test(name)) unsupported(c, name);
+  const later = globalNames.get(name);
+  if (later && later >= c.line) fail(c, "declaredLater", { name, line: later });
+  const elsewhere = localNames.get(name);
+  if (elsewhere && !isCalled) fail(c, "outOfScope", { name, line: elsewhere });
+
+  const library = c.unit.libraryOf(name);
+  if (library) fail(c, "missingInclude", { name, library });
+
+  const known = ["break", "continue", "return", "true", "false", "sizeof"];
+  for (let scope: Scope | null = c.scope; scope; scope = scope.parent)
+    known.push(...namesIn(scope));
+  const suggestion = closestName(name, [...known, ...c.unit.macroNames()]);
+  if (suggestion && suggestion !== name) fail(c, "misspeltName", { name, suggestion });
+  return fail(c, isCalled ? "unknownFunction" : "unknownVariable", { name });
+}
+
+export function failUnknownMember(c: Context, record: RecordType, name: string): never {
+  return failMissingMember(c, namesIn(record.members), record.name, name, record.fromHeader);
+}
+
+function failMissingMember(
+  c: Context,
+  known: string[],
+  owner: string,
+  name: string,
+  isLibrary: boolean,
+): never {
+  const suggestion = closestName(name, known);
+  if (suggestion) fail(c, "misspeltName", { name, suggestion });
+  return fail(c, isLibrary ? "unsupportedMember" : "unknownMember", { name, owner });
+}
+
+const isClassNamed = (entity: Entity, name: string): boolean =>
+  entity.kind === "type" && "name" in entity.declared.type && entity.declared.type.name === name;
+
+/** What a name already means where it is about to be declared. Headers share the sketch's top level. */
+export function findClash(c: Context, name: string): Entity | undefined {
+  const entity = c.scope === c.unit.scope ? find(c.scope, name) : c.scope.names.get(name);
+  return entity?.kind === "broken" ? undefined : entity;
+}
+
+export function declare(c: Context, name: string, entity: Entity): void {
+  const clash = findClash(c, name);
+  if (clash && entity.kind !== "type" && isClassNamed(clash, name)) {
+    c.scope.names.set(hiddenTypeKey(name), clash);
+  } else if (clash) {
+    const isSameAlias =
+      clash.kind === "type" &&
+      entity.kind === "type" &&
+      sameType(clash.declared.type, entity.declared.type);
+    if (!isSameAlias) failClash(c, name, clash);
+  }
+  c.scope.names.set(name, entity);
+}
+
+export function failClash(c: Context, name: string, clash: Entity): never {
+  if (!c.scope.names.has(name)) fail(c, "nameTaken", { name });
+  const first = clash.kind === "functions" ? clash.overloads[0] : clash;
+  const line = "line" in first ? first.line : c.unit.globalNames.get(name);
+  if (line === HEADER_LINE) fail(c, "nameTaken", { name });
+  // Functions are announced before all else, so the clash may lie further down.
+  const lines = [c.line, line ?? c.line].sort((a, b) => a - b);
+  c.line = lines[1];
+  return fail(c, "declaredTwice", { name, line: lines[0] });
+}
+
+export function requireAccess(
+  c: Context,
+  { name, owner, access }: { name: string; owner: RecordType | null; access: Access },
+): void {
+  if (access === "public" || !owner || c.unit.isHeader) return;
+  if (c.function && owner.friends.includes(c.function.symbol.name)) return;
+  for (let scope: Scope | null = c.scope; scope; scope = scope.parent) {
+    const inside = scope.record;
+    if (inside === owner || (inside && owner.friends.includes(inside.name))) return;
+    if (inside && access === "protected" && distanceToBase(inside, owner) > 0) return;
+  }
+  fail(c, "privateMember", { name, owner: owner.name });
+}

@@ -1,0 +1,176 @@
+import { foldCall } from "@uno/sketch/checker/constant-calls";
+import { type Context, fail, inScope, noteUse } from "@uno/sketch/checker/context";
+import {
+  asOperand,
+  describeType,
+  passArgument,
+  promote,
+  requireValue,
+} from "@uno/sketch/checker/conversions";
+import { checkArgument } from "@uno/sketch/checker/expressions";
+import { requireAccess } from "@uno/sketch/checker/names";
+import {
+  addressOf,
+  callNode,
+  follow,
+  isReadonly,
+  materialise,
+  temporary,
+} from "@uno/sketch/checker/nodes";
+import {
+  type Argument,
+  Rank,
+  rankArgument,
+  requiredCount,
+  SLIGHTLY,
+} from "@uno/sketch/checker/ranking";
+import type { FunctionSymbol } from "@uno/sketch/semantics/symbols";
+import type { Part, TypedExpression } from "@uno/sketch/semantics/typed-tree";
+import {
+  BYTE,
+  type FunctionType,
+  isScalar,
+  isWide,
+  sizeOf,
+  VOID,
+} from "@uno/sketch/semantics/types";
+import { HEADER_LINE } from "@uno/sketch/syntax/tree";
+
+export interface Candidate {
+  symbol: FunctionSymbol;
+  /** The object whose method it is. */
+  object: TypedExpression | null;
+  args: Argument[];
+}
+
+const takesCount = (symbol: FunctionSymbol, count: number): boolean =>
+  count >= requiredCount(symbol) && (count <= symbol.defaults.length || symbol.type.variadic);
+
+/** A candidate counts by its worst conversion, and then by all of them. */
+function scoreOf({ symbol, object, args }: Candidate): number {
+  if (!takesCount(symbol, args.length)) return Rank.none;
+  let worst = 0;
+  let total = 0;
+  if (object && symbol.hasThis && symbol.isConst !== isReadonly(object)) total = SLIGHTLY / 4;
+  for (let i = 0; i < args.length && worst < Rank.none; i++) {
+    const parameter = symbol.type.parameters[i];
+    const rank = parameter ? rankArgument(args[i], parameter) : Rank.ellipsis;
+    worst = Math.max(worst, Math.floor(rank));
+    total += rank;
+  }
+  return worst * 1000 + total;
+}
+
+export const isPermissive = (candidate: Candidate): boolean =>
+  scoreOf(candidate) >= Rank.permissive * 1000;
+
+export function bestCandidate(c: Context, candidates: Candidate[]): Candidate | null {
+  let best: Candidate | null = null;
+  let bestScore: number = Rank.none;
+  let isTied = false;
+  for (const candidate of candidates) {
+    const score = scoreOf(candidate);
+    if (score <= bestScore) isTied = score === bestScore;
+    if (score < bestScore) [best, bestScore] = [candidate, score];
+  }
+  // Headers here have fewer overloads than the real ones, so a tie among them means little.
+  const isDoubtful = (arg: Argument) => arg.kind !== "list" && isWide(arg.type);
+  if (best && isTied && (best.symbol.line !== HEADER_LINE || best.args.some(isDoubtful))) {
+    fail(c, "ambiguousCall", { name: best.symbol.name });
+  }
+  return best;
+}
+
+export function resolveOverload(
+  c: Context,
+  overloads: FunctionSymbol[],
+  object: TypedExpression | null,
+  args: Argument[],
+): FunctionSymbol {
+  for (const arg of args) if (arg.kind !== "list") requireValue(c, arg);
+  const fitting = overloads.filter((symbol) => takesCount(symbol, args.length));
+  if (fitting.length === 0) failCount(c, overloads, args.length);
+  // With one choice, converting the arguments names the one that is wrong.
+  if (fitting.length === 1) return fitting[0];
+  const best = bestCandidate(
+    c,
+    fitting.map((symbol) => ({ symbol, object, args })),
+  );
+  if (best) return best.symbol;
+  const types = args.map((arg) => (arg.kind === "list" ? "{…}" : describeType(arg.type)));
+  return fail(c, "noMatchingCall", { name: overloads[0].name, types: types.join(", ") });
+}
+
+function failCount(c: Context, overloads: FunctionSymbol[], given: number): never {
+  const distance = (symbol: FunctionSymbol) =>
+    Math.max(requiredCount(symbol) - given, given - symbol.defaults.length);
+  const nearest = overloads.reduce((a, b) => (distance(b) < distance(a) ? b : a));
+  const isShort = given < requiredCount(nearest);
+  const names = nearest.source?.type.parameters.map(({ name }) => name ?? "…") ?? [];
+  return fail(c, isShort ? "tooFewArguments" : "tooManyArguments", {
+    name: nearest.name,
+    given,
+    wanted: isShort ? requiredCount(nearest) : nearest.defaults.length,
+    example: `${nearest.name}(${names.join(", ")})`,
+  });
+}
+
+export function passArguments(c: Context, type: FunctionType, args: Argument[]): TypedExpression[] {
+  const passed = type.parameters.map((parameter, i) => passArgument(c, args[i], parameter));
+  return type.variadic ? [...passed, packArguments(c, args.slice(passed.length))] : passed;
+}
+
+/** What `...` stands for lies in memory one after the other, as on the board's stack. */
+function packArguments(c: Context, args: Argument[]): TypedExpression {
+  let length = 0;
+  const parts = args.map((arg): Part => {
+    if (arg.kind === "list") fail(c, "misplacedList");
+    if (arg.type.kind === "record" && arg.type.name === "String") fail(c, "stringAsChars");
+    const value = promote(asOperand(c, arg));
+    if (!isScalar(value.type)) fail(c, "wrongType", { from: describeType(arg.type), to: "..." });
+    length += sizeOf(value.type);
+    return { offset: length - sizeOf(value.type), value };
+  });
+  const type = { kind: "array", of: BYTE, length } as const;
+  return addressOf(temporary({ kind: "aggregate", type, parts, clear: false }), BYTE);
+}
+
+function argumentsFor(c: Context, symbol: FunctionSymbol, args: Argument[]): TypedExpression[] {
+  requireAccess(c, symbol);
+  noteUse(c, symbol);
+  const defaults = symbol.defaults
+    .slice(args.length)
+    .flatMap((node) => (node ? [inScope(c, symbol.scope, () => checkArgument(c, node))] : []));
+  return passArguments(c, symbol.type, [...args, ...defaults]);
+}
+
+/** With `isQualified`, as in `Base::show()`, a virtual method is called as named. */
+export function callFunction(
+  c: Context,
+  symbol: FunctionSymbol,
+  object: TypedExpression | null,
+  args: Argument[],
+  isQualified = false,
+): TypedExpression {
+  const passed = argumentsFor(c, symbol, args);
+  if (!symbol.hasThis) {
+    const call = { ...callNode(symbol, passed), constant: foldCall(symbol, passed) };
+    return follow(call, symbol.type.returns);
+  }
+  if (!object) fail(c, "objectNeeded", { name: symbol.name, owner: symbol.owner?.name ?? "" });
+  const self = addressOf(materialise(object));
+  const { type } = object;
+  const isVirtual = symbol.slot >= 0 && !isQualified && type.kind === "record";
+  const isKnown = isVirtual && object.kind === "variable";
+  const target = isKnown ? type.virtuals[symbol.slot] : symbol;
+  return follow(callNode(target, [self, ...passed], isVirtual && !isKnown), symbol.type.returns);
+}
+
+export function constructWith(
+  c: Context,
+  target: FunctionSymbol,
+  args: Argument[],
+): TypedExpression {
+  const passed = argumentsFor(c, target, args);
+  return { kind: "construct", type: target.owner ?? VOID, target, args: passed, clear: false };
+}

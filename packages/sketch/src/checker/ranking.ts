@@ -1,0 +1,166 @@
+import { asPlace, isReadonly } from "@uno/sketch/checker/nodes";
+import type { FunctionSymbol } from "@uno/sketch/semantics/symbols";
+import { isPlace, type TypedExpression } from "@uno/sketch/semantics/typed-tree";
+import {
+  BOOL,
+  type Declared,
+  DOUBLE,
+  distanceToBase,
+  INT,
+  type IntegerType,
+  isNumber,
+  isScalar,
+  LONG,
+  OBJECT_SPAN,
+  type PointerType,
+  pointerTo,
+  type RecordType,
+  sameType,
+  type Type,
+  UNSIGNED,
+  UNSIGNED_LONG,
+  UNSIGNED_WIDE,
+  WIDE,
+} from "@uno/sketch/semantics/types";
+import type { ExpressionOf } from "@uno/sketch/syntax/tree";
+
+/** A list in braces has no type until it meets one. */
+export type Argument = TypedExpression | ExpressionOf<"list">;
+
+/** How well an argument fits a parameter. Lower is better, and fractions break ties. */
+export const Rank = {
+  exact: 0,
+  promotion: 1,
+  conversion: 2,
+  userDefined: 3,
+  ellipsis: 4,
+  /** What only the IDE's -fpermissive lets through. */
+  permissive: 5,
+  none: Number.POSITIVE_INFINITY,
+} as const;
+
+export const SLIGHTLY = 0.01;
+
+export function promotedType({ size, signed }: IntegerType): IntegerType {
+  if (size === 8) return signed ? WIDE : UNSIGNED_WIDE;
+  if (size === 4) return signed ? LONG : UNSIGNED_LONG;
+  return signed || size === 1 ? INT : UNSIGNED;
+}
+
+export const isScopedEnum = (type: Type): boolean =>
+  type.kind === "integer" && type.enumeration?.scoped === true;
+
+export const isNull = ({ type, constant }: TypedExpression): boolean =>
+  constant === 0 && type.kind !== "float" && (type.kind !== "pointer" || type.to.kind === "void");
+
+export const requiredCount = ({ defaults }: FunctionSymbol): number =>
+  defaults.filter((value) => value === null).length;
+
+function rankPointer(from: PointerType, to: PointerType, isLiteral: boolean): number {
+  const distance = distanceToBase(from.to, to.to);
+  let rank: number = Rank.none;
+  if (sameType(from.to, to.to)) rank = Rank.exact;
+  else if (distance > 0) rank = Rank.conversion + distance * SLIGHTLY;
+  else if (to.to.kind === "void") rank = Rank.conversion + 0.25;
+  else if (isSimilar(from.to, to.to)) return Rank.permissive;
+  if (from.toConst === to.toConst) return rank;
+  return to.toConst || isLiteral ? rank + SLIGHTLY : Math.max(rank, Rank.permissive);
+}
+
+function isSimilar(from: Type, to: Type): boolean {
+  if (from.kind === "void" || distanceToBase(to, from) > 0) return true;
+  if (from.kind === "integer" && to.kind === "integer") return from.size === to.size;
+  if (from.kind === "pointer" && to.kind === "pointer") return isSimilar(from.to, to.to);
+  return sameType(from, to) || (from.kind === "function" && to.kind === "function");
+}
+
+function rankNumber(from: Type, to: Type): number {
+  if (!isNumber(from) || isScopedEnum(from) || isScopedEnum(to)) return Rank.none;
+  if (to.kind === "integer" && to.enumeration) {
+    return from.kind === "float" || from.enumeration ? Rank.none : Rank.permissive;
+  }
+  const promoted = from.kind === "float" ? DOUBLE : promotedType(from);
+  return promoted === to ? Rank.promotion : Rank.conversion;
+}
+
+/** The rank of a conversion that calls no function. */
+function rankStandard(value: TypedExpression, to: Type): number {
+  const from =
+    value.type.kind === "array" ? pointerTo(value.type.of, isReadonly(value)) : value.type;
+  if (sameType(from, to)) return Rank.exact;
+  if (to.kind === "record") {
+    const distance = distanceToBase(from, to);
+    return distance > 0 ? Rank.conversion + distance * SLIGHTLY : Rank.none;
+  }
+  if (to.kind === "pointer") {
+    if (isNull(value)) return Rank.conversion + SLIGHTLY;
+    if (from.kind === "pointer") return rankPointer(from, to, value.kind === "text");
+    return from.kind === "integer" && !from.enumeration ? Rank.permissive : Rank.none;
+  }
+  if (!isNumber(to)) return Rank.none;
+  if (from.kind !== "pointer") return rankNumber(from, to);
+  if (to === BOOL) return Rank.conversion + 0.5;
+  return to.kind === "integer" && !to.enumeration ? Rank.permissive : Rank.none;
+}
+
+interface Choice {
+  method: FunctionSymbol;
+  rank: number;
+}
+
+const bestOf = (choices: Choice[]): Choice | undefined =>
+  choices.filter(({ rank }) => rank < Rank.none).sort((a, b) => a.rank - b.rank)[0];
+
+/** The constructor that turns a value into an object without being asked. */
+export function convertingConstructor(value: TypedExpression, to: RecordType): Choice | undefined {
+  return bestOf(
+    to.constructors
+      .filter((made) => !made.isExplicit && made.defaults.length > 0 && requiredCount(made) <= 1)
+      .map((method) => ({ method, rank: rankArgument(value, method.type.parameters[0], false) })),
+  );
+}
+
+/** The `operator int()` or the like that turns an object into another type. */
+export function conversionMethod(from: Type, to: Type, isAsked: boolean): Choice | undefined {
+  if (from.kind !== "record") return undefined;
+  const choices = from.conversions.flatMap((method) => {
+    const { type } = method.type.returns;
+    const isAllowed = !method.isExplicit || (isAsked && sameType(type, to));
+    return isAllowed ? [{ method, rank: rankStandard({ kind: "previous", type }, to) }] : [];
+  });
+  return bestOf(choices) ?? (from.base ? conversionMethod(from.base, to, isAsked) : undefined);
+}
+
+function rankValue(value: TypedExpression, to: Type, mayCall: boolean): number {
+  const standard = rankStandard(value, to);
+  if (standard < Rank.none || !mayCall) return standard;
+  const made = to.kind === "record" ? convertingConstructor(value, to) : undefined;
+  const choice = made ?? conversionMethod(value.type, to, false);
+  if (!choice) return Rank.none;
+  if (choice.rank >= Rank.permissive) return Rank.permissive + 0.5;
+  return Rank.userDefined + (made ? 0 : choice.rank * SLIGHTLY);
+}
+
+/** Whether a reference can stand for the value itself, with no copy between. */
+export const bindsDirectly = (value: TypedExpression, to: Type): boolean =>
+  (sameType(value.type, to) || distanceToBase(value.type, to) > 0) &&
+  (isPlace(value) || !isScalar(to)) &&
+  !(value.kind === "field" && value.field.bits);
+
+export function rankArgument(value: Argument, parameter: Declared, mayCall = true): number {
+  const { type, isConst, isReference } = parameter;
+  if (value.kind === "list") {
+    if (isScalar(type)) return value.items.length <= 1 ? Rank.conversion : Rank.none;
+    return isReference && !isConst ? Rank.none : Rank.userDefined;
+  }
+  if (type === OBJECT_SPAN) return value.type.kind === "void" ? Rank.none : Rank.exact;
+  if (!isReference) return rankValue(value, type, mayCall);
+  if (!isConst && !isPlace(value) && isPlace(asPlace(value)))
+    return rankArgument(asPlace(value), parameter);
+  if (!bindsDirectly(value, type)) return isConst ? rankValue(value, type, mayCall) : Rank.none;
+  const distance = distanceToBase(value.type, type);
+  const rank = distance > 0 ? Rank.conversion + distance * SLIGHTLY : Rank.exact;
+  if (isConst) return isReadonly(value) ? rank : rank + SLIGHTLY / 2;
+  if (!isPlace(value)) return Rank.none;
+  return isReadonly(value) ? Rank.permissive : rank;
+}

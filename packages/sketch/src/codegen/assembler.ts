@@ -1,0 +1,132 @@
+import { Op } from "@uno/sketch/machine/opcodes";
+import { Boundary, type Program } from "@uno/sketch/machine/program";
+
+export interface Label {
+  at: number;
+}
+
+export const newLabel = (): Label => ({ at: -1 });
+
+export interface Instruction {
+  at: number;
+  cycles: number;
+  line: number;
+  boundary: Boundary;
+  /** Where a jump goes. */
+  target: Label | null;
+}
+
+const ENDS_STRAIGHT_RUN = new Set([Op.Jump, Op.Call, Op.CallPointer, Op.Return, Op.EndHandler]);
+
+type Code = Pick<
+  Program<unknown>,
+  "code" | "cyclesAhead" | "statementsAhead" | "boundaries" | "lines"
+>;
+
+/** Collects instructions with what each costs on the board, and works out the jumps' charges. */
+export class Assembler {
+  readonly words: number[] = [];
+  line = 0;
+  /** Goes to the next instruction, as do the cycles. */
+  boundary = Boundary.None;
+  pendingCycles = 0;
+  statementCount = 0;
+  private readonly instructions: Instruction[] = [];
+  private readonly references: [number, Label][] = [];
+  private lastLabelAt = -1;
+
+  get here(): number {
+    return this.words.length;
+  }
+
+  get last(): Instruction {
+    return this.instructions[this.instructions.length - 1];
+  }
+
+  emit(op: Op, cycles: number, ...operands: number[]): Instruction {
+    const { line, boundary } = this;
+    const instruction = {
+      at: this.here,
+      cycles: cycles + this.pendingCycles,
+      line,
+      boundary,
+      target: null,
+    };
+    this.instructions.push(instruction);
+    if (boundary === Boundary.Statement) this.statementCount++;
+    this.words.push(op, ...operands);
+    this.boundary = Boundary.None;
+    this.pendingCycles = 0;
+    return instruction;
+  }
+
+  /** Makes the last instruction's second operand the place of a function. */
+  referTo(entry: Label): void {
+    this.references.push([this.last.at + 2, entry]);
+  }
+
+  jump(target: Label): void {
+    this.emit(Op.Jump, 1, 0, 0, 0, 0, 0).target = target;
+  }
+
+  jumpIf(op: Op, cycles: number, left: number, right: number, target: Label): void {
+    if ((op === Op.JumpLess || op === Op.JumpAtMost) && this.hasJustStepped(left)) {
+      const { last } = this;
+      const step = this.words[last.at + 3];
+      this.words.length = last.at;
+      const fused = op === Op.JumpLess ? Op.StepJumpLess : Op.StepJumpAtMost;
+      this.words.push(fused, left, right, 0, 0, 0, step);
+      last.cycles += cycles + this.pendingCycles;
+      last.target = target;
+      this.pendingCycles = 0;
+    } else {
+      this.emit(op, cycles, left, right, 0, 0, 0).target = target;
+    }
+  }
+
+  bind(label: Label): Label {
+    label.at = this.here;
+    this.lastLabelAt = this.here;
+    return label;
+  }
+
+  finish(placeRegister: (word: number) => number): Code {
+    const { instructions } = this;
+    // The hot loop reads two operands ahead, also at the last instruction.
+    const length = this.here + 2;
+    const code = new Int32Array(length);
+    const cyclesAhead = new Int32Array(length);
+    const statementsAhead = new Int32Array(length);
+    const boundaries = new Uint8Array(length);
+    const lines = new Int32Array(length);
+    for (let i = 0; i < this.here; i++) code[i] = placeRegister(this.words[i]);
+    for (const [at, label] of this.references) code[at] = label.at;
+
+    const following = (i: number) =>
+      ENDS_STRAIGHT_RUN.has(code[instructions[i].at]) ? length - 1 : instructions[i + 1].at;
+    for (let i = instructions.length - 1, end = length; i >= 0; end = instructions[i--].at) {
+      const { at, cycles, line, boundary } = instructions[i];
+      const next = following(i);
+      // No two places where the machine can stop share a time.
+      cyclesAhead[at] = Math.max(cycles, Math.sign(boundary)) + cyclesAhead[next];
+      statementsAhead[at] = Number(boundary === Boundary.Statement) + statementsAhead[next];
+      boundaries[at] = boundary;
+      for (let word = at; word < end; word++) lines[word] = line;
+    }
+    instructions.forEach(({ at, target }, i) => {
+      if (!target) return;
+      const [to, next] = [target.at, following(i)];
+      code[at + 3] = to;
+      code[at + 4] = cyclesAhead[to] - cyclesAhead[next] + 1;
+      code[at + 5] = statementsAhead[to] - statementsAhead[next];
+    });
+    return { code, cyclesAhead, statementsAhead, boundaries, lines };
+  }
+
+  private hasJustStepped(register: number): boolean {
+    if (this.lastLabelAt === this.here || this.boundary !== Boundary.None) return false;
+    const { at } = this.last;
+    const { words } = this;
+    return words[at] === Op.AddInt && words[at + 1] === register && words[at + 2] === register;
+  }
+}

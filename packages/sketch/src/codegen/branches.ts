@@ -1,0 +1,94 @@
+import { type Label, newLabel } from "@uno/sketch/codegen/assembler";
+import { CYCLES, significantBytes } from "@uno/sketch/codegen/costs";
+import type { Frame } from "@uno/sketch/codegen/frame";
+import { emitBefore, emitValue, emitWide } from "@uno/sketch/codegen/values";
+import { ZERO } from "@uno/sketch/machine/layout";
+import { Op, WideOp } from "@uno/sketch/machine/opcodes";
+import type { TypedExpression } from "@uno/sketch/semantics/typed-tree";
+import { BOOL, isWide, sizeOf, type Type } from "@uno/sketch/semantics/types";
+import type { ComparisonOperator } from "@uno/sketch/syntax/tree";
+
+type Jumps = Record<"==" | "!=" | "<" | "<=", Op>;
+
+const EQUALITY = { "==": Op.JumpEqual, "!=": Op.JumpNotEqual };
+const SIGNED: Jumps = { ...EQUALITY, "<": Op.JumpLess, "<=": Op.JumpAtMost };
+const UNSIGNED: Jumps = { ...EQUALITY, "<": Op.JumpLessUnsigned, "<=": Op.JumpAtMostUnsigned };
+const FLOAT: Jumps = {
+  "==": Op.JumpEqualFloat,
+  "!=": Op.JumpNotEqualFloat,
+  "<": Op.JumpLessFloat,
+  "<=": Op.JumpAtMostFloat,
+};
+/** With nan about, "not less" is not the same as "at least". */
+const NOT_FLOAT: Jumps = {
+  "==": Op.JumpNotEqualFloat,
+  "!=": Op.JumpEqualFloat,
+  "<": Op.JumpNotLessFloat,
+  "<=": Op.JumpNotAtMostFloat,
+};
+const OPPOSITE = { "==": "!=", "!=": "==", "<": ">=", "<=": ">", ">": "<=", ">=": "<" } as const;
+
+/** Jumps if the test comes out as `when`, and else goes on. */
+export function emitBranch(f: Frame, test: TypedExpression, when: boolean, target: Label): void {
+  if (test.constant !== undefined) {
+    if ((test.constant !== 0) === when) f.asm.jump(target);
+  } else if (test.kind === "not") {
+    emitBranch(f, test.operand, !when, target);
+  } else if (test.kind === "convert" && (test.type === BOOL || test.operand.type === BOOL)) {
+    emitBranch(f, test.operand, when, target);
+  } else if (test.kind === "logical") {
+    const decisive = test.operator === "||";
+    const end = newLabel();
+    emitBranch(f, test.left, decisive, decisive === when ? target : end);
+    emitBranch(f, test.right, when, target);
+    f.asm.bind(end);
+  } else {
+    emitSimpleBranch(f, test, when, target);
+  }
+}
+
+/** The test's temporaries are cleared up on both ways out. */
+function emitSimpleBranch(f: Frame, test: TypedExpression, when: boolean, target: Label): void {
+  const { asm } = f;
+  const count = f.cleanups.length;
+  f.scoped(() => {
+    const isCompared = test.kind === "compare";
+    const left = isCompared ? emitBefore(f, test.left, [test.right]) : emitValue(f, test);
+    const { type } = isCompared ? test.left : test;
+    const zero = isWide(type) ? f.linker.constantRun([0, 0]) : ZERO;
+    const right = isCompared ? emitValue(f, test.right) : zero;
+    const operator = isCompared ? test.operator : "!=";
+    const bytes = isCompared
+      ? Math.max(significantBytes(test.left), significantBytes(test.right))
+      : sizeOf(type);
+    const cycles = type.kind === "float" ? CYCLES.floatCompare : bytes + 1;
+    if (f.cleanups.length === count) {
+      jumpOnComparison(f, type, [left, operator, right], when, cycles, target);
+      return;
+    }
+    const stay = newLabel();
+    jumpOnComparison(f, type, [left, operator, right], !when, cycles, stay);
+    f.unwind(count);
+    asm.jump(target);
+    asm.bind(stay);
+  });
+}
+
+export function jumpOnComparison(
+  f: Frame,
+  type: Type,
+  [left, operator, right]: [number, ComparisonOperator, number],
+  when: boolean,
+  cycles: number,
+  target: Label,
+): void {
+  let [a, b] = [left, right];
+  let jumps = SIGNED;
+  if (type.kind === "float") jumps = when ? FLOAT : NOT_FLOAT;
+  else if (isWide(type)) [a, b] = [emitWide(f, WideOp.Compare, type, left, right, cycles), ZERO];
+  else if (type.kind === "integer" && type.size === 4 && !type.signed) jumps = UNSIGNED;
+  const tested = when || type.kind === "float" ? operator : OPPOSITE[operator];
+  if (tested === ">") f.asm.jumpIf(jumps["<"], cycles, b, a, target);
+  else if (tested === ">=") f.asm.jumpIf(jumps["<="], cycles, b, a, target);
+  else f.asm.jumpIf(jumps[tested], cycles, a, b, target);
+}

@@ -1,0 +1,111 @@
+import type { Core } from "@uno/sketch/machine/core";
+import { HEAP_END, RAM_END, RAM_START, STACK_POINTER } from "@uno/sketch/machine/layout";
+
+const FIRST_PATIENCE = 4;
+const LONGEST_PATIENCE = 512;
+const LONGEST_REST = 63;
+
+/**
+ * Finds a machine that is going round in circles, and moves its clock on by whole rounds.
+ * It marks the state at one poll and compares later polls with it. A mark that is not met again
+ * is moved, ever more rarely (Brent's way of finding a cycle).
+ */
+export class IdleSkipper<Host> {
+  /** The outside world's answers since the mark hold before this time. Zero after any effect. */
+  validUntil = 0;
+  /** Nothing new happens before this time, as far as the last round has shown. */
+  quietUntil = 0;
+  private readonly registers: Int32Array;
+  private readonly variables: Int32Array;
+  private readonly ram: Int32Array;
+  private readonly markedRam = new Int32Array(RAM_END / 4);
+  private place = -1;
+  private cycles = 0;
+  private statements = 0;
+  private polls = 0;
+  private patience = FIRST_PATIENCE;
+  /** Polls to ignore, so that a busy sketch does not pay for marks that lead nowhere. */
+  private resting = 0;
+  private nextRest = 0;
+
+  constructor(private readonly core: Core<Host>) {
+    this.variables = core.registers.subarray(0, core.program.firstConstant);
+    this.registers = new Int32Array(this.variables.length);
+    this.ram = new Int32Array(core.ram.buffer);
+  }
+
+  /** Call after each native that observed the outside world. */
+  poll(): void {
+    const { core } = this;
+    if (this.resting > 0) {
+      this.resting--;
+      if (this.resting === 0) this.mark();
+    } else if (core.cycles >= this.validUntil) {
+      this.resting = this.nextRest;
+      this.nextRest = Math.min(this.nextRest * 2 + 1, LONGEST_REST);
+      if (this.resting === 0) this.mark();
+    } else if (this.placeOfCall() === this.place && this.isAsMarked()) {
+      this.skip();
+    } else if (++this.polls >= this.patience) {
+      this.patience = Math.min(this.patience * 2, LONGEST_PATIENCE);
+      this.mark();
+    }
+  }
+
+  private mark(): void {
+    this.registers.set(this.variables);
+    this.markedRam.set(this.ram);
+    this.place = this.placeOfCall();
+    this.restart(Number.POSITIVE_INFINITY);
+  }
+
+  private restart(validUntil: number): void {
+    this.cycles = this.core.cycles;
+    this.statements = this.core.statements;
+    this.polls = 0;
+    this.validUntil = validUntil;
+  }
+
+  private skip(): void {
+    const { core } = this;
+    const cycles = core.cycles - this.cycles;
+    const statements = core.statements - this.statements;
+    const rounds = Math.floor(
+      Math.min(
+        (Math.min(this.validUntil - 1, core.lastCycle) - core.cycles) / cycles,
+        statements > 0 ? (core.statementLimit - core.statements) / statements : 1e9,
+      ),
+    );
+    if (rounds > 0) {
+      core.cycles += rounds * cycles;
+      core.statements += rounds * statements;
+      core.resetGuard();
+    }
+    this.quietUntil = this.validUntil;
+    this.patience = this.polls + 1;
+    this.nextRest = 0;
+    this.restart(Number.POSITIVE_INFINITY);
+  }
+
+  /** Sums up where the call is made and all that its callers wait to go on with. */
+  private placeOfCall(): number {
+    const { pc, stack, top } = this.core;
+    let hash = pc;
+    for (let i = 0; i < top; i++) hash = (Math.imul(hash, 0x01000193) + stack[i]) | 0;
+    return hash;
+  }
+
+  private isAsMarked(): boolean {
+    const { registers, variables, ram, markedRam } = this;
+    return (
+      isSame(variables, registers, 0, registers.length) &&
+      isSame(ram, markedRam, variables[STACK_POINTER] >> 2, ram.length) &&
+      isSame(ram, markedRam, RAM_START >> 2, (variables[HEAP_END] + 3) >> 2)
+    );
+  }
+}
+
+function isSame(a: Int32Array, b: Int32Array, from: number, to: number): boolean {
+  for (let i = from; i < to; i++) if (a[i] !== b[i]) return false;
+  return true;
+}

@@ -1,0 +1,124 @@
+/**
+ * An instruction is its opcode and then its operands, one word each. Operands are registers,
+ * result first, unless the comment says otherwise. A register holds an integer extended to
+ * 32 bits as its type demands, or the bits of a float.
+ */
+export enum Op {
+  /** Stands in for the first opcode of a statement at which the machine may have to stop. */
+  Trap,
+  Move,
+  AddInt,
+  AddUnsigned,
+  AddLong,
+  SubtractInt,
+  SubtractUnsigned,
+  SubtractLong,
+  MultiplyInt,
+  MultiplyUnsigned,
+  MultiplyLong,
+  Divide,
+  DivideUnsigned,
+  Remainder,
+  RemainderUnsigned,
+  And,
+  Or,
+  Xor,
+  ShiftLeft,
+  ShiftRight,
+  ShiftRightUnsigned,
+  ToChar,
+  ToByte,
+  ToInt,
+  ToUnsigned,
+  IsZero,
+  AddFloat,
+  SubtractFloat,
+  MultiplyFloat,
+  DivideFloat,
+  SignedToFloat,
+  UnsignedToFloat,
+  FloatToSigned,
+  FloatToUnsigned,
+  /** result, left, right, a WideOp. A 64-bit value takes two registers, low half first. */
+  Wide,
+  /** value, address, a literal offset */
+  LoadChar,
+  LoadByte,
+  LoadInt,
+  LoadUnsigned,
+  LoadLong,
+  Store8,
+  Store16,
+  Store32,
+  /** value, the array's address, index, its literal length */
+  LoadCharAt,
+  LoadByteAt,
+  LoadIntAt,
+  LoadUnsignedAt,
+  LoadLongAt,
+  Store8At,
+  Store16At,
+  Store32At,
+  /** address, the array's address, index, its literal length, an element's literal size */
+  Element,
+  /** address, pointer, index, an element's literal size */
+  PointerElement,
+  /** to, from, a literal size */
+  Copy,
+  /** address, size */
+  Clear,
+  /** address, size, and literally whether an array begins (1) or ends (0) its life there */
+  MarkArray,
+  /** address, size: takes bytes from the stack */
+  Reserve,
+  /** Jumps: left, right, then literally the target and the cycles and statements to charge. */
+  Jump,
+  JumpEqual,
+  JumpNotEqual,
+  JumpLess,
+  JumpAtMost,
+  JumpLessUnsigned,
+  JumpAtMostUnsigned,
+  JumpEqualFloat,
+  JumpNotEqualFloat,
+  JumpLessFloat,
+  JumpAtMostFloat,
+  JumpNotLessFloat,
+  JumpNotAtMostFloat,
+  /** These first add a sixth operand to `left`, an int: the end of most `for` loops. */
+  StepJumpLess,
+  StepJumpAtMost,
+  /** result, a literal entry, a literal argument count, the arguments */
+  Call,
+  /** The same with a function pointer as the entry. */
+  CallPointer,
+  /** The same with the native's literal number as the entry. */
+  CallNative,
+  /** function pointer, the number of a method table, a literal slot */
+  FindMethod,
+  /** value, and the function's literal entry */
+  Return,
+  /** the loop's literal number */
+  EnterLoop,
+  EndHandler,
+}
+
+export enum WideOp {
+  Add,
+  Subtract,
+  Multiply,
+  Divide,
+  Remainder,
+  And,
+  Or,
+  Xor,
+  ShiftLeft,
+  ShiftRight,
+  /** Yields -1, 0 or 1 in one register. */
+  Compare,
+  ToFloat,
+  FromFloat,
+}
+
+/** Added to a WideOp whose operands are unsigned. */
+export const WIDE_UNSIGNED = 16;
