@@ -1,5 +1,58 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useMemo, useRef } from "react";
+import { View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { selectionBox } from "@/features/canvas/actions";
+import { CanvasBar } from "@/features/canvas/components/CanvasBar";
+import { CircuitLayers } from "@/features/canvas/components/CircuitLayers";
+import { Dock } from "@/features/canvas/components/Dock";
+import { HoldCue } from "@/features/canvas/components/HoldCue";
+import { LevelNotes } from "@/features/canvas/components/LevelNotes";
+import { Picker } from "@/features/canvas/components/Picker";
+import { PinTags } from "@/features/canvas/components/PinTags";
+import { World } from "@/features/canvas/components/World";
+import { createCanvasGesture } from "@/features/canvas/gestures/canvasGesture";
+import { fingers } from "@/features/canvas/gestures/hands";
+import { useDesktopInput } from "@/features/canvas/hooks/useDesktopInput";
+import { resizeView } from "@/features/canvas/stores/cameraStore";
+import { canvasStrings } from "@/features/canvas/strings";
+import { DialReadouts } from "@/features/controls/components/DialReadouts";
+import { useStrings } from "@/lib/useStrings";
 
 export function Canvas(): ReactNode {
-  return null;
+  const t = useStrings(canvasStrings);
+  const viewport = useRef<View>(null);
+  const gesture = useMemo(createCanvasGesture, []);
+  useDesktopInput(viewport);
+  useEffect(() => () => fingers.cancelAll(), []);
+  return (
+    <View className="flex-1">
+      <View className="flex-1">
+        <GestureDetector gesture={gesture}>
+          <View
+            ref={viewport}
+            testID="canvas"
+            role="group"
+            aria-label={t("canvas")}
+            tabIndex={-1}
+            collapsable={false}
+            style={{ flex: 1, overflow: "hidden", outlineWidth: 0 }}
+            onLayout={({ nativeEvent: { layout } }) =>
+              resizeView({ width: layout.width, height: layout.height }, selectionBox())
+            }
+          >
+            <World>
+              <CircuitLayers />
+            </World>
+          </View>
+        </GestureDetector>
+        <LevelNotes />
+        <PinTags />
+        <DialReadouts />
+        <Dock />
+        <HoldCue />
+      </View>
+      <CanvasBar />
+      <Picker viewport={viewport} />
+    </View>
+  );
 }

@@ -1,5 +1,6 @@
 import type { Circuit, PinRef, Point } from "@uno/circuit/model";
 import { create } from "zustand";
+import type { Hold } from "@/features/canvas/gestures/fingers";
 import { projectStore, useProject } from "@/features/projects/stores/projectStore";
 
 export type Selection =
@@ -12,7 +13,7 @@ export interface PendingWire {
   toPin?: PinRef;
 }
 
-/** The circuit as it would be if the dragged parts were let go now. Its wires are not rerouted. */
+/** The circuit as it would be if the dragged parts were let go now. */
 export interface Drag {
   uids: string[];
   circuit: Circuit;
@@ -26,10 +27,13 @@ export interface CanvasState {
   drag: Drag | null;
   /** The pin under the mouse, a finger or the keyboard's focus. */
   hovered: PinRef | null;
+  /** A long press that is about to delete something. */
+  hold: Hold | null;
+  picking: boolean;
   highlights: Record<HighlightSource, readonly PinRef[]>;
 }
 
-const IDLE = { selection: null, pending: null, drag: null, hovered: null };
+const IDLE = { selection: null, pending: null, drag: null, hovered: null, hold: null, picking: false };
 
 export const useCanvas = create<CanvasState>(() => ({
   ...IDLE,
@@ -39,9 +43,18 @@ export const useCanvas = create<CanvasState>(() => ({
 export const select = (selection: Selection | null): void =>
   useCanvas.setState({ selection, pending: null });
 
+export const showPicker = (picking: boolean): void => useCanvas.setState({ picking });
+
 /** Rings and names these pins until the same source passes others, or none. */
 export const highlightPins = (source: HighlightSource, pins: readonly PinRef[]): void =>
   useCanvas.setState(({ highlights }) => ({ highlights: { ...highlights, [source]: pins } }));
+
+/** The pins that wear a ring and their name, the learner's own first. */
+export function pointedPins({ hovered, selection, highlights }: CanvasState): PinRef[] {
+  const selected = selection?.kind === "pin" ? selection.ref : null;
+  const refs = [hovered, selected, ...Object.values(highlights).flat()];
+  return [...new Set(refs.filter((ref) => ref !== null))];
+}
 
 export const currentCircuit = (): Circuit => projectStore.getState().project.circuit;
 

@@ -1,0 +1,28 @@
+import type { FocusEvent, KeyboardEvent, MouseEvent } from "react";
+import type { ViewProps } from "react-native";
+import type { Access } from "@/features/canvas/accessOptions";
+
+/** Props that let keys and screen readers work a spot of the canvas. Pointers go through the gesture. */
+export function accessProps({ activate, keyDown, keyUp, enter, leave }: Access): ViewProps {
+  const handlers: object = {
+    onClick(event: MouseEvent) {
+      // A click that no pointer made counts no presses.
+      if (event.detail === 0) activate?.();
+    },
+    onKeyDown(event: KeyboardEvent) {
+      if (keyDown?.(event.key, event.shiftKey)) event.preventDefault();
+    },
+    onKeyUp: (event: KeyboardEvent) => keyUp?.(event.key),
+    onFocus(event: FocusEvent) {
+      if (event.target.matches(":focus-visible")) enter?.();
+    },
+    onBlur: leave,
+  };
+  return handlers;
+}
+
+export function focusOn(testID: string): void {
+  document
+    .querySelector<HTMLElement>(`[data-testid="${CSS.escape(testID)}"]`)
+    ?.focus({ preventScroll: true });
+}

@@ -1,0 +1,68 @@
+import type { PinRef } from "@uno/circuit/model";
+import { CornersOutIcon } from "phosphor-react-native/src/icons/CornersOut";
+import { MagnifyingGlassMinusIcon } from "phosphor-react-native/src/icons/MagnifyingGlassMinus";
+import { MagnifyingGlassPlusIcon } from "phosphor-react-native/src/icons/MagnifyingGlassPlus";
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/Button";
+import { Text } from "@/components/Text";
+import { pinNameIn } from "@/features/canvas/pinName";
+import { useView, zoomStep, zoomToFit } from "@/features/canvas/stores/cameraStore";
+import { currentCircuit, select, showPicker, useCanvas } from "@/features/canvas/stores/canvasStore";
+import { canvasStrings } from "@/features/canvas/strings";
+import { commonStrings } from "@/lib/strings";
+import { useLanguage, useStrings } from "@/lib/useStrings";
+
+/** From this width on, a pending wire's prompt fits between the buttons. */
+const ROOMY = 720;
+
+function WirePrompt({ from }: { from: PinRef }): ReactNode {
+  const t = useStrings(canvasStrings);
+  const common = useStrings(commonStrings);
+  const pin = pinNameIn(currentCircuit(), from, useLanguage());
+  return (
+    <View className="flex-1 flex-row items-center justify-end gap-2">
+      <Text role="status" variant="caption" tone="accent" numberOfLines={2} className="shrink">
+        {t("pending", { pin })}
+      </Text>
+      <Button label={t("cancelWire")} caption={common("cancel")} onPress={() => select(null)} />
+    </View>
+  );
+}
+
+function ZoomButtons(): ReactNode {
+  const t = useStrings(canvasStrings);
+  const shared = { layout: "icon", look: "quiet" } as const;
+  return (
+    <View className="flex-row">
+      <Button {...shared} label={t("zoomOut")} icon={MagnifyingGlassMinusIcon} onPress={() => zoomStep(-1)} />
+      <Button {...shared} label={t("zoomIn")} icon={MagnifyingGlassPlusIcon} onPress={() => zoomStep(1)} />
+      <Button {...shared} label={t("fit")} icon={CornersOutIcon} onPress={zoomToFit} />
+    </View>
+  );
+}
+
+/** It keeps its height whatever it shows, so no pin moves between two taps. */
+export function CanvasBar(): ReactNode {
+  const t = useStrings(canvasStrings);
+  const from = useCanvas(({ pending }) => pending?.from);
+  const picking = useCanvas((state) => state.picking);
+  const isRoomy = useView(({ size }) => size.width >= ROOMY);
+  const isTight = from !== undefined && !isRoomy;
+  return (
+    <View className="border-gray-6 bg-gray-2 h-14 flex-row items-center justify-between gap-2 border-t px-2">
+      <Button
+        testID="add-component"
+        label={t("add")}
+        icon={PlusIcon}
+        layout={isTight ? "icon" : "row"}
+        className={isTight ? "shrink-0" : "shrink"}
+        aria-expanded={picking}
+        onPress={() => showPicker(!picking)}
+      />
+      {from && <WirePrompt from={from} />}
+      {!isTight && <ZoomButtons />}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { BOARD_UID, type PlacedComponent, type Rotation } from "@uno/circuit/model";
+import type { PartShape } from "@uno/circuit/shape";
+import { describePart } from "@uno/content/components/catalogue";
+import { type ReactNode, useMemo } from "react";
+import { View } from "react-native";
+import { G } from "react-native-svg";
+import { accessProps } from "@/features/canvas/access";
+import { revealSelection } from "@/features/canvas/actions";
+import { CANVAS_CURSOR, frameStyle, LAYER } from "@/features/canvas/components/layers";
+import { Surface } from "@/features/canvas/components/Surface";
+import { grow } from "@/features/canvas/geometry/rect";
+import { hasSockets, type ScenePart } from "@/features/canvas/geometry/scene";
+import { select, useCanvas } from "@/features/canvas/stores/canvasStore";
+import { useControls } from "@/features/controls/stores/controlStore";
+import { PartDrawing } from "@/features/parts/components/PartDrawing";
+import { DRAWING_BLEED } from "@/features/parts/drawing";
+import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useLanguage } from "@/lib/useStrings";
+
+/** Leaves the holes along a part's edge free to be touched. */
+const INSET = 2;
+
+function turning({ width, height }: PartShape, rotation: Rotation = 0): string {
+  const [x, y] = { 0: [0, 0], 90: [height, 0], 180: [width, height], 270: [0, width] }[rotation];
+  return `translate(${x - INSET} ${y - INSET}) rotate(${rotation})`;
+}
+
+function choose({ uid }: PlacedComponent): void {
+  // On the way from one pin to the next, the keyboard passes other parts.
+  if (useCanvas.getState().pending) return;
+  select(uid === BOARD_UID ? null : { kind: "part", uid });
+  revealSelection();
+}
+
+export function PartBody({ item }: { item: ScenePart }): ReactNode {
+  const { part, definition, box } = item;
+  const language = useLanguage();
+  const view = useSnapshot(({ parts }) => parts[part.uid]);
+  // A stopped board has no views, so there the drawing follows the control itself.
+  const worked = useControls(({ values }) => (view ? undefined : values[part.uid]));
+  const props = useMemo(() => (worked ? { ...part.props, ...worked } : part.props), [part.props, worked]);
+  const frame = grow(box, -INSET);
+  const isBase = hasSockets(item) || part.uid === BOARD_UID;
+  return (
+    <View
+      testID={`part:${part.defId}:${part.uid}`}
+      role="button"
+      aria-label={describePart(part.defId, view, language)}
+      style={[frameStyle(frame, isBase ? LAYER.breadboards : LAYER.parts), CANVAS_CURSOR]}
+      {...accessProps({ activate: () => choose(part), enter: () => choose(part) })}
+    >
+      <Surface region={grow(box, DRAWING_BLEED)} origin={frame}>
+        <G transform={turning(definition.shape, part.rotation)}>
+          <PartDrawing defId={part.defId} props={props} view={view} />
+        </G>
+      </Surface>
+    </View>
+  );
+}

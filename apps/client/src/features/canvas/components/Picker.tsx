@@ -1,0 +1,109 @@
+import type { Point } from "@uno/circuit/model";
+import { XIcon } from "phosphor-react-native/src/icons/X";
+import { type ReactNode, type RefObject, useCallback, useEffect, useMemo } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Button } from "@/components/Button";
+import { Text } from "@/components/Text";
+import { focusOn } from "@/features/canvas/access";
+import { placePart } from "@/features/canvas/actions";
+import { dragNewPart } from "@/features/canvas/gestures/drags";
+import type { Grip, Pointer } from "@/features/canvas/gestures/fingers";
+import { showPicker, useCanvas } from "@/features/canvas/stores/canvasStore";
+import { canvasStrings } from "@/features/canvas/strings";
+import { PartList } from "@/features/catalogue/components/PartList";
+import { commonStrings } from "@/lib/strings";
+import { useStrings } from "@/lib/useStrings";
+
+/** In pixels: sideways a tile is dragged out, and up or down the list scrolls. */
+const DRAG_START = 12;
+
+interface Props {
+  viewport: RefObject<View | null>;
+}
+
+function DragOut({ defId, viewport, children }: Props & { defId: string; children: ReactNode }): ReactNode {
+  const gesture = useMemo(() => {
+    let corner: Point = { x: 0, y: 0 };
+    let grip: Grip | null = null;
+    const pointerOf = (event: { absoluteX: number; absoluteY: number }): Pointer => ({
+      id: 0,
+      finger: true,
+      x: event.absoluteX - corner.x,
+      y: event.absoluteY - corner.y,
+    });
+    return Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-DRAG_START, DRAG_START])
+      .onBegin(() =>
+        viewport.current?.measure((_x, _y, _width, _height, x, y) => {
+          corner = { x, y };
+        }),
+      )
+      .onStart((event) => {
+        grip = dragNewPart(defId, pointerOf(event));
+      })
+      .onUpdate((event) => grip?.move?.(pointerOf(event)))
+      .onEnd((event, wasLetGo) => (wasLetGo ? grip?.release(pointerOf(event), false) : grip?.cancel()));
+  }, [defId, viewport]);
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} className="grow">
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}
+
+function pick(defId: string): void {
+  // The click that ends a drag is no second pick.
+  const { drag, picking } = useCanvas.getState();
+  if (drag || !picking) return;
+  showPicker(false);
+  placePart(defId);
+}
+
+function Drawer({ viewport }: Props): ReactNode {
+  const t = useStrings(canvasStrings);
+  const common = useStrings(commonStrings);
+  const isDragging = useCanvas(({ drag }) => drag !== null);
+  const wrap = useCallback(
+    (defId: string, tile: ReactNode) => (
+      <DragOut defId={defId} viewport={viewport}>
+        {tile}
+      </DragOut>
+    ),
+    [viewport],
+  );
+  useEffect(() => {
+    focusOn("close-picker");
+    return () => focusOn("add-component");
+  }, []);
+  return (
+    <View
+      role="region"
+      aria-label={t("picker.title")}
+      className={`border-gray-6 bg-gray-2 absolute inset-y-0 left-0 w-full max-w-[400px] border-r ${isDragging ? "opacity-0" : "opacity-100"}`}
+    >
+      <View className="flex-row items-center gap-2 pt-1 pr-2 pl-4">
+        <Text variant="caption" tone="muted" className="flex-1">
+          {t("picker.hint")}
+        </Text>
+        <Button
+          testID="close-picker"
+          label={common("close")}
+          icon={XIcon}
+          layout="icon"
+          look="quiet"
+          onPress={() => showPicker(false)}
+        />
+      </View>
+      <PartList onPick={pick} wrap={wrap} />
+    </View>
+  );
+}
+
+/** The catalogue as a drawer over the canvas. It steps aside while a part is dragged out of it. */
+export function Picker(props: Props): ReactNode {
+  return useCanvas(({ picking }) => picking) && <Drawer {...props} />;
+}

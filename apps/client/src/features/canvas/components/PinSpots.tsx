@@ -1,0 +1,99 @@
+import { PITCH, type PinRef, pinRef, type Rotation } from "@uno/circuit/model";
+import { type PinDef, placedPoint } from "@uno/circuit/shape";
+import type { PartDefinition } from "@uno/simulator/parts/definition";
+import { memo, type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { accessProps, focusOn } from "@/features/canvas/access";
+import { revealPins, takePin } from "@/features/canvas/actions";
+import { CANVAS_CURSOR, frameStyle, LAYER } from "@/features/canvas/components/layers";
+import { hasSockets, pinToward, type ScenePart } from "@/features/canvas/geometry/scene";
+import { ARROWS } from "@/features/canvas/gestures/keys";
+import { pinName } from "@/features/canvas/pinName";
+import { currentCircuit, useCanvas } from "@/features/canvas/stores/canvasStore";
+import { describeLevel } from "@/features/markers/describeLevel";
+import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useLanguage } from "@/lib/useStrings";
+
+interface Owner {
+  uid: string;
+  definition: PartDefinition;
+  rotation: Rotation | undefined;
+}
+
+interface SpotProps extends Owner {
+  pin: PinDef;
+  /** Tab stops at one pin of each part, and the arrow keys go on from there. */
+  isTabStop: boolean;
+  onEnter(id: string): void;
+}
+
+function stepFrom(ref: PinRef, key: string): boolean {
+  const arrow = ARROWS[key];
+  const next = arrow && pinToward(currentCircuit(), ref, arrow);
+  if (next) focusOn(`pin:${next.ref}`);
+  return arrow !== undefined;
+}
+
+function pointAt(ref: PinRef): void {
+  useCanvas.setState(({ pending }) => ({
+    hovered: ref,
+    selection: pending && { kind: "pin", ref: pending.from },
+    pending: pending && { from: pending.from, toPin: ref === pending.from ? undefined : ref },
+  }));
+  revealPins([ref]);
+}
+
+const Spot = memo(function Spot(props: SpotProps & { level?: string }): ReactNode {
+  const { uid, definition, rotation, pin, isTabStop, onEnter, level } = props;
+  const name = pinName(definition, pin, useLanguage());
+  const ref = pinRef(uid, pin.id);
+  const atCorner = { uid, defId: definition.id, x: 0, y: 0, rotation, props: {} };
+  const { x, y } = placedPoint(atCorner, definition.shape, pin);
+  const frame = { x: x - PITCH / 2, y: y - PITCH / 2, width: PITCH, height: PITCH };
+  return (
+    <View
+      testID={`pin:${ref}`}
+      role="button"
+      aria-label={level ? `${name}: ${level}` : name}
+      tabIndex={isTabStop ? 0 : -1}
+      style={[frameStyle(frame), CANVAS_CURSOR]}
+      {...accessProps({
+        activate: () => takePin(ref),
+        keyDown: (key) => stepFrom(ref, key),
+        enter() {
+          onEnter(pin.id);
+          pointAt(ref);
+        },
+        leave: () => useCanvas.setState({ hovered: null }),
+      })}
+    />
+  );
+});
+
+function LevelSpot(props: SpotProps): ReactNode {
+  const language = useLanguage();
+  const view = useSnapshot(({ pins }) => pins[pinRef(props.uid, props.pin.id)]);
+  return <Spot {...props} level={describeLevel(view, language)} />;
+}
+
+/** Its props stay the same while the part is dragged. */
+const Spots = memo(function Spots(owner: Owner): ReactNode {
+  const { pins, sockets } = owner.definition.shape;
+  const [tabStop, setTabStop] = useState(pins[0]?.id);
+  // A breadboard's hundreds of holes follow no level.
+  const Element = sockets ? Spot : LevelSpot;
+  return pins.map((pin) => (
+    <Element key={pin.id} {...owner} pin={pin} isTabStop={pin.id === tabStop} onEnter={setTabStop} />
+  ));
+});
+
+/** One unseen element on each pin, for the keyboard and for screen readers. */
+export function PinSpots({ item }: { item: ScenePart }): ReactNode {
+  const { part, definition, box } = item;
+  const layer = hasSockets(item) ? LAYER.holes : LAYER.pins;
+  return (
+    <View pointerEvents="box-none" style={frameStyle(box, layer)}>
+      <Spots uid={part.uid} definition={definition} rotation={part.rotation} />
+    </View>
+  );
+}

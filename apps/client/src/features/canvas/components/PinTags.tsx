@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { useShallow } from "zustand/react/shallow";
+import { Tag } from "@/features/canvas/components/Tag";
+import { findPin, type ScenePin } from "@/features/canvas/geometry/scene";
+import { pinNameIn } from "@/features/canvas/pinName";
+import { useView } from "@/features/canvas/stores/cameraStore";
+import { pointedPins, useCanvas, useShownCircuit } from "@/features/canvas/stores/canvasStore";
+import { useLanguage } from "@/lib/useStrings";
+
+/** In pixels: two pins closer than this would have their names on top of each other. */
+const TAG_ROOM = { x: 110, y: 34 };
+const LIFT = 6;
+/** Clear of the finger that drags a wire. */
+const FINGER_LIFT = 36;
+
+export function PinTags(): ReactNode {
+  const circuit = useShownCircuit();
+  const language = useLanguage();
+  const scale = useView(({ rested }) => rested.scale);
+  const aimedAt = useCanvas(({ pending }) => pending?.toPin);
+  const pins = useCanvas(useShallow(pointedPins)).flatMap((ref) => findPin(circuit, ref) ?? []);
+  const collide = (a: ScenePin, b: ScenePin): boolean =>
+    Math.abs(a.x - b.x) * scale < TAG_ROOM.x && Math.abs(a.y - b.y) * scale < TAG_ROOM.y;
+  return pins
+    .filter((pin, index) => !pins.slice(0, index).some((earlier) => collide(earlier, pin)))
+    .map((pin) => (
+      <Tag
+        key={pin.ref}
+        at={pin}
+        lift={pin.ref === aimedAt ? FINGER_LIFT : pin.exit === "down" ? -LIFT : LIFT}
+        text={pinNameIn(circuit, pin.ref, language)}
+      />
+    ));
+}

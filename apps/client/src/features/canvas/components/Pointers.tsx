@@ -1,0 +1,65 @@
+import type { Circuit } from "@uno/circuit/model";
+import type { Rect as Box } from "@uno/circuit/shape";
+import type { ReactNode } from "react";
+import { Circle, G, Rect } from "react-native-svg";
+import { useShallow } from "zustand/react/shallow";
+import { boundsOf, grow } from "@/features/canvas/geometry/rect";
+import { findPart, findPin, holesUnder, stripOf } from "@/features/canvas/geometry/scene";
+import { pointedPins, useCanvas, useShownCircuit } from "@/features/canvas/stores/canvasStore";
+import { useTheme } from "@/lib/theme/useTheme";
+
+const RING_RADIUS = 6.5;
+
+function Outline({ box, colour, filled }: { box: Box; colour: string; filled?: boolean }): ReactNode {
+  return <Rect {...box} rx={5} stroke={colour} strokeWidth={1.5} fill={colour} fillOpacity={filled ? 0.25 : 0} />;
+}
+
+/** The strip of a hole that is pointed at, and those that a dragged part would plug into. */
+function Strips({ circuit }: { circuit: Circuit }): ReactNode {
+  const { accent } = useTheme();
+  const hovered = useCanvas((state) => state.hovered);
+  const started = useCanvas(({ pending }) => pending?.from);
+  const dragged = useCanvas(({ drag }) => drag?.uids[0]);
+  const holes = dragged ? holesUnder(circuit, dragged) : [hovered, started];
+  const strips = holes.map((hole) => (hole ? stripOf(circuit, hole) : []));
+  const byFirstHole = new Map(strips.flatMap((strip) => (strip[0] ? [[strip[0].ref, strip]] : [])));
+  return [...byFirstHole].map(([key, strip]) => (
+    <Outline key={key} box={grow(boundsOf(strip), 4.5)} colour={accent[10]} filled />
+  ));
+}
+
+function ChosenPart({ circuit }: { circuit: Circuit }): ReactNode {
+  const { accent, status } = useTheme();
+  const held = useCanvas(({ hold }) => (hold?.target.kind === "part" ? hold.target.uid : undefined));
+  const chosen = useCanvas(({ selection }) => (selection?.kind === "part" ? selection.uid : undefined));
+  const box = findPart(circuit, held ?? chosen ?? "")?.box;
+  return box && <Outline box={grow(box, 6)} colour={held ? status.error : accent[10]} />;
+}
+
+function Rings({ circuit }: { circuit: Circuit }): ReactNode {
+  const { accent } = useTheme();
+  return useCanvas(useShallow(pointedPins)).map((ref) => {
+    const pin = findPin(circuit, ref);
+    const ring = pin && { cx: pin.x, cy: pin.y, r: RING_RADIUS, fill: "none" };
+    return (
+      ring && (
+        <G key={ref} testID={`ring:${ref}`}>
+          <Circle {...ring} stroke={accent.contrast} strokeWidth={3.6} />
+          <Circle {...ring} stroke={accent[9]} strokeWidth={2.2} />
+        </G>
+      )
+    );
+  });
+}
+
+/** Whatever points at something on the canvas, as an SVG fragment in canvas units. */
+export function Pointers(): ReactNode {
+  const circuit = useShownCircuit();
+  return (
+    <>
+      <Strips circuit={circuit} />
+      <ChosenPart circuit={circuit} />
+      <Rings circuit={circuit} />
+    </>
+  );
+}

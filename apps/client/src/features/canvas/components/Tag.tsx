@@ -1,0 +1,50 @@
+import type { Point } from "@uno/circuit/model";
+import { type ReactNode, useState } from "react";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { Text } from "@/components/Text";
+import { toScreen } from "@/features/canvas/geometry/camera";
+import { clamp } from "@/features/canvas/geometry/rect";
+import { camera, useView } from "@/features/canvas/stores/cameraStore";
+import { useTheme } from "@/lib/theme/useTheme";
+
+const HEIGHT = 28;
+
+interface Props {
+  /** In canvas units. */
+  at: Point;
+  /** Pixels between the point and the tag: above it, or below it when negative. */
+  lift: number;
+  text: string;
+}
+
+/** A few words that stay by a point of the canvas, at the same size whatever the zoom. */
+export function Tag({ at: { x, y }, lift, text }: Props): ReactNode {
+  const { gray } = useTheme();
+  const { width: across, height: down } = useView(({ size }) => size);
+  const [width, setWidth] = useState(0);
+  const place = useAnimatedStyle(() => {
+    const now = camera.get();
+    const spot = toScreen(now, { x, y });
+    const gap = Math.abs(lift) + 6 * now.scale;
+    const isAbove = lift > 0 && spot.y - gap - HEIGHT > 0;
+    const isInView = spot.x > 0 && spot.x < across && spot.y > 0 && spot.y < down;
+    return {
+      opacity: width > 0 && isInView ? 1 : 0,
+      transform: [
+        { translateX: clamp(spot.x - width / 2, 4, across - width - 4) },
+        { translateY: isAbove ? spot.y - gap - HEIGHT : spot.y + gap },
+      ],
+    };
+  }, [x, y, lift, width, across, down]);
+  return (
+    <Animated.View
+      aria-hidden
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={[{ position: "absolute", left: 0, top: 0, pointerEvents: "none", borderRadius: 8, backgroundColor: gray[12] }, place]}
+    >
+      <Text variant="strong" numberOfLines={1} className="px-2 py-[3px]" style={{ color: gray[1] }}>
+        {text}
+      </Text>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,17 @@
+import type { Rect } from "@uno/circuit/shape";
+import { Platform, type ViewStyle } from "react-native";
+
+/** From the bottom up. The order of elements is the keyboard's, part by part. */
+export const LAYER = { breadboards: 0, holes: 1, parts: 2, drawings: 3, controls: 4, pins: 5 };
+
+export const frameStyle = ({ x, y, width, height }: Rect, zIndex?: number): ViewStyle => ({
+  position: "absolute",
+  left: x,
+  top: y,
+  width,
+  height,
+  zIndex,
+});
+
+/** A browser's buttons would otherwise ignore the cursor that the canvas chooses. */
+export const CANVAS_CURSOR: object = Platform.OS === "web" ? { cursor: "inherit" } : {};

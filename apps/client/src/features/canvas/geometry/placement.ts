@@ -1,0 +1,91 @@
+import { BOARD_UID, type Circuit, PITCH, type Point } from "@uno/circuit/model";
+import type { Rect } from "@uno/circuit/shape";
+import { fitScale } from "@/features/canvas/geometry/camera";
+import {
+  boundsOf,
+  centreOf,
+  cheapest,
+  distance,
+  grow,
+  overlap,
+  type Size,
+  snap,
+} from "@/features/canvas/geometry/rect";
+import { hasSockets, type ScenePart, type ScenePin, sceneOf } from "@/features/canvas/geometry/scene";
+
+/** Between two parts, room for a few wires and for a finger. */
+const GAP = 50;
+const NEIGHBOURS: Point[] = [0, -PITCH, PITCH].flatMap((x) =>
+  [0, -PITCH, PITCH].map((y) => ({ x, y })),
+);
+
+const spotsAround = (box: Rect, { width, height }: Size, gap: number): Point[] => [
+  { x: box.x + box.width + gap, y: box.y },
+  { x: box.x + box.width + gap, y: box.y + box.height - height },
+  ...[box.y - gap - height, box.y + box.height + gap].flatMap((y) =>
+    [snap(box.x + (box.width - width) / 2), box.x, box.x + box.width - width].map((x) => ({ x, y })),
+  ),
+  { x: box.x - gap - width, y: box.y },
+];
+
+/** Near the board and never left of it, where the whole circuit stays largest in a view of this shape. */
+export function freeSpot(circuit: Circuit, size: Size, view: Size): Point {
+  const boxes = sceneOf(circuit).map(({ box }) => box);
+  const [board] = boxes;
+  const bounds = boundsOf(boxes);
+  const spots = [...boxes, bounds]
+    .flatMap((box) => spotsAround(box, size, GAP))
+    .map((spot) => ({ ...spot, width: size.width, height: size.height }))
+    .filter((spot) => spot.x >= board.x && !boxes.some((box) => overlap(grow(box, GAP), spot)));
+  const { x, y } = cheapest(spots, (spot) => {
+    const shrinking = 1 / fitScale(grow(boundsOf([bounds, spot]), GAP / 2), view);
+    const above = spot.y < board.y ? GAP : 0;
+    return 1000 * shrinking + distance(centreOf(spot), centreOf(board)) + above;
+  }) ?? { x: bounds.x + bounds.width + GAP, y: board.y };
+  return { x, y };
+}
+
+const spotKey = ({ x, y }: Point): string => `${x},${y}`;
+
+/** The holes by their spot, less those that the legs of these parts are in. */
+function freeHoles(scene: ScenePart[]): Map<string, ScenePin> {
+  const holes = new Map(
+    scene.filter(hasSockets).flatMap(({ pins }) => pins.map((pin) => [spotKey(pin), pin])),
+  );
+  for (const other of scene.filter((part) => !hasSockets(part)))
+    for (const leg of other.pins) holes.delete(spotKey(leg));
+  return holes;
+}
+
+function besideBoard(box: Rect, board: Rect): Point {
+  const keepOut = grow(board, PITCH);
+  if (!overlap(box, keepOut)) return box;
+  const exits = [
+    { x: keepOut.x + keepOut.width, y: box.y },
+    { x: box.x, y: keepOut.y + keepOut.height },
+    { x: box.x, y: keepOut.y - box.height },
+    { x: keepOut.x - box.width, y: box.y },
+  ];
+  return cheapest(exits, (exit) => distance(exit, box)) ?? box;
+}
+
+/**
+ * For a part that is about to be moved: where it lands when its corner is held at some point. That
+ * is on the grid, off the board, and with its legs in free holes if they all reach one.
+ */
+export function landingSpots(circuit: Circuit, moved: ScenePart): (wanted: Point) => Point {
+  const others = sceneOf(circuit).filter(({ part }) => part.uid !== moved.part.uid);
+  const board = others.find(({ part }) => part.uid === BOARD_UID);
+  const holes = hasSockets(moved) ? new Map() : freeHoles(others);
+  const plugsIn = (spot: Point): boolean =>
+    moved.pins.every(({ x, y }) =>
+      holes.has(spotKey({ x: x + spot.x - moved.box.x, y: y + spot.y - moved.box.y })),
+    );
+  return (wanted) => {
+    const onGrid = { x: snap(wanted.x), y: snap(wanted.y) };
+    const nearby = NEIGHBOURS.map(({ x, y }) => ({ x: onGrid.x + x, y: onGrid.y + y }));
+    const spot = cheapest(nearby.filter(plugsIn), (near) => distance(near, wanted)) ?? onGrid;
+    const { x, y } = board ? besideBoard({ ...moved.box, ...spot }, board.box) : spot;
+    return { x, y };
+  };
+}

@@ -1,0 +1,56 @@
+import {
+  Gesture,
+  type GestureTouchEvent,
+  type ManualGesture,
+  PointerType,
+  type TouchData,
+} from "react-native-gesture-handler";
+import { scheduleOnRN } from "react-native-worklets";
+import type { Pointer } from "@/features/canvas/gestures/fingers";
+import { fingers } from "@/features/canvas/gestures/hands";
+import { trackDown, trackMove } from "@/features/canvas/gestures/uiThread";
+
+function pointersOf({ pointerType }: GestureTouchEvent, touches: TouchData[]): Pointer[] {
+  "worklet";
+  const finger = pointerType !== PointerType.MOUSE && pointerType !== PointerType.STYLUS;
+  return touches.map(({ id, x, y }) => ({ id, x, y, finger }));
+}
+
+function report(phase: "down" | "move" | "up", pointers: Pointer[]): void {
+  for (const pointer of pointers) fingers[phase](pointer);
+}
+
+function abandon(): void {
+  fingers.cancelAll();
+}
+
+/** One gesture sees every finger, so a pan, a held button and a turning dial never compete. */
+export const createCanvasGesture = (): ManualGesture =>
+  Gesture.Manual()
+    .withTestId("canvas")
+    .shouldCancelWhenOutside(false)
+    .onTouchesDown((event, state) => {
+      "worklet";
+      state.begin();
+      state.activate();
+      trackDown(pointersOf(event, [...event.allTouches, ...event.changedTouches]));
+      scheduleOnRN(report, "down", pointersOf(event, event.changedTouches));
+    })
+    .onTouchesMove((event) => {
+      "worklet";
+      const pointers = pointersOf(event, event.changedTouches);
+      trackMove(pointers);
+      scheduleOnRN(report, "move", pointers);
+    })
+    .onTouchesUp((event, state) => {
+      "worklet";
+      const pointers = pointersOf(event, event.changedTouches);
+      trackMove(pointers);
+      scheduleOnRN(report, "up", pointers);
+      if (event.numberOfTouches === 0) state.end();
+    })
+    .onTouchesCancelled((_event, state) => {
+      "worklet";
+      scheduleOnRN(abandon);
+      state.end();
+    });

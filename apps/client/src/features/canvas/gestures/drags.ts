@@ -1,0 +1,99 @@
+import { BOARD_UID, type Circuit, type Point } from "@uno/circuit/model";
+import { definitionOf } from "@uno/simulator/parts/registry";
+import { connect, startWire } from "@/features/canvas/actions";
+import { newPart, shiftParts, withPart, withRiders } from "@/features/canvas/edits";
+import { toCanvas } from "@/features/canvas/geometry/camera";
+import { nearestPin, type Probe } from "@/features/canvas/geometry/hitTest";
+import { landingSpots } from "@/features/canvas/geometry/placement";
+import { contains, distance, snap } from "@/features/canvas/geometry/rect";
+import { layOut, type ScenePart, type ScenePin } from "@/features/canvas/geometry/scene";
+import type { Grip, Pointer } from "@/features/canvas/gestures/fingers";
+import { camera, useView } from "@/features/canvas/stores/cameraStore";
+import { currentCircuit, select, showPicker, useCanvas } from "@/features/canvas/stores/canvasStore";
+import { projectActions } from "@/features/projects/stores/projectStore";
+import { withLiveRoutes } from "@/features/wires/withRoutes";
+
+export function probeAt(pointer: Omit<Pointer, "id">): Probe {
+  const now = camera.get();
+  const { finger } = pointer;
+  return { circuit: currentCircuit(), point: toCanvas(now, pointer), scale: now.scale, finger };
+}
+
+/** Points the pending wire at the pointer, or at the pin that it is on. */
+export function aimWire(probe: Probe): void {
+  const { pending } = useCanvas.getState();
+  if (!pending) return;
+  const near = nearestPin(probe)?.pin.ref;
+  const toPin = near === pending.from ? undefined : near;
+  useCanvas.setState({ pending: { ...pending, to: probe.point, toPin }, hovered: toPin ?? null });
+}
+
+export function dragWire(from: ScenePin): Grip {
+  startWire(from.ref);
+  const cancel = (): void => useCanvas.setState({ selection: null, pending: null, hovered: null });
+  return {
+    move: (to) => aimWire(probeAt(to)),
+    release(at) {
+      const toPin = useCanvas.getState().pending?.toPin;
+      const { point, scale } = probeAt(at);
+      cancel();
+      if (toPin) connect(from.ref, toPin);
+      // A tap that slipped still starts a wire.
+      else if (distance(point, from) * scale < 30) startWire(from.ref);
+    },
+    cancel,
+  };
+}
+
+/** Carries a part of `circuit` by the point `grabbed`, in canvas units. Letting go is one undo step. */
+export function dragPart(circuit: Circuit, moved: ScenePart, grabbed: Point): Grip {
+  const before = currentCircuit();
+  const uids = withRiders(circuit, moved.part.uid);
+  const landing = landingSpots(circuit, moved);
+  let shift = { x: 0, y: 0 };
+  let shown = circuit;
+  const cancel = (): void => useCanvas.setState({ drag: null });
+  useCanvas.setState({ drag: { uids, circuit }, hovered: null });
+  return {
+    move(to) {
+      const point = toCanvas(camera.get(), to);
+      const { box } = moved;
+      const spot = landing({ x: box.x + point.x - grabbed.x, y: box.y + point.y - grabbed.y });
+      const next = { x: spot.x - box.x, y: spot.y - box.y };
+      if (distance(next, shift) === 0) return;
+      shift = next;
+      shown = withLiveRoutes({ ...shiftParts(circuit, uids, shift), wires: shown.wires });
+      useCanvas.setState({ drag: { uids, circuit: shown } });
+    },
+    release() {
+      const isUnchanged = circuit === before && shift.x === 0 && shift.y === 0;
+      // An undo or a fault may have changed the circuit under the finger.
+      if (!isUnchanged && currentCircuit() === before) projectActions.editCircuit(() => shown);
+      cancel();
+    },
+    cancel,
+  };
+}
+
+/** Carries a new part in from the picker. Letting go outside the canvas adds nothing. */
+export function dragNewPart(defId: string, from: Pointer): Grip | null {
+  const definition = definitionOf(defId);
+  if (!definition || defId === BOARD_UID) return null;
+  const { circuit, point } = probeAt(from);
+  const { width, height } = definition.shape;
+  const corner = { x: snap(point.x - width / 2), y: snap(point.y - height / 2) };
+  const part = newPart(circuit, definition, corner);
+  const item = layOut(part);
+  if (!item) return null;
+  select(null);
+  const grip = dragPart(withPart(circuit, part), item, point);
+  return {
+    ...grip,
+    release(at, still) {
+      if (!contains({ x: 0, y: 0, ...useView.getState().size }, at)) return grip.cancel();
+      showPicker(false);
+      grip.move?.(at);
+      grip.release(at, still);
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import type { RefObject } from "react";
+import type { View } from "react-native";
+
+/** Wheel, hover and keys are a browser's. See the .web twin. */
+export function useDesktopInput(_viewport: RefObject<View | null>): void {}

@@ -1,0 +1,90 @@
+import type { Rect } from "@uno/circuit/shape";
+import { controlLabel } from "@uno/content/components/catalogue";
+import { type ReactNode, useRef } from "react";
+import { View, type ViewProps } from "react-native";
+import { accessProps } from "@/features/canvas/access";
+import { CANVAS_CURSOR, frameStyle, LAYER } from "@/features/canvas/components/layers";
+import { placedArea, type ScenePart } from "@/features/canvas/geometry/scene";
+import { reveal } from "@/features/canvas/stores/cameraStore";
+import { formatValue } from "@/features/controls/formatValue";
+import { flip, hasRange, press, type RangeHandle, slideBy, slideByKey } from "@/features/controls/operate";
+import { type Handle, letGo, useControlValue } from "@/features/controls/stores/controlStore";
+import { useLanguage } from "@/lib/useStrings";
+
+interface Props<H extends Handle = Handle> {
+  handle: H;
+  frame: Rect;
+}
+
+function useSpot({ handle: { part, control }, frame }: Props): ViewProps {
+  const isDial = control.kind === "dial";
+  return {
+    testID: isDial ? `dial:${part.uid}` : `control:${part.uid}.${control.id}`,
+    "aria-label": controlLabel(part.defId, control.id, useLanguage()),
+    tabIndex: 0,
+    style: [frameStyle(frame, LAYER.controls), CANVAS_CURSOR, { borderRadius: isDial ? frame.width : 4 }],
+  };
+}
+
+function RangeSpot(props: Props<RangeHandle>): ReactNode {
+  const { handle, frame } = props;
+  const value = useControlValue(handle);
+  return (
+    <View
+      {...useSpot(props)}
+      role="slider"
+      aria-valuemin={handle.control.min}
+      aria-valuemax={handle.control.max}
+      aria-valuenow={value}
+      aria-valuetext={formatValue(handle.control, value, useLanguage())}
+      {...accessProps({
+        adjust: (direction) => slideBy(handle, direction),
+        keyDown: (key, shift) => slideByKey(handle, key, shift),
+        keyUp: () => letGo(handle),
+        enter: () => reveal(frame),
+      })}
+    />
+  );
+}
+
+function ButtonSpot(props: Props): ReactNode {
+  const { handle, frame } = props;
+  const release = useRef<() => void>(undefined);
+  const isHeld = handle.control.kind === "press";
+  const letUp = (): void => {
+    release.current?.();
+    release.current = undefined;
+  };
+  return (
+    <View
+      {...useSpot(props)}
+      role="button"
+      aria-pressed={useControlValue(handle) !== 0}
+      {...accessProps({
+        activate: () => (isHeld ? press(handle)() : flip(handle)),
+        keyDown(key) {
+          if (!isHeld || (key !== " " && key !== "Enter")) return false;
+          release.current ??= press(handle);
+          return true;
+        },
+        keyUp: letUp,
+        leave: letUp,
+        enter: () => reveal(frame),
+      })}
+    />
+  );
+}
+
+/** One unseen element on each control of a part's drawing, for the keyboard and for screen readers. */
+export function ControlSpots({ item }: { item: ScenePart }): ReactNode {
+  return item.definition.controls?.map((control) => {
+    if (!control.area) return null;
+    const handle = { part: item.part, control };
+    const frame = placedArea(item, control.area);
+    return hasRange(handle) ? (
+      <RangeSpot key={control.id} handle={handle} frame={frame} />
+    ) : (
+      <ButtonSpot key={control.id} handle={handle} frame={frame} />
+    );
+  });
+}

@@ -1,0 +1,44 @@
+import { partName } from "@uno/content/components/catalogue";
+import type { Control } from "@uno/simulator/parts/definition";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Text } from "@/components/Text";
+import type { ScenePart } from "@/features/canvas/geometry/scene";
+import { PanelControl } from "@/features/controls/components/PanelControl";
+import { useLanguage } from "@/lib/useStrings";
+
+/** Those that have no place on the drawing, such as the temperature around a sensor. */
+const panelControlsOf = ({ definition }: ScenePart): Control[] =>
+  (definition.controls ?? []).filter(({ area }) => !area);
+
+export const needsPanel = (item: ScenePart): boolean => panelControlsOf(item).length > 0;
+
+export function PanelControls({ item }: { item: ScenePart }): ReactNode {
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-4">
+      {panelControlsOf(item).map((control) => (
+        <PanelControl key={control.id} handle={{ part: item.part, control }} />
+      ))}
+    </View>
+  );
+}
+
+/** While a sketch runs, every sensor's controls are at hand without a tap. */
+export function ControlTray({ items }: { items: ScenePart[] }): ReactNode {
+  const language = useLanguage();
+  return (
+    <View className="flex-row flex-wrap gap-x-6 px-3">
+      {items.map((item) => {
+        const name = partName(item.part.defId, language);
+        return (
+          <View key={item.part.uid} role="group" aria-label={name} className="min-w-80 flex-1 pt-2">
+            <Text variant="strong" numberOfLines={1}>
+              {name}
+            </Text>
+            <PanelControls item={item} />
+          </View>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from "react";
+import { Tag } from "@/features/canvas/components/Tag";
+import { formatValue, withDecimalMark } from "@/features/controls/formatValue";
+import { useControlValue } from "@/features/controls/stores/controlStore";
+import { type Turning, useTurning } from "@/features/controls/stores/turningStore";
+import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useLanguage } from "@/lib/useStrings";
+
+function Readout({ handle, area }: Turning): ReactNode {
+  const language = useLanguage();
+  const value = formatValue(handle.control, useControlValue(handle), language);
+  const view = useSnapshot(({ parts }) => parts[handle.part.uid]);
+  const volts = view && "volts" in view && typeof view.volts === "number" ? view.volts : null;
+  const text = volts === null ? value : `${value} = ${withDecimalMark(volts.toFixed(2), language)} V`;
+  return <Tag at={{ x: area.x + area.width / 2, y: area.y }} lift={16} text={text} />;
+}
+
+/** The hand that turns a dial hides what is printed on it, so the value floats above. */
+export function DialReadouts(): ReactNode {
+  const dials = useTurning((state) => state.dials);
+  return dials.map((dial) => <Readout key={dial.handle.part.uid} {...dial} />);
+}

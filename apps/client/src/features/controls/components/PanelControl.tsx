@@ -1,0 +1,98 @@
+import Slider from "@react-native-community/slider";
+import { controlLabel } from "@uno/content/components/catalogue";
+import { type ReactNode, useRef } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/Button";
+import { Segmented } from "@/components/Segmented";
+import { Text } from "@/components/Text";
+import { accessProps } from "@/features/canvas/access";
+import { onStep } from "@/features/controls/dial";
+import { formatValue } from "@/features/controls/formatValue";
+import { flip, hasRange, press, type RangeHandle, slideBy, slideByKey, slideTo } from "@/features/controls/operate";
+import { type Handle, letGo, setControl, useControlValue } from "@/features/controls/stores/controlStore";
+import { useTheme } from "@/lib/theme/useTheme";
+import { useLanguage } from "@/lib/useStrings";
+
+interface Props<H extends Handle = Handle> {
+  handle: H;
+  label: string;
+  value: number;
+}
+
+function SliderRow({ handle, label, value }: Props<RangeHandle>): ReactNode {
+  const { accent, gray } = useTheme();
+  const { control, part } = handle;
+  const shown = formatValue(control, value, useLanguage());
+  return (
+    <View className="min-w-36 flex-1">
+      <View aria-hidden className="flex-row justify-between gap-2">
+        <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+          {label}
+        </Text>
+        <Text variant="caption">{shown}</Text>
+      </View>
+      <Slider
+        testID={`control:${part.uid}.${control.id}`}
+        aria-label={label}
+        aria-valuemin={control.min}
+        aria-valuemax={control.max}
+        aria-valuenow={value}
+        aria-valuetext={shown}
+        tabIndex={0}
+        style={{ height: 44 }}
+        minimumValue={control.min}
+        maximumValue={control.max}
+        step={control.step}
+        value={value}
+        tapToSeek
+        thumbSize={26}
+        thumbTintColor={accent[10]}
+        minimumTrackTintColor={accent[10]}
+        maximumTrackTintColor={gray[8]}
+        onValueChange={(next) => slideTo(handle, onStep(control, next))}
+        onSlidingComplete={(next) => {
+          slideTo(handle, onStep(control, next));
+          letGo(handle);
+        }}
+        {...accessProps({
+          adjust: (direction) => slideBy(handle, direction),
+          keyDown: (key, shift) => slideByKey(handle, key, shift),
+          keyUp: () => letGo(handle),
+        })}
+      />
+    </View>
+  );
+}
+
+function PushButton({ handle, label, value }: Props): ReactNode {
+  const release = useRef<() => void>(undefined);
+  const presses = {
+    onPressIn() {
+      release.current = press(handle);
+    },
+    onPressOut: () => release.current?.(),
+  };
+  return (
+    <Button
+      label={label}
+      look={value === 0 ? "secondary" : "selected"}
+      aria-pressed={value !== 0}
+      {...(handle.control.kind === "press" ? presses : { onPress: () => flip(handle) })}
+    />
+  );
+}
+
+/** Any control as an ordinary slider, button or row of choices. */
+export function PanelControl({ handle }: { handle: Handle }): ReactNode {
+  const language = useLanguage();
+  const value = useControlValue(handle);
+  const { part, control } = handle;
+  const label = controlLabel(part.defId, control.id, language);
+  if (hasRange(handle)) return <SliderRow handle={handle} label={label} value={value} />;
+  if (control.kind !== "choice") return <PushButton handle={handle} label={label} value={value} />;
+  const options = control.options.map((option, index) => ({
+    value: index,
+    label: controlLabel(part.defId, `${control.id}.${option}`, language),
+  }));
+  return <Segmented label={label} options={options} value={value} onChange={(next) => setControl(handle, next)} />;
+}

@@ -1,0 +1,11 @@
+import type { Language } from "@uno/content/language";
+import type { Control } from "@uno/simulator/parts/definition";
+
+export const withDecimalMark = (digits: string, language: Language): string =>
+  language === "de" ? digits.replace(".", ",") : digits;
+
+/** "22 °C", "45°", "512". */
+export function formatValue(control: Control, value: number, language: Language): string {
+  const unit = ("unit" in control && control.unit) || "";
+  return `${withDecimalMark(String(value), language)}${unit === "°" ? "" : " "}${unit}`.trim();
+}

@@ -1,0 +1,86 @@
+import type { PlacedComponent } from "@uno/circuit/model";
+import { type Control, restingValue } from "@uno/simulator/parts/definition";
+import { create } from "zustand";
+import { sceneOf } from "@/features/canvas/geometry/scene";
+import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
+import { simulationActions, simulationStore } from "@/features/simulation/stores/simulationStore";
+
+/** A control of one placed part. */
+export interface Handle {
+  part: PlacedComponent;
+  control: Control;
+}
+
+type Values = Record<string, Record<string, number> | undefined>;
+
+/** By uid and id: where controls stand that are being worked, or that are never saved. */
+export const useControls = create<{ values: Values }>(() => ({ values: {} }));
+
+function valueIn(values: Values, { part, control }: Handle): number {
+  return values[part.uid]?.[control.id] ?? restingValue(control, part.props);
+}
+
+/** The handle's part may be from before the last save, so the project's own is asked. */
+export function currentValue({ part, control }: Handle): number {
+  const { components } = projectStore.getState().project.circuit;
+  const saved = components.find(({ uid }) => uid === part.uid) ?? part;
+  return valueIn(useControls.getState().values, { part: saved, control });
+}
+
+export const useControlValue = (handle: Handle): number =>
+  useControls(({ values }) => valueIn(values, handle));
+
+/** Tells the board at once. `letGo` must follow. */
+export function work({ part: { uid }, control }: Handle, value: number): void {
+  useControls.setState(({ values }) => ({
+    values: { ...values, [uid]: { ...values[uid], [control.id]: value } },
+  }));
+  simulationActions.input({ uid, control: control.id, value });
+}
+
+/** Saves where the control stands, or lets it spring back. */
+export function letGo(handle: Handle): void {
+  const { part, control } = handle;
+  const { values } = useControls.getState();
+  const { [control.id]: value, ...others } = values[part.uid] ?? {};
+  if (value === undefined) return;
+  if (control.saved) {
+    projectActions.saveControl(part.uid, { [control.id]: value });
+    useControls.setState({ values: { ...values, [part.uid]: others } });
+  } else if ("springs" in control && control.springs && !isPaused()) work(handle, control.initial);
+}
+
+export function setControl(handle: Handle, value: number): void {
+  work(handle, value);
+  letGo(handle);
+}
+
+export const isPaused = (): boolean => simulationStore.getState().snapshot.status === "paused";
+export const isStopped = (): boolean => simulationStore.getState().snapshot.status === "stopped";
+
+/** Buttons and sticks that were latched for stepping. */
+function unlatch(): void {
+  const { values } = useControls.getState();
+  for (const { part, definition } of sceneOf(projectStore.getState().project.circuit))
+    for (const control of definition.controls ?? []) {
+      const returns = control.kind === "press" || ("springs" in control && control.springs);
+      const value = values[part.uid]?.[control.id] ?? control.initial;
+      if (returns && value !== control.initial) work({ part, control }, control.initial);
+    }
+}
+
+simulationStore.subscribe(({ snapshot: { status } }, { snapshot: before }) => {
+  if (status === before.status) return;
+  if (status === "stopped" || before.status === "stopped") useControls.setState({ values: {} });
+  else if (status === "running") unlatch();
+});
+
+projectStore.subscribe(({ opening, project: { circuit } }, before) => {
+  if (circuit === before.project.circuit) return;
+  const kept = opening === before.opening ? circuit.components : [];
+  const { values } = useControls.getState();
+  // A new part may take the uid of a deleted one.
+  const entries = Object.entries(values).filter(([uid]) => kept.some((part) => part.uid === uid));
+  if (entries.length < Object.keys(values).length)
+    useControls.setState({ values: Object.fromEntries(entries) });
+});
