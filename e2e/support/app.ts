@@ -1,7 +1,10 @@
 import { test as base, expect, type Locator, type Page } from "@playwright/test";
+import { Canvas } from "./canvas";
 
 /** Drives the app as a learner would: by touch on the phone, by mouse on the desktop. */
 export class App {
+  readonly canvas = new Canvas(this);
+
   constructor(
     readonly page: Page,
     readonly touch: boolean,

@@ -1,4 +1,4 @@
-import { BOARD_UID, type PinRef, type Point, type PartProps } from "@uno/circuit/model";
+import { BOARD_UID, type PartProps, type PinRef, type Point } from "@uno/circuit/model";
 import type { Rect } from "@uno/circuit/shape";
 import { partName } from "@uno/content/components/catalogue";
 import { definitionOf } from "@uno/simulator/parts/registry";
@@ -93,7 +93,9 @@ export function remove(target: Target): void {
   );
   const after = currentCircuit();
   notify({
-    text: t("deleted", { name: part ? partName(part.defId, currentSettings().language) : t("wire") }),
+    text: t("deleted", {
+      name: part ? partName(part.defId, currentSettings().language) : t("wire"),
+    }),
     action: {
       label: t("bringBack"),
       // After a later edit, it would undo that one instead.

@@ -8,8 +8,20 @@ import { camera } from "@/features/canvas/stores/cameraStore";
 import { select } from "@/features/canvas/stores/canvasStore";
 import { shareOf, valueAt } from "@/features/controls/dial";
 import { grabDial } from "@/features/controls/dialDrag";
-import { flip, hasRange, press, type RangeHandle, slideBy, slideTo } from "@/features/controls/operate";
-import { currentValue, isStopped, letGo, setControl } from "@/features/controls/stores/controlStore";
+import {
+  flip,
+  hasRange,
+  press,
+  type RangeHandle,
+  slideBy,
+  slideTo,
+} from "@/features/controls/operate";
+import {
+  currentValue,
+  isStopped,
+  letGo,
+  setControl,
+} from "@/features/controls/stores/controlStore";
 import { showTurning } from "@/features/controls/stores/turningStore";
 import { shareAlong, slidersOn } from "@/features/controls/track";
 
@@ -30,7 +42,8 @@ function gripDial(owner: ScenePart, handle: RangeHandle, area: Rect, pointer: Po
     release(_at, still) {
       drop();
       hide();
-      if (still && isStopped() && currentValue(handle) === before) select({ kind: "part", uid: part.uid });
+      if (still && isStopped() && currentValue(handle) === before)
+        select({ kind: "part", uid: part.uid });
       letGo(handle);
     },
     cancel() {

@@ -1,10 +1,11 @@
 import type { Control } from "@uno/simulator/parts/definition";
-import { type Range, keyedValue, notchOf, onStep } from "@/features/controls/dial";
+import { keyedValue, notchOf, onStep, type Range } from "@/features/controls/dial";
 import {
   currentValue,
   type Handle,
   isPaused,
   isStopped,
+  isWorked,
   letGo,
   setControl,
   work,
@@ -57,10 +58,8 @@ export function flip(handle: Handle): void {
 export function slideTo(handle: RangeHandle, value: number): void {
   const { control } = handle;
   if (value === currentValue(handle)) return;
-  if (control.kind === "dial") {
-    supplyKnobs();
-    if (value === control.min || value === control.max) tick();
-  }
+  if (control.kind === "dial" && (value === control.min || value === control.max)) tick();
+  if (control.kind === "dial" && !isWorked(handle)) supplyKnobs();
   work(handle, value);
 }
 

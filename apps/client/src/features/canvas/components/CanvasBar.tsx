@@ -7,10 +7,15 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
-import { pinNameIn } from "@/features/canvas/pinName";
 import { useView, zoomStep, zoomToFit } from "@/features/canvas/stores/cameraStore";
-import { currentCircuit, select, showPicker, useCanvas } from "@/features/canvas/stores/canvasStore";
+import {
+  currentCircuit,
+  select,
+  showPicker,
+  useCanvas,
+} from "@/features/canvas/stores/canvasStore";
 import { canvasStrings } from "@/features/canvas/strings";
+import { pinTitle } from "@/features/markers/pinTitle";
 import { commonStrings } from "@/lib/strings";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
@@ -20,7 +25,7 @@ const ROOMY = 720;
 function WirePrompt({ from }: { from: PinRef }): ReactNode {
   const t = useStrings(canvasStrings);
   const common = useStrings(commonStrings);
-  const pin = pinNameIn(currentCircuit(), from, useLanguage());
+  const pin = pinTitle(currentCircuit(), from, useLanguage());
   return (
     <View className="flex-1 flex-row items-center justify-end gap-2">
       <Text role="status" variant="caption" tone="accent" numberOfLines={2} className="shrink">
@@ -36,8 +41,18 @@ function ZoomButtons(): ReactNode {
   const shared = { layout: "icon", look: "quiet" } as const;
   return (
     <View className="flex-row">
-      <Button {...shared} label={t("zoomOut")} icon={MagnifyingGlassMinusIcon} onPress={() => zoomStep(-1)} />
-      <Button {...shared} label={t("zoomIn")} icon={MagnifyingGlassPlusIcon} onPress={() => zoomStep(1)} />
+      <Button
+        {...shared}
+        label={t("zoomOut")}
+        icon={MagnifyingGlassMinusIcon}
+        onPress={() => zoomStep(-1)}
+      />
+      <Button
+        {...shared}
+        label={t("zoomIn")}
+        icon={MagnifyingGlassPlusIcon}
+        onPress={() => zoomStep(1)}
+      />
       <Button {...shared} label={t("fit")} icon={CornersOutIcon} onPress={zoomToFit} />
     </View>
   );

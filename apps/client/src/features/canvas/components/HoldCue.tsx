@@ -1,7 +1,12 @@
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { clamp } from "@/features/canvas/geometry/rect";

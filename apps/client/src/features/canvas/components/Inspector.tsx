@@ -13,10 +13,10 @@ import { remove, rotate } from "@/features/canvas/actions";
 import { SettingField } from "@/features/canvas/components/SettingField";
 import type { Target } from "@/features/canvas/geometry/hitTest";
 import type { ScenePart } from "@/features/canvas/geometry/scene";
-import { pinNameIn } from "@/features/canvas/pinName";
 import { currentCircuit, select } from "@/features/canvas/stores/canvasStore";
 import { canvasStrings } from "@/features/canvas/strings";
 import { PanelControls } from "@/features/controls/components/ControlTray";
+import { pinTitle } from "@/features/markers/pinTitle";
 import { WireColourPicker } from "@/features/wires/components/WireColourPicker";
 import { commonStrings } from "@/lib/strings";
 import { useLanguage, useStrings } from "@/lib/useStrings";
@@ -41,7 +41,13 @@ function Frame({ title, target, tools, children }: FrameProps): ReactNode {
         </Text>
         {tools}
         <Button {...TOOL} label={t("delete")} icon={TrashIcon} onPress={() => remove(target)} />
-        <Button label={common("close")} icon={XIcon} layout="icon" look="quiet" onPress={() => select(null)} />
+        <Button
+          label={common("close")}
+          icon={XIcon}
+          layout="icon"
+          look="quiet"
+          onPress={() => select(null)}
+        />
       </View>
       {children}
     </View>
@@ -58,7 +64,12 @@ export function PartInspector({ item }: { item: ScenePart }): ReactNode {
       target={{ kind: "part", uid: part.uid }}
       tools={
         <>
-          <Button {...TOOL} label={t("rotate")} icon={ArrowClockwiseIcon} onPress={() => rotate(part.uid)} />
+          <Button
+            {...TOOL}
+            label={t("rotate")}
+            icon={ArrowClockwiseIcon}
+            onPress={() => rotate(part.uid)}
+          />
           <Button {...TOOL} label={t("info")} icon={InfoIcon} onPress={showInfo} />
         </>
       }
@@ -76,7 +87,9 @@ export function PartInspector({ item }: { item: ScenePart }): ReactNode {
 export function WireInspector({ wire }: { wire: Wire }): ReactNode {
   const t = useStrings(canvasStrings);
   const language = useLanguage();
-  const [from, to] = [wire.fromPin, wire.toPin].map((ref) => pinNameIn(currentCircuit(), ref, language));
+  const [from, to] = [wire.fromPin, wire.toPin].map((ref) =>
+    pinTitle(currentCircuit(), ref, language),
+  );
   return (
     <Frame title={t("wireEnds", { from, to })} target={{ kind: "wire", id: wire.id }}>
       <WireColourPicker wire={wire} />

@@ -22,7 +22,13 @@ export function LevelNotes(): ReactNode {
       className="absolute right-2 left-2 items-start"
       style={isHigh ? { bottom: covered + 8 } : { top: 8 }}
     >
-      {ref ? <PinCard pin={ref} /> : <MarkerKey />}
+      {ref ? (
+        <PinCard pin={ref} />
+      ) : (
+        <View className="bg-gray-2 rounded-lg px-1.5 py-1">
+          <MarkerKey />
+        </View>
+      )}
     </View>
   );
 }

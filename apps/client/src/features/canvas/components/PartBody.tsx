@@ -1,5 +1,4 @@
-import { BOARD_UID, type PlacedComponent, type Rotation } from "@uno/circuit/model";
-import type { PartShape } from "@uno/circuit/shape";
+import { BOARD_UID, type PlacedComponent } from "@uno/circuit/model";
 import { describePart } from "@uno/content/components/catalogue";
 import { type ReactNode, useMemo } from "react";
 import { View } from "react-native";
@@ -13,17 +12,14 @@ import { hasSockets, type ScenePart } from "@/features/canvas/geometry/scene";
 import { select, useCanvas } from "@/features/canvas/stores/canvasStore";
 import { useControls } from "@/features/controls/stores/controlStore";
 import { PartDrawing } from "@/features/parts/components/PartDrawing";
+import { ResistanceLabel } from "@/features/parts/components/ResistanceLabel";
 import { DRAWING_BLEED } from "@/features/parts/drawing";
+import { placementOf } from "@/features/parts/placement";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useLanguage } from "@/lib/useStrings";
 
 /** Leaves the holes along a part's edge free to be touched. */
 const INSET = 2;
-
-function turning({ width, height }: PartShape, rotation: Rotation = 0): string {
-  const [x, y] = { 0: [0, 0], 90: [height, 0], 180: [width, height], 270: [0, width] }[rotation];
-  return `translate(${x - INSET} ${y - INSET}) rotate(${rotation})`;
-}
 
 function choose({ uid }: PlacedComponent): void {
   // On the way from one pin to the next, the keyboard passes other parts.
@@ -38,8 +34,12 @@ export function PartBody({ item }: { item: ScenePart }): ReactNode {
   const view = useSnapshot(({ parts }) => parts[part.uid]);
   // A stopped board has no views, so there the drawing follows the control itself.
   const worked = useControls(({ values }) => (view ? undefined : values[part.uid]));
-  const props = useMemo(() => (worked ? { ...part.props, ...worked } : part.props), [part.props, worked]);
+  const props = useMemo(
+    () => (worked ? { ...part.props, ...worked } : part.props),
+    [part.props, worked],
+  );
   const frame = grow(box, -INSET);
+  const inFrame = { ...part, x: -INSET, y: -INSET };
   const isBase = hasSockets(item) || part.uid === BOARD_UID;
   return (
     <View
@@ -50,9 +50,10 @@ export function PartBody({ item }: { item: ScenePart }): ReactNode {
       {...accessProps({ activate: () => choose(part), enter: () => choose(part) })}
     >
       <Surface region={grow(box, DRAWING_BLEED)} origin={frame}>
-        <G transform={turning(definition.shape, part.rotation)}>
+        <G transform={placementOf(inFrame, definition.shape)}>
           <PartDrawing defId={part.defId} props={props} view={view} />
         </G>
+        <ResistanceLabel part={inFrame} />
       </Surface>
     </View>
   );

@@ -22,7 +22,11 @@ interface Props {
   viewport: RefObject<View | null>;
 }
 
-function DragOut({ defId, viewport, children }: Props & { defId: string; children: ReactNode }): ReactNode {
+function DragOut({
+  defId,
+  viewport,
+  children,
+}: Props & { defId: string; children: ReactNode }): ReactNode {
   const gesture = useMemo(() => {
     let corner: Point = { x: 0, y: 0 };
     let grip: Grip | null = null;
@@ -44,7 +48,9 @@ function DragOut({ defId, viewport, children }: Props & { defId: string; childre
         grip = dragNewPart(defId, pointerOf(event));
       })
       .onUpdate((event) => grip?.move?.(pointerOf(event)))
-      .onEnd((event, wasLetGo) => (wasLetGo ? grip?.release(pointerOf(event), false) : grip?.cancel()));
+      .onEnd((event, wasLetGo) =>
+        wasLetGo ? grip?.release(pointerOf(event), false) : grip?.cancel(),
+      );
   }, [defId, viewport]);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

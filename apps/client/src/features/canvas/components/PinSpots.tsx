@@ -8,9 +8,9 @@ import { revealPins, takePin } from "@/features/canvas/actions";
 import { CANVAS_CURSOR, frameStyle, LAYER } from "@/features/canvas/components/layers";
 import { hasSockets, pinToward, type ScenePart } from "@/features/canvas/geometry/scene";
 import { ARROWS } from "@/features/canvas/gestures/keys";
-import { pinName } from "@/features/canvas/pinName";
 import { currentCircuit, useCanvas } from "@/features/canvas/stores/canvasStore";
 import { describeLevel } from "@/features/markers/describeLevel";
+import { pinTitle } from "@/features/markers/pinTitle";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useLanguage } from "@/lib/useStrings";
 
@@ -45,9 +45,10 @@ function pointAt(ref: PinRef): void {
 
 const Spot = memo(function Spot(props: SpotProps & { level?: string }): ReactNode {
   const { uid, definition, rotation, pin, isTabStop, onEnter, level } = props;
-  const name = pinName(definition, pin, useLanguage());
+
   const ref = pinRef(uid, pin.id);
   const atCorner = { uid, defId: definition.id, x: 0, y: 0, rotation, props: {} };
+  const name = pinTitle({ components: [atCorner], wires: [] }, ref, useLanguage());
   const { x, y } = placedPoint(atCorner, definition.shape, pin);
   const frame = { x: x - PITCH / 2, y: y - PITCH / 2, width: PITCH, height: PITCH };
   return (
@@ -83,7 +84,13 @@ const Spots = memo(function Spots(owner: Owner): ReactNode {
   // A breadboard's hundreds of holes follow no level.
   const Element = sockets ? Spot : LevelSpot;
   return pins.map((pin) => (
-    <Element key={pin.id} {...owner} pin={pin} isTabStop={pin.id === tabStop} onEnter={setTabStop} />
+    <Element
+      key={pin.id}
+      {...owner}
+      pin={pin}
+      isTabStop={pin.id === tabStop}
+      onEnter={setTabStop}
+    />
   ));
 });
 

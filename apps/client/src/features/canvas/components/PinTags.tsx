@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { Tag } from "@/features/canvas/components/Tag";
 import { findPin, type ScenePin } from "@/features/canvas/geometry/scene";
-import { pinNameIn } from "@/features/canvas/pinName";
 import { useView } from "@/features/canvas/stores/cameraStore";
 import { pointedPins, useCanvas, useShownCircuit } from "@/features/canvas/stores/canvasStore";
+import { pinTitle } from "@/features/markers/pinTitle";
 import { useLanguage } from "@/lib/useStrings";
 
 /** In pixels: two pins closer than this would have their names on top of each other. */
@@ -28,7 +28,7 @@ export function PinTags(): ReactNode {
         key={pin.ref}
         at={pin}
         lift={pin.ref === aimedAt ? FINGER_LIFT : pin.exit === "down" ? -LIFT : LIFT}
-        text={pinNameIn(circuit, pin.ref, language)}
+        text={pinTitle(circuit, pin.ref, language)}
       />
     ));
 }

@@ -10,8 +10,25 @@ import { useTheme } from "@/lib/theme/useTheme";
 
 const RING_RADIUS = 6.5;
 
-function Outline({ box, colour, filled }: { box: Box; colour: string; filled?: boolean }): ReactNode {
-  return <Rect {...box} rx={5} stroke={colour} strokeWidth={1.5} fill={colour} fillOpacity={filled ? 0.25 : 0} />;
+function Outline({
+  box,
+  colour,
+  filled,
+}: {
+  box: Box;
+  colour: string;
+  filled?: boolean;
+}): ReactNode {
+  return (
+    <Rect
+      {...box}
+      rx={5}
+      stroke={colour}
+      strokeWidth={1.5}
+      fill={colour}
+      fillOpacity={filled ? 0.25 : 0}
+    />
+  );
 }
 
 /** The strip of a hole that is pointed at, and those that a dragged part would plug into. */
@@ -30,8 +47,12 @@ function Strips({ circuit }: { circuit: Circuit }): ReactNode {
 
 function ChosenPart({ circuit }: { circuit: Circuit }): ReactNode {
   const { accent, status } = useTheme();
-  const held = useCanvas(({ hold }) => (hold?.target.kind === "part" ? hold.target.uid : undefined));
-  const chosen = useCanvas(({ selection }) => (selection?.kind === "part" ? selection.uid : undefined));
+  const held = useCanvas(({ hold }) =>
+    hold?.target.kind === "part" ? hold.target.uid : undefined,
+  );
+  const chosen = useCanvas(({ selection }) =>
+    selection?.kind === "part" ? selection.uid : undefined,
+  );
   const box = findPart(circuit, held ?? chosen ?? "")?.box;
   return box && <Outline box={grow(box, 6)} colour={held ? status.error : accent[10]} />;
 }

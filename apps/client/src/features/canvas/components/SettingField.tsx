@@ -3,11 +3,11 @@ import type { Setting } from "@uno/simulator/parts/definition";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Segmented } from "@/components/Segmented";
+import { Swatch } from "@/components/Swatch";
 import { changeSetting } from "@/features/canvas/actions";
 import { ResistanceField } from "@/features/canvas/components/ResistanceField";
 import type { ScenePart } from "@/features/canvas/geometry/scene";
 import { LIGHT_COLOUR } from "@/features/parts/kit/materials";
-import { Swatch } from "@/components/Swatch";
 import { useLanguage } from "@/lib/useStrings";
 
 const SWATCHES: Record<string, string | undefined> = LIGHT_COLOUR;
@@ -18,7 +18,9 @@ export function SettingField({ item, setting }: { item: ScenePart; setting: Sett
   const value = part.props[setting.id] ?? definition.defaultProps?.[setting.id];
   const change = (next: string | number): void => changeSetting(part.uid, setting.id, next);
   if (setting.kind === "resistance")
-    return <ResistanceField ohms={Number(value)} min={setting.min} max={setting.max} onChange={change} />;
+    return (
+      <ResistanceField ohms={Number(value)} min={setting.min} max={setting.max} onChange={change} />
+    );
 
   const label = controlLabel(part.defId, setting.id, language);
   const options = setting.options.map((option) => ({

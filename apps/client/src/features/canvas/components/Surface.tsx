@@ -28,9 +28,21 @@ export function Surface({ region, origin = ORIGIN, children }: SurfaceProps): Re
     <View
       aria-hidden
       pointerEvents="none"
-      style={{ position: "absolute", left, top, width, height, transformOrigin: "0px 0px", transform }}
+      style={{
+        position: "absolute",
+        left,
+        top,
+        width,
+        height,
+        transformOrigin: "0px 0px",
+        transform,
+      }}
     >
-      <Svg width={width} height={height} viewBox={`${left} ${top} ${width / scale} ${height / scale}`}>
+      <Svg
+        width={width}
+        height={height}
+        viewBox={`${left} ${top} ${width / scale} ${height / scale}`}
+      >
         {children}
       </Svg>
     </View>

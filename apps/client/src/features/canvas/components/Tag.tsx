@@ -40,7 +40,17 @@ export function Tag({ at: { x, y }, lift, text }: Props): ReactNode {
     <Animated.View
       aria-hidden
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={[{ position: "absolute", left: 0, top: 0, pointerEvents: "none", borderRadius: 8, backgroundColor: gray[12] }, place]}
+      style={[
+        {
+          position: "absolute",
+          left: 0,
+          top: 0,
+          pointerEvents: "none",
+          borderRadius: 8,
+          backgroundColor: gray[12],
+        },
+        place,
+      ]}
     >
       <Text variant="strong" numberOfLines={1} className="px-2 py-[3px]" style={{ color: gray[1] }}>
         {text}

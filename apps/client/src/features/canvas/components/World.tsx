@@ -19,7 +19,9 @@ export function World({ children }: { children: ReactNode }): ReactNode {
     const { scale } = camera.get();
     const transform = [{ scale }];
     // Only during a zoom: a picture that is merely stretched would stay blurred.
-    return WEB ? { transform, willChange: scale === restedScale ? "auto" : "transform" } : { transform };
+    return WEB
+      ? { transform, willChange: scale === restedScale ? "auto" : "transform" }
+      : { transform };
   }, [restedScale]);
   return (
     <Animated.View style={[CORNER, OWN_LAYER, pan]}>

@@ -51,11 +51,11 @@ const reachOf = ({ finger, scale }: Probe): number =>
 /** Legs before holes, and no hole that a part's body covers. */
 function pinsInReach(probe: Probe): ScenePin[] {
   const reach = reachOf(probe);
-  const near = sceneOf(probe.circuit).filter(({ box }) =>
-    contains(grow(box, reach), probe.point),
-  );
+  const near = sceneOf(probe.circuit).filter(({ box }) => contains(grow(box, reach), probe.point));
   const bodies = near.filter(isLoose).map(({ box }) => grow(box, -1));
-  const pins = near.flatMap((item) => item.pins.filter((pin) => distance(pin, probe.point) <= reach));
+  const pins = near.flatMap((item) =>
+    item.pins.filter((pin) => distance(pin, probe.point) <= reach),
+  );
   return [
     ...pins.filter(({ hole }) => !hole).reverse(),
     ...pins.filter((pin) => pin.hole && !bodies.some((body) => contains(body, pin))),
@@ -87,7 +87,8 @@ function controlAt(owner: ScenePart, point: Point): Control | undefined {
     if (!control.area) return [];
     const area = placedArea(owner, control.area);
     const away = distance(centreOf(area), point);
-    const inside = control.kind === "dial" ? away <= area.width / 2 : contains(grow(area, 3), point);
+    const inside =
+      control.kind === "dial" ? away <= area.width / 2 : contains(grow(area, 3), point);
     return inside ? [{ control, away }] : [];
   });
   return cheapest(touched, ({ away }) => away)?.control;
@@ -116,7 +117,8 @@ export function hitTest(probe: Probe): Hit {
   const owner = partAt(probe, Math.min(reach / 3, PITCH / 2));
   if (near && gap <= SQUARELY) return pinHit(probe, near, owner);
 
-  const part = owner && owner.part.uid !== BOARD_UID && { kind: "part" as const, uid: owner.part.uid };
+  const part = owner &&
+    owner.part.uid !== BOARD_UID && { kind: "part" as const, uid: owner.part.uid };
   const drag = part || PAN;
   const control = owner && controlAt(owner, point);
   if (control) return { tap: part || null, drag, hold: null, control: { owner, control } };

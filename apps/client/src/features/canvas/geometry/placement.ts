@@ -11,7 +11,12 @@ import {
   type Size,
   snap,
 } from "@/features/canvas/geometry/rect";
-import { hasSockets, type ScenePart, type ScenePin, sceneOf } from "@/features/canvas/geometry/scene";
+import {
+  hasSockets,
+  type ScenePart,
+  type ScenePin,
+  sceneOf,
+} from "@/features/canvas/geometry/scene";
 
 /** Between two parts, room for a few wires and for a finger. */
 const GAP = 50;
@@ -23,7 +28,10 @@ const spotsAround = (box: Rect, { width, height }: Size, gap: number): Point[] =
   { x: box.x + box.width + gap, y: box.y },
   { x: box.x + box.width + gap, y: box.y + box.height - height },
   ...[box.y - gap - height, box.y + box.height + gap].flatMap((y) =>
-    [snap(box.x + (box.width - width) / 2), box.x, box.x + box.width - width].map((x) => ({ x, y })),
+    [snap(box.x + (box.width - width) / 2), box.x, box.x + box.width - width].map((x) => ({
+      x,
+      y,
+    })),
   ),
   { x: box.x - gap - width, y: box.y },
 ];

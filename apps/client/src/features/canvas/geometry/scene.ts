@@ -65,7 +65,9 @@ export function placedArea({ part, definition: { shape } }: ScenePart, area: Rec
 export const circuitBounds = (circuit: Circuit): Rect =>
   boundsOf([
     ...sceneOf(circuit).map(({ box }) => grow(box, WIRE_ROOM)),
-    ...circuit.wires.filter(({ path }) => path.length > 0).map(({ path }) => grow(boundsOf(path), 8)),
+    ...circuit.wires
+      .filter(({ path }) => path.length > 0)
+      .map(({ path }) => grow(boundsOf(path), 8)),
   ]);
 
 /** The holes that are one piece of metal with this one. */
@@ -92,5 +94,7 @@ export function pinToward(circuit: Circuit, ref: PinRef, way: Point): ScenePin |
 export function holesUnder(circuit: Circuit, uid: string): PinRef[] {
   const legs = findPart(circuit, uid)?.pins.filter(({ hole }) => !hole) ?? [];
   const holes = sceneOf(circuit).flatMap((item) => (hasSockets(item) ? item.pins : []));
-  return holes.filter(({ x, y }) => legs.some((leg) => leg.x === x && leg.y === y)).map(({ ref }) => ref);
+  return holes
+    .filter(({ x, y }) => legs.some((leg) => leg.x === x && leg.y === y))
+    .map(({ ref }) => ref);
 }

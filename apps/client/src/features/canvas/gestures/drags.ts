@@ -9,7 +9,12 @@ import { contains, distance, snap } from "@/features/canvas/geometry/rect";
 import { layOut, type ScenePart, type ScenePin } from "@/features/canvas/geometry/scene";
 import type { Grip, Pointer } from "@/features/canvas/gestures/fingers";
 import { camera, useView } from "@/features/canvas/stores/cameraStore";
-import { currentCircuit, select, showPicker, useCanvas } from "@/features/canvas/stores/canvasStore";
+import {
+  currentCircuit,
+  select,
+  showPicker,
+  useCanvas,
+} from "@/features/canvas/stores/canvasStore";
 import { projectActions } from "@/features/projects/stores/projectStore";
 import { withLiveRoutes } from "@/features/wires/withRoutes";
 

@@ -70,7 +70,10 @@ export class Fingers {
       (other) => other.role !== "control" || (!hit.control && landedAt - other.landedAt < PINCH_MS),
     );
     this.fingers.set(pointer.id, finger);
-    if (partners.length > 0) return this.giveToCamera([...partners, finger]);
+    if (partners.length > 0) {
+      this.giveToCamera([...partners, finger]);
+      return;
+    }
 
     const grip = this.hands.work(hit, pointer);
     if (grip) Object.assign(finger, { role: "control", grip });

@@ -36,7 +36,10 @@ function drag({ drag: meaning }: Hit, from: Pointer): Grip | null {
 }
 
 function tap({ tap: meaning, control }: Hit, at: Pointer): void {
-  if (meaning?.kind === "pin" && meaning.crowded) return magnify(at);
+  if (meaning?.kind === "pin" && meaning.crowded) {
+    magnify(at);
+    return;
+  }
   if (meaning?.kind === "pin") takePin(meaning.pin.ref);
   else if (!control || !tapControl(control)) select(meaning);
   stopMagnifying();

@@ -1,13 +1,13 @@
 import { PITCH, type Point } from "@uno/circuit/model";
 import { nudge, remove, rotate } from "@/features/canvas/actions";
 import { fingers } from "@/features/canvas/gestures/hands";
+import { steerBy, stopMagnifying, zoomStep, zoomToFit } from "@/features/canvas/stores/cameraStore";
 import {
-  steerBy,
-  stopMagnifying,
-  zoomStep,
-  zoomToFit,
-} from "@/features/canvas/stores/cameraStore";
-import { currentCircuit, select, showPicker, useCanvas } from "@/features/canvas/stores/canvasStore";
+  currentCircuit,
+  select,
+  showPicker,
+  useCanvas,
+} from "@/features/canvas/stores/canvasStore";
 import { projectActions } from "@/features/projects/stores/projectStore";
 
 /** In pixels, for one press of an arrow key. */
@@ -37,9 +37,14 @@ function backOut(): void {
 /** On a pin it deletes the newest wire there, which is the keyboard's way to a wire. */
 function deleteSelection(): void {
   const { selection, hovered } = useCanvas.getState();
-  if (selection && selection.kind !== "pin") return remove(selection);
+  if (selection && selection.kind !== "pin") {
+    remove(selection);
+    return;
+  }
   const ref = selection?.ref ?? hovered;
-  const wires = currentCircuit().wires.filter(({ fromPin, toPin }) => fromPin === ref || toPin === ref);
+  const wires = currentCircuit().wires.filter(
+    ({ fromPin, toPin }) => fromPin === ref || toPin === ref,
+  );
   const wire = wires.at(-1);
   select(null);
   if (wire) remove({ kind: "wire", id: wire.id });

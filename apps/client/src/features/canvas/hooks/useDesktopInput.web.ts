@@ -30,7 +30,9 @@ function wheelListener(element: HTMLElement): (event: WheelEvent) => void {
   return (event) => {
     event.preventDefault();
     const point = pointIn(element, event);
-    const [x, y] = [event.deltaX, event.deltaY].map((delta) => delta * WHEEL_UNITS[event.deltaMode]);
+    const [x, y] = [event.deltaX, event.deltaY].map(
+      (delta) => delta * WHEEL_UNITS[event.deltaMode],
+    );
     // A trackpad's pinch arrives as a wheel with Ctrl.
     if (event.ctrlKey || event.metaKey)
       return steerBy(Math.exp(-clamp(y, -25, 25) / 100), point, point);
@@ -39,7 +41,13 @@ function wheelListener(element: HTMLElement): (event: WheelEvent) => void {
     const { control } = meaningOf(probeAt({ ...point, finger: false }));
     const turns = (!going || going === "control") && control && wheelControl(control, x - y);
     const isWheel = x === 0 && Math.abs(y) >= WHEEL_CLICK && !event.shiftKey;
-    const kind = turns ? "control" : going === "pan" || going === "zoom" ? going : isWheel ? "zoom" : "pan";
+    const kind = turns
+      ? "control"
+      : going === "pan" || going === "zoom"
+        ? going
+        : isWheel
+          ? "zoom"
+          : "pan";
     stroke = { kind, at: event.timeStamp };
     if (kind === "zoom") steerBy(Math.exp(-clamp(y, -200, 200) / 500), point, point);
     if (kind === "pan") steerBy(1, event.shiftKey && x === 0 ? { x: y, y: 0 } : { x, y }, ORIGIN);
@@ -97,7 +105,11 @@ export function useDesktopInput(viewport: RefObject<View | null>): void {
       const options = { signal: listening.signal, passive: false };
       element.addEventListener("wheel", wheelListener(element), options);
       element.addEventListener("pointermove", (event) => hover(element, event), options);
-      element.addEventListener("pointerleave", () => useCanvas.setState({ hovered: null }), options);
+      element.addEventListener(
+        "pointerleave",
+        () => useCanvas.setState({ hovered: null }),
+        options,
+      );
       element.addEventListener("scroll", () => takeOverScroll(element), options);
       element.addEventListener("contextmenu", (event) => event.preventDefault(), options);
       window.addEventListener("keydown", (event) => pressKey(element, event), options);

@@ -138,14 +138,15 @@ export function resizeView(size: Size, focus: Rect | undefined): void {
   if (size.width === before.width && size.height === before.height) return;
   useView.setState({ size });
   tether.set({ bounds: circuitBounds(currentCircuit()), view: size });
-  if (following || wayBack) return fit(jumpTo);
+
   const { x, y, scale } = heading();
   const centred = {
     x: x + (size.width - before.width) / 2,
     y: y + (size.height - before.height) / 2,
     scale,
   };
-  jumpTo(focus ? showing(centred, focus, openView()) : centred);
+  if (following || wayBack) fit(jumpTo);
+  else jumpTo(focus ? showing(centred, focus, openView()) : centred);
 }
 
 /** When the cover shrinks nothing moves, since the learner may be between two pins. */

@@ -33,7 +33,14 @@ export interface CanvasState {
   highlights: Record<HighlightSource, readonly PinRef[]>;
 }
 
-const IDLE = { selection: null, pending: null, drag: null, hovered: null, hold: null, picking: false };
+const IDLE = {
+  selection: null,
+  pending: null,
+  drag: null,
+  hovered: null,
+  hold: null,
+  picking: false,
+};
 
 export const useCanvas = create<CanvasState>(() => ({
   ...IDLE,

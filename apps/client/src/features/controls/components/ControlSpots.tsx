@@ -7,7 +7,14 @@ import { CANVAS_CURSOR, frameStyle, LAYER } from "@/features/canvas/components/l
 import { placedArea, type ScenePart } from "@/features/canvas/geometry/scene";
 import { reveal } from "@/features/canvas/stores/cameraStore";
 import { formatValue } from "@/features/controls/formatValue";
-import { flip, hasRange, press, type RangeHandle, slideBy, slideByKey } from "@/features/controls/operate";
+import {
+  flip,
+  hasRange,
+  press,
+  type RangeHandle,
+  slideBy,
+  slideByKey,
+} from "@/features/controls/operate";
 import { type Handle, letGo, useControlValue } from "@/features/controls/stores/controlStore";
 import { useLanguage } from "@/lib/useStrings";
 
@@ -22,7 +29,11 @@ function useSpot({ handle: { part, control }, frame }: Props): ViewProps {
     testID: isDial ? `dial:${part.uid}` : `control:${part.uid}.${control.id}`,
     "aria-label": controlLabel(part.defId, control.id, useLanguage()),
     tabIndex: 0,
-    style: [frameStyle(frame, LAYER.controls), CANVAS_CURSOR, { borderRadius: isDial ? frame.width : 4 }],
+    style: [
+      frameStyle(frame, LAYER.controls),
+      CANVAS_CURSOR,
+      { borderRadius: isDial ? frame.width : 4 },
+    ],
   };
 }
 

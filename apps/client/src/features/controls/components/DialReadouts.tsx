@@ -11,7 +11,8 @@ function Readout({ handle, area }: Turning): ReactNode {
   const value = formatValue(handle.control, useControlValue(handle), language);
   const view = useSnapshot(({ parts }) => parts[handle.part.uid]);
   const volts = view && "volts" in view && typeof view.volts === "number" ? view.volts : null;
-  const text = volts === null ? value : `${value} = ${withDecimalMark(volts.toFixed(2), language)} V`;
+  const text =
+    volts === null ? value : `${value} = ${withDecimalMark(volts.toFixed(2), language)} V`;
   return <Tag at={{ x: area.x + area.width / 2, y: area.y }} lift={16} text={text} />;
 }
 

@@ -8,8 +8,21 @@ import { Text } from "@/components/Text";
 import { accessProps } from "@/features/canvas/access";
 import { onStep } from "@/features/controls/dial";
 import { formatValue } from "@/features/controls/formatValue";
-import { flip, hasRange, press, type RangeHandle, slideBy, slideByKey, slideTo } from "@/features/controls/operate";
-import { type Handle, letGo, setControl, useControlValue } from "@/features/controls/stores/controlStore";
+import {
+  flip,
+  hasRange,
+  press,
+  type RangeHandle,
+  slideBy,
+  slideByKey,
+  slideTo,
+} from "@/features/controls/operate";
+import {
+  type Handle,
+  letGo,
+  setControl,
+  useControlValue,
+} from "@/features/controls/stores/controlStore";
 import { useTheme } from "@/lib/theme/useTheme";
 import { useLanguage } from "@/lib/useStrings";
 
@@ -94,5 +107,12 @@ export function PanelControl({ handle }: { handle: Handle }): ReactNode {
     value: index,
     label: controlLabel(part.defId, `${control.id}.${option}`, language),
   }));
-  return <Segmented label={label} options={options} value={value} onChange={(next) => setControl(handle, next)} />;
+  return (
+    <Segmented
+      label={label}
+      options={options}
+      value={value}
+      onChange={(next) => setControl(handle, next)}
+    />
+  );
 }

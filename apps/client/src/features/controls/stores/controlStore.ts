@@ -27,6 +27,9 @@ export function currentValue({ part, control }: Handle): number {
   return valueIn(useControls.getState().values, { part: saved, control });
 }
 
+export const isWorked = ({ part, control }: Handle): boolean =>
+  useControls.getState().values[part.uid]?.[control.id] !== undefined;
+
 export const useControlValue = (handle: Handle): number =>
   useControls(({ values }) => valueIn(values, handle));
 
