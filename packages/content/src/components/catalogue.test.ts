@@ -71,6 +71,7 @@ describe("search", () => {
     ["Wiederstand", "resistor"],
     ["resister", "resistor"],
     ["bredbord", "breadboard"],
+    ["temprature sensor", "tmp36"],
     ["red led", "led"],
     ["servo motor", "servo"],
   ])("finds %j as %s", (query, defId) => {

@@ -1,11 +1,14 @@
-import { COMPONENTS } from "@uno/content/components/catalogue";
+import { categoryOf, COMPONENTS } from "@uno/content/components/catalogue";
 import type { ComponentEntry } from "@uno/content/components/entry";
 import Fuse from "fuse.js";
 
 /** The parts that nearly every first circuit needs. */
 const FAVOURITES = ["led", "resistor", "button", "knob", "breadboard"];
-/** Longer than any name. Fuzzy matching costs time with each letter. */
+/** Longer than any name. */
 const MAX_QUERY = 32;
+/** Fuzzy matching costs time with each letter, and this many tell the parts apart. */
+const FUZZY_LETTERS = 11;
+const REMEMBERED_WORDS = 200;
 
 /** "DHT-11", "dht 11" and "DHT11" are one word, and so are "Tür", "Tuer" and "Tur". */
 const simplify = (text: string): string =>
@@ -25,7 +28,7 @@ const RECORDS = [...COMPONENTS]
   .map((entry) => ({
     entry,
     names: [entry.name.en, entry.name.de].map(simplify),
-    keywords: entry.keywords.map(simplify),
+    keywords: [...entry.keywords, ...Object.values(categoryOf(entry)?.name ?? {})].map(simplify),
   }));
 
 type SearchRecord = (typeof RECORDS)[number];
@@ -37,7 +40,7 @@ const WORDS = (["names", "keywords"] as const).flatMap((kind) =>
 
 const fuzzy = new Fuse(
   WORDS.map(({ word }) => word),
-  { threshold: 0.34 },
+  { threshold: 0.3 },
 );
 
 /** From the best kind of match to the weakest. */
@@ -53,14 +56,26 @@ const MATCHES: ((record: SearchRecord, word: string) => boolean)[] = [
 const spelledRight = (word: string): SearchRecord[] =>
   MATCHES.flatMap((matches) => RECORDS.filter((record) => matches(record, word)));
 
-/** What every word finds or, failing that, what any of them finds: "red LED" still finds the LED. */
+/** Typing a second word must not pay for the first again. */
+const nearMisses = new Map<string, SearchRecord[]>();
+
+function spelledNearly(word: string): SearchRecord[] {
+  const stem = word.slice(0, FUZZY_LETTERS);
+  const found = nearMisses.get(stem) ?? fuzzy.search(stem).map(({ refIndex }) => WORDS[refIndex].record);
+  if (nearMisses.size > REMEMBERED_WORDS) nearMisses.clear();
+  nearMisses.set(stem, found);
+  return found;
+}
+
+/** Near misses would bury a right answer, so they count only when there is none. */
+function byWord(word: string): SearchRecord[] {
+  const found = spelledRight(word);
+  return found.length > 0 ? found : spelledNearly(word);
+}
+
+/** What every word finds or, failing that, what any finds, the last word first: "red LED". */
 function byWords(query: string): SearchRecord[] {
-  const hits = query
-    .split(/\s+/)
-    .map(simplify)
-    .filter((word) => word.length > 2)
-    .map(spelledRight)
-    .reverse();
+  const hits = query.split(/\s+/).map(simplify).filter((word) => word.length > 2).map(byWord).reverse();
   const common = hits.flat().filter((record) => hits.every((hit) => hit.includes(record)));
   return common.length > 0 ? common : hits.flat();
 }
@@ -70,9 +85,6 @@ export function searchComponents(typed: string): ComponentEntry[] {
   const query = typed.trim().slice(0, MAX_QUERY);
   const word = simplify(query);
   if (word === "") return query === "" ? RECORDS.map(({ entry }) => entry) : [];
-  let found = spelledRight(word);
-  if (found.length === 0) found = byWords(query);
-  // Near misses would bury a right answer, so they count only when there is none.
-  if (found.length === 0) found = fuzzy.search(word).map(({ refIndex }) => WORDS[refIndex].record);
-  return [...new Set(found)].map(({ entry }) => entry);
+  const found = spelledRight(word);
+  return [...new Set(found.length > 0 ? found : byWords(query))].map(({ entry }) => entry);
 }

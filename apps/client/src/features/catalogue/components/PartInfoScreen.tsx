@@ -1,5 +1,5 @@
 import { buildCircuit } from "@uno/content/circuit-plan";
-import { CATEGORIES, findComponent } from "@uno/content/components/catalogue";
+import { categoryOf, findComponent } from "@uno/content/components/catalogue";
 import type { ComponentEntry } from "@uno/content/components/entry";
 import { router, useLocalSearchParams } from "expo-router";
 import { CircuitryIcon } from "phosphor-react-native/src/icons/Circuitry";
@@ -56,11 +56,10 @@ function PartInfo({ entry }: { entry: ComponentEntry }) {
   const phone = formFactor === "phone";
   const [columns, column] =
     formFactor === "desktop" ? ["flex-row", "flex-1"] : ["flex-col", "flex-none"];
-  const category = CATEGORIES.find(({ entries }) => entries.includes(entry));
   return (
     <Screen
       title={entry.name[language]}
-      subtitle={category?.name[language]}
+      subtitle={categoryOf(entry)?.name[language]}
       back="/catalogue"
       action={!phone && <OpenButton entry={entry} />}
       fixed
