@@ -12,6 +12,7 @@ import {
   INT,
   type IntegerType,
   LONG,
+  OBJECT_SPAN,
   plain,
   UNSIGNED,
   UNSIGNED_LONG,
