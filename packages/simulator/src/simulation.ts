@@ -30,6 +30,8 @@ export interface Check {
 
 /** What `run(code, circuit, clock)` returns: a powered board, paused before its first statement. */
 export interface Simulation extends Check {
+  /** As in the snapshot, but without the cost of taking one. */
+  readonly halted: Snapshot["halted"];
   /** Also continues after the loop guard. A fault keeps the board paused. */
   resume(): void;
   pause(): void;

@@ -78,6 +78,8 @@ export interface Snapshot {
   canStepBack: boolean;
   /** The loop guard or a run-time fault that paused the sketch. */
   halted: Diagnostic | null;
+  /** A run-time fault has ended the sketch. After the loop guard, it can go on. */
+  crashed: boolean;
   fault: Fault | null;
   hints: Hint[];
   /** The device cannot keep up with real time. */
@@ -99,6 +101,7 @@ export const STOPPED: Snapshot = {
   variables: [],
   canStepBack: false,
   halted: null,
+  crashed: false,
   fault: null,
   hints: [],
   lagging: false,

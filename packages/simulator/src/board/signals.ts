@@ -1,6 +1,5 @@
 import { type Call, cyclesAt, microsOf } from "@uno/simulator/board/board";
 import { Drive } from "@uno/simulator/electronics/electronics";
-import { CYCLES_PER_MILLISECOND } from "@uno/sketch/machine/native";
 
 /** A signal is a `Drive`, or one of these plus its duty, pitch or pulse width. */
 export const enum Wave {
@@ -42,7 +41,7 @@ export function updatePin(call: Call, pin: number, line: number): boolean {
   else electronics.pulse(pin, signal & AMOUNT, now, line);
   if (!changed) return false;
 
-  if (log && isOutput) log.pinChanged(pin, call.cycles / CYCLES_PER_MILLISECOND, dutyOf(signal));
+  if (log && isOutput) log.pinChanged(pin, Math.round(now) / 1000, dutyOf(signal));
   if (signal >= Wave.Pwm && (chip.handlers[0] || chip.handlers[1])) {
     chip.watchAt = call.cycles;
     call.stopAt(call.cycles);

@@ -28,6 +28,7 @@ export class Executor {
   isHeld = false;
   /** How often the sketch has started over. */
   restarts = 0;
+  lastStop: Stop = "time";
   private breakpoints: readonly number[] = [];
 
   constructor(
@@ -61,6 +62,7 @@ export class Executor {
       let stop: Stop = "time";
       if (this.isHeld) machine.cycles = Math.max(machine.cycles, sliceEnd);
       else stop = machine.run(sliceEnd, statements);
+      this.lastStop = stop;
       this.handleEvents();
       if (board.electronics.fault) return "damage";
       if (stop !== "time" || machine.cycles >= until) return stop;

@@ -67,6 +67,10 @@ export class LiveSimulation implements Simulation {
     return this.sketch.linePins;
   }
 
+  get halted() {
+    return this.executor.machine.halt;
+  }
+
   resume(): void {
     if (this.isRunning || !this.prepareMove()) return;
     this.isRunning = true;

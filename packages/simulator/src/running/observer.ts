@@ -81,6 +81,7 @@ export class Observer {
       variables: share(last.variables, isReadable ? this.variables() : [], 2),
       canStepBack,
       halted: machine.halt,
+      crashed: machine.halt !== null && this.executor.lastStop === "fault",
       fault: electronics.fault,
       hints: share(last.hints, [...electronics.hints(chip.serial.baud !== null), ...chip.hints], 1),
       lagging,

@@ -26,6 +26,7 @@ function unpowered({ errors, warnings, linePins }: Check): Simulation {
     errors,
     warnings,
     linePins,
+    halted: null,
     resume: nothing,
     pause: nothing,
     tick: nothing,

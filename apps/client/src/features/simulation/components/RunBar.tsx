@@ -1,5 +1,105 @@
+import type { Snapshot } from "@uno/simulator/snapshot";
+import { useFocusEffect } from "expo-router";
+import { HourglassMediumIcon } from "phosphor-react-native/src/icons/HourglassMedium";
+import { PauseIcon } from "phosphor-react-native/src/icons/Pause";
+import { PlayIcon } from "phosphor-react-native/src/icons/Play";
+import { SkipBackIcon } from "phosphor-react-native/src/icons/SkipBack";
+import { SkipForwardIcon } from "phosphor-react-native/src/icons/SkipForward";
+import { StopIcon } from "phosphor-react-native/src/icons/Stop";
 import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Button } from "@/components/Button";
+import type { Glyph } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { formatTime } from "@/features/simulation/formatTime";
+import {
+  isFollowingLines,
+  simulationActions,
+  useSimulation,
+  useSnapshot,
+} from "@/features/simulation/stores/simulationStore";
+import { simulationStrings } from "@/features/simulation/strings";
+import { useStrings } from "@/lib/useStrings";
+
+const COMMANDS = {
+  run: { icon: PlayIcon, isPossible: ({ status }) => status !== "running" },
+  pause: { icon: PauseIcon, isPossible: ({ status }) => status === "running" },
+  stop: { icon: StopIcon, isPossible: ({ status }) => status !== "stopped" },
+  stepBack: { icon: SkipBackIcon, isPossible: (it) => it.status === "paused" && it.canStepBack },
+  step: { icon: SkipForwardIcon, isPossible: ({ crashed }) => !crashed },
+} satisfies Record<string, { icon: Glyph; isPossible(snapshot: Snapshot): boolean }>;
+
+function Command({ name }: { name: keyof typeof COMMANDS }): ReactNode {
+  const t = useStrings(simulationStrings);
+  const { icon, isPossible } = COMMANDS[name];
+  const enabled = useSnapshot(isPossible);
+  return (
+    <Button
+      label={t(`${name}.label`)}
+      caption={t(`${name}.caption`)}
+      icon={icon}
+      layout="stacked"
+      look={name === "run" ? "primary" : "quiet"}
+      className={name === "run" ? "grow md:min-w-20" : "grow"}
+      disabled={!enabled}
+      onPress={() => simulationActions[name]()}
+    />
+  );
+}
+
+function SlowMotion(): ReactNode {
+  const t = useStrings(simulationStrings);
+  const isOn = useSimulation(({ slowMotion }) => slowMotion);
+  return (
+    <Button
+      role="switch"
+      aria-checked={isOn}
+      label={t("slow.label")}
+      caption={t("slow.caption")}
+      icon={HourglassMediumIcon}
+      layout="stacked"
+      look={isOn ? "selected" : "quiet"}
+      className="grow"
+      onPress={() => simulationActions.setSlowMotion(!isOn)}
+    />
+  );
+}
+
+/** At full speed it counts whole seconds, so that a sketch in a long delay needs few frames. */
+function BoardTime(): ReactNode {
+  const t = useStrings(simulationStrings);
+  const status = useSnapshot((snapshot) => snapshot.status);
+  const time = useSimulation((state) =>
+    formatTime(state.snapshot.millis, isFollowingLines(state) ? t("decimalPoint") : undefined),
+  );
+  return (
+    <View role="timer" aria-label={t("time", { time })} className="w-14 items-center gap-0.5">
+      <Text variant="label" numberOfLines={1} testID="board-time">
+        {time}
+      </Text>
+      <Text variant="label" tone={status === "running" ? "success" : "muted"}>
+        {t(`status.${status}`)}
+      </Text>
+    </View>
+  );
+}
+
+function whileInView(): () => void {
+  simulationActions.setVisible(true);
+  return () => simulationActions.setVisible(false);
+}
 
 export function RunBar(): ReactNode {
-  return null;
+  useFocusEffect(whileInView);
+  return (
+    <View className="flex-row flex-wrap items-center justify-center md:gap-0.5">
+      <Command name="run" />
+      <Command name="pause" />
+      <Command name="stop" />
+      <Command name="stepBack" />
+      <Command name="step" />
+      <SlowMotion />
+      <BoardTime />
+    </View>
+  );
 }

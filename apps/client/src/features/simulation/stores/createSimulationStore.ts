@@ -225,7 +225,10 @@ export function createSimulationStore({ projects, clock, onRefused }: Options): 
   const actions: SimulationActions = {
     check,
     stop,
-    run: shown(() => poweredBoard()?.resume()),
+    run: shown(() => {
+      if (getState().snapshot.crashed) stop();
+      poweredBoard()?.resume();
+    }),
     step: shown(() => {
       const wasOn = simulation !== null;
       const board = poweredBoard();

@@ -19,3 +19,7 @@ export const useSimulation = <T>(select: (state: SimulationState) => T): T =>
 /** Select the narrowest slice: whatever has not changed keeps its identity. */
 export const useSnapshot = <T>(select: (snapshot: Snapshot) => T): T =>
   useSimulation(({ snapshot }) => select(snapshot));
+
+/** The learner is watching single statements: while paused, or in slow motion. */
+export const isFollowingLines = ({ snapshot: { status }, slowMotion }: SimulationState): boolean =>
+  status === "paused" || (status === "running" && slowMotion);

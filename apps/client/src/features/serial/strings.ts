@@ -1,0 +1,66 @@
+import { defineStrings } from "@uno/content/language";
+
+export const serialStrings = defineStrings("serial", {
+  en: {
+    title: "Serial monitor",
+    empty: "What your sketch prints with Serial.println() shows up here.",
+    clear: "Clear",
+    newest: "Show newest",
+    plot: "Plot",
+    plotEmpty: "Print one number a line to draw a curve.",
+    plotOf: "Curve from {{min}} to {{max}}",
+    baud: {
+      value: "{{baud}} baud",
+      label: "Baud rate: {{baud}} baud",
+      title: "Baud rate",
+      about: "The speed of the cable. Choose the same number as in Serial.begin().",
+      mismatch:
+        "Baud rates do not match: the sketch uses {{sketch}}, the monitor {{baud}}. A real monitor would show gibberish.",
+      use: "Use {{sketch}}",
+    },
+    message: "Text for the board",
+    send: "Send",
+    notRunning: "Press Run first. The board is off.",
+    notListening: "The board is not listening. Its sketch needs Serial.begin().",
+    ending: {
+      title: "Line ending",
+      label: "Line ending: {{ending}}",
+      about: "What is sent after your text.",
+      newline: "New line",
+      none: "Nothing",
+      return: "Return",
+      both: "Return and new line",
+    },
+  },
+  de: {
+    title: "Serieller Monitor",
+    empty: "Hier erscheint, was dein Sketch mit Serial.println() ausgibt.",
+    clear: "Löschen",
+    newest: "Neueste zeigen",
+    plot: "Kurve",
+    plotEmpty: "Gib pro Zeile eine Zahl aus, dann entsteht eine Kurve.",
+    plotOf: "Kurve von {{min}} bis {{max}}",
+    baud: {
+      value: "{{baud}} Baud",
+      label: "Baudrate: {{baud}} Baud",
+      title: "Baudrate",
+      about: "Das Tempo im Kabel. Wähle dieselbe Zahl wie in Serial.begin().",
+      mismatch:
+        "Die Baudraten passen nicht: Der Sketch nutzt {{sketch}}, der Monitor {{baud}}. Ein echter Monitor würde Zeichensalat zeigen.",
+      use: "{{sketch}} wählen",
+    },
+    message: "Text für das Board",
+    send: "Senden",
+    notRunning: "Drücke zuerst Start. Das Board ist aus.",
+    notListening: "Das Board hört nicht zu. Sein Sketch braucht Serial.begin().",
+    ending: {
+      title: "Zeilenende",
+      label: "Zeilenende: {{ending}}",
+      about: "Was nach deinem Text gesendet wird.",
+      newline: "Neue Zeile",
+      none: "Nichts",
+      return: "Rücklauf",
+      both: "Rücklauf und neue Zeile",
+    },
+  },
+});
