@@ -5,7 +5,8 @@ import { freshChip, NEVER } from "@uno/simulator/board/chip-state";
 import { onPinEdge, watchInterruptPins } from "@uno/simulator/core/interrupts";
 import { endTone } from "@uno/simulator/core/pulses";
 import { Drive } from "@uno/simulator/electronics/electronics";
-import { copyPlain, quietUntilOf } from "@uno/simulator/running/awaited";
+import { copyData } from "@uno/simulator/electronics/plain-data";
+import { quietUntilOf } from "@uno/simulator/running/awaited";
 import { sendToBoard } from "@uno/simulator/serial/uart";
 import { encodeUtf8 } from "@uno/simulator/serial/utf8";
 import type { Input } from "@uno/simulator/simulation";
@@ -112,7 +113,7 @@ export class Executor {
     const { chip, eeprom, monitor, electronics } = this.board;
     return {
       machine: this.machine.save(),
-      chip: copyPlain(chip),
+      chip: copyData(chip),
       eeprom: eeprom.slice(),
       monitor: monitor.save(),
       electronics: electronics.save(),
@@ -122,7 +123,7 @@ export class Executor {
   restore(saved: SavedBoard): void {
     const { board } = this;
     board.electronics.restore(saved.electronics);
-    board.chip = copyPlain(saved.chip);
+    board.chip = copyData(saved.chip);
     board.eeprom.set(saved.eeprom);
     board.monitor.restore(saved.monitor);
     this.machine.restore(saved.machine);

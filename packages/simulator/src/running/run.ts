@@ -1,7 +1,7 @@
 import type { Circuit } from "@uno/circuit/model";
 import { Board, blankEeprom } from "@uno/simulator/board/board";
 import type { EventLog } from "@uno/simulator/board/event-log";
-import { createElectronics } from "@uno/simulator/running/awaited";
+import { createElectronics } from "@uno/simulator/electronics/create";
 import { checkSketch } from "@uno/simulator/running/check-sketch";
 import { Executor } from "@uno/simulator/running/executor";
 import { LiveSimulation } from "@uno/simulator/running/live-simulation";

@@ -64,7 +64,10 @@ describe("running in real time", () => {
   it("rests on each statement in slow motion, and takes a delay at its true length", () => {
     const bench = blinking(2000);
     bench.simulation.setSlowMotion(true);
-    const lines = Array.from({ length: 8 }, () => bench.runFor(SLOW_MOTION_MS).snapshot.currentLine);
+    const lines = Array.from(
+      { length: 8 },
+      () => bench.runFor(SLOW_MOTION_MS).snapshot.currentLine,
+    );
     expect([...new Set(lines)]).toEqual([2, 5, 6, 7]);
     expect(lines.filter((line) => line === 6).length).toBeGreaterThanOrEqual(4);
   });
@@ -73,7 +76,11 @@ describe("running in real time", () => {
     const bench = blinking();
     bench.simulation.setBreakpoints([7]);
     for (const millis of [500, 1500]) {
-      expect(bench.runFor(2000).snapshot).toMatchObject({ status: "paused", currentLine: 7, millis });
+      expect(bench.runFor(2000).snapshot).toMatchObject({
+        status: "paused",
+        currentLine: 7,
+        millis,
+      });
     }
   });
 });

@@ -90,7 +90,9 @@ describe("the simulation store", () => {
     const board = open(code, circuit);
     board.run();
     vi.advanceTimersByTime(5000);
-    board.edit({ circuit: { ...circuit, components: circuit.components.map((it) => ({ ...it })) } });
+    board.edit({
+      circuit: { ...circuit, components: circuit.components.map((it) => ({ ...it })) },
+    });
     board.input({ uid: "b", control: "pressed", value: 1 });
     vi.advanceTimersByTime(FRAME_MS);
     expect(board.snapshot().pins["board.D2"].level).toBe("low");
