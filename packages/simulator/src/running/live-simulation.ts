@@ -124,8 +124,11 @@ export class LiveSimulation implements Simulation {
   step(): void {
     this.isRunning = false;
     if (!this.prepareMove() || this.executor.isHeld) return;
-    const { statements, isWaiting } = this.executor.machine;
-    this.passTo(isWaiting ? statements : statements + 1);
+    const { machine } = this.executor;
+    const { statements, cycles } = machine;
+    // In the middle of a statement, such as a delay, the step only finishes it.
+    this.passTo(statements);
+    if (machine.cycles === cycles) this.passTo(statements + 1);
     this.isStepping = true;
   }
 
@@ -249,12 +252,11 @@ export class LiveSimulation implements Simulation {
   }
 
   private startPacing(): void {
-    const { cycles, statements, isWaiting } = this.executor.machine;
+    const { cycles, statements } = this.executor.machine;
     this.isStepping = this.isSlow;
     this.isStirred = true;
-    this.slow = { statements: isWaiting ? statements : statements + 1, restsUntil: 0 };
+    this.slow = { statements, restsUntil: 0 };
     this.pacer.start(cycles);
-    if (this.isSlow && statements === 0) this.slow.statements = 0;
   }
 
   private restInSlowMotion(): void {
