@@ -6,7 +6,6 @@ import { onPinEdge, watchInterruptPins } from "@uno/simulator/core/interrupts";
 import { endTone } from "@uno/simulator/core/pulses";
 import { Drive } from "@uno/simulator/electronics/electronics";
 import { copyData } from "@uno/simulator/electronics/plain-data";
-import { quietUntilOf } from "@uno/simulator/running/awaited";
 import { sendToBoard } from "@uno/simulator/serial/uart";
 import { encodeUtf8 } from "@uno/simulator/serial/utf8";
 import type { Input } from "@uno/simulator/simulation";
@@ -49,8 +48,7 @@ export class Executor {
 
   /** Nothing happens before this time, unless an input comes. */
   get quietUntil(): number {
-    const { cycles } = this.machine;
-    const quietUntil = quietUntilOf(this.machine);
+    const { cycles, quietUntil } = this.machine;
     return Math.max(cycles, Math.min(this.isHeld ? NEVER : quietUntil, this.nextEventAt));
   }
 
@@ -145,6 +143,7 @@ export class Executor {
       if (signal !== Drive.Input) board.electronics.drive(pin, Drive.Input, microsOf(machine), 0);
     });
     this.machine = this.startMachine();
+    board.electronics.forgetPinUse();
     this.restarts++;
   }
 

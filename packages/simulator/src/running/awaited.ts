@@ -1,2 +1,0 @@
-export const quietUntilOf = (machine: { cycles: number; quietUntil?: number }): number =>
-  machine.quietUntil ?? machine.cycles;
