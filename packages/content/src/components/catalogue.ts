@@ -36,7 +36,7 @@ const BY_ID = new Map(COMPONENTS.map((entry) => [entry.id, entry]));
 export const findComponent = (defId: string): ComponentEntry | undefined => BY_ID.get(defId);
 
 export const categoryOf = (entry: ComponentEntry): Category | undefined =>
- CATEGORIES.find(({ entries }) => entries.includes(entry));
+  CATEGORIES.find(({ entries }) => entries.includes(entry));
 
 export const partName = (defId: string, language: Language): string =>
   findComponent(defId)?.name[language] ?? defId;

@@ -1,4 +1,4 @@
-import { categoryOf, COMPONENTS } from "@uno/content/components/catalogue";
+import { COMPONENTS, categoryOf } from "@uno/content/components/catalogue";
 import type { ComponentEntry } from "@uno/content/components/entry";
 import Fuse from "fuse.js";
 
@@ -61,7 +61,8 @@ const nearMisses = new Map<string, SearchRecord[]>();
 
 function spelledNearly(word: string): SearchRecord[] {
   const stem = word.slice(0, FUZZY_LETTERS);
-  const found = nearMisses.get(stem) ?? fuzzy.search(stem).map(({ refIndex }) => WORDS[refIndex].record);
+  const found =
+    nearMisses.get(stem) ?? fuzzy.search(stem).map(({ refIndex }) => WORDS[refIndex].record);
   if (nearMisses.size > REMEMBERED_WORDS) nearMisses.clear();
   nearMisses.set(stem, found);
   return found;
@@ -75,7 +76,12 @@ function byWord(word: string): SearchRecord[] {
 
 /** What every word finds or, failing that, what any finds, the last word first: "red LED". */
 function byWords(query: string): SearchRecord[] {
-  const hits = query.split(/\s+/).map(simplify).filter((word) => word.length > 2).map(byWord).reverse();
+  const hits = query
+    .split(/\s+/)
+    .map(simplify)
+    .filter((word) => word.length > 2)
+    .map(byWord)
+    .reverse();
   const common = hits.flat().filter((record) => hits.every((hit) => hit.includes(record)));
   return common.length > 0 ? common : hits.flat();
 }
