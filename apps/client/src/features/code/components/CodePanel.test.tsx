@@ -1,0 +1,36 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { CodePanel } from "@/features/code/components/CodePanel";
+import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
+
+const code = () => projectStore.getState().project.code;
+
+async function open(text: string, caret: number) {
+  await act(() => projectActions.restore());
+  act(() => projectActions.setCode(text));
+  render(<CodePanel />);
+  const input = screen.getByTestId("code-input");
+  fireEvent(input, "focus");
+  fireEvent(input, "selectionChange", { nativeEvent: { selection: { start: caret, end: caret } } });
+  return input;
+}
+
+beforeEach(() => jest.useFakeTimers());
+
+test("the native field indents, takes symbols from the row, and undoes", async () => {
+  const input = await open("void loop() {", 13);
+  expect(input.props.autoCorrect).toBe(false);
+
+  fireEvent.changeText(input, "void loop() {\n");
+  expect(code()).toBe("void loop() {\n  ");
+  fireEvent.press(screen.getByRole("button", { name: "Type }" }));
+  expect(code()).toBe("void loop() {\n}");
+  fireEvent.press(screen.getByRole("button", { name: "Undo typing" }));
+  expect(code()).toBe("void loop() {\n  ");
+});
+
+test("Check marks the line of a mistake and explains it", async () => {
+  await open("void setup() {\n  delay(1)\n}\nvoid loop() {}", 0);
+  fireEvent.press(screen.getByRole("button", { name: "Check" }));
+  expect(screen.getByTestId("error-line:2")).toBeTruthy();
+  expect(screen.getByText(/Type ; after it/)).toBeTruthy();
+});
