@@ -77,6 +77,11 @@ export class MacroExpander {
       args = this.readArguments(macro, macro.parameters.length, use, input);
     }
     const replacement = this.substitute(macro, use, args);
+    const next = input[input.length - 1];
+    if (replacement.length === 0 && next && "kind" in next && next.text === ";") {
+      // What is left of a switched-off `DEBUG(…);` is not a stray semicolon.
+      input[input.length - 1] = { ...next, expansion: { name: macro.name } };
+    }
     this.active.add(macro);
     input.push(macro);
     for (let index = replacement.length - 1; index >= 0; index--) input.push(replacement[index]);

@@ -7,6 +7,7 @@ const FIRST_ANALOG = 14;
 const ANALOG_COUNT = 6;
 const PIN_COUNT = FIRST_ANALOG + ANALOG_COUNT;
 const PWM_PINS = [3, 5, 6, 9, 10, 11];
+const SPI_OUTPUTS = [10, 11, 13];
 const PWM_MAX = 255;
 /** Libraries take 255 and negative numbers for "no pin". */
 const NO_PIN = 255;
@@ -79,8 +80,24 @@ function checkCall(
   }
 }
 
+/** A library sets up the pins that it is given, and SPI its own. */
+function pinsGivenToLibraries(survey: Survey, values: Values): number[] {
+  const given = survey.all("variable").flatMap((variable) => {
+    const type = survey.facts.declaredType(variable);
+    const isLibraryObject = type?.kind === "record" && type.fromHeader;
+    return isLibraryObject && variable.initialiser?.kind === "arguments"
+      ? variable.initialiser.args
+      : [];
+  });
+  const usesSpi = survey.sketch.headers.some(({ name }) => name === "SPI.h");
+  return [
+    ...given.flatMap((argument) => values.of(argument) ?? []),
+    ...(usesSpi ? SPI_OUTPUTS : []),
+  ];
+}
+
 function checkOutputs(survey: Survey, values: Values, calls: PinCall[]): void {
-  const outputs = new Set<number>();
+  const outputs = new Set(pinsGivenToLibraries(survey, values));
   const inputs = new Set<number>();
   for (const { name, args, pins } of calls) {
     const isInput =

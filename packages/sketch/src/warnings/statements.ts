@@ -97,15 +97,12 @@ function lastBodyOf(statement: Statement): { body: Statement; keyword: string } 
 
 function checkLayout(survey: Survey): void {
   const indents = new Map<number, number>();
-  const emptyMacroLines = new Set<number>();
-  let previous = "";
-  for (const { line, indent, text, startsLine } of survey.sketch.tokens) {
+  const deliberate = new Set<number>();
+  for (const { line, indent, text, startsLine, expansion } of survey.sketch.tokens) {
     if (!indents.has(line)) indents.set(line, indent);
-    // A lone `;` is deliberate, and one after a switched-off macro is not the learner's.
-    if (text === ";" && startsLine && previous !== ";") emptyMacroLines.add(line);
-    previous = text;
+    if (text === ";" && (startsLine || expansion)) deliberate.add(line);
   }
-  const isStray = (body: Statement) => body.kind === "empty" && !emptyMacroLines.has(body.line);
+  const isStray = (body: Statement) => body.kind === "empty" && !deliberate.has(body.line);
   const indentOf = ({ line }: Statement) => indents.get(line) ?? 0;
 
   for (const { whenTrue, whenFalse } of survey.all("if")) {

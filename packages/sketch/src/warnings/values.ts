@@ -85,6 +85,11 @@ export class Values {
     return values?.length === 1 ? values[0] : undefined;
   }
 
+  isTested(expression: Expression): boolean {
+    const variable = this.survey.variableOf(expression);
+    return variable !== undefined && this.testsOf(variable).length > 0;
+  }
+
   /** What the sum or product would be if nothing overflowed. */
   exactly({ operator, left, right }: NodeOf<"binary">): number[] | undefined {
     const operation = ARITHMETIC[operator];

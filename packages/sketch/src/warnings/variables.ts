@@ -117,7 +117,11 @@ function checkIndex(
   const last = parent?.kind === "unary" && parent.operator === "&" ? length : length - 1;
   const indexes = values.of(node.index) ?? [];
   const outside = indexes.filter((index) => index < 0 || index > last);
-  if (outside.length === 0) return;
+  const isGuarded =
+    indexes.length === 1 &&
+    survey.facts.constantOf(node.index) === undefined &&
+    values.isTested(node.index);
+  if (outside.length === 0 || isGuarded) return;
 
   const loop = survey.around(node, isLoop);
   if (outside.length > 1 && loop && leftEarly.has(loop)) return;
