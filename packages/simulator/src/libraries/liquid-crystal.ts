@@ -139,6 +139,12 @@ public:
     _light = on ? ${PORT.backlight} : 0;
     __backpackSend(_address, _light, false);
   }
+  void createChar(uint8_t number, const uint8_t rows[]) { __CharacterLcd::createChar(number, rows); }
+  void createChar(uint8_t number, const char *rowsInFlash) {
+    uint8_t rows[8];
+    memcpy_P(rows, rowsInFlash, sizeof(rows));
+    createChar(number, rows);
+  }
   void backlight() { setBacklight(1); }
   void noBacklight() { setBacklight(0); }
   void blink_on() { blink(); }

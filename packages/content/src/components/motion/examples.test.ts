@@ -19,6 +19,6 @@ testExamples(MOTION_ENTRIES, {
     "continuous-servo.VCC",
   ),
   "dc-motor": shows("dc-motor", 1000, "DC motor: 81 turns a minute clockwise", "board.D9"),
-  l293d: shows("dc-motor", 3000, "DC motor: 100 turns a minute anticlockwise", "bb.a13"),
+  l293d: shows("dc-motor", 3000, "DC motor: 97 turns a minute anticlockwise", "bb.a13"),
   stepper: shows("stepper", 2000, "Stepper motor: 90°", "stepper.VCC"),
 });

@@ -89,6 +89,8 @@ public:
   void setTextSize(uint8_t sizeX, uint8_t sizeY = 0);
   void setTextColor(uint16_t color) { setTextColor(color, color); }
   void setTextColor(uint16_t color, uint16_t bg);
+  // With no other font to include, this can only choose the built-in one.
+  void setFont(const void *font = NULL) {}
   void setTextWrap(bool wraps);
   void cp437(bool correct = true);
   void setRotation(uint8_t quarters);

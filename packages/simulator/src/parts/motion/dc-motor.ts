@@ -2,7 +2,7 @@ import { definePart } from "@uno/simulator/parts/definition";
 import { type Rotor, type RotorView, turning } from "@uno/simulator/parts/motion/rotor";
 import { pinRow } from "@uno/simulator/parts/pins";
 
-const RUNNING_OHM = 40;
+const RUNNING_OHM = 30;
 const RPM_PER_VOLT = 200 / 6;
 /** Below this, friction holds it. */
 const STARTING_VOLTS = 1;
