@@ -71,7 +71,7 @@ describe("search", () => {
     ["Wiederstand", "resistor"],
     ["resister", "resistor"],
     ["bredbord", "breadboard"],
-    ["temprature sensor", "tmp36"],
+    ["ultrasonik sensor", "ultrasonic"],
     ["red led", "led"],
     ["servo motor", "servo"],
   ])("finds %j as %s", (query, defId) => {

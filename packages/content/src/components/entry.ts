@@ -1,11 +1,12 @@
 import type { CircuitPlan } from "@uno/content/circuit-plan";
 import type { Localised } from "@uno/content/language";
+import type { PartView } from "@uno/simulator/snapshot";
 
 /**
  * What the catalogue says about one part. Its pins and model are in the simulator's definition of
  * the same id, and its images are drawn from that definition and from the example.
  */
-export interface ComponentEntry<View = never> {
+export interface ComponentEntry<View = never, Shown = [View] extends [never] ? PartView : View> {
   id: string;
   name: Localised;
   /** Other words that find it: everyday, German and chip names. */
@@ -23,6 +24,8 @@ export interface ComponentEntry<View = never> {
   example: CircuitPlan;
   /** The label of each control and setting by its id, and of each choice as "id.value". */
   controls?: Record<string, Localised>;
+  /** How the catalogue draws a part that looks blank while it is off. */
+  atWork?: Shown;
   /** What the running part shows, for the end of its accessible name: "on", "90°". */
   shows?: (view: View) => Localised | string;
 }

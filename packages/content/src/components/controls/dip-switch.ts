@@ -61,5 +61,6 @@ void loop() {
   controls: Object.fromEntries(
     DIP_WAYS.map((way) => [`switch${way}`, { en: `Switch ${way}`, de: `Schalter ${way}` }]),
   ),
+  atWork: { on: [true, false, true, false] },
   shows: ({ on }) => on.map(Number).join(" "),
 };

@@ -62,5 +62,6 @@ void loop() {
     ledFrom("board.D9", { x: 460, to: "board.GND2" }),
   ),
   controls: { knobValue: { en: "Turn", de: "Drehen" } },
+  atWork: { value: 700, volts: 3.42 },
   shows: ({ value }) => `${value}`,
 };

@@ -51,5 +51,6 @@ void loop() {
 `),
   example: wiredPart("slide-pot", { x: 330, y: 100 }, { OUT: "A0", VCC: "5V", GND: "GND3" }),
   controls: { position: { en: "Slide", de: "Schieben" } },
+  atWork: { value: 700 },
   shows: ({ value }) => `${value}`,
 };

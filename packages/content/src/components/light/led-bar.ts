@@ -70,6 +70,7 @@ void loop() {
       connections: LEDS.slice(1).map((led) => [`led-bar.K${led}`, `led-bar.K${led + 1}`]),
     },
   ),
+  atWork: { lights: [1, 1, 1, 1, 1, 1, 1, 0, 0, 0] },
   shows: ({ lights }) => {
     const lit = lights.filter(isLit).length;
     return { en: `${lit} of 10 on`, de: `${lit} von 10 an` };

@@ -60,6 +60,7 @@ void loop() {
     colour: { en: "Colour", de: "Farbe" },
     ...Object.fromEntries(Object.entries(COLOUR_NAMES).map(([id, name]) => [`colour.${id}`, name])),
   },
+  atWork: { brightness: 1 },
   shows: ({ brightness }) =>
     isLit(brightness) || brightness < GLOWS
       ? onOrOff(isLit(brightness))

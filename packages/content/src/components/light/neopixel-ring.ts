@@ -1,7 +1,8 @@
 import type { ComponentEntry } from "@uno/content/components/entry";
 import { mergePlans, resistorFan, wiredPart } from "@uno/content/components/example-parts";
 import { bilingualSketch } from "@uno/content/sketch-text";
-import type { RingView } from "@uno/simulator/parts/light/neopixel-ring";
+import { colourOfHsv } from "@uno/simulator/libraries/neopixel-colours";
+import { RING_PIXELS, type RingView } from "@uno/simulator/parts/light/neopixel-ring";
 
 export const neopixelRingEntry: ComponentEntry<RingView> = {
   id: "neopixel-ring",
@@ -66,6 +67,11 @@ void loop() {
     wiredPart("neopixel-ring", { x: 370, y: 20 }, { VCC: "5V", GND: "GND3" }),
     resistorFan([["board.D6", "neopixel-ring.DI"]], { x: 330, y: 190 }, 330),
   ),
+  atWork: {
+    pixels: Array.from({ length: RING_PIXELS }, (_, pixel) =>
+      colourOfHsv((pixel * 65536) / RING_PIXELS, 255, 255),
+    ),
+  },
   shows: ({ pixels }) => {
     const lit = pixels.filter((pixel) => pixel > 0).length;
     return { en: `${lit} of 12 on`, de: `${lit} von 12 an` };

@@ -67,5 +67,6 @@ void loop() {
       { x: 360, y: 90 },
     ),
   ),
+  atWork: { lights: [0.6, 0, 1] },
   shows: litColours(["red", "green", "blue"]),
 };

@@ -1,6 +1,6 @@
 import type { ComponentEntry } from "@uno/content/components/entry";
 import { mergePlans, resistorFan, wiredPart } from "@uno/content/components/example-parts";
-import { digitsShown } from "@uno/content/components/light/shown";
+import { digitsShown, lightsOf } from "@uno/content/components/light/shown";
 import { bilingualSketch } from "@uno/content/sketch-text";
 import type { LightsView } from "@uno/simulator/parts/light/led-groups";
 
@@ -78,5 +78,6 @@ void loop() {
       330,
     ),
   ),
+  atWork: lightsOf([0x6d]),
   shows: digitsShown,
 };

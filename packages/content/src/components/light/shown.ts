@@ -21,3 +21,8 @@ export function digitsShown({ lights }: LightsView): Localised | string {
   });
   return segmentText(masks) || onOrOff(false);
 }
+
+/** The view of digits that show these segments, A being the lowest bit. */
+export const lightsOf = (masks: number[]): LightsView => ({
+  lights: masks.flatMap((mask) => SEGMENTS.map((_, segment) => (mask >> segment) & 1)),
+});

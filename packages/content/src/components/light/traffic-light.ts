@@ -64,5 +64,6 @@ void loop() {
     { x: 120, y: -190 },
     { GND: "GND1", R: "D13", Y: "D12", G: "D11" },
   ),
+  atWork: { lights: [0, 0, 1] },
   shows: litColours(["red", "yellow", "green"]),
 };

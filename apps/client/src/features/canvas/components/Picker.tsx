@@ -104,7 +104,7 @@ function Drawer({ viewport }: Props): ReactNode {
           onPress={() => showPicker(false)}
         />
       </View>
-      <PartList onPick={pick} wrap={wrap} />
+      <PartList onPick={pick} wrap={wrap} without="board" />
     </View>
   );
 }

@@ -47,7 +47,12 @@ function slidesOf(entry: ComponentEntry, size: PictureSize): Slide[] {
   slides.push({
     kind: "part",
     picture: (
-      <PartPicture defId={entry.id} width={size.width - INSET} height={size.height - INSET} />
+      <PartPicture
+        defId={entry.id}
+        view={entry.atWork}
+        width={size.width - INSET}
+        height={size.height - INSET}
+      />
     ),
   });
   if (shape && !shape.sockets) {

@@ -3,6 +3,7 @@ import { categoryOf, findComponent } from "@uno/content/components/catalogue";
 import type { ComponentEntry } from "@uno/content/components/entry";
 import { router, useLocalSearchParams } from "expo-router";
 import { CircuitryIcon } from "phosphor-react-native/src/icons/Circuitry";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { Button } from "@/components/Button";
@@ -49,13 +50,27 @@ function WiringNotes({ notes }: { notes: string[] }) {
   );
 }
 
+/** One above the other where the screen is narrow. */
+function SideBySide({ left, right }: { left: ReactNode; right: ReactNode }) {
+  return (
+    <View className="gap-4 lg:flex-row">
+      <View className="gap-4 lg:flex-1">{left}</View>
+      <View className="gap-4 lg:flex-1">{right}</View>
+    </View>
+  );
+}
+
 function PartInfo({ entry }: { entry: ComponentEntry }) {
   const t = useStrings(catalogueStrings);
   const language = useLanguage();
-  const formFactor = useFormFactor();
-  const phone = formFactor === "phone";
-  const [columns, column] =
-    formFactor === "desktop" ? ["flex-row", "flex-1"] : ["flex-col", "flex-none"];
+  const phone = useFormFactor() === "phone";
+  const carousel = <PartCarousel entry={entry} />;
+  const whatItDoes = (
+    <InfoCard title={t("whatItDoes")}>
+      <Text>{entry.info[language]}</Text>
+    </InfoCard>
+  );
+  const wiring = <WiringNotes notes={entry.wiringNotes[language]} />;
   return (
     <Screen
       title={entry.name[language]}
@@ -70,21 +85,22 @@ function PartInfo({ entry }: { entry: ComponentEntry }) {
         style={{ flex: 1 }}
       >
         <View className="gap-4 p-4">
-          <View className={`gap-4 ${columns}`}>
-            <View className={`gap-4 ${column}`}>
-              <PartCarousel entry={entry} />
-              <InfoCard title={t("whatItDoes")}>
-                <Text>{entry.info[language]}</Text>
-              </InfoCard>
-            </View>
-            <View className={`gap-4 ${column}`}>
-              {entry.id === "breadboard" && <JoinedHoles />}
-              <WiringNotes notes={entry.wiringNotes[language]} />
-              <InfoCard title={t("tryIt")}>
-                <Text>{entry.tryIt[language]}</Text>
-              </InfoCard>
-            </View>
-          </View>
+          {entry.id === "breadboard" ? (
+            <>
+              <SideBySide left={carousel} right={<JoinedHoles />} />
+              <SideBySide left={whatItDoes} right={wiring} />
+            </>
+          ) : (
+            <SideBySide
+              left={carousel}
+              right={
+                <>
+                  {whatItDoes}
+                  {wiring}
+                </>
+              }
+            />
+          )}
           <StarterCode entry={entry} />
         </View>
       </KeyboardAwareScrollView>

@@ -31,11 +31,13 @@ interface Props {
   onPick: (defId: string) => void;
   /** Puts something around each tile, such as a drag gesture. */
   wrap?: (defId: string, tile: ReactNode) => ReactNode;
+  /** The defId of a part to leave out. */
+  without?: string;
   tileTestId?: (defId: string) => string;
 }
 
 /** The searchable grid of parts, for the Catalogue and the workbench's picker. It fills its parent. */
-export function PartList({ onPick, wrap = (_, tile) => tile, tileTestId }: Props) {
+export function PartList({ onPick, wrap = (_, tile) => tile, without, tileTestId }: Props) {
   const t = useStrings(catalogueStrings);
   const [width, onLayout] = useWidth();
   const scroller = useRef<ScrollView>(null);
@@ -48,7 +50,10 @@ export function PartList({ onPick, wrap = (_, tile) => tile, tileTestId }: Props
     setFilter({ query, category });
     scroller.current?.scrollTo({ y: 0, animated: false });
   };
-  const found = useMemo(() => category?.entries ?? searchComponents(query), [query, category]);
+  const found = useMemo(
+    () => (category?.entries ?? searchComponents(query)).filter(({ id }) => id !== without),
+    [query, category, without],
+  );
   const shown = useDeferredValue(width > 0 ? found : null) ?? found.slice(0, FIRST_TILES);
 
   return (

@@ -23,7 +23,12 @@ export const PartTile = memo(function PartTile({ entry, width, testID, onPick }:
       className="border-gray-6 bg-gray-1 hover:bg-gray-3 active:bg-gray-5 grow items-center gap-1 rounded-xl border px-1 py-2"
       style={{ width }}
     >
-      <PartPicture defId={entry.id} width={width - 20} height={Math.round(width * 0.56)} />
+      <PartPicture
+        defId={entry.id}
+        view={entry.atWork}
+        width={width - 20}
+        height={Math.round(width * 0.62)}
+      />
       <Text variant="caption" selectable={false} className="max-w-full text-center">
         {name}
       </Text>

@@ -1,18 +1,22 @@
-import type { PartShape, Side } from "@uno/circuit/shape";
+import type { PartShape } from "@uno/circuit/shape";
 import type { ComponentEntry } from "@uno/content/components/entry";
-import { Path } from "react-native-svg";
+import Svg, { G, Path } from "react-native-svg";
+import { type Callout, layOutPins, NAME_SIZE } from "@/features/catalogue/pinLayout";
 import { PartDrawing } from "@/features/parts/components/PartDrawing";
-import { Picture, type PictureSize } from "@/features/parts/components/Picture";
-import { LETTER_WIDTH } from "@/features/parts/kit/Label";
+import type { PictureSize } from "@/features/parts/components/Picture";
+import { Label } from "@/features/parts/kit/Label";
 import { PinLabels } from "@/features/parts/kit/PinLabels";
 import { behindPin, dotsPath } from "@/features/parts/kit/paths";
 import { useTheme } from "@/lib/theme/useTheme";
 import { useLanguage } from "@/lib/useStrings";
 
-const TEXT_SIZE = 8;
-/** From a pin to its name. The board's pins lie 10 units inside its edge. */
-const LEADER = 15;
-const MAX_SCALE = 3;
+const CURVE = 16;
+
+/** It leaves the pin and meets the name head-on. */
+function leaderOf({ pin, name }: Callout): string {
+  const [from, to, end] = [behindPin(pin, -CURVE), behindPin(name, CURVE), behindPin(name, 4)];
+  return `M${pin.x} ${pin.y}C${from.x} ${from.y} ${to.x} ${to.y} ${end.x} ${end.y}`;
+}
 
 /** A part with a line from each pin to its name. */
 export function PinPicture({
@@ -26,33 +30,30 @@ export function PinPicture({
     ...pin,
     label: entry.pinNames?.[pin.id]?.[language] ?? pin.label,
   }));
-  const reach = (side: Side) =>
-    Math.max(
-      0,
-      ...pins
-        .filter(({ exit }) => exit === side)
-        .map(({ label }) => LEADER + label.length * TEXT_SIZE * LETTER_WIDTH),
-    );
-  const bounds = {
-    x: -reach("left"),
-    y: -reach("up"),
-    width: reach("left") + shape.width + reach("right"),
-    height: reach("up") + shape.height + reach("down"),
-  };
-  const leaders = pins.map((pin) => {
-    const end = behindPin(pin, 2 - LEADER);
-    return `M${pin.x} ${pin.y}L${end.x} ${end.y}`;
-  });
+  const { origin, scale, callouts } = layOutPins({ ...shape, pins }, size);
+  const print = { size: NAME_SIZE, colour: gray[12] };
   return (
-    <Picture {...size} bounds={bounds} margin={8} maxScale={MAX_SCALE}>
-      <PartDrawing defId={entry.id} />
+    <Svg {...size} aria-hidden>
+      <G transform={`translate(${origin.x} ${origin.y}) scale(${scale})`}>
+        <PartDrawing defId={entry.id} />
+      </G>
+      <Path d={callouts.map(leaderOf).join("")} stroke={accent[8]} strokeWidth={1.5} fill="none" />
       <Path
-        d={leaders.join("") + dotsPath(pins, 1.8)}
-        stroke={accent[9]}
-        strokeWidth={1}
+        d={dotsPath(
+          callouts.map(({ pin }) => pin),
+          3,
+        )}
         fill={accent[9]}
       />
-      <PinLabels pins={pins} inset={-LEADER} size={TEXT_SIZE} colour={gray[12]} />
-    </Picture>
+      {callouts.map(({ name, level }) =>
+        level ? (
+          <Label key={name.id} {...behindPin(name, -NAME_SIZE / 2)} {...print}>
+            {name.label}
+          </Label>
+        ) : (
+          <PinLabels key={name.id} pins={[name]} inset={-1} {...print} />
+        ),
+      )}
+    </Svg>
   );
 }

@@ -1,5 +1,6 @@
 import type { ComponentEntry } from "@uno/content/components/entry";
 import { Button } from "@/components/Button";
+import { Text } from "@/components/Text";
 import { InfoCard } from "@/features/catalogue/components/InfoCard";
 import { editStarter, useStarterEdits } from "@/features/catalogue/stores/starterEdits";
 import { catalogueStrings } from "@/features/catalogue/strings";
@@ -8,10 +9,14 @@ import { useLanguage, useStrings } from "@/lib/useStrings";
 
 export function StarterCode({ entry }: { entry: ComponentEntry }) {
   const t = useStrings(catalogueStrings);
-  const original = entry.starterCode[useLanguage()];
+  const language = useLanguage();
+  const original = entry.starterCode[language];
   const code = useStarterEdits((edits) => edits[entry.id]) ?? original;
   return (
     <InfoCard title={t("starterCode")}>
+      <Text>
+        <Text variant="strong">{t("tryIt")}</Text> {entry.tryIt[language]}
+      </Text>
       <CodeEditor code={code} onChange={(text) => editStarter(entry.id, text)} maxLines={60} />
       {code !== original && (
         <Button

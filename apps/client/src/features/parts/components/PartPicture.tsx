@@ -2,8 +2,8 @@ import { definitionOf } from "@uno/simulator/parts/registry";
 import { PartDrawing, type PartDrawingProps } from "@/features/parts/components/PartDrawing";
 import { Picture, type PictureSize } from "@/features/parts/components/Picture";
 
-/** A part this many units across fills its picture. */
-const SMALLEST_FULL_SIZE = 64;
+/** Keeps a small part smaller than a big one, and leaves room for its glow. */
+const LEAST_EXTENT = 76;
 
 /** Any part on its own, fitted into a box. */
 export function PartPicture({ width, height, ...part }: PartDrawingProps & PictureSize) {
@@ -14,8 +14,7 @@ export function PartPicture({ width, height, ...part }: PartDrawingProps & Pictu
       width={width}
       height={height}
       bounds={{ x: 0, y: 0, width: shape.width, height: shape.height }}
-      margin={3}
-      maxScale={Math.min(width, height) / SMALLEST_FULL_SIZE}
+      margin={Math.max(3, (LEAST_EXTENT - Math.max(shape.width, shape.height)) / 2)}
     >
       <PartDrawing {...part} />
     </Picture>

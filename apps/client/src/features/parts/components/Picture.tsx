@@ -11,23 +11,13 @@ interface PictureProps extends PictureSize {
   /** What must be in view, in canvas units. */
   bounds: Rect;
   margin: number;
-  /** Keeps a small part from growing as large as a big one. */
-  maxScale?: number;
   children: ReactNode;
 }
 
 /** Centres a piece of the canvas in a box, as large as fits. */
-export function Picture({
-  width,
-  height,
-  bounds,
-  margin,
-  maxScale = Infinity,
-  children,
-}: PictureProps) {
+export function Picture({ width, height, bounds, margin, children }: PictureProps) {
   if (width <= 0 || height <= 0) return null;
   const scale = Math.min(
-    maxScale,
     width / (bounds.width + 2 * margin),
     height / (bounds.height + 2 * margin),
   );

@@ -21,7 +21,7 @@ interface DomeProps {
 function Dome({ unlit, colour, brightness }: DomeProps) {
   return (
     <>
-      <Glow x={20} y={15} radius={33} colour={colour} brightness={brightness} />
+      <Glow x={20} y={15} radius={26} colour={colour} brightness={brightness} />
       <Path d={DOME} fill={unlit} stroke={MATERIAL.metalDark} strokeWidth={0.6} />
       <Path d="M14 26v-9h2l1 9zM26 26V15h-8l4 5v6z" fill="#000" opacity={0.2} />
       {brightness > 0 && (
