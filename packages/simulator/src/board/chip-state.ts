@@ -11,8 +11,9 @@ const STARTUP_CYCLES = 1200;
 export interface SerialState {
   /** Null before Serial.begin. */
   baud: number | null;
-  /** Cycles for one byte on the wire. */
+  /** Cycles from one byte to the next, coming in and going out. */
   frame: number;
+  sendFrame: number;
   /** When the last byte written will have left. */
   sentAt: number;
   /** Bytes that the sketch can read. */
@@ -82,6 +83,7 @@ export const freshChip = (now: number): ChipState => ({
   serial: {
     baud: null,
     frame: 1,
+    sendFrame: 1,
     sentAt: -NEVER,
     received: [],
     incoming: [],

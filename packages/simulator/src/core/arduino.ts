@@ -6,7 +6,7 @@ import { STREAM } from "@uno/simulator/core/stream";
 import { TIME } from "@uno/simulator/core/time";
 import type { Library } from "@uno/simulator/libraries/library";
 
-const SECTIONS = [PINS, TIME, PULSES, INTERRUPTS, STREAM, SERIAL];
+const SECTIONS = [PINS, INTERRUPTS, TIME, PULSES, STREAM, SERIAL];
 
 const IDENTITY = `
 #define Arduino_h
@@ -15,6 +15,8 @@ const IDENTITY = `
 #define ARDUINO_ARCH_AVR 1
 #define __AVR__ 1
 #define __AVR_ATmega328P__ 1
+#define SERIAL 0x0
+#define DISPLAY 0x1
 #define RAMEND 0x8FF
 #define E2END 0x3FF
 `;

@@ -16,6 +16,10 @@ const SOURCES = 2;
 /** A LOW level calls its handler again and again, about this often. */
 const REPEAT_CYCLES = 160;
 
+/** A loop may be waiting for what a handler does, and then it is not stuck. */
+export const awaitsInterrupt = (call: Call): boolean =>
+  call.interruptsEnabled && call.host.chip.handlers.some((handler) => handler !== 0);
+
 export function onPinEdge(call: Call, pin: number, level: 0 | 1): void {
   const source = pin - FIRST_PIN;
   if (source < 0 || source >= SOURCES) return;

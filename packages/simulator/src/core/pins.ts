@@ -24,11 +24,11 @@ const SERVO_TIMER_PINS = [9, 10];
 
 const enum Cost {
   PinMode = 62,
-  Write = 64,
+  Write = 68,
   Read = 58,
   /** What reading or writing costs more on a pin with a timer. */
   EndPwm = 14,
-  StartPwm = 50,
+  StartPwm = 36,
   AnalogRead = 1692,
 }
 
@@ -131,8 +131,9 @@ function analogRead(call: Call, channel: number): number {
   const volts = electronics.readVolts(pin, microsOf(call));
   observePin(call, pin);
   if (chip.analogReference === Reference.Internal) return analogValue(volts, INTERNAL_VOLTS);
-  if (chip.analogReference !== Reference.External) return analogValue(volts, SUPPLY_VOLTS);
-  const reference = electronics.voltsAt(AREF) ?? 0;
+  const isExternal = chip.analogReference === Reference.External;
+  // With nothing on AREF, its capacitor still holds the supply.
+  const reference = (isExternal ? electronics.voltsAt(AREF) : null) ?? SUPPLY_VOLTS;
   return reference > 0 ? analogValue(volts, reference) : ANALOG_MAX;
 }
 

@@ -10,9 +10,9 @@ const LSB_FIRST = 0;
 const TONE_TIMER_PINS = [3, 11];
 
 const enum Cost {
-  Tone = 1400,
+  Tone = 1700,
   PulseIn = 90,
-  ShiftedBit = 26,
+  ShiftedBit = 21,
 }
 
 /** There is one timer for tones: while a pin has it, tones for other pins are ignored. */

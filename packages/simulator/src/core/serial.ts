@@ -14,6 +14,8 @@ const enum Cost {
   Look = 30,
   /** With its share of the interrupt that sends it. */
   Byte = 110,
+  /** Until that interrupt has put the next byte on the wire. */
+  Reload = 67,
 }
 
 /** The bytes that the sketch can read now. */
@@ -33,9 +35,9 @@ function look(call: Call): number[] {
 /** Accounts for bytes that the monitor has been handed, and waits until they all fit the buffer. */
 function transmit(call: Call, count: number): number {
   const { serial } = call.host.chip;
-  serial.sentAt = Math.max(serial.sentAt, call.cycles) + count * serial.frame;
+  serial.sentAt = Math.max(serial.sentAt, call.cycles) + count * serial.sendFrame;
   call.cycles += count * Cost.Byte;
-  const fitsAt = serial.sentAt - SEND_CAPACITY * serial.frame;
+  const fitsAt = serial.sentAt - SEND_CAPACITY * serial.sendFrame;
   if (fitsAt > call.cycles) call.sleepUntil(fitsAt);
   return count;
 }
@@ -90,6 +92,7 @@ bool __serialWaiting();
       if (serial.baud === baud) return;
       serial.baud = baud;
       serial.frame = frameCycles(Math.max(1, baud));
+      serial.sendFrame = serial.frame + Cost.Reload;
     },
     "HardwareSerial::end"(call) {
       const { serial } = call.host.chip;

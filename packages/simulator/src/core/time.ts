@@ -11,9 +11,10 @@ const TICK_CYCLES = STEP_CYCLES * 256;
 export const TICK_OVERHEAD = 1.006;
 
 const enum Cost {
-  Millis = 18,
+  Millis = 8,
   Micros = 46,
   Delay = 110,
+  DelayPass = 110,
 }
 
 function ticksAt(call: Call, cycles: number): number {
@@ -41,6 +42,10 @@ unsigned long micros();
 void delay(unsigned long ms);
 void delayMicroseconds(unsigned int us);
 void yield();
+void exit(int code) {
+  for (int source = 0; source < 2; source++) detachInterrupt(source);
+  while (true) yield();
+}
 `,
   natives: {
     millis(call) {
@@ -58,7 +63,10 @@ void yield();
       return Math.floor((call.cycles - call.host.chip.timerStart) / STEP_CYCLES) * 4;
     },
     delay(call, millis) {
-      call.sleepUntil(call.cycles + Cost.Delay + millis * CYCLES_PER_MILLISECOND);
+      let cycles = millis * CYCLES_PER_MILLISECOND;
+      // With interrupts off, time seems to jump back at the second tick, and the delay rushes through.
+      if (!call.interruptsEnabled) cycles = Math.min(cycles, TICK_CYCLES + millis * Cost.DelayPass);
+      call.sleepUntil(call.cycles + Cost.Delay + cycles);
     },
     delayMicroseconds(call, micros) {
       // The core counts loops of four cycles in 16 bits, so more than 16383 wraps around.

@@ -19,15 +19,30 @@ function finishAt(call: Call, doneAt: number): void {
 
 const cellAt = (address: number): number => address & (EEPROM_BYTES - 1);
 
+function get(call: Call, address: number, object: number): void {
+  let doneAt = call.cycles;
+  for (let i = 0; i < object >>> 16; i++) {
+    doneAt = access(call, doneAt, false);
+    call.memory.writeByte((object & 0xffff) + i, call.host.eeprom[cellAt(address + i)]);
+  }
+  finishAt(call, doneAt);
+}
+
 const operators = ["+", "-", "*", "/", "%", "^", "&", "|", "<<", ">>"].map(
   (sign) =>
     `EERef &operator${sign}=(uint8_t by) { return *this = __eepromRead(index) ${sign} by; }`,
+);
+
+/** For a number, `get` also gives it back. */
+const numberGetters = ["uint8_t", "int", "unsigned int", "long", "unsigned long", "float"].map(
+  (type) => `${type} &get(int address, ${type} &value) { __eepromGet(address, value); return value; }`,
 );
 
 export const eeprom: Library = {
   headers: {
     "EEPROM.h": `
 uint8_t __eepromRead(int address);
+void __eepromGet(int address, __object value);
 void __eepromWrite(int address, uint8_t value);
 
 struct EERef {
@@ -56,6 +71,7 @@ struct EEPROMClass {
   int begin() { return 0; }
   int end() { return length(); }
   uint16_t length() { return ${EEPROM_BYTES}; }
+  ${numberGetters.join("\n  ")}
   void get(int address, __object value);
   void put(int address, __object value);
 };
@@ -72,14 +88,8 @@ EEPROMClass EEPROM;
       finishAt(call, access(call, call.cycles, true));
       call.host.eeprom[cellAt(address)] = value;
     },
-    "EEPROMClass::get"(call, _self, address, object) {
-      let doneAt = call.cycles;
-      for (let i = 0; i < object >>> 16; i++) {
-        doneAt = access(call, doneAt, false);
-        call.memory.writeByte((object & 0xffff) + i, call.host.eeprom[cellAt(address + i)]);
-      }
-      finishAt(call, doneAt);
-    },
+    __eepromGet: get,
+    "EEPROMClass::get": (call, _self, address, object) => get(call, address, object),
     "EEPROMClass::put"(call, _self, address, object) {
       const { eeprom: cells } = call.host;
       let doneAt = call.cycles;

@@ -2,7 +2,7 @@ import { BOARD_UID, type Circuit, pinRef } from "@uno/circuit/model";
 import { HIGH_VOLTS, SUPPLY_VOLTS } from "@uno/circuit/uno";
 import { type Board, cyclesAt, type LinePinCalls, microsOf } from "@uno/simulator/board/board";
 import { freshChip, NEVER } from "@uno/simulator/board/chip-state";
-import { onPinEdge, watchInterruptPins } from "@uno/simulator/core/interrupts";
+import { awaitsInterrupt, onPinEdge, watchInterruptPins } from "@uno/simulator/core/interrupts";
 import { endTone } from "@uno/simulator/core/pulses";
 import { Drive } from "@uno/simulator/electronics/electronics";
 import { copyData } from "@uno/simulator/electronics/plain-data";
@@ -61,6 +61,10 @@ export class Executor {
       let stop: Stop = "time";
       if (this.isHeld) machine.cycles = Math.max(machine.cycles, sliceEnd);
       else stop = machine.run(sliceEnd, statements);
+      if (stop === "stuck" && awaitsInterrupt(machine)) {
+        machine.resetGuard();
+        stop = "time";
+      }
       this.lastStop = stop;
       this.handleEvents();
       if (board.electronics.fault) return "damage";

@@ -15,8 +15,8 @@ export function frameCycles(baud: number): number {
 }
 
 /** How many of the bytes written have not yet left the board. */
-export function bytesUnderWay({ sentAt, frame }: SerialState, now: number): number {
-  return sentAt > now ? Math.ceil((sentAt - now) / frame) : 0;
+export function bytesUnderWay({ sentAt, sendFrame }: SerialState, now: number): number {
+  return sentAt > now ? Math.ceil((sentAt - now) / sendFrame) : 0;
 }
 
 /** Takes in the bytes that have arrived by now. What does not fit is lost, as on the board. */
