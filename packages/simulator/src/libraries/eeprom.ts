@@ -35,7 +35,8 @@ const operators = ["+", "-", "*", "/", "%", "^", "&", "|", "<<", ">>"].map(
 
 /** For a number, `get` also gives it back. */
 const numberGetters = ["uint8_t", "int", "unsigned int", "long", "unsigned long", "float"].map(
-  (type) => `${type} &get(int address, ${type} &value) { __eepromGet(address, value); return value; }`,
+  (type) =>
+    `${type} &get(int address, ${type} &value) { __eepromGet(address, value); return value; }`,
 );
 
 export const eeprom: Library = {

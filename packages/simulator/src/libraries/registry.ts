@@ -1,7 +1,7 @@
 import { arduino } from "@uno/simulator/core/arduino";
 import { adafruitSsd1306 } from "@uno/simulator/libraries/adafruit-ssd1306";
-import { dhtLibrary } from "@uno/simulator/libraries/dht";
 import { avrUtil } from "@uno/simulator/libraries/avr-util";
+import { dhtLibrary } from "@uno/simulator/libraries/dht";
 import { eeprom } from "@uno/simulator/libraries/eeprom";
 import { adafruitGfx } from "@uno/simulator/libraries/gfx/adafruit-gfx";
 import { irRemote } from "@uno/simulator/libraries/ir-remote";
