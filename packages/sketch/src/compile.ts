@@ -2,12 +2,14 @@ import { checkSketch, factsOf, findFunction } from "@uno/sketch/checker/check-sk
 import type { Unit } from "@uno/sketch/checker/context";
 import { generate, type Roots } from "@uno/sketch/codegen/generate";
 import type { Diagnostic } from "@uno/sketch/diagnostic";
+import { Machine } from "@uno/sketch/machine/machine";
 import type { Program } from "@uno/sketch/machine/program";
 import type { Environment } from "@uno/sketch/runtime/environment";
 import type { FunctionSymbol } from "@uno/sketch/semantics/symbols";
 import type { TypedExpression } from "@uno/sketch/semantics/typed-tree";
 import { LIMITS } from "@uno/sketch/syntax/mistake";
 import { parseSketch } from "@uno/sketch/syntax/parse-sketch";
+import { WARM_UP_SKETCH } from "@uno/sketch/warm-up";
 import { findWarnings } from "@uno/sketch/warnings/find-warnings";
 
 /** A call of a header's function whose first parameter is named `pin`. */
@@ -33,7 +35,18 @@ const refuse = <Host>(errors: Diagnostic[]): Compiled<Host> => ({
   program: null,
 });
 
+const WARM_UP_CYCLES = 400_000;
+let isWarm = false;
+
+function warmUp<Host>(environment: Environment<Host>): void {
+  isWarm = true;
+  const { program } = translate(WARM_UP_SKETCH, environment);
+  // It calls no native of the host.
+  if (program) new Machine(program, undefined as Host).run(WARM_UP_CYCLES);
+}
+
 export function compile<Host>(code: string, environment: Environment<Host>): Compiled<Host> {
+  if (!isWarm) warmUp(environment);
   try {
     return translate(code, environment);
   } catch (error) {

@@ -20,7 +20,7 @@ import {
   bestCandidate,
   type Candidate,
   callFunction,
-  isPermissive,
+  needsCall,
 } from "@uno/sketch/checker/overloads";
 import { type Argument, isNull, isScopedEnum } from "@uno/sketch/checker/ranking";
 import { foldArithmetic } from "@uno/sketch/semantics/arithmetic";
@@ -48,6 +48,11 @@ const isClass = (value: Argument): boolean => value.kind !== "list" && value.typ
 
 const isEnum = (value: Argument): boolean =>
   value.kind !== "list" && value.type.kind === "integer" && value.type.enumeration !== undefined;
+
+/** Whether a built-in operator can take it, if need be through an `operator int()` or the like. */
+const isOperand = (value: Argument): boolean =>
+  value.kind !== "list" &&
+  (value.type.kind !== "record" || value.type.conversions.some(({ isExplicit }) => !isExplicit));
 
 const overloadsOf = (entity: Entity | undefined) =>
   entity?.kind === "functions" ? entity.overloads : [];
@@ -77,7 +82,8 @@ export function callOperator(
     ...free.map((symbol) => ({ symbol, object: null, args: operands })),
   ];
   const best = bestCandidate(c, candidates);
-  if (!best || (!hasClass && isPermissive(best))) return null;
+  const mayBeBuiltIn = !"=[]()".includes(operator) && operands.every(isOperand);
+  if (!best || (mayBeBuiltIn && needsCall(best))) return null;
   return callFunction(c, best.symbol, best.object, best.args);
 }
 

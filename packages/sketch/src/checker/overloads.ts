@@ -61,8 +61,9 @@ function scoreOf({ symbol, object, args }: Candidate): number {
   return worst * 1000 + total;
 }
 
-export const isPermissive = (candidate: Candidate): boolean =>
-  scoreOf(candidate) >= Rank.permissive * 1000;
+/** Whether an argument only fits through a constructor, a conversion method or -fpermissive. */
+export const needsCall = (candidate: Candidate): boolean =>
+  scoreOf(candidate) >= Rank.userDefined * 1000;
 
 export function bestCandidate(c: Context, candidates: Candidate[]): Candidate | null {
   let best: Candidate | null = null;

@@ -36,7 +36,7 @@ export class Frame {
   resultAddress = 0;
 
   constructor(
-    readonly linker: Linker<unknown>,
+    readonly linker: Linker,
     readonly linked: LinkedFunction,
   ) {
     this.asm = linker.asm;

@@ -20,8 +20,9 @@ import {
   STACK_POINTER,
   ZERO,
 } from "@uno/sketch/machine/layout";
+import type { NativeEntry } from "@uno/sketch/machine/native-entries";
 import { Op } from "@uno/sketch/machine/opcodes";
-import type { NativeBinding, Program } from "@uno/sketch/machine/program";
+import type { Program } from "@uno/sketch/machine/program";
 import {
   type FunctionSymbol,
   newFunction,
@@ -51,11 +52,7 @@ const START_CYCLES = 200;
 const PROCEDURE = { kind: "function", returns: plain(VOID), variadic: false } as const;
 
 /** Writes a function's code after its header words, which are filled in when all is known. */
-function writeFunction(
-  linker: Linker<unknown>,
-  linked: LinkedFunction,
-  write: (f: Frame) => void,
-): void {
+function writeFunction(linker: Linker, linked: LinkedFunction, write: (f: Frame) => void): void {
   const { asm } = linker;
   const f = new Frame(linker, linked);
   const { line } = linked.symbol;
@@ -118,7 +115,7 @@ function receive(f: Frame, parameter: Variable, register: number): Location {
 }
 
 /** Writes every function that is needed, and one for each global whose value must be computed. */
-function writeFunctions(linker: Linker<unknown>, { globals, loop }: Roots): LinkedFunction[] {
+function writeFunctions(linker: Linker, { globals, loop }: Roots): LinkedFunction[] {
   const initialisers = new Map<Variable, LinkedFunction>();
   const written = new Set<LinkedFunction>();
   while (written.size < linker.functions.size || linker.computed.size > 0) {
@@ -145,7 +142,7 @@ const procedure = (line: number): FunctionSymbol => ({
   line,
 });
 
-function writeMain(linker: Linker<unknown>, roots: Roots, initialisers: LinkedFunction[]): number {
+function writeMain(linker: Linker, roots: Roots, initialisers: LinkedFunction[]): number {
   const { asm } = linker;
   const f = new Frame(linker, linker.function(procedure(HEADER_LINE)));
   const start = asm.here;
@@ -171,7 +168,7 @@ function writeMain(linker: Linker<unknown>, roots: Roots, initialisers: LinkedFu
 }
 
 /** gcc writes a function that is called from one place only into its caller. */
-function settleCallCosts(linker: Linker<unknown>): void {
+function settleCallCosts(linker: Linker): void {
   for (const { callers, pointer, overhead, savingCycles } of linker.functions.values()) {
     for (const [instruction, cycles] of overhead) {
       if (callers === 1 && pointer === 0) instruction.cycles -= cycles;
@@ -180,7 +177,7 @@ function settleCallCosts(linker: Linker<unknown>): void {
   }
 }
 
-function memoryErrors({ data, statics }: Linker<unknown>): Diagnostic[] {
+function memoryErrors({ data, statics }: Linker): Diagnostic[] {
   const blame = (inFlash: boolean, bytes: number, room: number): Diagnostic[] => {
     if (bytes <= room) return [];
     const [largest] = [...statics.keys()]
@@ -201,9 +198,9 @@ const isComputed = (value: Variable["initial"]): boolean =>
 
 export function generate<Host>(
   roots: Roots,
-  bind: (symbol: FunctionSymbol) => NativeBinding<Host> | null,
+  bind: (symbol: FunctionSymbol) => NativeEntry<Host> | null,
 ): Program<Host> | Diagnostic[] {
-  const linker = new Linker(bind) as Linker<unknown>;
+  const linker = new Linker(bind);
   const { asm, data } = linker;
   const { setup, loop, serialEvent, globals } = roots;
   for (const symbol of [setup, loop, serialEvent?.handler, serialEvent?.isDue]) {
@@ -236,8 +233,16 @@ export function generate<Host>(
   registers[HEAP_END] = data.ramEnd;
   registers[RANDOM_SEED] = 1;
   registers[RAND_SEED] = 1;
+  const { code, cyclesAhead, statementsAhead, boundaries, lines } = asm.finish((word) =>
+    linker.placeRegister(word),
+  );
+  // Spelt out, because a spread would give programs differing shapes and slow the hot loop down.
   return {
-    ...asm.finish((word) => linker.placeRegister(word)),
+    code,
+    cyclesAhead,
+    statementsAhead,
+    boundaries,
+    lines,
     start,
     handlerStart,
     registers,
@@ -248,7 +253,7 @@ export function generate<Host>(
     flash: Uint8Array.from(data.flash),
     entries: [0, ...linker.pointed.map(({ entry }) => entry.at)],
     methods: linker.methods,
-    natives: linker.natives,
+    natives: linker.natives as NativeEntry<Host>[],
     loops: linker.loops,
     variables: linker.variables,
     arrayNames: linker.arrayNames,

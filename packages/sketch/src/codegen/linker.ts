@@ -2,7 +2,7 @@ import { Assembler, type Instruction, type Label, newLabel } from "@uno/sketch/c
 import { constantBits, StaticData } from "@uno/sketch/codegen/static-data";
 import type { Diagnostic } from "@uno/sketch/diagnostic";
 import { FIXED_REGISTERS, ZERO } from "@uno/sketch/machine/layout";
-import type { LoopInfo, NativeBinding, VariableInfo } from "@uno/sketch/machine/program";
+import type { LoopInfo, VariableInfo } from "@uno/sketch/machine/program";
 import type { FunctionSymbol, Variable } from "@uno/sketch/semantics/symbols";
 import type { TypedExpression } from "@uno/sketch/semantics/typed-tree";
 import {
@@ -53,7 +53,7 @@ export const isGlobalRegister = (register: number): boolean =>
  * Gives a place to each thing that the code refers to, when it first does. So only what the sketch
  * can reach takes up memory, as with the real linker.
  */
-export class Linker<Host> {
+export class Linker {
   readonly asm = new Assembler();
   readonly data = new StaticData();
   readonly errors: Diagnostic[] = [];
@@ -61,7 +61,8 @@ export class Linker<Host> {
   readonly functions = new Map<FunctionSymbol, LinkedFunction>();
   readonly pointed: LinkedFunction[] = [];
   readonly methods: number[] = [0];
-  readonly natives: NativeBinding<Host>[] = [];
+  /** What `bind` gave, by number. */
+  readonly natives: object[] = [];
   readonly loops: LoopInfo[] = [];
   readonly variables: VariableInfo[] = [];
   readonly arrayNames = new Map<number, string>();
@@ -77,7 +78,7 @@ export class Linker<Host> {
   private readonly constantRegisters = new Map<number, number>([[0, ZERO]]);
   private readonly tables = new Map<RecordType, number>();
 
-  constructor(private readonly bind: (symbol: FunctionSymbol) => NativeBinding<Host> | null) {}
+  constructor(private readonly bind: (symbol: FunctionSymbol) => object | null) {}
 
   constant(bits: number): number {
     let register = this.constantRegisters.get(bits);

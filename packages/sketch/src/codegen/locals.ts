@@ -16,7 +16,7 @@ const TYPICAL_ARRAY_BYTES = 16;
 
 /** Lists a variable for the learner to watch. An open scope is closed by its block. */
 export function showVariable(
-  linker: Linker<unknown>,
+  linker: Linker,
   variable: Variable,
   location: Location,
   scope: CodeRange | null,

@@ -1,7 +1,7 @@
 import type { Message } from "@uno/sketch/diagnostic";
 import { IdleSkipper } from "@uno/sketch/machine/idle-skipper";
 import type { NativeCall } from "@uno/sketch/machine/native";
-import { type NativeBinding, Passing, type Program } from "@uno/sketch/machine/program";
+import type { Program } from "@uno/sketch/machine/program";
 import { Fault } from "@uno/sketch/machine/run-faults";
 import { SketchMemory } from "@uno/sketch/machine/sketch-memory";
 
@@ -30,6 +30,7 @@ export interface QueuedHandler {
 
 /** The machine's state, and its side of a native call. */
 export class Core<Host> implements NativeCall<Host> {
+  readonly code: Int32Array;
   readonly registers: Int32Array;
   readonly floats: Float32Array;
   readonly ram: Uint8Array;
@@ -41,32 +42,36 @@ export class Core<Host> implements NativeCall<Host> {
   readonly loopStarts: Float64Array;
   pc: number;
   top = 0;
-  cycles = 0;
+  cycles = Number.NaN;
   /** How many of the sketch's own statements have begun. */
-  statements = 0;
-  startedAt = 0;
-  progress = 0;
+  statements = Number.NaN;
+  startedAt = Number.NaN;
+  progress = Number.NaN;
   interruptsEnabled = true;
   /** Where the current run ends. */
-  statementLimit = 0;
-  protected until = 0;
+  statementLimit = Number.POSITIVE_INFINITY;
+  protected until = Number.NaN;
   /** The hot loop goes on while it cannot pass these. */
-  lastCycle = 0;
-  lastStatement = 0;
-  protected guardAt = GUARD_STATEMENTS;
+  lastCycle = Number.NaN;
+  lastStatement = Number.NaN;
+  protected guardAt = Number.NaN;
   protected wait = Wait.None;
-  protected wakeAt = 0;
+  protected wakeAt = Number.NaN;
   /** The native call that runs or waits, or -1. */
   protected callPc = -1;
+  protected isRetrying = false;
   protected queue: QueuedHandler[] = [];
   protected readonly idle: IdleSkipper<Host>;
   private conduct = Conduct.HasEffect;
-  private readonly args: number[] = [];
 
   constructor(
     readonly program: Program<Host>,
     readonly host: Host,
   ) {
+    // Each count and time starts as NaN, so that an engine lays it out as a float from the start.
+    this.cycles = this.statements = this.startedAt = this.progress = this.wakeAt = 0;
+    this.guardAt = GUARD_STATEMENTS;
+    this.code = program.code;
     this.registers = program.registers.slice();
     this.floats = new Float32Array(this.registers.buffer);
     this.ram = program.ram.slice();
@@ -133,35 +138,26 @@ export class Core<Host> implements NativeCall<Host> {
     throw new Fault(message);
   }
 
-  /** Makes the call at `pc`. False where the hot loop cannot simply go on. */
-  callNative(pc: number): boolean {
-    this.startedAt = this.cycles;
-    this.progress = 0;
-    return this.tryNative(pc);
+  beginCall(pc: number): this {
+    this.callPc = pc;
+    this.conduct = Conduct.HasEffect;
+    if (!this.isRetrying) {
+      this.startedAt = this.cycles;
+      this.progress = 0;
+    }
+    return this;
   }
 
-  protected tryNative(pc: number): boolean {
-    const { code, natives } = this.program;
-    const native = natives[code[pc + 2]];
-    this.callPc = pc;
-    this.conduct = native.isPure ? Conduct.Unchanged : Conduct.HasEffect;
-    const result = this.invoke(native, pc) as number;
-    if (native.returnsFloat) this.floats[code[pc + 1]] = result;
-    else this.registers[code[pc + 1]] = result;
-    this.cycles = Math.ceil(this.cycles);
-
-    if (this.wait !== Wait.None) {
-      this.idle.validUntil = 0;
-      if (this.wait === Wait.Retry || this.wakeAt > this.lastCycle || this.isHandlerDue()) {
-        return false;
-      }
-      this.wait = Wait.None;
-      if (this.wakeAt > this.cycles) this.cycles = this.wakeAt;
-    }
+  /** False where the hot loop cannot simply go on. */
+  endCall(isPure: boolean): boolean {
+    const { conduct, idle } = this;
+    const cycles = Math.ceil(this.cycles);
+    this.cycles = cycles;
+    if (this.wait !== Wait.None) return this.beginWait();
     this.callPc = -1;
-    if (this.conduct === Conduct.HasEffect) this.idle.validUntil = 0;
-    if (this.cycles > this.lastCycle || this.isHandlerDue()) return false;
-    if ((this.conduct as Conduct) === Conduct.Observed) this.idle.poll();
+    if (conduct === Conduct.HasEffect && !isPure) idle.validUntil = 0;
+    if (cycles > this.lastCycle || (this.queue.length > 0 && this.isHandlerDue())) return false;
+    if (conduct === Conduct.Observed) idle.poll();
     return true;
   }
 
@@ -169,25 +165,14 @@ export class Core<Host> implements NativeCall<Host> {
     return this.queue.length > 0 && this.interruptsEnabled;
   }
 
-  private invoke({ run, parameters }: NativeBinding<Host>, pc: number): unknown {
-    const { registers: r, args } = this;
-    const { code } = this.program;
-    const count = code[pc + 3];
-    if (parameters === null) {
-      if (count === 0) return run(this);
-      if (count === 1) return run(this, r[code[pc + 4]]);
-      if (count === 2) return run(this, r[code[pc + 4]], r[code[pc + 5]]);
-      if (count === 3) return run(this, r[code[pc + 4]], r[code[pc + 5]], r[code[pc + 6]]);
-    }
-    for (let i = 0; i < count; i++) {
-      const register = code[pc + 4 + i];
-      const passing = parameters === null ? Passing.Integer : parameters[i];
-      if (passing === Passing.Float) args[i] = this.floats[register];
-      else args[i] = passing === Passing.Integer ? r[register] : r[register] >>> 0;
-    }
-    if (count === 1) return run(this, args[0]);
-    if (count === 2) return run(this, args[0], args[1]);
-    if (count === 3) return run(this, args[0], args[1], args[2]);
-    return run(this, ...args.slice(0, count));
+  /** A sleep that ends within this run passes at once. */
+  private beginWait(): boolean {
+    this.idle.validUntil = 0;
+    const wakeAt = Math.max(this.wakeAt, this.cycles);
+    if (this.wait === Wait.Retry || wakeAt > this.lastCycle || this.isHandlerDue()) return false;
+    this.wait = Wait.None;
+    this.callPc = -1;
+    this.cycles = wakeAt;
+    return true;
   }
 }

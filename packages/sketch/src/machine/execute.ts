@@ -19,7 +19,7 @@ export enum Exit {
  */
 export function execute<Host>(core: Core<Host>, code: Int32Array): Exit {
   const { program, registers: r, floats: f, ram, arrayEnds, stack } = core;
-  const { cyclesAhead, statementsAhead } = program;
+  const { cyclesAhead, statementsAhead, natives } = program;
   const stackPointer = STACK_POINTER;
   const heapEnd = HEAP_END;
   let { pc, top } = core;
@@ -440,7 +440,7 @@ export function execute<Host>(core: Core<Host>, code: Int32Array): Exit {
           core.top = top;
           core.cycles = core.lastCycle - fuel - cyclesAhead[pc];
           core.statements = core.lastStatement - allowance - statementsAhead[pc];
-          if (!core.callNative(x)) return Exit.Paused;
+          if (!natives[b](core, x)) return Exit.Paused;
           fuel = (core.lastCycle - core.cycles - cyclesAhead[pc]) | 0;
           allowance = (core.lastStatement - core.statements - statementsAhead[pc]) | 0;
           if ((fuel | allowance) < 0) return Exit.Paused;

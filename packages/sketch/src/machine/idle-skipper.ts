@@ -12,16 +12,16 @@ const LONGEST_REST = 63;
  */
 export class IdleSkipper<Host> {
   /** The outside world's answers since the mark hold before this time. Zero after any effect. */
-  validUntil = 0;
+  validUntil = Number.NEGATIVE_INFINITY;
   /** Nothing new happens before this time, as far as the last round has shown. */
-  quietUntil = 0;
+  quietUntil = Number.NEGATIVE_INFINITY;
   private readonly registers: Int32Array;
   private readonly variables: Int32Array;
   private readonly ram: Int32Array;
   private readonly markedRam = new Int32Array(RAM_END / 4);
   private place = -1;
-  private cycles = 0;
-  private statements = 0;
+  private cycles = Number.NaN;
+  private statements = Number.NaN;
   private polls = 0;
   private patience = FIRST_PATIENCE;
   /** Polls to ignore, so that a busy sketch does not pay for marks that lead nowhere. */

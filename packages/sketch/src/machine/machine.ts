@@ -72,6 +72,7 @@ export class Machine<Host> extends Core<Host> {
    * How a run is sliced changes nothing. One step is `run(until, machine.statements + 1)`.
    */
   run(until: number, statements = Number.POSITIVE_INFINITY): Stop {
+    this.isRetrying = false;
     this.until = Math.ceil(until);
     this.statementLimit = statements;
     this.idle.validUntil = 0;
@@ -208,7 +209,9 @@ export class Machine<Host> extends Core<Host> {
       this.callPc = -1;
     } else {
       this.cycles += RETRY_CYCLES;
-      this.tryNative(this.callPc);
+      this.isRetrying = true;
+      this.program.natives[this.code[this.callPc + 2]](this, this.callPc);
+      this.isRetrying = false;
     }
     return null;
   }

@@ -1,21 +1,5 @@
-import type { Native } from "@uno/sketch/machine/native";
+import type { NativeEntry } from "@uno/sketch/machine/native-entries";
 import type { Type } from "@uno/sketch/semantics/types";
-
-/** How a value passes between a register and a native function. */
-export enum Passing {
-  Integer,
-  UnsignedLong,
-  Float,
-}
-
-export interface NativeBinding<Host> {
-  run: Native<Host>;
-  /** Null where every argument is a plain integer. */
-  parameters: Passing[] | null;
-  returnsFloat: boolean;
-  /** Touches nothing outside the machine. */
-  isPure: boolean;
-}
 
 /** Whether the machine can stop before an instruction. */
 export enum Boundary {
@@ -70,7 +54,7 @@ export interface Program<Host> {
   entries: number[];
   /** Function pointers, by a table's number plus the slot. */
   methods: number[];
-  natives: NativeBinding<Host>[];
+  natives: NativeEntry<Host>[];
   loops: LoopInfo[];
   variables: VariableInfo[];
   /** By instruction: the name of the array that it indexes. */

@@ -1,5 +1,5 @@
 import type { Native, Natives } from "@uno/sketch/machine/native";
-import { type NativeBinding, Passing } from "@uno/sketch/machine/program";
+import { entryFor, type NativeEntry, Passing } from "@uno/sketch/machine/native-entries";
 import { allocation } from "@uno/sketch/runtime/allocation";
 import { basics } from "@uno/sketch/runtime/basics";
 import { cStrings } from "@uno/sketch/runtime/c-strings";
@@ -42,7 +42,7 @@ export class Environment<Host> {
   private readonly runtimeNatives = new Map(
     MODULES.flatMap(({ natives }) => Object.entries(natives)),
   );
-  private readonly bindings = new WeakMap<FunctionSymbol, NativeBinding<Host> | null>();
+  private readonly bindings = new WeakMap<FunctionSymbol, NativeEntry<Host> | null>();
 
   /** `headers` holds C++ text by name. The runtime's own declarations go before "Arduino.h". */
   constructor(headers: Record<string, string>, natives: Natives<Host>) {
@@ -55,12 +55,12 @@ export class Environment<Host> {
   }
 
   /** The native behind a function that a header declares without a body. */
-  bind(symbol: FunctionSymbol): NativeBinding<Host> | null {
+  bind(symbol: FunctionSymbol): NativeEntry<Host> | null {
     if (!this.bindings.has(symbol)) this.bindings.set(symbol, this.findBinding(symbol));
     return this.bindings.get(symbol) ?? null;
   }
 
-  private findBinding(symbol: FunctionSymbol): NativeBinding<Host> | null {
+  private findBinding(symbol: FunctionSymbol): NativeEntry<Host> | null {
     if (symbol.line !== HEADER_LINE) return null;
     const { parameters, returns, variadic } = symbol.type;
     const name = qualifiedName(symbol);
@@ -75,12 +75,9 @@ export class Environment<Host> {
       ...parameters.map(passingOf),
       ...address(variadic),
     ];
-    return {
-      // The machine is the only caller, and it is all that a runtime native asks for.
-      run: this.hostNatives.get(key) ?? (this.runtimeNatives.get(key) as Native<Host>),
-      parameters: passing.some((kind) => kind !== Passing.Integer) ? passing : null,
-      returnsFloat: passingOf(returns) === Passing.Float,
-      isPure: !this.hostNatives.has(key),
-    };
+    // The machine is the only caller, and it is all that a runtime native asks for.
+    const run = this.hostNatives.get(key) ?? (this.runtimeNatives.get(key) as Native<Host>);
+    const returnsFloat = passingOf(returns) === Passing.Float;
+    return entryFor(run, { parameters: passing, returnsFloat, isPure: !this.hostNatives.has(key) });
   }
 }
