@@ -1,5 +1,5 @@
 import { countCrossings, simplify } from "@uno/routing/path";
-import { FLAW, STEP } from "@uno/routing/plan/costs";
+import { FLAW } from "@uno/routing/plan/costs";
 import type { Grid } from "@uno/routing/plan/grid";
 import type { Link } from "@uno/routing/plan/link";
 import { LANE, type Point } from "@uno/routing/scene";
@@ -15,19 +15,32 @@ function shift(path: Point[], i: number, key: "x" | "y", lane: number): Point[] 
 export function jointPrice(grid: Grid, links: Link[], paths: Point[][]): number {
   const trials = links.map((link, i) => ({ ...link, path: paths[i] }));
   let total = 0;
-  for (const trial of trials) {
+  const laid = trials.slice(0, -1);
+  trials.forEach((trial, i) => {
     total += grid.price(trial, trial.path).total;
-    grid.lay(trial);
-  }
-  for (const trial of trials) grid.lift(trial);
+    if (i < laid.length) grid.lay(trial);
+  });
+  for (const trial of laid) grid.lift(trial);
   return total;
+}
+
+const MAX_TRADE_GAP = 8 * LANE;
+
+function sideBySide(a: Point[], i: number, b: Point[], j: number): boolean {
+  const key = laneKey(a, i);
+  if (key !== laneKey(b, j) || Math.abs(a[i][key] - b[j][key]) > MAX_TRADE_GAP) return false;
+  const along = key === "x" ? "y" : "x";
+  return (
+    Math.min(a[i][along], a[i + 1][along]) <= Math.max(b[j][along], b[j + 1][along]) &&
+    Math.min(b[j][along], b[j + 1][along]) <= Math.max(a[i][along], a[i + 1][along])
+  );
 }
 
 /** Every way for two paths to trade lanes along a run of inner segments. */
 function* trades(a: Point[], b: Point[]): Generator<Point[][]> {
   for (let first = 1; first < a.length - 2; first++) {
     for (let partner = 1; partner < b.length - 2; partner++) {
-      if (laneKey(a, first) !== laneKey(b, partner)) continue;
+      if (!sideBySide(a, first, b, partner)) continue;
       for (const way of [1, -1]) {
         let [newA, newB] = [a, b];
         for (
@@ -36,6 +49,7 @@ function* trades(a: Point[], b: Point[]): Generator<Point[][]> {
           i++, j += way
         ) {
           const key = laneKey(a, i);
+          if (Math.abs(a[i][key] - b[j][key]) > MAX_TRADE_GAP) break;
           newA = shift(newA, i, key, b[j][key]);
           newB = shift(newB, j, key, a[i][key]);
           if (way > 0 || i > first) yield [newA, newB];
@@ -56,6 +70,8 @@ function tradeLanes(grid: Grid, a: Link, b: Link, crossings: number): boolean {
       best = jointPrice(grid, pair, [a.path, b.path]);
     }
     const paths = trade.map(simplify);
+    // Apart they cost no more than together, and that is far quicker to find out.
+    if (grid.price(a, paths[0]).total + grid.price(b, paths[1]).total >= best) continue;
     const total = jointPrice(grid, pair, paths);
     if (total >= best) continue;
     best = total;
@@ -120,8 +136,9 @@ export function settle(grid: Grid, link: Link): void {
     let best = rate(path);
     for (let lane = Math.min(before, after) + LANE; lane < Math.max(before, after); lane += LANE) {
       const trial = shift(path, i, key, lane);
+      if (grid.price(link, trial).total > limit) continue;
       const rating = rate(trial);
-      if (rating <= best || grid.price(link, trial).total >= limit + STEP) continue;
+      if (rating <= best) continue;
       best = rating;
       link.path = trial;
     }

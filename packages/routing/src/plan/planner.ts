@@ -1,5 +1,5 @@
 import { distance, distanceToPath, joins, stretch } from "@uno/routing/path";
-import { BEND, CROSSING, FLAW, ON_OTHER_WIRE, STEP } from "@uno/routing/plan/costs";
+import { BEND, CROSSING, FLAW, STEP } from "@uno/routing/plan/costs";
 import type { Grid } from "@uno/routing/plan/grid";
 import { jointPrice, settle, untangle } from "@uno/routing/plan/lanes";
 import { type Link, plainPath } from "@uno/routing/plan/link";
@@ -8,17 +8,18 @@ import type { Point } from "@uno/routing/scene";
 
 /** Slots to visit before haste wins over polish. A count, not a time, so that results repeat. */
 const EFFORT = 3_000_000;
+/** Further visits, spent only on getting rid of flaws. */
+const OVERDRAFT = 10_000_000;
 const LIVE_EFFORT = 30_000;
-const POLISH_ROUNDS = 2;
 /** Most early crossings are undone by trading lanes, so they are not worth a detour yet. */
 const FIRST_CROSSING = CROSSING / 4;
 const MAX_DISPLACED = 4;
 /** A wire that follows its part keeps its shape until another is better by this much. */
 const RELUCTANCE = BEND + 2 * STEP;
 
-const BRISK: Manner = { ...CAREFUL, greed: 7, patience: 40_000 };
-const HEEDLESS: Manner = { ...CAREFUL, greed: 12, overlap: FLAW, terrainCap: FLAW / 4 };
-const PUSHY: Manner = { ...CAREFUL, overlap: 1 };
+const BRISK: Manner = { ...CAREFUL, greed: 6 };
+const HURRIED: Manner = { ...BRISK, patience: LIVE_EFFORT / 4 };
+const HEEDLESS: Manner = { ...CAREFUL, greed: 12, overlap: FLAW / 2, terrainCap: FLAW / 8 };
 
 const shortestFirst = (a: Link, b: Link): number =>
   distance(a.from.pin, a.to.pin) - distance(b.from.pin, b.to.pin);
@@ -79,15 +80,14 @@ export class Planner {
     return path;
   }
 
-  private findBelow(link: Link, below: number, crossing = CROSSING): Point[] | undefined {
-    const manner = this.effort > 0 && !this.live ? CAREFUL : BRISK;
-    const patience = this.live ? LIVE_EFFORT / 4 : manner.patience;
-    return this.find(link, { ...manner, below, patience, crossing });
+  private manner(): Manner {
+    if (this.live || this.effort < -OVERDRAFT) return HURRIED;
+    return this.effort > 0 ? CAREFUL : BRISK;
   }
 
   private findAny(link: Link): Point[] {
     return (
-      this.findBelow(link, CAREFUL.below, FIRST_CROSSING) ??
+      this.find(link, { ...this.manner(), crossing: FIRST_CROSSING }) ??
       this.find(link, HEEDLESS) ??
       plainPath(link)
     );
@@ -120,7 +120,8 @@ export class Planner {
       this.fresh.push(link);
     }
     grid.lay(link);
-    if (offer.flaws && !this.live) this.displace(link, this.links);
+    if (!offer.flaws || this.live || this.effort < -OVERDRAFT) return;
+    this.displace(link, this.blockers(link, FLAW / 2, 2 * BEND, this.links), FLAW / 2);
   }
 
   private improve(link: Link, margin: number): boolean {
@@ -128,66 +129,55 @@ export class Planner {
     const { grid } = this;
     grid.lift(link);
     const below = grid.price(link, link.path).total - margin;
-    const found = this.findBelow(link, below);
+    const found = this.find(link, { ...this.manner(), below });
     const better = found !== undefined && grid.price(link, found).total < below;
     if (better) link.path = found;
     grid.lay(link);
     return better;
   }
 
-  /** Lets a link go first and the few in its way after it, if that is better for all of them. */
-  private displace(link: Link, movable: Link[]): void {
+  /** The laid links that lie where a link would rather go, if that would save it `gain`. */
+  private blockers(link: Link, gain: number, overlap: number, movable: Link[]): Link[] {
     const { grid } = this;
     grid.lift(link);
-    const present = grid.price(link, link.path);
-    const mustMove = present.flaws >= ON_OTHER_WIRE;
-    const below = present.total - (present.flaws ? FLAW / 2 : BEND);
-    const wanted =
-      this.effort > 0 || mustMove
-        ? this.find(link, {
-            ...PUSHY,
-            below,
-            greed: this.effort > 0 ? 4 : 7,
-            overlap: present.flaws ? 2 * BEND : 1,
-          })
-        : undefined;
-    const inTheWay = wanted
-      ? movable.filter(
-          (other) => other.group !== link.group && grid.holds(other) && touch(wanted, other.path),
-        )
-      : [];
-    if (!inTheWay.length || inTheWay.length > MAX_DISPLACED) {
-      grid.lay(link);
-      return;
-    }
-    const party = [link, ...inTheWay];
-    for (const other of inTheWay) grid.lift(other);
-    const before = party.map(({ path }) => path);
-    const limit = jointPrice(grid, party, before) - (present.flaws ? FLAW / 2 : 0);
+    const below = grid.price(link, link.path).total - gain;
+    const wanted = this.find(link, { ...this.manner(), below, overlap });
+    grid.lay(link);
+    if (!wanted) return [];
+    return movable.filter(
+      (other) => other.group !== link.group && grid.holds(other) && touch(wanted, other.path),
+    );
+  }
+
+  /** Lets a link go first and the few in its way after it, if they gain that much together. */
+  private displace(link: Link, blockers: Link[], gain: number): void {
+    if (!blockers.length || blockers.length > MAX_DISPLACED) return;
+    const { grid } = this;
+    const party = [link, ...blockers];
+    const paths = (): Point[][] => party.map(({ path }) => path);
+    const before = paths();
+    for (const member of party) grid.lift(member);
+    const limit = jointPrice(grid, party, before) - gain;
     this.inTurn(party, (member) => {
       member.path = this.findAny(member);
       grid.lay(member);
     });
     for (const member of party) grid.lift(member);
-    if (
-      jointPrice(
-        grid,
-        party,
-        party.map(({ path }) => path),
-      ) >= limit
-    ) {
-      party.forEach((member, i) => {
-        member.path = before[i];
-      });
-    }
-    for (const member of party) grid.lay(member);
+    const worthIt = jointPrice(grid, party, paths()) < limit;
+    party.forEach((member, i) => {
+      if (!worthIt) member.path = before[i];
+      grid.lay(member);
+    });
   }
 
   private polish(): void {
-    for (let round = 0; round < POLISH_ROUNDS; round++) {
-      for (const link of this.fresh) this.improve(link, 0);
-      if (!round) for (const link of this.fresh) this.displace(link, this.fresh);
-      untangle(this.grid, this.fresh);
+    const { grid, fresh } = this;
+    for (const link of fresh) this.improve(link, 0);
+    for (const link of fresh) {
+      if (this.effort > 0 && fresh.length > 1) this.displace(link, this.blockers(link, BEND, 1, fresh), 0);
     }
+    if (this.effort <= 0 || fresh.length < 2) return;
+    untangle(grid, fresh);
+    for (const link of fresh) this.improve(link, 0);
   }
 }

@@ -1,3 +1,4 @@
+import { distance } from "@uno/routing/path";
 import type { Body, Connection, End, Scene, Side } from "@uno/routing/scene";
 
 export interface Part {
@@ -101,7 +102,7 @@ interface Recipe {
   withBreadboard?: boolean;
 }
 
-/** A board among scattered parts, wired in runs of up to four neighbouring pins. */
+/** A board among scattered parts, wired in runs of up to four pins, mostly to parts nearby. */
 export function randomScene(seed: number, recipe: Recipe): Scene {
   const { gap = 40, withBreadboard = false } = recipe;
   const roll = dice(seed);
@@ -118,12 +119,14 @@ export function randomScene(seed: number, recipe: Recipe): Scene {
   const wires: [End, End][] = [];
   const used = new Set<End>();
   while (wires.length < recipe.wires) {
-    const a = parts[roll(3) ? roll(parts.length) : 0];
-    const b = parts[roll(parts.length)];
+    const a = parts[roll(Math.ceil(parts.length / 4)) ? roll(parts.length) : 0];
+    const away = ({ body }: Part): number => distance(body, a.body) || Number.MAX_VALUE;
+    const choices = Array.from({ length: Math.ceil(parts.length / 6) }, () => parts[roll(parts.length)]);
+    const [b] = choices.sort((one, other) => away(one) - away(other));
     const [i, j, length] = [roll(a.ends.length), roll(b.ends.length), 1 + roll(4)];
     for (let k = 0; k < length && a !== b && wires.length < recipe.wires; k++) {
       const [from, to] = [a.ends[i + k], b.ends[j + k]];
-      if (!from || !to || ((used.has(from) || used.has(to)) && roll(16))) break;
+      if (!from || !to || ((used.has(from) || used.has(to)) && roll(40))) break;
       used.add(from).add(to);
       wires.push([from, to]);
     }
