@@ -9,7 +9,9 @@ const path = (text: string): Point[] =>
   });
 
 it("marks where two wires from one pin part, once, on the upper wire", () => {
-  const paths = ["0,0 0,20 50,20 50,60", "", "0,0 0,20 90,20 90,60"].map((text) => (text ? path(text) : []));
+  const paths = ["0,0 0,20 50,20 50,60", "", "0,0 0,20 90,20 90,60"].map((text) =>
+    text ? path(text) : [],
+  );
   expect(junctionsOf(paths)).toEqual([[], [], [{ x: 50, y: 20 }]]);
 });
 

@@ -3,11 +3,17 @@ import { audit } from "@uno/routing/testing/audit";
 import { dice, moveBody, randomScene, withPaths } from "@uno/routing/testing/scenes";
 import { expect, it } from "vitest";
 
+// A wire may still touch a part's edge here: some gaps have fewer lanes than pins facing them.
 const SOUND = { broken: 0, throughParts: 0, overPins: 0, overlaps: 0 };
 const seeds = (count: number): number[] => Array.from({ length: count }, (_, seed) => seed);
 
 const sceneFor = (seed: number, gap = 40) =>
-  randomScene(seed, { parts: 3 + (seed % 6), wires: 2 + (seed % 13), gap, withBreadboard: seed % 3 === 0 });
+  randomScene(seed, {
+    parts: 3 + (seed % 6),
+    wires: 2 + (seed % 13),
+    gap,
+    withBreadboard: seed % 3 === 0,
+  });
 
 it("routes 1,000 scenes at right angles, around parts and pins, with no overlap between nets", () => {
   for (const seed of seeds(1000)) {
@@ -15,13 +21,18 @@ it("routes 1,000 scenes at right angles, around parts and pins, with no overlap 
     const paths = route(scene);
     expect(audit(scene, paths), `seed ${seed}`).toMatchObject(SOUND);
     const again = route(withPaths(scene, paths));
-    expect(again.every((path, i) => path === paths[i]), `seed ${seed}`).toBe(true);
+    expect(
+      again.every((path, i) => path === paths[i]),
+      `seed ${seed}`,
+    ).toBe(true);
   }
 });
 
 it("gives the same routes whatever was routed before", () => {
   const first = seeds(40).map((seed) => route(sceneFor(seed)));
-  const second = seeds(40).reverse().map((seed) => route(sceneFor(seed)));
+  const second = seeds(40)
+    .reverse()
+    .map((seed) => route(sceneFor(seed)));
   expect(second.reverse()).toEqual(first);
 });
 
@@ -32,7 +43,9 @@ it("adds wires one by one and seldom has to move another", () => {
     const whole = sceneFor(seed);
     let paths = route({ ...whole, connections: [] });
     for (let count = 1; count <= whole.connections.length; count++, added++) {
-      const next = route(withPaths({ ...whole, connections: whole.connections.slice(0, count) }, paths));
+      const next = route(
+        withPaths({ ...whole, connections: whole.connections.slice(0, count) }, paths),
+      );
       disturbed += paths.filter((path, i) => path !== next[i]).length;
       paths = next;
     }

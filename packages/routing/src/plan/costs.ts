@@ -1,6 +1,6 @@
 /** What a route pays. One STEP is one lane's width of wire. */
 export const STEP = 2;
-export const BEND = 14;
+export const BEND = 20;
 export const CROSSING = 8;
 export const IN_APPROACH = 4;
 export const OVER_FLAT = 1;

@@ -7,13 +7,11 @@ import { CAREFUL, type Manner, search } from "@uno/routing/plan/search";
 import type { Point } from "@uno/routing/scene";
 
 /** Slots to visit before haste wins over polish. A count, not a time, so that results repeat. */
-const EFFORT = 3_000_000;
+const EFFORT = 6_000_000;
 /** Further visits, spent only on getting rid of flaws. */
 const OVERDRAFT = 10_000_000;
 const LIVE_EFFORT = 30_000;
-/** Most early crossings are undone by trading lanes, so they are not worth a detour yet. */
-const FIRST_CROSSING = CROSSING / 4;
-const MAX_DISPLACED = 4;
+const MAX_PARTY = 6;
 /** A wire that follows its part keeps its shape until another is better by this much. */
 const RELUCTANCE = BEND + 2 * STEP;
 
@@ -85,9 +83,9 @@ export class Planner {
     return this.effort > 0 ? CAREFUL : BRISK;
   }
 
-  private findAny(link: Link): Point[] {
+  private findAny(link: Link, crossing: number): Point[] {
     return (
-      this.find(link, { ...this.manner(), crossing: FIRST_CROSSING }) ??
+      this.find(link, { ...this.manner(), crossing }) ??
       this.find(link, HEEDLESS) ??
       plainPath(link)
     );
@@ -110,7 +108,8 @@ export class Planner {
   /** Lays a link that has no path or a flawed one. A flawed path stays unless another has fewer flaws. */
   private place(link: Link): void {
     const { grid } = this;
-    const found = this.findAny(link);
+    // Most early crossings are undone by trading lanes. Polishing deals with the rest.
+    const found = this.findAny(link, this.live ? CROSSING : 0);
     const offer = grid.price(link, found);
     const present = link.path.length ? grid.price(link, link.path) : undefined;
     const shorter =
@@ -120,8 +119,7 @@ export class Planner {
       this.fresh.push(link);
     }
     grid.lay(link);
-    if (!offer.flaws || this.live || this.effort < -OVERDRAFT) return;
-    this.displace(link, this.blockers(link, FLAW / 2, 2 * BEND, this.links), FLAW / 2);
+    if (offer.flaws) this.makeWay(link);
   }
 
   private improve(link: Link, margin: number): boolean {
@@ -149,17 +147,16 @@ export class Planner {
     );
   }
 
-  /** Lets a link go first and the few in its way after it, if they gain that much together. */
-  private displace(link: Link, blockers: Link[], gain: number): void {
-    if (!blockers.length || blockers.length > MAX_DISPLACED) return;
+  /** Routes a few links anew in this order, and keeps that if they gain more than `gain` together. */
+  private rework(party: Link[], gain: number): boolean {
+    if (party.length < 2 || party.length > MAX_PARTY) return false;
     const { grid } = this;
-    const party = [link, ...blockers];
     const paths = (): Point[][] => party.map(({ path }) => path);
     const before = paths();
     for (const member of party) grid.lift(member);
     const limit = jointPrice(grid, party, before) - gain;
     this.inTurn(party, (member) => {
-      member.path = this.findAny(member);
+      member.path = this.findAny(member, CROSSING);
       grid.lay(member);
     });
     for (const member of party) grid.lift(member);
@@ -168,15 +165,25 @@ export class Planner {
       if (!worthIt) member.path = before[i];
       grid.lay(member);
     });
+    return worthIt;
+  }
+
+  /** Moves the wires that force a flaw on a link, saved ones too. */
+  private makeWay(link: Link): void {
+    if (this.live || this.effort < -OVERDRAFT) return;
+    const gain = FLAW / 2;
+    const blockers = this.blockers(link, gain, 2 * BEND, this.links);
+    if (!this.rework([link, ...blockers], gain)) this.rework([...blockers, link], gain);
   }
 
   private polish(): void {
     const { grid, fresh } = this;
     for (const link of fresh) this.improve(link, 0);
+    if (fresh.length < 2) return;
     for (const link of fresh) {
-      if (this.effort > 0 && fresh.length > 1) this.displace(link, this.blockers(link, BEND, 1, fresh), 0);
+      if (this.effort <= 0) return;
+      this.rework([link, ...this.blockers(link, BEND, 1, fresh)], 0);
     }
-    if (this.effort <= 0 || fresh.length < 2) return;
     untangle(grid, fresh);
     for (const link of fresh) this.improve(link, 0);
   }

@@ -1,15 +1,18 @@
 import { groupsOf } from "@uno/routing/plan/link";
-import type { Box, End, Point, Scene } from "@uno/routing/scene";
+import { type Box, type End, LANE, type Point, type Scene } from "@uno/routing/scene";
 
 /** Findings about routed paths, from plain geometry and not from the router's grid. */
 export interface Audit {
+  /** Corners as drawn: one that two wires of a net share counts once. */
   bends: number;
   /** Points where two nets cross. */
   crossings: number;
   /** Paths that are slanted or miss a pin. */
   broken: number;
-  /** Segments in or on a part, other than the way out of the wire's own pin. */
+  /** Segments inside a part, other than the way out of the wire's own pin. */
   throughParts: number;
+  /** Segments that keep less than the clearance from a part, likewise. */
+  tooClose: number;
   /** Segments on a pin or wire end that is not their own. */
   overPins: number;
   /** Pairs of segments of different nets that touch other than by crossing. */
@@ -24,7 +27,8 @@ const spanOf = (a: Point, b: Point): Span => ({
   top: Math.min(a.y, b.y),
   bottom: Math.max(a.y, b.y),
 });
-const boxSpan = (box: Box): Span => spanOf(box, { x: box.x + box.width, y: box.y + box.height });
+const boxSpan = ({ x, y, width, height }: Box, margin: number): Span =>
+  spanOf({ x: x - margin, y: y - margin }, { x: x + width + margin, y: y + height + margin });
 const meet = (a: Span, b: Span): boolean =>
   a.left <= b.right && b.left <= a.right && a.top <= b.bottom && b.top <= a.bottom;
 const passesOver = (level: Span, upright: Span): boolean =>
@@ -45,7 +49,7 @@ function leavesOutward(end: End, next: Point): boolean {
 }
 
 export function audit({ bodies, connections }: Scene, paths: Point[][]): Audit {
-  const found = { bends: 0, broken: 0, throughParts: 0, overPins: 0, overlaps: 0 };
+  const found = { broken: 0, throughParts: 0, tooClose: 0, overPins: 0, overlaps: 0 };
   const nets = groupsOf(connections.map(({ from, to }) => [from, to]));
   const segments = paths.map((path) => path.slice(1).map((point, i) => spanOf(path[i], point)));
   const pins = [
@@ -54,20 +58,24 @@ export function audit({ bodies, connections }: Scene, paths: Point[][]): Audit {
   ];
   const pinSpans = pins.map((pin) => spanOf(pin, pin));
   const solids = bodies.filter(({ flat }) => !flat);
-  const solidSpans = solids.map(boxSpan);
+  const insides = solids.map((body) => boxSpan(body, -1));
+  const surroundings = solids.map((body) => boxSpan(body, LANE / 2));
+  const bends = new Set<string>();
   const crossings = new Set<string>();
   connections.forEach(({ from, to }, i) => {
     const path = paths[i];
     const last = path.length - 2;
     const slanted = segments[i].some((s) => s.left !== s.right && s.top !== s.bottom);
     if (slanted || !at(path[0], from) || !at(path[last + 1], to)) found.broken++;
-    found.bends += last;
+    for (const { x, y } of path.slice(1, -1)) bends.add(`${x},${y},${nets[i]}`);
     segments[i].forEach((segment, k) => {
       const leaves = (body: Box): boolean =>
         (k === 0 && at(body, from.box) && leavesOutward(from, path[1])) ||
         (k === last && at(body, to.box) && leavesOutward(to, path[last]));
-      if (solids.some((body, n) => meet(segment, solidSpans[n]) && !leaves(body)))
-        found.throughParts++;
+      const enters = (spans: Span[]): boolean =>
+        solids.some((body, n) => meet(segment, spans[n]) && !leaves(body));
+      if (enters(insides)) found.throughParts++;
+      if (enters(surroundings)) found.tooClose++;
       if (pins.some((pin, n) => meet(segment, pinSpans[n]) && !at(pin, from) && !at(pin, to)))
         found.overPins++;
       for (let j = 0; j < i; j++) {
@@ -82,5 +90,5 @@ export function audit({ bodies, connections }: Scene, paths: Point[][]): Audit {
       }
     });
   });
-  return { ...found, crossings: crossings.size };
+  return { ...found, bends: bends.size, crossings: crossings.size };
 }

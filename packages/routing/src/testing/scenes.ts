@@ -121,7 +121,10 @@ export function randomScene(seed: number, recipe: Recipe): Scene {
   while (wires.length < recipe.wires) {
     const a = parts[roll(Math.ceil(parts.length / 4)) ? roll(parts.length) : 0];
     const away = ({ body }: Part): number => distance(body, a.body) || Number.MAX_VALUE;
-    const choices = Array.from({ length: Math.ceil(parts.length / 6) }, () => parts[roll(parts.length)]);
+    const choices = Array.from(
+      { length: Math.ceil(parts.length / 6) },
+      () => parts[roll(parts.length)],
+    );
     const [b] = choices.sort((one, other) => away(one) - away(other));
     const [i, j, length] = [roll(a.ends.length), roll(b.ends.length), 1 + roll(4)];
     for (let k = 0; k < length && a !== b && wires.length < recipe.wires; k++) {
