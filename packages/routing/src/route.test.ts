@@ -79,10 +79,10 @@ describe("one wire", () => {
   it("connects a walled-in pin through the thinnest wall", () => {
     const r = resistor(600, 100);
     const walls = [
-      part(500, 0, 260, 80),
-      part(500, 140, 260, 80),
-      part(700, 80, 60, 60),
-      part(560, 80, 20, 60),
+      part(570, 0, 190, 80),
+      part(570, 140, 190, 80),
+      part(700, 20, 60, 180),
+      part(560, 20, 20, 180),
     ];
     const scene = sceneOf([uno, r, ...walls], [[uno.ends[4], r.ends[0]]]);
     expect(check(scene)).toMatchObject({ broken: 0, throughParts: 1, overPins: 0 });

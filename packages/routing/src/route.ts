@@ -5,6 +5,8 @@ import { advance, frontOf, type Link, linksOf, plainPath } from "@uno/routing/pl
 import { Planner } from "@uno/routing/plan/planner";
 import { type Connection, LANE, type Point, type Scene } from "@uno/routing/scene";
 
+const MAX_ROUNDS = 3;
+
 interface Options {
   /** For one frame of a drag: only wires whose ends have moved change, and quickly. */
   live?: boolean;
@@ -19,12 +21,10 @@ function outAndBack({ from, to }: Connection, link: Link): Point[] {
   return [start, { x: to.x, y: from.y }, { x: to.x, y: to.y }];
 }
 
-/**
- * A right-angled path for each connection. A path that is still right comes back as the same
- * array, so callers can tell what changed by identity.
- */
-export function route({ bodies, connections }: Scene, { live = false }: Options = {}): Point[][] {
-  if (!connections.length) return [];
+function routeOnce(
+  { bodies, connections }: Scene,
+  live: boolean,
+): { paths: Point[][]; flawed: boolean } {
   const links = linksOf(connections);
   const before = links.map(({ path }) => path);
   const grid = new Grid(areaOf(bodies, links), bodies);
@@ -39,9 +39,10 @@ export function route({ bodies, connections }: Scene, { live = false }: Options 
     if (!joins(path, from.pin, to.pin)) link.path = plainPath(link);
     return false;
   });
-  new Planner(grid, planned, live).run();
+  const planner = new Planner(grid, planned, live);
+  planner.run();
 
-  return connections.map((connection, i) => {
+  const paths = connections.map((connection, i) => {
     const { from, to, path: saved } = connection;
     const link = links[i];
     if (link.path === before[i] && joins(saved, from, to) && isRightAngled(saved)) return saved;
@@ -50,4 +51,20 @@ export function route({ bodies, connections }: Scene, { live = false }: Options 
     const path = isLoop ? outAndBack(connection, link) : stretch(link.path, from, to);
     return samePath(path, saved) ? saved : path;
   });
+  return { paths, flawed: planner.flawed };
+}
+
+/**
+ * A right-angled path for each connection. A path that is still right comes back as the same
+ * array, so callers can tell what changed by identity.
+ */
+export function route(scene: Scene, { live = false }: Options = {}): Point[][] {
+  let { connections } = scene;
+  // A wire with a flaw may find room once the others have settled. Better now than at the next edit.
+  for (let round = 0; connections.length && round < MAX_ROUNDS; round++) {
+    const { paths, flawed } = routeOnce({ ...scene, connections }, live);
+    if (live || !flawed || connections.every(({ path }, i) => path === paths[i])) return paths;
+    connections = connections.map((connection, i) => ({ ...connection, path: paths[i] }));
+  }
+  return connections.map(({ path }) => path);
 }

@@ -20,6 +20,15 @@ export const FENCE = 0xffff;
 const APPROACH_STEPS = 8;
 const SEVERAL_GROUPS = -1;
 
+let memory = new Uint8Array(0);
+
+/** A drag makes a grid for each frame, so all grids share one buffer: a new one ends the last. */
+function blankMemory(bytes: number): ArrayBuffer {
+  if (memory.length < bytes) memory = new Uint8Array(bytes + (bytes >> 2));
+  else memory.fill(0, 0, bytes);
+  return memory.buffer;
+}
+
 export interface Price {
   /** Everything, flaws included. */
   total: number;
@@ -52,12 +61,14 @@ export class Grid {
     this.rows = area.height / LANE + 1;
     this.strides = [-this.columns, 1, this.columns, -1];
     const cells = this.columns * this.rows;
-    this.terrain = new Uint16Array(cells).fill(FENCE);
-    this.owners = new Int16Array(cells * 2);
-    this.approaches = new Int16Array(cells * 2);
-    this.uses = new Uint16Array(cells * 2);
-    this.sums = new Int32Array(cells * 2);
-    this.squares = new Int32Array(cells * 2);
+    const slots = cells * 2;
+    const buffer = blankMemory(slots * 15);
+    this.sums = new Int32Array(buffer, 0, slots);
+    this.squares = new Int32Array(buffer, slots * 4, slots);
+    this.owners = new Int16Array(buffer, slots * 8, slots);
+    this.approaches = new Int16Array(buffer, slots * 10, slots);
+    this.uses = new Uint16Array(buffer, slots * 12, slots);
+    this.terrain = new Uint16Array(buffer, slots * 14, cells).fill(FENCE);
     this.paint(area, 1, 0);
     // Cheapest first, so that the dearer cost wins where bodies overlap.
     for (const body of bodies) if (body.flat) this.paint(body, 0, ALONG_FLAT_EDGE);

@@ -7,9 +7,9 @@ import { CAREFUL, type Manner, search } from "@uno/routing/plan/search";
 import type { Point } from "@uno/routing/scene";
 
 /** Slots to visit before haste wins over polish. A count, not a time, so that results repeat. */
-const EFFORT = 6_000_000;
-/** Further visits, spent only on getting rid of flaws. */
-const OVERDRAFT = 10_000_000;
+const BASE_EFFORT = 300_000;
+const EFFORT_PER_WIRE = 50_000;
+const MAX_EFFORT = 6_000_000;
 const LIVE_EFFORT = 30_000;
 const MAX_PARTY = 6;
 /** A wire that follows its part keeps its shape until another is better by this much. */
@@ -28,7 +28,11 @@ const touch = (a: Point[], b: Point[]): boolean =>
 
 /** Gives every link a path, and changes as few of the paths that are there as it can. */
 export class Planner {
+  /** Whether some link has had to take a flaw. */
+  flawed = false;
   private effort: number;
+  /** How far below zero the effort may go to get rid of flaws. */
+  private readonly overdraft: number;
   /** Links on a new course, which may be improved at will. */
   private readonly fresh: Link[] = [];
   /** Links whose ends have left their paths behind. */
@@ -39,7 +43,9 @@ export class Planner {
     private readonly links: Link[],
     private readonly live: boolean,
   ) {
-    this.effort = live ? LIVE_EFFORT : EFFORT;
+    const loose = links.filter(({ path, from, to }) => !joins(path, from.pin, to.pin)).length;
+    this.overdraft = Math.min(BASE_EFFORT + loose * EFFORT_PER_WIRE, MAX_EFFORT);
+    this.effort = live ? LIVE_EFFORT : this.overdraft;
   }
 
   run(): void {
@@ -79,7 +85,7 @@ export class Planner {
   }
 
   private manner(): Manner {
-    if (this.live || this.effort < -OVERDRAFT) return HURRIED;
+    if (this.live || this.effort < -this.overdraft) return HURRIED;
     return this.effort > 0 ? CAREFUL : BRISK;
   }
 
@@ -105,21 +111,31 @@ export class Planner {
     for (const link of stretched) if (this.improve(link, RELUCTANCE)) this.fresh.push(link);
   }
 
-  /** Lays a link that has no path or a flawed one. A flawed path stays unless another has fewer flaws. */
+  /** Lays a link that has no path or a flawed one. A saved path yields only to one with fewer flaws. */
   private place(link: Link): void {
     const { grid } = this;
-    // Most early crossings are undone by trading lanes. Polishing deals with the rest.
-    const found = this.findAny(link, this.live ? CROSSING : 0);
-    const offer = grid.price(link, found);
     const present = link.path.length ? grid.price(link, link.path) : undefined;
-    const shorter =
-      present && offer.total + RELUCTANCE < present.total && this.moved.includes(link);
-    if (!present || offer.flaws < present.flaws || shorter) {
-      link.path = found;
-      this.fresh.push(link);
+    const saved = present && !this.moved.includes(link);
+    // Most early crossings are undone by trading lanes. Polishing deals with the rest.
+    const found = saved
+      ? this.find(link, { ...this.manner(), below: present.total })
+      : this.findAny(link, this.live ? CROSSING : 0);
+    if (found) {
+      const offer = grid.price(link, found);
+      if (
+        !present ||
+        offer.flaws < present.flaws ||
+        (!saved && offer.total + RELUCTANCE < present.total)
+      ) {
+        link.path = found;
+        this.fresh.push(link);
+      }
     }
+    const sound = this.isSound(link);
     grid.lay(link);
-    if (offer.flaws) this.makeWay(link);
+    if (sound) return;
+    this.flawed = true;
+    this.makeWay(link);
   }
 
   private improve(link: Link, margin: number): boolean {
@@ -170,7 +186,7 @@ export class Planner {
 
   /** Moves the wires that force a flaw on a link, saved ones too. */
   private makeWay(link: Link): void {
-    if (this.live || this.effort < -OVERDRAFT) return;
+    if (this.live || this.effort < -this.overdraft) return;
     const gain = FLAW / 2;
     const blockers = this.blockers(link, gain, 2 * BEND, this.links);
     if (!this.rework([link, ...blockers], gain)) this.rework([...blockers, link], gain);
