@@ -45,7 +45,7 @@ export function defineStrings<T extends Table>(
         lng,
         ns: namespace,
         replace: values,
-        count: Number(values?.count) || 0,
+        count: values?.count as number | undefined,
       });
   };
   const translators = { en: translatorFor("en"), de: translatorFor("de") };
