@@ -4,6 +4,7 @@ export const wireStrings = defineStrings("wires", {
   en: {
     colour: "Wire colour",
     automatic: "Automatic",
+    tidy: { label: "Tidy all wires", caption: "Tidy all" },
     colours: {
       black: "Black",
       orange: "Orange",
@@ -18,6 +19,7 @@ export const wireStrings = defineStrings("wires", {
   de: {
     colour: "Kabelfarbe",
     automatic: "Automatisch",
+    tidy: { label: "Alle Kabel ordnen", caption: "Ordnen" },
     colours: {
       black: "Schwarz",
       orange: "Orange",

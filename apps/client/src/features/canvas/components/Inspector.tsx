@@ -17,6 +17,7 @@ import { currentCircuit, select } from "@/features/canvas/stores/canvasStore";
 import { canvasStrings } from "@/features/canvas/strings";
 import { PanelControls } from "@/features/controls/components/ControlTray";
 import { pinTitle } from "@/features/markers/pinTitle";
+import { TidyWiresButton } from "@/features/wires/components/TidyWiresButton";
 import { WireColourPicker } from "@/features/wires/components/WireColourPicker";
 import { commonStrings } from "@/lib/strings";
 import { useLanguage, useStrings } from "@/lib/useStrings";
@@ -91,7 +92,11 @@ export function WireInspector({ wire }: { wire: Wire }): ReactNode {
     pinTitle(currentCircuit(), ref, language),
   );
   return (
-    <Frame title={t("wireEnds", { from, to })} target={{ kind: "wire", id: wire.id }}>
+    <Frame
+      title={t("wireEnds", { from, to })}
+      target={{ kind: "wire", id: wire.id }}
+      tools={<TidyWiresButton />}
+    >
       <WireColourPicker wire={wire} />
     </Frame>
   );

@@ -1,7 +1,8 @@
 import type { Wire } from "@uno/circuit/model";
 import type { ReactNode } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "@/components/Button";
+import { Swatch } from "@/components/Swatch";
 import { projectActions } from "@/features/projects/stores/projectStore";
 import { WIRE_COLOURS, WIRE_PALETTE, type WireColour } from "@/features/wires/palette";
 import { wireStrings } from "@/features/wires/strings";
@@ -27,22 +28,14 @@ export function WireColourPicker({ wire }: { wire: Wire }): ReactNode {
         onPress={() => choose(undefined)}
       />
       {WIRE_COLOURS.map((name) => (
-        <Pressable
+        <Swatch
           key={name}
-          role="radio"
-          aria-checked={name === chosen}
-          aria-label={t(`colours.${name}`)}
-          className={`active:bg-gray-5 h-11 w-11 items-center justify-center rounded-lg border-2 ${name === chosen ? "border-accent-11 bg-accent-3" : "hover:bg-gray-3 border-transparent"}`}
+          label={t(`colours.${name}`)}
+          colour={WIRE_PALETTE[name].core}
+          edge={WIRE_PALETTE[name].edge}
+          chosen={name === chosen}
           onPress={() => choose(name)}
-        >
-          <View
-            className="h-7 w-7 rounded-full border-2"
-            style={{
-              backgroundColor: WIRE_PALETTE[name].core,
-              borderColor: WIRE_PALETTE[name].edge,
-            }}
-          />
-        </Pressable>
+        />
       ))}
     </View>
   );
