@@ -27,7 +27,7 @@ export interface InMemory {
 export type Location =
   | InMemory
   | { kind: "register"; register: number }
-  | { kind: "indexed"; base: number; index: number; length: number; name: string };
+  | { kind: "indexed"; base: number; index: number; bias: number; length: number; name: string };
 
 export interface LinkedFunction {
   symbol: FunctionSymbol;

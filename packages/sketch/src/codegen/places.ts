@@ -3,10 +3,9 @@ import type { Frame } from "@uno/sketch/codegen/frame";
 import { type InMemory, isGlobalRegister, type Location } from "@uno/sketch/codegen/linker";
 import { destroyLater, emitInto } from "@uno/sketch/codegen/objects";
 import { emitValue } from "@uno/sketch/codegen/values";
-import { FLASH_START } from "@uno/sketch/machine/layout";
 import { Op } from "@uno/sketch/machine/opcodes";
 import type { TypedExpression, TypedOf } from "@uno/sketch/semantics/typed-tree";
-import { isWide, sizeOf, type Type } from "@uno/sketch/semantics/types";
+import { INT, isWide, sizeOf, type Type } from "@uno/sketch/semantics/types";
 import { HEADER_LINE } from "@uno/sketch/syntax/tree";
 
 export const at = (base: number, offset = 0): InMemory => ({ kind: "memory", base, offset });
@@ -44,10 +43,10 @@ export function locateInMemory(f: Frame, place: TypedExpression): InMemory {
 function inMemory(f: Frame, location: Location, size: number): InMemory {
   if (location.kind === "memory") return location;
   if (location.kind === "register") throw new Error("a variable in a register has no address");
-  const { base, index, length, name } = location;
+  const { base, index, bias, length, name } = location;
   const address = f.register();
   f.linker.arrayNames.set(f.asm.here, name);
-  f.asm.emit(Op.Element, indexCycles(size), address, base, index, length, size);
+  f.asm.emit(Op.Element, indexCycles(size), address, base, index, length, bias, size);
   return at(address);
 }
 
@@ -60,6 +59,14 @@ function nameOf(array: TypedExpression): string {
   return array.kind === "element" ? `${nameOf(array.array)}[…]` : "[…]";
 }
 
+/** `i + 1` as `i` and 1, since the instructions that index can add a literal themselves. */
+function splitIndex(index: TypedExpression): [TypedExpression, number] {
+  if (index.kind !== "arithmetic" || index.type !== INT) return [index, 0];
+  const { operator, left, right } = index;
+  if (right.constant === undefined || (operator !== "+" && operator !== "-")) return [index, 0];
+  return [left, operator === "+" ? right.constant : -right.constant];
+}
+
 function locateElement(f: Frame, { array, index, type }: TypedOf<"element">): Location {
   const size = sizeOf(type);
   const length = array.type.kind === "array" ? array.type.length : null;
@@ -68,14 +75,13 @@ function locateElement(f: Frame, { array, index, type }: TypedOf<"element">): Lo
     return at(whole.base, whole.offset + index.constant * size);
   }
   const base = addressIn(f, whole);
-  const position = emitValue(f, index);
+  const [variablePart, bias] = length ? splitIndex(index) : [index, 0];
+  if (bias !== 0) f.asm.pendingCycles++;
+  const position = emitValue(f, variablePart);
   const name = nameOf(array);
   if (length) {
-    const indexed: Location = { kind: "indexed", base, index: position, length, name };
-    const isInFlash = (f.linker.constantIn(whole.base) ?? 0) >= FLASH_START;
-    return isInFlash || isWide(type) || whole.base !== rootBase(f, array)
-      ? inMemory(f, indexed, size)
-      : indexed;
+    const indexed: Location = { kind: "indexed", base, index: position, bias, length, name };
+    return isWide(type) || !liesInVariable(array) ? inMemory(f, indexed, size) : indexed;
   }
   const address = f.register();
   if (f.asm.line === HEADER_LINE && size === 1) {
@@ -88,11 +94,12 @@ function locateElement(f: Frame, { array, index, type }: TypedOf<"element">): Lo
   return at(address);
 }
 
-/** The base register of the variable that an array is or lies in. Only that is sure to point into RAM. */
-function rootBase(f: Frame, place: TypedExpression): number | null {
-  if (place.kind === "field") return rootBase(f, place.object);
-  const location = place.kind === "variable" ? locate(f, place) : null;
-  return location?.kind === "memory" ? location.base : null;
+/** An array that is reached through a pointer may lie anywhere, so its address is checked too. */
+function liesInVariable(place: TypedExpression): boolean {
+  if (place.kind === "field") return liesInVariable(place.object);
+  if (place.kind === "element")
+    return place.array.type.kind === "array" && liesInVariable(place.array);
+  return place.kind === "variable" && place.variable.storage !== "flash";
 }
 
 export function addressIn(f: Frame, { base, offset }: InMemory, into?: number): number {
@@ -139,11 +146,11 @@ export function load(f: Frame, location: Location, type: Type, into?: number): n
     return move(f, location.register, into, type);
   }
   if (location.kind === "indexed") {
-    const { base, index, length, name } = location;
+    const { base, index, bias, length, name } = location;
     const result = into ?? f.register();
     linker.arrayNames.set(asm.here, name);
     const op = Op.LoadCharAt + loadKind(type);
-    asm.emit(op, cycles + indexCycles(sizeOf(type)), result, base, index, length);
+    asm.emit(op, cycles + indexCycles(sizeOf(type)), result, base, index, length, bias);
     return result;
   }
   const { base, offset, bits } = location;
@@ -171,9 +178,17 @@ export function store(f: Frame, location: Location, type: Type, value: number): 
     move(f, value, location.register, type);
     if (isGlobalRegister(location.register)) asm.last.cycles += cycles;
   } else if (location.kind === "indexed") {
-    const { base, index, length, name } = location;
+    const { base, index, bias, length, name } = location;
     linker.arrayNames.set(asm.here, name);
-    asm.emit(Op.Store8At + storeKind(size), cycles + indexCycles(size), value, base, index, length);
+    asm.emit(
+      Op.Store8At + storeKind(size),
+      cycles + indexCycles(size),
+      value,
+      base,
+      index,
+      length,
+      bias,
+    );
   } else if (location.bits) {
     const { shift, width } = location.bits;
     const mask = (2 ** width - 1) << shift;

@@ -1,490 +1,75 @@
 import type { Core } from "@uno/sketch/machine/core";
-import { HEAP_END, STACK_POINTER } from "@uno/sketch/machine/layout";
-import type { Op } from "@uno/sketch/machine/opcodes";
+import { Cursor, Exit, runHotLoop } from "@uno/sketch/machine/hot-loop";
+import { Op } from "@uno/sketch/machine/opcodes";
 import { isInRam } from "@uno/sketch/machine/sketch-memory";
 import { executeWide } from "@uno/sketch/machine/wide";
 
-export enum Exit {
-  /** At a trap, or because a limit may be reached before the next jump. */
-  Paused,
-  HandlerEnded,
-  /** The instruction at `pc` cannot be carried out. */
-  Failed,
-}
+const cursor = new Cursor();
 
 /**
- * The hot loop. It is one function with literal opcodes and RAM bounds, because only then do
- * engines without a JIT use a jump table and keep their look-ups out of it. The first instruction
- * is taken from the program's own code, so that a run can start on a trap.
+ * Runs until a trap in `code`, a limit or a failure. The first instruction is taken from the
+ * program's own code, so that a run can start on a trap.
  */
 export function execute<Host>(core: Core<Host>, code: Int32Array): Exit {
-  const { program, registers: r, floats: f, ram, arrayEnds, stack } = core;
-  const { cyclesAhead, statementsAhead, natives } = program;
-  const stackPointer = STACK_POINTER;
-  const heapEnd = HEAP_END;
-  let { pc, top } = core;
+  const { registers, floats, ram, arrayEnds, stack, loopStarts } = core;
+  const { code: plainCode, cyclesAhead, statementsAhead, entries, methods, natives } = core.program;
+  let { pc } = core;
+  let op = plainCode[pc];
   let fuel = (core.lastCycle - core.cycles - cyclesAhead[pc]) | 0;
   let allowance = (core.lastStatement - core.statements - statementsAhead[pc]) | 0;
-  let exit = Exit.Paused;
-  let x = 0;
-  let y = 0;
-
-  // biome-ignore lint/suspicious/noConfusingLabels: two ways out of the loop, with no flag to test in it
-  running: {
-    failing: for (let op = program.code[pc]; ; op = code[pc]) {
-      const a = code[pc + 1];
-      const b = code[pc + 2];
-      // `continue` goes on to the next instruction, and `break` takes a jump.
-      switch (op) {
-        case 0 satisfies Op.Trap:
-          break running;
-        case 1 satisfies Op.Move:
-          r[a] = r[b];
-          pc += 3;
-          continue;
-        case 2 satisfies Op.AddInt:
-          r[a] = ((r[b] + r[code[pc + 3]]) << 16) >> 16;
-          pc += 4;
-          continue;
-        case 3 satisfies Op.AddUnsigned:
-          r[a] = (r[b] + r[code[pc + 3]]) & 0xffff;
-          pc += 4;
-          continue;
-        case 4 satisfies Op.AddLong:
-          r[a] = (r[b] + r[code[pc + 3]]) | 0;
-          pc += 4;
-          continue;
-        case 5 satisfies Op.SubtractInt:
-          r[a] = ((r[b] - r[code[pc + 3]]) << 16) >> 16;
-          pc += 4;
-          continue;
-        case 6 satisfies Op.SubtractUnsigned:
-          r[a] = (r[b] - r[code[pc + 3]]) & 0xffff;
-          pc += 4;
-          continue;
-        case 7 satisfies Op.SubtractLong:
-          r[a] = (r[b] - r[code[pc + 3]]) | 0;
-          pc += 4;
-          continue;
-        case 8 satisfies Op.MultiplyInt:
-          r[a] = ((r[b] * r[code[pc + 3]]) << 16) >> 16;
-          pc += 4;
-          continue;
-        case 9 satisfies Op.MultiplyUnsigned:
-          r[a] = Math.imul(r[b], r[code[pc + 3]]) & 0xffff;
-          pc += 4;
-          continue;
-        case 10 satisfies Op.MultiplyLong:
-          r[a] = Math.imul(r[b], r[code[pc + 3]]);
-          pc += 4;
-          continue;
-        case 11 satisfies Op.Divide:
-          x = r[code[pc + 3]];
-          if (x === 0) break failing;
-          r[a] = (r[b] / x) | 0;
-          pc += 4;
-          continue;
-        case 12 satisfies Op.DivideUnsigned:
-          x = r[code[pc + 3]];
-          if (x === 0) break failing;
-          r[a] = ((r[b] >>> 0) / (x >>> 0)) | 0;
-          pc += 4;
-          continue;
-        case 13 satisfies Op.Remainder:
-          x = r[code[pc + 3]];
-          if (x === 0) break failing;
-          r[a] = (r[b] % x) | 0;
-          pc += 4;
-          continue;
-        case 14 satisfies Op.RemainderUnsigned:
-          x = r[code[pc + 3]];
-          if (x === 0) break failing;
-          r[a] = ((r[b] >>> 0) % (x >>> 0)) | 0;
-          pc += 4;
-          continue;
-        case 15 satisfies Op.And:
-          r[a] = r[b] & r[code[pc + 3]];
-          pc += 4;
-          continue;
-        case 16 satisfies Op.Or:
-          r[a] = r[b] | r[code[pc + 3]];
-          pc += 4;
-          continue;
-        case 17 satisfies Op.Xor:
-          r[a] = r[b] ^ r[code[pc + 3]];
-          pc += 4;
-          continue;
-        case 18 satisfies Op.ShiftLeft:
-          x = r[code[pc + 3]] & 0xff;
-          if (x > 128) x = 0;
-          r[a] = x > 31 ? 0 : r[b] << x;
-          pc += 4;
-          continue;
-        case 19 satisfies Op.ShiftRight:
-          x = r[code[pc + 3]] & 0xff;
-          if (x > 128) x = 0;
-          r[a] = x > 31 ? r[b] >> 31 : r[b] >> x;
-          pc += 4;
-          continue;
-        case 20 satisfies Op.ShiftRightUnsigned:
-          x = r[code[pc + 3]] & 0xff;
-          if (x > 128) x = 0;
-          r[a] = x > 31 ? 0 : r[b] >>> x;
-          pc += 4;
-          continue;
-        case 21 satisfies Op.ToChar:
-          r[a] = (r[b] << 24) >> 24;
-          pc += 3;
-          continue;
-        case 22 satisfies Op.ToByte:
-          r[a] = r[b] & 0xff;
-          pc += 3;
-          continue;
-        case 23 satisfies Op.ToInt:
-          r[a] = (r[b] << 16) >> 16;
-          pc += 3;
-          continue;
-        case 24 satisfies Op.ToUnsigned:
-          r[a] = r[b] & 0xffff;
-          pc += 3;
-          continue;
-        case 25 satisfies Op.IsZero:
-          r[a] = r[b] === 0 ? 1 : 0;
-          pc += 3;
-          continue;
-        case 26 satisfies Op.AddFloat:
-          f[a] = f[b] + f[code[pc + 3]];
-          pc += 4;
-          continue;
-        case 27 satisfies Op.SubtractFloat:
-          f[a] = f[b] - f[code[pc + 3]];
-          pc += 4;
-          continue;
-        case 28 satisfies Op.MultiplyFloat:
-          f[a] = f[b] * f[code[pc + 3]];
-          pc += 4;
-          continue;
-        case 29 satisfies Op.DivideFloat:
-          f[a] = f[b] / f[code[pc + 3]];
-          pc += 4;
-          continue;
-        case 30 satisfies Op.SignedToFloat:
-          f[a] = r[b];
-          pc += 3;
-          continue;
-        case 31 satisfies Op.UnsignedToFloat:
-          f[a] = r[b] >>> 0;
-          pc += 3;
-          continue;
-        case 32 satisfies Op.FloatToSigned:
-          r[a] = f[b] > -2147483648 && f[b] < 2147483648 ? f[b] : -2147483648;
-          pc += 3;
-          continue;
-        case 33 satisfies Op.FloatToUnsigned:
-          r[a] = f[b] > -4294967296 && f[b] < 4294967296 ? f[b] : 0;
-          pc += 3;
-          continue;
-        case 34 satisfies Op.Wide:
-          if (!executeWide(r, f, code, pc)) break failing;
-          pc += 5;
-          continue;
-        case 35 satisfies Op.LoadChar:
-          x = r[b] + code[pc + 3];
-          if (x < 0x100 || x > 0x8ff) break failing;
-          r[a] = (ram[x] << 24) >> 24;
-          pc += 4;
-          continue;
-        case 36 satisfies Op.LoadByte:
-          x = r[b] + code[pc + 3];
-          if (x < 0x100 || x > 0x8ff) break failing;
-          r[a] = ram[x];
-          pc += 4;
-          continue;
-        case 37 satisfies Op.LoadInt:
-          x = r[b] + code[pc + 3];
-          if (x < 0x100 || x > 0x8fe) break failing;
-          r[a] = ram[x] | ((ram[x + 1] << 24) >> 16);
-          pc += 4;
-          continue;
-        case 38 satisfies Op.LoadUnsigned:
-          x = r[b] + code[pc + 3];
-          if (x < 0x100 || x > 0x8fe) break failing;
-          r[a] = ram[x] | (ram[x + 1] << 8);
-          pc += 4;
-          continue;
-        case 39 satisfies Op.LoadLong:
-          x = r[b] + code[pc + 3];
-          if (x < 0x100 || x > 0x8fc) break failing;
-          r[a] = ram[x] | (ram[x + 1] << 8) | (ram[x + 2] << 16) | (ram[x + 3] << 24);
-          pc += 4;
-          continue;
-        case 40 satisfies Op.Store8:
-          x = r[b] + code[pc + 3];
-          if (x < 0x100 || x > 0x8ff) break failing;
-          ram[x] = r[a];
-          pc += 4;
-          continue;
-        case 41 satisfies Op.Store16:
-          x = r[b] + code[pc + 3];
-          if (x < 0x100 || x > 0x8fe) break failing;
-          y = r[a];
-          ram[x] = y;
-          ram[x + 1] = y >> 8;
-          pc += 4;
-          continue;
-        case 42 satisfies Op.Store32:
-          x = r[b] + code[pc + 3];
-          if (x < 0x100 || x > 0x8fc) break failing;
-          y = r[a];
-          ram[x] = y;
-          ram[x + 1] = y >> 8;
-          ram[x + 2] = y >> 16;
-          ram[x + 3] = y >> 24;
-          pc += 4;
-          continue;
-        case 43 satisfies Op.LoadCharAt:
-          x = r[code[pc + 3]];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          x += r[b];
-          r[a] = (ram[x] << 24) >> 24;
-          pc += 5;
-          continue;
-        case 44 satisfies Op.LoadByteAt:
-          x = r[code[pc + 3]];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          x += r[b];
-          r[a] = ram[x];
-          pc += 5;
-          continue;
-        case 45 satisfies Op.LoadIntAt:
-          x = r[code[pc + 3]];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          x = r[b] + (x << 1);
-          r[a] = ram[x] | ((ram[x + 1] << 24) >> 16);
-          pc += 5;
-          continue;
-        case 46 satisfies Op.LoadUnsignedAt:
-          x = r[code[pc + 3]];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          x = r[b] + (x << 1);
-          r[a] = ram[x] | (ram[x + 1] << 8);
-          pc += 5;
-          continue;
-        case 47 satisfies Op.LoadLongAt:
-          x = r[code[pc + 3]];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          x = r[b] + (x << 2);
-          r[a] = ram[x] | (ram[x + 1] << 8) | (ram[x + 2] << 16) | (ram[x + 3] << 24);
-          pc += 5;
-          continue;
-        case 48 satisfies Op.Store8At:
-          x = r[code[pc + 3]];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          x += r[b];
-          ram[x] = r[a];
-          pc += 5;
-          continue;
-        case 49 satisfies Op.Store16At:
-          x = r[code[pc + 3]];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          x = r[b] + (x << 1);
-          y = r[a];
-          ram[x] = y;
-          ram[x + 1] = y >> 8;
-          pc += 5;
-          continue;
-        case 50 satisfies Op.Store32At:
-          x = r[code[pc + 3]];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          x = r[b] + (x << 2);
-          y = r[a];
-          ram[x] = y;
-          ram[x + 1] = y >> 8;
-          ram[x + 2] = y >> 16;
-          ram[x + 3] = y >> 24;
-          pc += 5;
-          continue;
-        case 51 satisfies Op.Element:
-          x = r[code[pc + 3]];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          r[a] = r[b] + x * code[pc + 5];
-          pc += 6;
-          continue;
-        case 52 satisfies Op.PointerElement:
-          y = r[b];
-          x = (y + Math.imul(r[code[pc + 3]], code[pc + 4])) & 0xffff;
-          if (x > y && y < 0x900 && arrayEnds[y] !== 0 && x >= arrayEnds[y]) break failing;
-          r[a] = x;
-          pc += 5;
-          continue;
-        case 53 satisfies Op.Copy:
-          if (!isInRam(r[a], code[pc + 3]) || !isInRam(r[b], code[pc + 3])) break failing;
-          ram.copyWithin(r[a], r[b], r[b] + code[pc + 3]);
-          pc += 4;
-          continue;
-        case 54 satisfies Op.Clear:
-          ram.fill(0, r[a], r[a] + r[b]);
-          pc += 3;
-          continue;
-        case 55 satisfies Op.MarkArray:
-          x = r[a] + r[b];
-          arrayEnds.fill(x * code[pc + 3], r[a], x);
-          pc += 4;
-          continue;
-        case 56 satisfies Op.Reserve:
-          x = r[stackPointer] - r[b];
-          if (x < r[heapEnd]) break failing;
-          r[stackPointer] = x;
-          r[a] = x;
-          pc += 3;
-          continue;
-        case 57 satisfies Op.Jump:
-          break;
-        case 58 satisfies Op.JumpEqual:
-          if (r[a] === r[b]) break;
-          pc += 6;
-          continue;
-        case 59 satisfies Op.JumpNotEqual:
-          if (r[a] !== r[b]) break;
-          pc += 6;
-          continue;
-        case 60 satisfies Op.JumpLess:
-          if (r[a] < r[b]) break;
-          pc += 6;
-          continue;
-        case 61 satisfies Op.JumpAtMost:
-          if (r[a] <= r[b]) break;
-          pc += 6;
-          continue;
-        case 62 satisfies Op.JumpLessUnsigned:
-          if (r[a] >>> 0 < r[b] >>> 0) break;
-          pc += 6;
-          continue;
-        case 63 satisfies Op.JumpAtMostUnsigned:
-          if (r[a] >>> 0 <= r[b] >>> 0) break;
-          pc += 6;
-          continue;
-        case 64 satisfies Op.JumpEqualFloat:
-          if (f[a] === f[b]) break;
-          pc += 6;
-          continue;
-        case 65 satisfies Op.JumpNotEqualFloat:
-          if (f[a] !== f[b]) break;
-          pc += 6;
-          continue;
-        case 66 satisfies Op.JumpLessFloat:
-          if (f[a] < f[b]) break;
-          pc += 6;
-          continue;
-        case 67 satisfies Op.JumpAtMostFloat:
-          if (f[a] <= f[b]) break;
-          pc += 6;
-          continue;
-        case 68 satisfies Op.JumpNotLessFloat:
-          if (!(f[a] < f[b])) break;
-          pc += 6;
-          continue;
-        case 69 satisfies Op.JumpNotAtMostFloat:
-          if (!(f[a] <= f[b])) break;
-          pc += 6;
-          continue;
-        case 70 satisfies Op.StepJumpLess:
-          x = ((r[a] + r[code[pc + 6]]) << 16) >> 16;
-          r[a] = x;
-          if (x < r[b]) break;
-          pc += 7;
-          continue;
-        case 71 satisfies Op.StepJumpAtMost:
-          x = ((r[a] + r[code[pc + 6]]) << 16) >> 16;
-          r[a] = x;
-          if (x <= r[b]) break;
-          pc += 7;
-          continue;
-        case 72 satisfies Op.Call:
-        case 73 satisfies Op.CallPointer: {
-          const entry = op === (72 satisfies Op.Call) ? b : (program.entries[r[b]] ?? 0);
-          if (entry === 0) break failing;
-          const first = code[entry - 3];
-          const count = code[pc + 3];
-          const next = pc + 4 + count;
-          // A function's first register holds its frame's address while it runs, and else zero.
-          const kept = r[first] === 0 ? 0 : code[entry - 2];
-          x = r[stackPointer] - code[entry - 1];
-          if (x < r[heapEnd] || top + kept + 3 > stack.length) break failing;
-          if (kept === 0) {
-            for (let i = 0; i < count; i++) r[first + 1 + i] = r[code[pc + 4 + i]];
-          } else {
-            for (let i = 0; i < kept; i++) stack[top + i] = r[first + i];
-            for (let i = 0; i < count; i++) {
-              y = code[pc + 4 + i];
-              r[first + 1 + i] = y > first && y <= first + i ? stack[top + y - first] : r[y];
-            }
-            top += kept;
-          }
-          stack[top] = kept;
-          stack[top + 1] = next;
-          stack[top + 2] = a;
-          top += 3;
-          r[stackPointer] = x;
-          r[first] = x;
-          pc = entry;
-          fuel -= cyclesAhead[pc];
-          allowance -= statementsAhead[pc];
-          if ((fuel | allowance) < 0) break running;
-          continue;
-        }
-        case 74 satisfies Op.CallNative:
-          x = pc;
-          pc += 4 + code[pc + 3];
-          core.pc = pc;
-          core.top = top;
-          core.cycles = core.lastCycle - fuel - cyclesAhead[pc];
-          core.statements = core.lastStatement - allowance - statementsAhead[pc];
-          if (!natives[b](core, x)) return Exit.Paused;
-          fuel = (core.lastCycle - core.cycles - cyclesAhead[pc]) | 0;
-          allowance = (core.lastStatement - core.statements - statementsAhead[pc]) | 0;
-          if ((fuel | allowance) < 0) return Exit.Paused;
-          continue;
-        case 75 satisfies Op.FindMethod:
-          r[a] = program.methods[r[b] + code[pc + 3]] ?? 0;
-          pc += 4;
-          continue;
-        case 76 satisfies Op.Return: {
-          const first = code[b - 3];
-          x = r[a];
-          r[stackPointer] = r[first] + code[b - 1];
-          top -= 3;
-          const kept = stack[top];
-          pc = stack[top + 1];
-          y = stack[top + 2];
-          top -= kept;
-          r[first] = 0;
-          for (let i = 0; i < kept; i++) r[first + i] = stack[top + i];
-          r[y] = x;
-          fuel -= cyclesAhead[pc];
-          allowance -= statementsAhead[pc];
-          if ((fuel | allowance) < 0) break running;
-          continue;
-        }
-        case 77 satisfies Op.EnterLoop:
-          core.loopStarts[a] = core.lastStatement - allowance;
-          pc += 2;
-          continue;
-        case 78 satisfies Op.EndHandler:
-          exit = Exit.HandlerEnded;
-          break running;
-      }
-      fuel -= code[pc + 4];
-      allowance -= code[pc + 5];
-      pc = code[pc + 3];
-      if ((fuel | allowance) < 0) break running;
+  for (;;) {
+    let exit = Exit.Handover;
+    if (op !== Op.CallNative) {
+      cursor.pc = pc;
+      cursor.top = core.top;
+      cursor.fuel = fuel;
+      cursor.allowance = allowance;
+      // biome-ignore format: one line for the arrays
+      exit = runHotLoop(
+        cursor, op, code, registers, floats, ram, arrayEnds, stack,
+        cyclesAhead, statementsAhead, entries, methods, loopStarts, core.lastStatement,
+      );
+      ({ pc, fuel, allowance } = cursor);
+      core.top = cursor.top;
+      op = plainCode[pc];
     }
-    exit = Exit.Failed;
+    const at = pc;
+    if (exit === Exit.Handover) {
+      if (op === Op.CallNative) pc += 4 + code[pc + 3];
+      else if (op === Op.EndHandler) exit = Exit.HandlerEnded;
+      else pc += executeBulky(core, pc);
+      if (pc === at && exit === Exit.Handover) exit = Exit.Failed;
+    }
+    core.pc = pc;
+    core.cycles = core.lastCycle - fuel - cyclesAhead[pc];
+    core.statements = core.lastStatement - allowance - statementsAhead[pc];
+    if (exit !== Exit.Handover) return exit;
+    if (op === Op.CallNative) {
+      if (!natives[code[at + 2]](core, at)) return Exit.Paused;
+      fuel = (core.lastCycle - core.cycles - cyclesAhead[pc]) | 0;
+      allowance = (core.lastStatement - core.statements - statementsAhead[pc]) | 0;
+      if ((fuel | allowance) < 0) return Exit.Paused;
+    }
+    op = code[pc];
   }
+}
 
-  core.pc = pc;
-  core.top = top;
-  core.cycles = core.lastCycle - fuel - cyclesAhead[pc];
-  core.statements = core.lastStatement - allowance - statementsAhead[pc];
-  return exit;
+/** The instructions on more than 32 bits. Returns their length, or 0 where one fails. */
+function executeBulky<Host>(core: Core<Host>, pc: number): number {
+  const { code, registers, floats, ram } = core;
+  if (code[pc] === Op.Wide) return executeWide(registers, floats, code, pc) ? 5 : 0;
+  const address = registers[code[pc + 1]];
+  const other = registers[code[pc + 2]];
+  const literal = code[pc + 3];
+  if (code[pc] === Op.Clear) {
+    ram.fill(0, address, address + other);
+    return 3;
+  }
+  if (code[pc] === Op.MarkArray) {
+    core.arrayEnds.fill((address + other) * literal, address, address + other);
+    return 4;
+  }
+  if (!isInRam(address, literal) || !isInRam(other, literal)) return 0;
+  ram.copyWithin(address, other, other + literal);
+  return 4;
 }

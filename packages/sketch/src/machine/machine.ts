@@ -1,6 +1,7 @@
 import type { Diagnostic, Message } from "@uno/sketch/diagnostic";
 import { Core, GUARD_STATEMENTS, type QueuedHandler, Wait } from "@uno/sketch/machine/core";
-import { Exit, execute } from "@uno/sketch/machine/execute";
+import { execute } from "@uno/sketch/machine/execute";
+import { Exit } from "@uno/sketch/machine/hot-loop";
 import { HANDLER } from "@uno/sketch/machine/layout";
 import { Op } from "@uno/sketch/machine/opcodes";
 import { Boundary } from "@uno/sketch/machine/program";
@@ -9,8 +10,8 @@ import { type VariableView, viewVariables } from "@uno/sketch/machine/variables"
 
 export type Stop = "time" | "statement" | "breakpoint" | "stuck" | "fault";
 
-/** Keeps the hot loop's count of cycles a small integer. */
-const LONGEST_STRETCH = 2 ** 29;
+/** Keeps the hot loop's count of cycles a small integer, and lets a JIT swap in better code. */
+const LONGEST_STRETCH = 2 ** 22;
 const RETRY_CYCLES = 8;
 
 /** What the sketch was doing, which a handler puts aside. */

@@ -50,7 +50,7 @@ export enum Op {
   Store8,
   Store16,
   Store32,
-  /** value, the array's address, index, its literal length */
+  /** value, the array's address, index, and literally its length and what to add to the index */
   LoadCharAt,
   LoadByteAt,
   LoadIntAt,
@@ -59,7 +59,7 @@ export enum Op {
   Store8At,
   Store16At,
   Store32At,
-  /** address, the array's address, index, its literal length, an element's literal size */
+  /** The same with an address as the result, and then an element's literal size. */
   Element,
   /** address, pointer, index, an element's literal size */
   PointerElement,

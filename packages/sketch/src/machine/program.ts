@@ -51,9 +51,9 @@ export interface Program<Host> {
   heapStart: number;
   flash: Uint8Array;
   /** By function pointer. */
-  entries: number[];
+  entries: Int32Array;
   /** Function pointers, by a table's number plus the slot. */
-  methods: number[];
+  methods: Int32Array;
   natives: NativeEntry<Host>[];
   loops: LoopInfo[];
   variables: VariableInfo[];

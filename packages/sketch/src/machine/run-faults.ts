@@ -19,16 +19,16 @@ export function addressFault(address: number): Message {
 /** Why the instruction at the machine's `pc` failed. */
 export function explainFailure<Host>(core: Core<Host>): Message {
   const { pc, registers, program } = core;
-  const [op, a, b, c, d] = program.code.subarray(pc, pc + 5);
-  const outside = (length: number): Message => ({
+  const [op, a, b, c, d, bias] = program.code.subarray(pc, pc + 6);
+  const outside = (index: number, length: number): Message => ({
     code: "indexOutside",
-    values: { name: program.arrayNames.get(pc) ?? "", index: registers[c], last: length - 1 },
+    values: { name: program.arrayNames.get(pc) ?? "", index, last: length - 1 },
   });
   if (op >= Op.LoadChar && op <= Op.Store32) return addressFault(registers[b] + c);
-  if (op >= Op.LoadCharAt && op <= Op.Element) return outside(d);
+  if (op >= Op.LoadCharAt && op <= Op.Element) return outside(registers[c] + bias, d);
   switch (op) {
     case Op.PointerElement:
-      return outside(Math.ceil((core.arrayEnds[registers[b]] - registers[b]) / d));
+      return outside(registers[c], Math.ceil((core.arrayEnds[registers[b]] - registers[b]) / d));
     case Op.Copy:
       return addressFault(
         registers[a] < RAM_START || registers[a] + c > RAM_END ? registers[a] : registers[b],
