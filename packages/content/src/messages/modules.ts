@@ -15,6 +15,18 @@ export const moduleMessages = defineStrings("modules", {
       message: "The LCD shows letters such as ä or ° as two strange signs.",
       hint: "Use its own codes: lcd.write(223) is °, 225 is ä, 239 is ö and 245 is ü.",
     },
+    displayNotStarted: {
+      message: "The display has not been started, so it shows nothing.",
+      hint: "Call its {{call}} in setup().",
+    },
+    servoNotAttached: {
+      message: "The sketch has not said which pin the servo is on, so it does not move.",
+      hint: "Call attach() with the pin's number in setup().",
+    },
+    buzzerNeedsTone: {
+      message: "A passive buzzer stays silent on a steady current.",
+      hint: "Play a note with tone(), or take the active buzzer.",
+    },
     i2cAddress: {
       message: "The sketch calls the address {{asked}}, but the display has {{address}}.",
       hint: "Write {{address}} as the address in your sketch.",
@@ -93,6 +105,18 @@ export const moduleMessages = defineStrings("modules", {
     lcdSpecialLetter: {
       message: "Das LCD zeigt Zeichen wie ä oder ° als zwei seltsame Zeichen.",
       hint: "Nimm seine eigenen Codes: lcd.write(223) ist °, 225 ist ä, 239 ist ö und 245 ist ü.",
+    },
+    displayNotStarted: {
+      message: "Die Anzeige wurde nicht gestartet und zeigt darum nichts.",
+      hint: "Rufe in setup() ihr {{call}} auf.",
+    },
+    servoNotAttached: {
+      message: "Der Sketch sagt nicht, an welchem Pin der Servo hängt. Darum bewegt er sich nicht.",
+      hint: "Rufe in setup() attach() mit der Nummer des Pins auf.",
+    },
+    buzzerNeedsTone: {
+      message: "Ein passiver Summer bleibt bei gleichmäßigem Strom still.",
+      hint: "Spiele einen Ton mit tone(), oder nimm den aktiven Summer.",
     },
     i2cAddress: {
       message: "Der Sketch ruft die Adresse {{asked}}, aber die Anzeige hat {{address}}.",

@@ -1,5 +1,5 @@
 import { canvasOf, eachByte } from "@uno/simulator/libraries/gfx/canvas";
-import { type Library, spend } from "@uno/simulator/libraries/library";
+import { type Library, raiseHint, spend } from "@uno/simulator/libraries/library";
 import { transmitTo } from "@uno/simulator/libraries/wire";
 import { OLED_CONTROLLER, PIXEL_DATA } from "@uno/simulator/parts/displays/oled";
 
@@ -110,6 +110,10 @@ public:
     },
     __oledShow(call, address) {
       const { buffer, width, height, text } = canvasOf(call);
+      if (!buffer) {
+        const values = { call: "begin(SSD1306_SWITCHCAPVCC, 0x3C)" };
+        raiseHint(call, { code: "displayNotStarted", values, pins: [] });
+      }
       const pixels = call.memory.readBytes(buffer, buffer ? width * Math.ceil(height / 8) : 0);
       const bytes = String.fromCharCode(PIXEL_DATA) + pixels;
       for (const { state } of transmitTo(call, OLED_CONTROLLER, address, bytes))

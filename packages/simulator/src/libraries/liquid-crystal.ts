@@ -1,4 +1,4 @@
-import { type Library, spend, wiredParts } from "@uno/simulator/libraries/library";
+import { type Library, raiseHint, spend, wiredParts } from "@uno/simulator/libraries/library";
 import { transmitTo } from "@uno/simulator/libraries/wire";
 import { runInstruction, writeData } from "@uno/simulator/parts/displays/hd44780";
 import { lcd } from "@uno/simulator/parts/displays/lcd";
@@ -109,12 +109,15 @@ const OVER_I2C = `
 #include <Wire.h>
 
 void __backpackSend(uint8_t address, uint8_t port, bool clocked);
+void __backpackNotStarted();
 
 class LiquidCrystal_I2C : public __CharacterLcd {
   uint8_t _address, _columns, _rows, _light;
+  bool _started;
 
 protected:
   void send(uint8_t value, bool isData) {
+    if (!_started) return __backpackNotStarted();
     __backpackSend(_address, (value & 0xF0) | _light | isData, true);
     __backpackSend(_address, (value << 4) | _light | isData, true);
   }
@@ -125,6 +128,7 @@ public:
     _columns = columns;
     _lines = _rows = rows;
     _light = 0;
+    _started = false;
   }
   void init() { begin(_columns, _rows); }
   void begin() { _light = ${PORT.backlight}; init(); }
@@ -132,6 +136,7 @@ public:
     Wire.begin();
     setBacklight(_light);
     delay(1060);
+    _started = true;
     for (uint8_t i = 0; i < 4; i++) __backpackSend(_address, (i < 3 ? 0x30 : 0x20) | _light, true);
     start(columns, lines);
   }
@@ -173,6 +178,10 @@ export const liquidCrystal: Library = {
         if (part.level("RW") === 0) (isData ? writeData : runInstruction)(part.state, value);
       }
       spend(call, PARALLEL_BYTE_MICROS);
+    },
+    __backpackNotStarted(call) {
+      raiseHint(call, { code: "displayNotStarted", values: { call: "init()" }, pins: [] });
+      spend(call, 2 * I2C_HALF_BYTE_MICROS);
     },
     __backpackSend(call, address, port, clocked) {
       const bytes = String.fromCharCode(clocked ? port | PORT.enable : port, port);

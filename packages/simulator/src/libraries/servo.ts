@@ -1,5 +1,5 @@
 import { servoPulse } from "@uno/simulator/core/pins";
-import type { Library } from "@uno/simulator/libraries/library";
+import { type Library, raiseHint } from "@uno/simulator/libraries/library";
 
 export const servoLibrary: Library = {
   headers: {
@@ -12,17 +12,18 @@ export const servoLibrary: Library = {
 #define INVALID_SERVO 255
 
 void __servoPulse(uint8_t output, int micros);
+void __servoNotAttached();
 uint8_t __servoCount;
 
 class Servo {
   uint8_t _number, _output;
-  bool _attached;
+  bool _attached, _everAttached, _written;
   int _shortest, _longest, _pulse;
 
 public:
   Servo() {
     _number = __servoCount < MAX_SERVOS ? __servoCount++ : INVALID_SERVO;
-    _attached = false;
+    _attached = _everAttached = _written = false;
     _shortest = MIN_PULSE_WIDTH;
     _longest = MAX_PULSE_WIDTH;
     _pulse = DEFAULT_PULSE_WIDTH + 2;
@@ -33,7 +34,7 @@ public:
     _output = pin;
     _shortest = shortest;
     _longest = longest;
-    _attached = true;
+    _attached = _everAttached = true;
     __servoPulse(_output, _pulse);
     return _number;
   }
@@ -49,6 +50,9 @@ public:
   void writeMicroseconds(int value) {
     _pulse = constrain(value, _shortest, _longest);
     if (_attached) __servoPulse(_output, _pulse);
+    // One write before attach() is the usual way to choose where the servo starts.
+    if (_written && !_everAttached) __servoNotAttached();
+    _written = true;
   }
   int read() { return map(_pulse + 1, _shortest, _longest, 0, 180); }
   int readMicroseconds() { return _pulse; }
@@ -56,6 +60,7 @@ public:
 `,
   },
   natives: {
+    __servoNotAttached: (call) => raiseHint(call, { code: "servoNotAttached", pins: [] }),
     __servoPulse(call, pin, micros) {
       if (!servoPulse(call, pin, micros)) call.unchanged();
     },

@@ -50,18 +50,17 @@ describe("faults", () => {
 });
 
 describe("buzzers", () => {
-  const pitchOf = (defId: string, wiring: string, setup: string, loop = "") =>
-    moduleBench(defId, wiring, sketchOf("", `pinMode(8, OUTPUT); ${setup}`, loop))
-      .runFor(300)
-      .view<BuzzerView>("m").pitch;
-
-  it("keeps a passive one silent on a steady HIGH", () => {
-    expect(pitchOf("passive-buzzer", "PLUS:D8 MINUS:GND1", "digitalWrite(8, HIGH);")).toBe(0);
+  it("keeps a passive one silent on a steady HIGH, and says why", () => {
+    const code = sketchOf("", "pinMode(8, OUTPUT); digitalWrite(8, HIGH);");
+    const bench = moduleBench("passive-buzzer", "PLUS:D8 MINUS:GND1", code).runFor(300);
+    expect([bench.view<BuzzerView>("m").pitch, hintsOf(bench)]).toEqual([0, ["buzzerNeedsTone"]]);
   });
 
   it("sounds a passive one that is switched by hand", () => {
     const loop = "digitalWrite(8, HIGH); delay(1); digitalWrite(8, LOW); delay(1);";
-    expect(pitchOf("passive-buzzer", "PLUS:D8 MINUS:GND1", "", loop)).toBeCloseTo(495, -1.3);
+    const code = sketchOf("", "pinMode(8, OUTPUT);", loop);
+    const bench = moduleBench("passive-buzzer", "PLUS:D8 MINUS:GND1", code).runFor(300);
+    expect(bench.view<BuzzerView>("m").pitch).toBeCloseTo(495, -1.3);
   });
 
   it("explains an active one that is the wrong way round", () => {
@@ -112,4 +111,25 @@ it("lets a pin power a probe for a measurement", () => {
     .set("m", "depth", 30)
     .runFor(600);
   expect([linesOf(bench), hintsOf(bench)]).toEqual([["1"], []]);
+});
+
+it.each([
+  [
+    "lcd-i2c",
+    "SDA:A4 SCL:A5",
+    "#include <LiquidCrystal_I2C.h>\nLiquidCrystal_I2C m(0x27, 16, 2);",
+    "m.print(1);",
+    "displayNotStarted",
+  ],
+  [
+    "oled",
+    "SDA:A4 SCL:A5",
+    "#include <Adafruit_SSD1306.h>\nAdafruit_SSD1306 m(128, 64);",
+    "m.display();",
+    "displayNotStarted",
+  ],
+  ["servo", "SIG:D9", "#include <Servo.h>\nServo m;", "m.write(0); delay(10);", "servoNotAttached"],
+])("explains a %s that setup() never starts", (defId, wiring, globals, loop, hint) => {
+  const bench = moduleBench(defId, `${SUPPLY} ${wiring}`, sketchOf(globals, "", loop));
+  expect(hintsOf(bench.runFor(100))).toEqual([hint]);
 });

@@ -1,4 +1,4 @@
-import { showLcd } from "@uno/content/components/displays/lcd";
+import { LCD_AT_WORK, showLcd } from "@uno/content/components/displays/lcd";
 import type { ComponentEntry } from "@uno/content/components/entry";
 import { wiredModule } from "@uno/content/components/module-examples";
 import { bilingualSketch } from "@uno/content/sketch-text";
@@ -61,5 +61,6 @@ void loop() {
     de: "Die Anzeige braucht eine Sekunde zum Aufwachen. Schaffst du es, dass der Fisch zurückschwimmt?",
   },
   example: wiredModule("lcd-i2c", { GND: "GND3", VCC: "5V", SDA: "A4", SCL: "A5" }),
+  atWork: LCD_AT_WORK,
   shows: showLcd,
 };

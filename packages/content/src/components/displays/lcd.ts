@@ -2,10 +2,17 @@ import type { ComponentEntry } from "@uno/content/components/entry";
 import { BREADBOARD_BESIDE, joins } from "@uno/content/components/module-examples";
 import type { Localised } from "@uno/content/language";
 import { bilingualSketch } from "@uno/content/sketch-text";
+import { pictureOfText } from "@uno/simulator/parts/displays/hd44780";
 import type { LcdView } from "@uno/simulator/parts/displays/lcd";
 
 export const showLcd = ({ lines }: LcdView): Localised | string =>
   lines.join(" ").trim() || { en: "blank", de: "leer" };
+
+export const LCD_AT_WORK: LcdView = {
+  ...pictureOfText(["Hello ♥", "Hallo!"]),
+  contrast: 1,
+  backlight: 1,
+};
 
 export const lcd: ComponentEntry<LcdView> = {
   id: "lcd",
@@ -89,5 +96,13 @@ void loop() {
       board.D12 bb.e5, board.D11 bb.e7,
       board.D5 bb.e12, board.D4 bb.e13, board.D3 bb.e14, board.D2 bb.e15`),
   },
+  pinNames: {
+    VSS: { en: "VSS: GND", de: "VSS: GND" },
+    VDD: { en: "VDD: 5V", de: "VDD: 5V" },
+    V0: { en: "V0: contrast", de: "V0: Kontrast" },
+    A: { en: "A: light +", de: "A: Licht +" },
+    K: { en: "K: light −", de: "K: Licht −" },
+  },
+  atWork: LCD_AT_WORK,
   shows: showLcd,
 };

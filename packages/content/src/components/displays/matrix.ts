@@ -27,7 +27,7 @@ export const matrix: ComponentEntry<MatrixView> = {
 #include <LedControl.h>
 
 // DIN, CLK, CS, «number of modules|Anzahl der Module»
-LedControl matrix(12, 10, 11, 1);
+LedControl matrix(12, 11, 10, 1);
 
 byte face[8] = {
   0b00111100,
@@ -59,7 +59,8 @@ void loop() {
     en: "Change the ones and zeros to draw a picture of your own.",
     de: "Ändere die Einsen und Nullen und male dein eigenes Bild.",
   },
-  example: wiredModule("matrix", { VCC: "5V", GND: "GND3", DIN: "D12", CS: "D11", CLK: "D10" }),
+  example: wiredModule("matrix", { VCC: "5V", GND: "GND3", DIN: "D12", CS: "D10", CLK: "D11" }),
+  atWork: { rows: [0, 0x66, 0xff, 0xff, 0xff, 0x7e, 0x3c, 0x18], brightness: 1 },
   shows({ rows }) {
     const lit = rows
       .map((row) => row.toString(2))

@@ -1,7 +1,21 @@
 import type { ComponentEntry } from "@uno/content/components/entry";
 import { wiredModule } from "@uno/content/components/module-examples";
 import { bilingualSketch } from "@uno/content/sketch-text";
+import { glyphRows } from "@uno/simulator/parts/displays/dot-font";
 import type { OledView } from "@uno/simulator/parts/displays/oled";
+import { OLED_HEIGHT } from "@uno/simulator/parts/displays/ssd1306";
+
+const BANNER_SCALE = 4;
+
+/** A screen with four huge letters across its middle. */
+const bannerRows = (text: string): string[] =>
+  Array.from({ length: OLED_HEIGHT }, (_, y) => {
+    const row = Math.floor(y / BANNER_SCALE) - 4;
+    const dots = [...text].map((letter) =>
+      (glyphRows(letter)[row] ?? 0).toString(2).padStart(7, "0"),
+    );
+    return dots.join("").replace(/./g, (dot) => dot.repeat(BANNER_SCALE));
+  });
 
 export const oled: ComponentEntry<OledView> = {
   id: "oled",
@@ -67,6 +81,7 @@ void loop() {
     de: "Mach den Ball größer oder schneller. Kann er auch auf und ab springen?",
   },
   example: wiredModule("oled", { GND: "GND3", VCC: "5V", SCL: "A5", SDA: "A4" }),
+  atWork: { rows: bannerRows("Hi ♥"), text: "Hi ♥", brightness: 1 },
   shows({ rows, text }) {
     if (!rows.some((row) => row.includes("1"))) return { en: "blank", de: "leer" };
     return text || { en: "a picture", de: "ein Bild" };

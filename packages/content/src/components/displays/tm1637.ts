@@ -48,6 +48,7 @@ void loop() {
     de: "Das ist eine Stoppuhr. Kannst du daraus einen Countdown ab 30 machen?",
   },
   example: wiredModule("tm1637", { CLK: "D2", DIO: "D3", VCC: "5V", GND: "GND3" }),
+  atWork: { segments: [0x06, 0x5b, 0x4f, 0x66], colon: true, brightness: 1 },
   shows: ({ segments, colon }) =>
     (colon
       ? `${segmentText(segments.slice(0, 2))}:${segmentText(segments.slice(2))}`

@@ -152,6 +152,12 @@ const encode = (rows: number[]): string => rows.map((row) => row.toString(32)).j
 
 export const BLANK_PICTURE: LcdPicture = { lines: ["", ""], cells: [] };
 
+/** The picture of some text, without a chip behind it. */
+export const pictureOfText = (lines: string[]): LcdPicture => ({
+  lines,
+  cells: lines.flatMap((line) => [...line.padEnd(LCD_COLUMNS)].map(glyphRows).map(encode)),
+});
+
 export function pictureOf(chip: Hd44780, micros: number): LcdPicture {
   if (!chip.started) {
     return { ...BLANK_PICTURE, cells: new Array(LCD_COLUMNS).fill(encode(glyphRows("█"))) };

@@ -6,6 +6,7 @@ const SOUNDING_AMPS = 0.004;
 const FLOWING_AMPS = 1e-5;
 /** Half a wave of the lowest tone that can be heard. */
 const WAVE_GAP_MICROS = 25_000;
+const STEADY_MICROS = 200_000;
 
 export interface BuzzerView {
   /** In hertz, and 0 while silent. */
@@ -40,6 +41,9 @@ interface PiezoState {
   /** When it last carried current, which it does for only half of each wave. */
   flowedAt: number;
   flowing: boolean;
+  /** When the current last began. */
+  startedAt: number;
+  hasSounded: boolean;
 }
 
 function pitchOf(part: Part<PiezoState>): number {
@@ -53,11 +57,23 @@ export const passiveBuzzer = definePart<PiezoState, BuzzerView>({
   shape,
   model: {
     elements: [{ kind: "resistor", id: "body", from: "PLUS", to: "MINUS", ohm: 2000 }],
-    initialState: () => ({ flowedAt: -WAVE_GAP_MICROS, flowing: false }),
+    initialState: () => ({
+      flowedAt: -WAVE_GAP_MICROS,
+      flowing: false,
+      startedAt: 0,
+      hasSounded: false,
+    }),
     onChange(part) {
-      if (part.state.flowing) part.state.flowedAt = part.now;
-      part.state.flowing = Math.abs(part.amps("body")) > FLOWING_AMPS;
+      const { state } = part;
+      if (state.flowing) state.flowedAt = part.now;
+      else state.startedAt = part.now;
+      state.flowing = Math.abs(part.amps("body")) > FLOWING_AMPS;
+      state.hasSounded ||= pitchOf(part) > 0;
     },
     view: (part) => ({ pitch: pitchOf(part) }),
+    hints: ({ state, now }) =>
+      state.flowing && !state.hasSounded && now - state.startedAt > STEADY_MICROS
+        ? [{ code: "buzzerNeedsTone", pins: ["PLUS"] }]
+        : [],
   },
 });
