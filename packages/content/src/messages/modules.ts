@@ -63,6 +63,10 @@ export const moduleMessages = defineStrings("modules", {
       message: "The steps come too fast, so the stepper motor only hums.",
       hint: "With 2048 steps a turn, use setSpeed(15) or less.",
     },
+    sensorNeedsDivider: {
+      message: "This sensor needs a resistor as its partner, or the pin always reads the same.",
+      hint: "Wire 5V, the sensor, 10 kΩ and GND in a row. The analog pin goes between the sensor and the resistor.",
+    },
     dhtType: {
       message: "The sketch expects a DHT{{type}}, but this sensor is a DHT11.",
       hint: "Write DHT11 as the type in your sketch.",
@@ -153,6 +157,11 @@ export const moduleMessages = defineStrings("modules", {
     stepperTooFast: {
       message: "Die Schritte kommen zu schnell, darum brummt der Schrittmotor nur.",
       hint: "Nimm bei 2048 Schritten pro Umdrehung setSpeed(15) oder weniger.",
+    },
+    sensorNeedsDivider: {
+      message:
+        "Dieser Sensor braucht einen Widerstand als Partner, sonst misst der Pin immer dasselbe.",
+      hint: "Verbinde 5V, Sensor, 10 kΩ und GND in einer Reihe. Der analoge Pin kommt zwischen Sensor und Widerstand.",
     },
     dhtType: {
       message: "Der Sketch erwartet einen DHT{{type}}, aber dieser Sensor ist ein DHT11.",

@@ -133,3 +133,11 @@ it.each([
   const bench = moduleBench(defId, `${SUPPLY} ${wiring}`, sketchOf(globals, "", loop));
   expect(hintsOf(bench.runFor(100))).toEqual([hint]);
 });
+
+it.each([
+  ["1:5V 2:A0", "INPUT", ["sensorNeedsDivider"]],
+  ["1:GND1 2:A0", "INPUT_PULLUP", []],
+])("checks that a photoresistor on %s as %s has a partner", (wiring, mode, hints) => {
+  const code = sketchOf("", `pinMode(A0, ${mode});`, "analogRead(A0);");
+  expect(hintsOf(moduleBench("photoresistor", wiring, code).runFor(200))).toEqual(hints);
+});

@@ -1,9 +1,11 @@
 import type { PartShape } from "@uno/circuit/shape";
-import { type Control, definePart } from "@uno/simulator/parts/definition";
+import { type Control, definePart, type Part } from "@uno/simulator/parts/definition";
 import { moduleShape } from "@uno/simulator/parts/module";
 import { type SensorView, sensed, sliders } from "@uno/simulator/parts/sensors/sensed";
 
 const KELVIN = 273.15;
+/** Time for setup() to switch on a pull-up, which serves as the second resistor too. */
+const SETUP_MICROS = 100_000;
 
 const twoLegs = (height: number): PartShape =>
   moduleShape(
@@ -15,6 +17,13 @@ const twoLegs = (height: number): PartShape =>
     ],
     20,
   );
+
+/** It runs from a supply straight to an input, so no current flows and no voltage drops. */
+function lacksDivider(part: Part): boolean {
+  const [first, second] = [part.volts("1"), part.volts("2")];
+  if (first === null || second === null || Math.abs(first - second) > 1e-3) return false;
+  return part.now > SETUP_MICROS && (part.boardPin("1") === null) !== (part.boardPin("2") === null);
+}
 
 /** A resistor whose value follows what it senses. */
 function resistiveSensor(
@@ -32,6 +41,8 @@ function resistiveSensor(
         { kind: "resistor", from: "1", to: "2", ohm: (part) => ohmAt(part.control(control.id)) },
       ],
       view: (part) => ({ value: part.control(control.id) }),
+      hints: (part) =>
+        lacksDivider(part) ? [{ code: "sensorNeedsDivider", pins: ["1", "2"] }] : [],
     },
   });
 }
