@@ -14,7 +14,7 @@ const enum Cost {
   Millis = 8,
   Micros = 46,
   Delay = 110,
-  DelayPass = 110,
+  DelayPass = 100,
 }
 
 function ticksAt(call: Call, cycles: number): number {

@@ -10,6 +10,7 @@ import { useStrings } from "@/lib/useStrings";
 /** Lines are drawn in blocks, so that a flood lays out only the first and the last again. */
 const BLOCK_LINES = 25;
 const NEAR_END = 24;
+const SCROLL_GESTURES = ["onScrollBeginDrag", "onTouchMove", "onWheel", "onKeyDown", "onMouseDown"];
 
 interface Log {
   lines: string[];
@@ -49,16 +50,25 @@ export function SerialLog(): ReactNode {
   const start = useSnapshot(({ serialStart }) => serialStart);
   const [held, setHeld] = useState<Log | null>(null);
   const scroller = useRef<ScrollView>(null);
+  // New text moves the scroll position too, so only scrolling after a gesture counts.
+  const isHandled = useRef(false);
   const offset = useRef(0);
   if (held && lines.length < held.lines.length) setHeld(null);
 
   const toEnd = () => scroller.current?.scrollToEnd({ animated: false });
   function onScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
     const isAtEnd = contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END;
-    if (isAtEnd) setHeld(null);
-    else if (!held && contentOffset.y < offset.current) setHeld({ lines, start });
+    const isBackwards = contentOffset.y < offset.current;
     offset.current = contentOffset.y;
+    if (held && isAtEnd) {
+      setHeld(null);
+      isHandled.current = false;
+    } else if (!held && !isAtEnd && isBackwards && isHandled.current) setHeld({ lines, start });
   }
+  function onGesture(): void {
+    isHandled.current = true;
+  }
+  const gestures = Object.fromEntries(SCROLL_GESTURES.map((name) => [name, onGesture]));
 
   return (
     <View className="flex-1">
@@ -66,9 +76,11 @@ export function SerialLog(): ReactNode {
         ref={scroller}
         testID="serial-log"
         role="log"
+        className="web:[overflow-anchor:none]"
         aria-label={t("title")}
         aria-live="off"
         tabIndex={0}
+        {...gestures}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
         onLayout={held ? undefined : toEnd}
