@@ -1,5 +1,6 @@
 import type { Circuit } from "@uno/circuit/model";
 import { findFault } from "@uno/simulator/electronics/check";
+import { pinUseOf } from "@uno/simulator/running/pin-use";
 import type { Fault } from "@uno/simulator/snapshot";
 import { create } from "zustand";
 import { isLatestWire, remedied } from "@/features/faults/remedy";
@@ -36,8 +37,8 @@ function publish(): void {
 }
 
 function checkWiring(): void {
-  const { circuit } = projectStore.getState().project;
-  ofWiring = findFault(circuit);
+  const { code, circuit } = projectStore.getState().project;
+  ofWiring = findFault(circuit, pinUseOf(code));
   publish();
 }
 
