@@ -42,12 +42,14 @@ export const neopixelRingEntry: ComponentEntry<RingView> = {
 #include <Adafruit_NeoPixel.h>
 
 // «12 LEDs on pin 6|12 LEDs an Pin 6»
-Adafruit_NeoPixel ring(12, 6, NEO_GRB + NEO_KHZ800);
+Adafruit_NeoPixel ring(12, 6);
 
-void paint(int red, int green, int blue) {
+// «r, g and b: red, green and blue|r, g und b: Rot, Grün und Blau»
+void paint(int r, int g, int b) {
   for (int i = 0; i < 12; i++) {
-    ring.setPixelColor(i, red, green, blue);
-    ring.show();  // «Only now it lights.|Erst jetzt leuchtet es.»
+    ring.setPixelColor(i, r, g, b);
+    // «Only now it lights.|Erst jetzt leuchtet es.»
+    ring.show();
     delay(80);
   }
 }

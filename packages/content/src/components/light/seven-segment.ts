@@ -40,7 +40,7 @@ export const sevenSegmentEntry: ComponentEntry<LightsView> = {
   },
   starterCode: bilingualSketch(`
 // «The pins of segments A to G|Die Pins der Segmente A bis G»
-const int pins[7] = {7, 8, 2, 3, 4, 6, 5};
+const int pins[] = {7, 8, 2, 3, 4, 6, 5};
 
 // «One bit for each segment: gfedcba|Ein Bit für jedes Segment: gfedcba»
 const byte shapes[10] = {
@@ -53,7 +53,8 @@ const byte shapes[10] = {
 
 void show(int digit) {
   for (int s = 0; s < 7; s++) {
-    digitalWrite(pins[s], bitRead(shapes[digit], s));
+    int on = bitRead(shapes[digit], s);
+    digitalWrite(pins[s], on);
   }
 }
 

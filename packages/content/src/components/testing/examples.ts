@@ -94,7 +94,8 @@ export function testExamples(
       expect(checkSketch(starterCode.de)).toMatchObject({ errors: [], warnings: [] });
     });
 
-    it.runIf(check?.needs)("fails without a needed wire", () => {
+    if (!check?.needs) return;
+    it("fails without a needed wire", () => {
       const wires = circuit.wires.filter(
         ({ fromPin, toPin }) => fromPin !== check.needs && toPin !== check.needs,
       );

@@ -30,6 +30,7 @@ export function JoinedHoles() {
   return (
     <InfoCard title={t("holes.title")}>
       <View
+        accessible
         role="img"
         aria-label={t("holes.title")}
         onLayout={onLayout}

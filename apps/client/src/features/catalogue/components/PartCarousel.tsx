@@ -80,7 +80,12 @@ export function PartCarousel({ entry }: { entry: ComponentEntry }) {
   const turnBy = (step: number) => setPage((page + step + slides.length) % slides.length);
   return (
     <View className="border-gray-6 bg-gray-1 overflow-hidden rounded-xl border">
-      <View onLayout={onLayout} className="aspect-[4/3] w-full" style={{ maxHeight: MAX_HEIGHT }}>
+      <View
+        testID="carousel"
+        onLayout={onLayout}
+        className="aspect-[4/3] w-full"
+        style={{ maxHeight: MAX_HEIGHT }}
+      >
         {width > 0 && (
           <Pager width={width} page={page} onPage={setPage}>
             {slides.map((slide, index) => (

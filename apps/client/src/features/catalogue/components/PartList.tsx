@@ -13,7 +13,7 @@ import { useStrings } from "@/lib/useStrings";
 import { useWidth } from "@/lib/useWidth";
 
 const GAP = 8;
-/** Wide enough for the longest word of a name. */
+/** Holds a word of 16 letters. */
 const MIN_TILE_WIDTH = 140;
 /** Drawn at once. The rest follow without holding up a tap. */
 const FIRST_TILES = 12;

@@ -5,6 +5,9 @@ import { Text } from "@/components/Text";
 import { PartPicture } from "@/features/parts/components/PartPicture";
 import { useLanguage } from "@/lib/useStrings";
 
+/** The longest German names are wider than a tile, and all end in "sensor". */
+const withBreak = (name: string): string => name.replace(/(\S{11,})(sensor)/, "$1\u00ad$2");
+
 interface Props {
   entry: ComponentEntry;
   width: number;
@@ -30,7 +33,7 @@ export const PartTile = memo(function PartTile({ entry, width, testID, onPick }:
         height={Math.round(width * 0.62)}
       />
       <Text variant="caption" selectable={false} className="max-w-full text-center">
-        {name}
+        {withBreak(name)}
       </Text>
     </Pressable>
   );
