@@ -19,6 +19,7 @@ test("an LED without a resistor is explained, and Understood removes the wire", 
   page,
 }) => {
   await page.goto("/workbench");
+  await expect(app.canvas.parts).toHaveCount(1);
   const uid = await app.canvas.place("LED");
   await app.canvas.wire(`${uid}.A`, "board.D13");
   await expect(app.canvas.wires).toHaveCount(1);

@@ -1,6 +1,13 @@
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
@@ -16,7 +23,7 @@ interface Props {
   footer?: ReactNode;
   /** Fills the height, for content that scrolls by itself. */
   tall?: boolean;
-  /** Keeps to the bottom edge on large screens too, so that the canvas stays in view. */
+  /** Keeps to the bottom edge, or to the right corner of a wide screen, so that the canvas stays in view. */
   low?: boolean;
   children: ReactNode;
 }
@@ -26,7 +33,9 @@ export function Sheet({ title, onClose, footer, tall, low, children }: Props): R
   const t = useStrings(commonStrings);
   const insets = useSafeAreaInsets();
   const phone = useFormFactor() === "phone";
-  const shape = phone ? "rounded-t-xl" : "m-4 max-w-2xl rounded-xl";
+  const { width, height } = useWindowDimensions();
+  const cornered = low && !phone && width > height;
+  const shape = phone ? "rounded-t-xl" : `m-4 rounded-xl ${cornered ? "max-w-[40%]" : "max-w-2xl"}`;
   return (
     <Modal
       transparent
@@ -38,7 +47,7 @@ export function Sheet({ title, onClose, footer, tall, low, children }: Props): R
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
-          className={`flex-1 items-center ${phone || low ? "justify-end" : "justify-center"}`}
+          className={`flex-1 ${cornered ? "items-end" : "items-center"} ${phone || low ? "justify-end" : "justify-center"}`}
           style={{ paddingTop: insets.top + 24 }}
         >
           <Pressable

@@ -42,10 +42,11 @@ function reasonAt(bench: Bench, node: number, level: PinView["level"], self?: nu
     return rail.volts === 0
       ? { code: "isGround" }
       : { code: "isSupply", values: { supply: rail.name } };
-  if (level === "floating") return { code: "undriven" };
-  const holder = netlist
-    .branchesAt(node)
-    .reduce((best, branch) => (weakness(bench, branch) < weakness(bench, best) ? branch : best));
+  const branches = netlist.branchesAt(node);
+  if (level === "floating" || branches.length === 0) return { code: "undriven" };
+  const holder = branches.reduce((best, branch) =>
+    weakness(bench, branch) < weakness(bench, best) ? branch : best,
+  );
   const part = holder.defId;
   if (holder.pin !== undefined) {
     if (holder.kind !== "pin") return { code: "heldOutside" };

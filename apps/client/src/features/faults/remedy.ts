@@ -1,4 +1,4 @@
-import { type Circuit, PITCH, type PlacedComponent } from "@uno/circuit/model";
+import { type Circuit, PITCH, type PlacedComponent, type Wire } from "@uno/circuit/model";
 import { placedBox, type Rect } from "@uno/circuit/shape";
 import { definitionOf } from "@uno/simulator/parts/registry";
 import type { Fault } from "@uno/simulator/snapshot";
@@ -17,6 +17,9 @@ function unplugged(part: PlacedComponent, { components }: Circuit): PlacedCompon
     .map((box) => box.y + box.height);
   return { ...part, y: Math.max(...bottoms) + CLEARANCE };
 }
+
+export const blamedWire = ({ blame }: Fault, { wires }: Circuit): Wire | undefined =>
+  "wireId" in blame ? wires.find(({ id }) => id === blame.wireId) : undefined;
 
 /** The circuit without the wire that is to blame, or with the part unplugged. */
 export function remedied(circuit: Circuit, { blame }: Fault): Circuit {

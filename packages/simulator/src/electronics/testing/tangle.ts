@@ -12,7 +12,7 @@ export function seededDice(seed: number): (below: number) => number {
   };
 }
 
-/** Parts of these kinds and the board, wired at random. */
+/** Parts of these kinds and the board, wired at random. Most modules get their supply. */
 export function tangle(
   seed: number,
   kinds: PartDefinition[],
@@ -32,5 +32,13 @@ export function tangle(
     const pins = definitionOf(defId)?.shape.pins ?? [];
     return pinRef(uid, pins[roll(pins.length)].id);
   };
-  return desk(parts, ...Array.from({ length: wireCount }, () => `${anyPin()} ${anyPin()}`));
+  const supplies = parts.flatMap(({ uid, defId }) => {
+    const supply = definitionOf(defId)?.model.supply;
+    return supply && roll(3) > 0 ? [`${uid}.${supply.plus} 5V`, `${uid}.${supply.minus} GND1`] : [];
+  });
+  return desk(
+    parts,
+    ...supplies,
+    ...Array.from({ length: wireCount }, () => `${anyPin()} ${anyPin()}`),
+  );
 }

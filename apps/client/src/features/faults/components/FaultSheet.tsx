@@ -11,6 +11,9 @@ import { Button } from "@/components/Button";
 import { type Glyph, Icon } from "@/components/Icon";
 import { Sheet } from "@/components/Sheet";
 import { Text, type Tone } from "@/components/Text";
+import { revealPins } from "@/features/canvas/actions";
+import { currentCircuit } from "@/features/canvas/stores/canvasStore";
+import { blamedWire } from "@/features/faults/remedy";
 import { confirmFault, useFault, watchFaults } from "@/features/faults/stores/faultStore";
 import { faultStrings } from "@/features/faults/strings";
 import { supplyKnobs } from "@/features/faults/supplyKnobs";
@@ -19,13 +22,14 @@ import { projectActions, useProject } from "@/features/projects/stores/projectSt
 import { simulationActions } from "@/features/simulation/stores/simulationStore";
 import { useLanguage } from "@/lib/useStrings";
 
-function describeRemedy({ blame }: Fault, circuit: Circuit, language: Language): string {
+function describeRemedy(fault: Fault, circuit: Circuit, language: Language): string {
   const t = faultStrings(language);
+  const { blame } = fault;
   if ("uid" in blame) {
     const defId = circuit.components.find(({ uid }) => uid === blame.uid)?.defId ?? "";
     return t("unplugsPart", { part: partName(defId, language) });
   }
-  const wire = circuit.wires.find(({ id }) => id === blame.wireId);
+  const wire = blamedWire(fault, circuit);
   const name = (ref = ""): string => pinTitle(circuit, ref, language);
   return t("removesWire", { from: name(wire?.fromPin), to: name(wire?.toPin) });
 }
@@ -59,6 +63,10 @@ function OpenSheet({ fault }: { fault: Fault }): ReactNode {
   const t = faultStrings(language);
   const circuit = useProject(({ project }) => project.circuit);
   const canTakeBack = useFault((state) => state.canTakeBack);
+  useEffect(() => {
+    const wire = blamedWire(fault, currentCircuit());
+    if (wire) revealPins([wire.fromPin, wire.toPin]);
+  }, [fault]);
   const { message, consequence, hint } = explain(fault, language);
   return (
     <Sheet

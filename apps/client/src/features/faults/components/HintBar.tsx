@@ -10,6 +10,7 @@ import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { revealPins } from "@/features/canvas/actions";
 import { highlightPins } from "@/features/canvas/stores/canvasStore";
+import { useFault } from "@/features/faults/stores/faultStore";
 import { faultStrings } from "@/features/faults/strings";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useLanguage, useStrings } from "@/lib/useStrings";
@@ -46,7 +47,8 @@ function RunningHints(): ReactNode {
   const hints = useSnapshot((snapshot) => snapshot.hints).filter(
     (hint) => !hidden.includes(keyOf(hint)),
   );
-  if (hints.length === 0) return null;
+  const isFaulty = useFault(({ fault }) => fault !== null);
+  if (hints.length === 0 || isFaulty) return null;
   const index = turns % hints.length;
   const hint = hints[index];
   return (

@@ -3,7 +3,7 @@ import { findFault } from "@uno/simulator/electronics/check";
 import { pinUseOf } from "@uno/simulator/running/pin-use";
 import type { Fault } from "@uno/simulator/snapshot";
 import { create } from "zustand";
-import { isLatestWire, remedied } from "@/features/faults/remedy";
+import { blamedWire, isLatestWire, remedied } from "@/features/faults/remedy";
 import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
 import { simulationActions, simulationStore } from "@/features/simulation/stores/simulationStore";
 
@@ -21,10 +21,9 @@ export const useFaultyWireId = (): string | undefined =>
 let ofWiring: Fault | null = null;
 
 /** The board's snapshot lags a frame behind an edit, so it may blame a wire that has gone. */
-function ofRunningBoard({ wires }: Circuit): Fault | null {
+function ofRunningBoard(circuit: Circuit): Fault | null {
   const { fault } = simulationStore.getState().snapshot;
-  const blame = fault?.blame;
-  return blame && "wireId" in blame && !wires.some(({ id }) => id === blame.wireId) ? null : fault;
+  return fault && "wireId" in fault.blame && !blamedWire(fault, circuit) ? null : fault;
 }
 
 function publish(): void {

@@ -37,7 +37,7 @@ export const LevelChip = memo(function LevelChip({ pin, compact, onPress }: Prop
     >
       <LevelIcon view={view} />
       <Text variant="label" selectable={false} numberOfLines={1}>
-        {isWorded ? `${name}: ${level}` : name}
+        {isWorded ? `${name}: ${compact ? level.replace("PWM ", "") : level}` : name}
       </Text>
     </Pressable>
   );

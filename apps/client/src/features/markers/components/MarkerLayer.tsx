@@ -31,7 +31,7 @@ function ValueTag({ x, y, text }: MarkedPin & { text: string }): ReactNode {
   return (
     <>
       <Path
-        d={`M0 ${inwards * (TAG_DISTANCE - TAG.height + 2)}V${middle}`}
+        d={`M0 ${inwards * (TAG_DISTANCE - TAG.height / 2)}V${middle}`}
         stroke={gray[1]}
         strokeWidth={1}
       />

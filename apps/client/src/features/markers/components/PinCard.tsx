@@ -19,7 +19,6 @@ export function PinCard({ pin }: { pin: PinRef }): ReactNode {
   const circuit = useProject(({ project }) => project.circuit);
   const nets = netsOf(circuit);
   const joined = nets.legsOf(nets.netOf(pin));
-  const isOff = useSnapshot(({ status }) => status === "stopped");
   const view = useSnapshot(({ pins }) => pins[pin] ?? pins[joined[joined.length - 1]]);
   const linePins = useSnapshot((snapshot) => snapshot.linePins);
 
@@ -42,15 +41,14 @@ export function PinCard({ pin }: { pin: PinRef }): ReactNode {
       <View className="flex-row flex-wrap items-center gap-x-2">
         <LevelIcon view={view} size={20} />
         <Text variant="strong">
-          {pinTitle(circuit, pin, language)}
-          {isOff ? "" : `: ${describeLevel(view, language)}`}
+          {`${pinTitle(circuit, pin, language)}: ${describeLevel(view, language)}`}
         </Text>
         <Text variant="caption" tone="muted">
           {facts.join(" · ")}
         </Text>
       </View>
       <Text variant="caption">
-        {isOff ? t("off") : reason}
+        {reason}
         {view?.pulsed ? ` ${t("pulsed")}` : ""}
       </Text>
       {lines.length > 0 && (
