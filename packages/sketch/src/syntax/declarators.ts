@@ -159,6 +159,7 @@ function parseParameter(cursor: Cursor): Parameter {
   if (kind === "name" && !cursor.typeNames.has(text) && /^[,)=[]$/.test(cursor.peek(1).text)) {
     throw mistake(line, "parameterWithoutType", { name: text });
   }
+  if (kind === "number" || kind === "string") throw mistake(line, "valueAsParameter");
   const { name, type } = parseDeclarator(cursor, parsePlainType(cursor), "optional");
   if (name) cursor.declareValue(name);
   return {

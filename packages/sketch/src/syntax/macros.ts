@@ -11,6 +11,13 @@ export interface Macro {
   body: Token[];
 }
 
+/** "Jan  6 2027" or "14:05:09". */
+function timeOfCompiling(macro: "__DATE__" | "__TIME__"): string {
+  const now = new Date();
+  if (macro === "__TIME__") return now.toTimeString().slice(0, 8);
+  return now.toDateString().slice(4).replace(/ 0(\d) /, "  $1 ");
+}
+
 /** The core's B0 to B11111111, and what the compiler itself defines. */
 function builtInMacro(token: Token): Token | null {
   const { text } = token;
@@ -19,6 +26,7 @@ function builtInMacro(token: Token): Token | null {
     value = tokenAt(token, "number", `${Number(`0${text}`)}`);
   else if (text === "__LINE__") value = tokenAt(token, "number", `${token.line}`);
   else if (text === "__FILE__") value = tokenAt(token, "string", '"sketch.ino"');
+  else if (text === "__DATE__" || text === "__TIME__") value = tokenAt(token, "string", `"${timeOfCompiling(text)}"`);
   if (value) value.expansion ??= { name: text };
   return value;
 }

@@ -1,7 +1,7 @@
 import { type Expression, HEADER_LINE } from "@uno/sketch/syntax/tree";
 import type { NodeOf } from "@uno/sketch/warnings/children";
 import type { Survey } from "@uno/sketch/warnings/survey";
-import { ANALOG_MAX, type Values } from "@uno/sketch/warnings/values";
+import { ANALOG_MAX, isComparison, type Values } from "@uno/sketch/warnings/values";
 
 const FIRST_ANALOG = 14;
 const ANALOG_COUNT = 6;
@@ -55,6 +55,11 @@ function checkCall(
     survey.warn(line, "levelForMode", { word: second });
   else if (name === "digitalWrite" && MODE.test(second))
     survey.warn(line, "modeForLevel", { word: second });
+
+  const [given] = args;
+  if (isComparison(given)) survey.warn(line, "comparisonAsPin", { name });
+  else if (given.kind === "unary" && given.operator === "~") survey.warn(line, "tildeBeforePin");
+  else if (given.kind === "name" && survey.facts.typeOf(given)?.kind === "array") survey.warn(line, "arrayAsPin", { name: given.name });
 
   const missing = pins.find((pin) => pin >= PIN_COUNT && pin !== NO_PIN);
   if (missing !== undefined) {

@@ -4,7 +4,11 @@ import type { Survey } from "@uno/sketch/warnings/survey";
 
 /** Statements that do nothing, or that do not belong where their layout puts them. */
 export function checkStatements(survey: Survey): void {
-  for (const { expression } of survey.all("expression")) checkEffect(survey, expression);
+  for (const statement of survey.all("expression")) {
+    // `for (i; …)` only names its counter, which does no harm.
+    const namesCounter = statement.expression.kind === "name" && survey.parentOf(statement)?.kind === "for" && survey.variableOf(statement.expression);
+    if (!namesCounter) checkEffect(survey, statement.expression);
+  }
   for (const { step } of survey.all("for")) if (step) checkEffect(survey, step);
   for (const name of survey.all("name")) checkUncalled(survey, name);
   checkLayout(survey);
