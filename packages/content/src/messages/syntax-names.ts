@@ -22,9 +22,13 @@ export const nameMessages = defineStrings("names", {
       message: "{{name}} in the brackets needs a type.",
       hint: "Give each name in the brackets its own type, such as int {{name}}",
     },
-    valueAsParameter: { message: "With a type in front, this line makes a new function. Its brackets take names, not values.", hint: "To run a function, leave out the type in front. To make one, write names with types: (int pin)" },
-functionWithoutType: {
- message: "The function {{name}} needs a type before its name.",
+    valueAsParameter: {
+      message:
+        "With a type in front, this line makes a new function. Its brackets take names, not values.",
+      hint: "To run a function, leave out the type in front. To make one, write names with types: (int pin)",
+    },
+    functionWithoutType: {
+      message: "The function {{name}} needs a type before its name.",
       hint: "If it gives nothing back, write void {{name}}(…)",
     },
     typeInsteadOfValue: {
@@ -89,9 +93,13 @@ functionWithoutType: {
       message: "{{name}} in den Klammern braucht einen Typ.",
       hint: "Gib jedem Namen in den Klammern einen eigenen Typ, etwa int {{name}}",
     },
-    valueAsParameter: { message: "Mit einem Typ davor legt diese Zeile eine neue Funktion an. In ihre Klammern gehören Namen, keine Werte.", hint: "Zum Ausführen lässt du den Typ davor weg. Zum Anlegen schreibst du Namen mit Typ: (int pin)" },
-functionWithoutType: {
- message: "Die Funktion {{name}} braucht einen Typ vor ihrem Namen.",
+    valueAsParameter: {
+      message:
+        "Mit einem Typ davor legt diese Zeile eine neue Funktion an. In ihre Klammern gehören Namen, keine Werte.",
+      hint: "Zum Ausführen lässt du den Typ davor weg. Zum Anlegen schreibst du Namen mit Typ: (int pin)",
+    },
+    functionWithoutType: {
+      message: "Die Funktion {{name}} braucht einen Typ vor ihrem Namen.",
       hint: "Wenn sie nichts zurückgibt, schreibe void {{name}}(…)",
     },
     typeInsteadOfValue: {

@@ -34,11 +34,20 @@ export const pinTrapMessages = defineStrings("pinTraps", {
       message: "{{word}} stands where the pin belongs.",
       hint: "The pin comes first, like this: {{name}}(13, {{word}})",
     },
-    comparisonAsPin: { message: "The comparison is inside the brackets of {{name}}, where the pin belongs.", hint: "Close the bracket straight after the pin: {{name}}(2) == …" },
-tildeBeforePin: { message: "The ~ on the board is not part of the pin's number.", hint: "Write only the number, such as 9." },
-arrayAsPin: { message: "{{name}} is a whole list, but one pin is needed here.", hint: "Choose one with square brackets: {{name}}[0]" },
-levelForMode: {
- message: "pinMode takes INPUT, INPUT_PULLUP or OUTPUT, not {{word}}.",
+    comparisonAsPin: {
+      message: "The comparison is inside the brackets of {{name}}, where the pin belongs.",
+      hint: "Close the bracket straight after the pin: {{name}}(2) == …",
+    },
+    tildeBeforePin: {
+      message: "The ~ on the board is not part of the pin's number.",
+      hint: "Write only the number, such as 9.",
+    },
+    arrayAsPin: {
+      message: "{{name}} is a whole list, but one pin is needed here.",
+      hint: "Choose one with square brackets: {{name}}[0]",
+    },
+    levelForMode: {
+      message: "pinMode takes INPUT, INPUT_PULLUP or OUTPUT, not {{word}}.",
       hint: "To switch a pin on or off, use digitalWrite.",
     },
     modeForLevel: {
@@ -87,11 +96,20 @@ levelForMode: {
       message: "{{word}} steht dort, wo der Pin hingehört.",
       hint: "Der Pin kommt zuerst, so: {{name}}(13, {{word}})",
     },
-    comparisonAsPin: { message: "Der Vergleich steht in den Klammern von {{name}}, wo der Pin hingehört.", hint: "Schließe die Klammer gleich nach dem Pin: {{name}}(2) == …" },
-tildeBeforePin: { message: "Das ~ auf dem Board gehört nicht zur Nummer des Pins.", hint: "Schreibe nur die Zahl, etwa 9." },
-arrayAsPin: { message: "{{name}} ist eine ganze Liste. Hier wird aber ein Pin gebraucht.", hint: "Wähle einen mit eckigen Klammern aus: {{name}}[0]" },
-levelForMode: {
- message: "pinMode nimmt INPUT, INPUT_PULLUP oder OUTPUT, nicht {{word}}.",
+    comparisonAsPin: {
+      message: "Der Vergleich steht in den Klammern von {{name}}, wo der Pin hingehört.",
+      hint: "Schließe die Klammer gleich nach dem Pin: {{name}}(2) == …",
+    },
+    tildeBeforePin: {
+      message: "Das ~ auf dem Board gehört nicht zur Nummer des Pins.",
+      hint: "Schreibe nur die Zahl, etwa 9.",
+    },
+    arrayAsPin: {
+      message: "{{name}} ist eine ganze Liste. Hier wird aber ein Pin gebraucht.",
+      hint: "Wähle einen mit eckigen Klammern aus: {{name}}[0]",
+    },
+    levelForMode: {
+      message: "pinMode nimmt INPUT, INPUT_PULLUP oder OUTPUT, nicht {{word}}.",
       hint: "Zum An- und Ausschalten nimmst du digitalWrite.",
     },
     modeForLevel: {

@@ -38,7 +38,7 @@ const OPERATOR_SLIPS = new Map(
 const FOREIGN_KEYWORDS = new Map(
   Object.entries({
     fi: "if",
-repeat: "for",
+    repeat: "for",
     elif: "else if",
     elseif: "else if",
     elsif: "else if",
@@ -72,7 +72,11 @@ export function findCommonSlip(cursor: Cursor): Mistake | null {
   if (flaw) return new Mistake(flaw);
   if (UNSUPPORTED_KEYWORDS.has(token.text)) return unsupported(token.line, token.text);
   return (
-    findKeywordSlip(cursor) ?? findTypeSlip(cursor) ?? findSplitCall(cursor) ?? findNote(cursor) ?? findOperatorSlip(cursor)
+    findKeywordSlip(cursor) ??
+    findTypeSlip(cursor) ??
+    findSplitCall(cursor) ??
+    findNote(cursor) ??
+    findOperatorSlip(cursor)
   );
 }
 
@@ -120,11 +124,16 @@ function findSplitCall(cursor: Cursor): Mistake | null {
   const areNames = token.kind === "name" && previous.kind === "name" && !token.startsLine;
   if (!areNames || cursor.peek(1).text !== "(" || cursor.valueNames.has(token.text)) return null;
   const isFirst = cursor.position - 1 === cursor.statementStart;
-  if (isFirst && previous.text === "Serial") return mistake(token.line, "missingSymbol", { symbol: ".", after: previous.text });
+  if (isFirst && previous.text === "Serial")
+    return mistake(token.line, "missingSymbol", { symbol: ".", after: previous.text });
   const isOneName = /^(?:digital|analog|pin|print|no|pulse|shift|set)$/.test(previous.text);
-  if (!isOneName || cursor.valueNames.has(previous.text) ) return null;
-  const rest = previous.text === "print" ? token.text : token.text[0].toUpperCase() + token.text.slice(1);
-  return mistake(token.line, "spaceInName", { name: `${previous.text} ${token.text}`, instead: previous.text + rest });
+  if (!isOneName || cursor.valueNames.has(previous.text)) return null;
+  const rest =
+    previous.text === "print" ? token.text : token.text[0].toUpperCase() + token.text.slice(1);
+  return mistake(token.line, "spaceInName", {
+    name: `${previous.text} ${token.text}`,
+    instead: previous.text + rest,
+  });
 }
 
 /** Three words in a row, the first two unknown, are a sentence and not code. */

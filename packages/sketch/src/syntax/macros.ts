@@ -15,7 +15,10 @@ export interface Macro {
 function timeOfCompiling(macro: "__DATE__" | "__TIME__"): string {
   const now = new Date();
   if (macro === "__TIME__") return now.toTimeString().slice(0, 8);
-  return now.toDateString().slice(4).replace(/ 0(\d) /, "  $1 ");
+  return now
+    .toDateString()
+    .slice(4)
+    .replace(/ 0(\d) /, "  $1 ");
 }
 
 /** The core's B0 to B11111111, and what the compiler itself defines. */
@@ -26,7 +29,8 @@ function builtInMacro(token: Token): Token | null {
     value = tokenAt(token, "number", `${Number(`0${text}`)}`);
   else if (text === "__LINE__") value = tokenAt(token, "number", `${token.line}`);
   else if (text === "__FILE__") value = tokenAt(token, "string", '"sketch.ino"');
-  else if (text === "__DATE__" || text === "__TIME__") value = tokenAt(token, "string", `"${timeOfCompiling(text)}"`);
+  else if (text === "__DATE__" || text === "__TIME__")
+    value = tokenAt(token, "string", `"${timeOfCompiling(text)}"`);
   if (value) value.expansion ??= { name: text };
   return value;
 }

@@ -58,7 +58,8 @@ function parsePlainStatement(cursor: Cursor): Statement {
       cursor.moveTo(cursor.position + 2);
       return { kind: "label", line, name: text };
     }
-    if (next.text === "," && text === "Serial") throw mistake(line, "wrongSymbol", { found: ",", instead: "." });
+    if (next.text === "," && text === "Serial")
+      throw mistake(line, "wrongSymbol", { found: ",", instead: "." });
     const declares =
       next.kind === "name" && !next.startsLine && /^[=;,[]$/.test(cursor.peek(2).text);
     if (declares && !cursor.valueNames.has(text) && !cursor.valueNames.has(next.text))

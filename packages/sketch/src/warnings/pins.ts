@@ -59,7 +59,8 @@ function checkCall(
   const [given] = args;
   if (isComparison(given)) survey.warn(line, "comparisonAsPin", { name });
   else if (given.kind === "unary" && given.operator === "~") survey.warn(line, "tildeBeforePin");
-  else if (given.kind === "name" && survey.facts.typeOf(given)?.kind === "array") survey.warn(line, "arrayAsPin", { name: given.name });
+  else if (given.kind === "name" && survey.facts.typeOf(given)?.kind === "array")
+    survey.warn(line, "arrayAsPin", { name: given.name });
 
   const missing = pins.find((pin) => pin >= PIN_COUNT && pin !== NO_PIN);
   if (missing !== undefined) {

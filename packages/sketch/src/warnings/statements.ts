@@ -6,7 +6,10 @@ import type { Survey } from "@uno/sketch/warnings/survey";
 export function checkStatements(survey: Survey): void {
   for (const statement of survey.all("expression")) {
     // `for (i; …)` only names its counter, which does no harm.
-    const namesCounter = statement.expression.kind === "name" && survey.parentOf(statement)?.kind === "for" && survey.variableOf(statement.expression);
+    const namesCounter =
+      statement.expression.kind === "name" &&
+      survey.parentOf(statement)?.kind === "for" &&
+      survey.variableOf(statement.expression);
     if (!namesCounter) checkEffect(survey, statement.expression);
   }
   for (const { step } of survey.all("for")) if (step) checkEffect(survey, step);

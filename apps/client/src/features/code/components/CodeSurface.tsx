@@ -1,15 +1,16 @@
 import { type ReactNode, useCallback, useEffect, useMemo } from "react";
-import { ScrollView, View } from "react-native";
+import { Platform, View } from "react-native";
 import { useStore } from "zustand";
 import { CodeField } from "@/features/code/components/CodeField";
-import { Gutter } from "@/features/code/components/Gutter";
+import { CodeScroller } from "@/features/code/components/CodeScroller";
+import { Gutter, gutterWidthFor } from "@/features/code/components/Gutter";
 import { columnsOf, placeOf } from "@/features/code/editing";
-import type { Editing } from "@/features/code/hooks/useEditing";
+import type { Editing, Selection } from "@/features/code/hooks/useEditing";
 import type { Viewport } from "@/features/code/hooks/useViewport";
 import { type Mark, type Marks, NO_MARKS } from "@/features/code/marks";
 
-/** Room after the longest line, for the next letters and for a pin's chip. */
-const SPARE_COLUMNS = 10;
+/** Room after the longest line, for the next letters. */
+const SPARE_COLUMNS = 4;
 
 const BANDS: Record<Mark, string> = {
   error: "bg-status-error/10",
@@ -67,53 +68,41 @@ export function CodeSurface({
     if (isFocused) showCaret();
   }, [height]);
 
+  function onSelect(selection: Selection): void {
+    actions.select(selection);
+    // A browser follows the caret by itself.
+    if (isFocused && Platform.OS !== "web") showCaret();
+  }
+
   return (
-    <ScrollView
-      ref={viewport.vertical}
-      className="bg-gray-1 flex-1"
-      contentContainerStyle={{
-        flexDirection: "row",
-        flexGrow: 1,
-        minHeight: metrics.topOf(lineCount + 2),
-      }}
-      keyboardShouldPersistTaps="always"
-      nestedScrollEnabled
-      scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => store.setState({ y: nativeEvent.contentOffset.y })}
-      onLayout={({ nativeEvent }) => store.setState({ height: nativeEvent.layout.height })}
-    >
-      <Gutter
-        {...{ firstLine, lastLine, lineCount, marks, breakpoints, metrics }}
-        onPress={onToggleBreakpoint}
-      />
-      <ScrollView
-        ref={viewport.horizontal}
-        horizontal
-        className="flex-1"
-        contentContainerStyle={{ flexGrow: 1, minWidth: metrics.leftOf(columns + SPARE_COLUMNS) }}
-        keyboardShouldPersistTaps="always"
-        scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => store.setState({ x: nativeEvent.contentOffset.x })}
-        onLayout={({ nativeEvent }) => store.setState({ width: nativeEvent.layout.width })}
-      >
-        {[...marks].map(([line, mark]) => (
-          <View
-            key={line}
-            testID={`${mark}-line:${line}`}
-            className={`absolute right-0 left-0 ${BANDS[mark]}`}
-            style={{ top: metrics.topOf(line), height: metrics.lineHeight }}
-          />
-        ))}
-        <CodeField
-          {...{ editing, metrics, firstLine, lastLine, testID }}
-          onSelect={actions.select}
-          onBreakpointKey={
-            onToggleBreakpoint &&
-            (() => onToggleBreakpoint(placeOf(text, actions.current().end).line))
-          }
+    <CodeScroller
+      viewport={viewport}
+      gutter={
+        <Gutter
+          {...{ firstLine, lastLine, marks, breakpoints, metrics }}
+          onPress={onToggleBreakpoint}
         />
-        {children}
-      </ScrollView>
-    </ScrollView>
+      }
+      gutterWidth={gutterWidthFor(lineCount, metrics)}
+      width={metrics.leftOf(columns + SPARE_COLUMNS)}
+      height={metrics.topOf(lineCount + 2)}
+    >
+      {[...marks].map(([line, mark]) => (
+        <View
+          key={line}
+          testID={`${mark}-line:${line}`}
+          className={`absolute right-0 left-0 ${BANDS[mark]}`}
+          style={{ top: metrics.topOf(line), height: metrics.lineHeight }}
+        />
+      ))}
+      <CodeField
+        {...{ editing, metrics, firstLine, lastLine, testID, onSelect }}
+        onBreakpointKey={
+          onToggleBreakpoint &&
+          (() => onToggleBreakpoint(placeOf(text, actions.current().end).line))
+        }
+      />
+      {children}
+    </CodeScroller>
   );
 }

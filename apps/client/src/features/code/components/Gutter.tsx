@@ -5,7 +5,7 @@ import { XCircleIcon } from "phosphor-react-native/src/icons/XCircle";
 import { memo, type ReactNode } from "react";
 import { Pressable, Text, View } from "react-native";
 import type { Glyph } from "@/components/Icon";
-import { type CodeMetrics, PADDING } from "@/features/code/hooks/useCodeMetrics";
+import type { CodeMetrics } from "@/features/code/hooks/useCodeMetrics";
 import type { Mark, Marks } from "@/features/code/marks";
 import { codeStrings } from "@/features/code/strings";
 import type { Palette } from "@/lib/theme/palettes";
@@ -13,6 +13,7 @@ import { useTheme } from "@/lib/theme/useTheme";
 import { useStrings } from "@/lib/useStrings";
 
 const SIGN_SIZE = 16;
+const MARGINS = 12;
 const NUMBER_SCALE = 0.85;
 
 function lookOf(
@@ -74,10 +75,15 @@ const GutterRow = memo(function GutterRow({
   );
 });
 
+export function gutterWidthFor(lineCount: number, { columnWidth }: CodeMetrics): number {
+  const digits = Math.max(2, String(lineCount).length);
+  return Math.ceil(SIGN_SIZE + digits * columnWidth * NUMBER_SCALE + MARGINS);
+}
+
 interface Props {
   firstLine: number;
   lastLine: number;
-  lineCount: number;
+
   marks: Marks;
   breakpoints?: readonly number[];
   metrics: CodeMetrics;
@@ -87,17 +93,14 @@ interface Props {
 export function Gutter({
   firstLine,
   lastLine,
-  lineCount,
   marks,
   breakpoints = [],
   metrics,
   onPress,
 }: Props): ReactNode {
-  const digits = Math.max(2, String(lineCount).length);
-  const width = Math.ceil(SIGN_SIZE + digits * metrics.columnWidth * NUMBER_SCALE + PADDING + 4);
   const lines = Array.from({ length: lastLine - firstLine + 1 }, (_, index) => firstLine + index);
   return (
-    <View className="border-gray-6 bg-gray-2 border-r" style={{ width }}>
+    <View className="border-gray-6 bg-gray-2 flex-1 border-r">
       {lines.map((line) => (
         <GutterRow
           key={line}

@@ -12,7 +12,7 @@ import { useSnapshot } from "@/features/simulation/stores/simulationStore";
 
 const MOST_CHIPS = 3;
 /** What a chip needs to spell its level out. */
-const WORDED_WIDTH = 92;
+const WORDED_WIDTH = 118;
 
 function showPin(ref: PinRef): void {
   select({ kind: "pin", ref });
@@ -44,15 +44,16 @@ export function PinChips({
     if (!pins || !content.includes("(")) return null;
     const lineEnd = metrics.leftOf(columnsOf(content.trimEnd()) + 1) - x;
     const codeEnd = metrics.leftOf(columnsOf(content.replace(/\s*\/\/.*/, ""))) - x;
-    const mayCover = line !== typedLine;
+    // On the line being typed, the text matters more.
+    if (line === typedLine && lineEnd + WORDED_WIDTH > width) return null;
     return (
       <View
         key={line}
         pointerEvents="box-none"
-        className="absolute flex-row items-center gap-1 pr-1"
+        className="absolute flex-row items-center gap-1"
         style={{ top: metrics.topOf(line), left: x, width, height: metrics.lineHeight }}
       >
-        <View style={{ width: Math.max(0, lineEnd - 4), flexShrink: mayCover ? 1 : 0 }} />
+        <View style={{ width: Math.max(0, lineEnd - 4), flexShrink: 1 }} />
         {pins.map((pin) => (
           <LevelChip
             key={pin}
