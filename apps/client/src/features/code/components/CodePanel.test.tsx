@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { TextInput } from "react-native";
 import { CodePanel } from "@/features/code/components/CodePanel";
 import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
 
@@ -14,6 +15,10 @@ async function open(text: string, caret: number) {
   return input;
 }
 
+// React Native's own mock of the field lacks this method.
+const setSelection = jest.fn();
+Object.assign(TextInput.prototype, { setSelection });
+
 beforeEach(() => jest.useFakeTimers());
 
 test("the native field indents, takes symbols from the row, and undoes", async () => {
@@ -22,6 +27,7 @@ test("the native field indents, takes symbols from the row, and undoes", async (
 
   fireEvent.changeText(input, "void loop() {\n");
   expect(code()).toBe("void loop() {\n  ");
+  expect(setSelection).toHaveBeenLastCalledWith(16, 16);
   fireEvent.press(screen.getByRole("button", { name: "Type }" }));
   expect(code()).toBe("void loop() {\n}");
   fireEvent.press(screen.getByRole("button", { name: "Undo typing" }));
