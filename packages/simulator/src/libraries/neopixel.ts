@@ -39,6 +39,8 @@ function receive(rings: Part<RingView>[], bytes: string): void {
 /** The colours live in the sketch's heap, so a strip too long for 2 KB stays dark, as on the Uno. */
 export const neopixel: Library = {
   headers: {
+    // Every example of the library includes it, but uses it only on other boards.
+    "avr/power.h": "",
     "Adafruit_NeoPixel.h": `
 ${[...orders("RGB"), ...orders("RGBW")].map(defineOrder).join("\n")}
 #define NEO_KHZ800 0x0000

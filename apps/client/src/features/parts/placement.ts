@@ -1,6 +1,7 @@
 import type { Circuit, PlacedComponent } from "@uno/circuit/model";
 import { type PartShape, placedBox, placedPoint, type Rect } from "@uno/circuit/shape";
 import { definitionOf } from "@uno/simulator/parts/registry";
+import { boundsOf } from "@/features/canvas/geometry/rect";
 
 /** The SVG transform that puts a part's drawing where the part lies. */
 export function placementOf(part: PlacedComponent, shape: PartShape): string {
@@ -9,15 +10,10 @@ export function placementOf(part: PlacedComponent, shape: PartShape): string {
 }
 
 /** The box around a routed circuit's parts and wires. */
-export function boundsOf({ components, wires }: Circuit): Rect {
-  const corners = components.flatMap((part) => {
+export function circuitBounds({ components, wires }: Circuit): Rect {
+  const boxes = components.flatMap((part) => {
     const shape = definitionOf(part.defId)?.shape;
-    if (!shape) return [];
-    const box = placedBox(part, shape);
-    return [box, { x: box.x + box.width, y: box.y + box.height }];
+    return shape ? [placedBox(part, shape)] : [];
   });
-  const points = [...corners, ...wires.flatMap((wire) => wire.path)];
-  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
-  const [x, y] = [Math.min(...xs), Math.min(...ys)];
-  return { x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y };
+  return boundsOf([...boxes, ...wires.flatMap((wire) => wire.path)]);
 }

@@ -5,7 +5,7 @@ import { G } from "react-native-svg";
 import { PartDrawing } from "@/features/parts/components/PartDrawing";
 import { Picture, type PictureSize } from "@/features/parts/components/Picture";
 import { ResistanceLabel } from "@/features/parts/components/ResistanceLabel";
-import { boundsOf, placementOf } from "@/features/parts/placement";
+import { circuitBounds, placementOf } from "@/features/parts/placement";
 import { CircuitWires } from "@/features/wires/components/CircuitWires";
 import { withRoutes } from "@/features/wires/withRoutes";
 
@@ -17,7 +17,7 @@ export function CircuitPicture({ circuit, ...size }: PictureSize & { circuit: Ci
   const routed = useMemo(() => withRoutes(circuit), [circuit]);
   const parts = [...routed.components].sort((a, b) => layerOf(a) - layerOf(b));
   return (
-    <Picture {...size} bounds={boundsOf(routed)} margin={12}>
+    <Picture {...size} bounds={circuitBounds(routed)} margin={12}>
       {parts.map((part) => {
         const shape = definitionOf(part.defId)?.shape;
         return (
