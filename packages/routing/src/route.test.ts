@@ -116,6 +116,12 @@ describe("on a breadboard", () => {
     expect(route(sceneOf([holes], [across])).map(text)).toEqual(["20,70 200,70"]);
   });
 
+  it("stays off it when it ends elsewhere", () => {
+    const [a, b] = [resistor(-120, 20), resistor(390, 20)];
+    const [path] = route(sceneOf([holes, a, b], [[a.ends[1], b.ends[0]]]));
+    expect(Math.min(...path.map(({ y }) => y))).toBe(-10);
+  });
+
   it("goes around a plugged part", () => {
     expect(check(sceneOf([holes, resistor(80, 60)], [across]))).toMatchObject({
       ...SOUND,

@@ -25,7 +25,7 @@ function routeOnce(
   { bodies, connections }: Scene,
   live: boolean,
 ): { paths: Point[][]; flawed: boolean } {
-  const links = linksOf(connections);
+  const links = linksOf({ bodies, connections });
   const before = links.map(({ path }) => path);
   const grid = new Grid(areaOf(bodies, links), bodies);
   const inGrid = (point: Point): boolean => grid.contains(point);

@@ -130,7 +130,7 @@ export class Grid {
   }
 
   /** What a link that is not laid would pay for this path. */
-  price({ from, to, group }: Link, path: Point[]): Price {
+  price({ from, to, group, flatFactor }: Link, path: Point[]): Price {
     const { terrain, owners } = this;
     const last = path.length - 1;
     const head = stubSteps(from, path[0], path[1]);
@@ -149,7 +149,7 @@ export class Grid {
         cell += stride;
         if (++step <= head || step > lastCharged) continue;
         if (terrain[cell] >= FLAW) flaws += terrain[cell];
-        else fair += terrain[cell];
+        else fair += terrain[cell] * flatFactor;
         const along = owners[cell * 2 + (heading & 1)];
         const across = owners[cell * 2 + (~heading & 1)];
         if (along && along !== group) flaws += ON_OTHER_WIRE;

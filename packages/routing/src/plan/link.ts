@@ -1,5 +1,6 @@
 import { isRightAngled, simplify, snap } from "@uno/routing/path";
-import { type Connection, type End, LANE, type Point } from "@uno/routing/scene";
+import { PASSER_BY } from "@uno/routing/plan/costs";
+import { type End, LANE, type Point, type Scene } from "@uno/routing/scene";
 
 /** Headings count clockwise from up, so `heading & 1` is the axis and `heading ^ 2` the reverse. */
 const HEADINGS = { up: 0, right: 1, down: 2, left: 3 };
@@ -30,6 +31,8 @@ export interface Link {
   to: Port;
   /** Above 0, and the same for wires that are joined end to end. Only those may share a lane. */
   group: number;
+  /** Multiplies its cost over flat bodies. */
+  flatFactor: number;
   path: Point[];
 }
 
@@ -62,13 +65,19 @@ export function groupsOf(pairs: [Point, Point][]): number[] {
   return pairs.map((_, i) => root(i) + 1);
 }
 
-export function linksOf(connections: Connection[]): Link[] {
+export function linksOf({ bodies, connections }: Scene): Link[] {
+  const flats = bodies.filter(({ flat }) => flat);
+  const onFlat = ({ x, y }: Point): boolean =>
+    flats.some(
+      (box) => x >= box.x && y >= box.y && x <= box.x + box.width && y <= box.y + box.height,
+    );
   const links = connections.map(({ from, to, path }): Link => {
     const corners = isRightAngled(path) ? simplify(path.map(snap)) : [];
     return {
       from: portOf(from),
       to: portOf(to),
       group: 0,
+      flatFactor: onFlat(from) || onFlat(to) ? 1 : PASSER_BY,
       path: corners.length > 1 ? corners : [],
     };
   });

@@ -74,7 +74,7 @@ const exitCost = (port: Port, heading: number): number =>
   port.heading === ANY_HEADING || port.heading === heading ? 0 : SIDEWAYS_EXIT;
 
 /** A* over cell and axis, from one gate to the other. */
-function explore(grid: Grid, from: Port, to: Port, group: number, manner: Manner): Outcome {
+function explore(grid: Grid, { from, to, group, flatFactor }: Link, manner: Manner): Outcome {
   const { terrain, owners, approaches, strides, columns } = grid;
   const { below, patience, greed, crossing, overlap, terrainCap } = manner;
   prepare(owners.length);
@@ -119,7 +119,7 @@ function explore(grid: Grid, from: Port, to: Port, group: number, manner: Manner
       else {
         const along = owners[nextSlot];
         const across = owners[nextSlot ^ 1];
-        cost += Math.min(ground, terrainCap);
+        if (ground) cost += ground < FLAW ? ground * flatFactor : Math.min(ground, terrainCap);
         if (approaches[nextSlot] && along !== group) cost += IN_APPROACH;
         if (along) cost += along === group ? 0 : overlap;
         else if (across && across !== group) cost += crossing;
@@ -138,11 +138,12 @@ function explore(grid: Grid, from: Port, to: Port, group: number, manner: Manner
 }
 
 /** The cheapest path for a link that is not laid. */
-export function search(grid: Grid, { from, to, group }: Link, manner: Manner): Outcome {
+export function search(grid: Grid, link: Link, manner: Manner): Outcome {
+  const { from, to } = link;
   // Breaking out of a wall is quick. Breaking in comes only after trying everything else.
   const walledIn = grid.terrain[grid.cellAt(frontOf(to))] >= FLAW;
-  if (!walledIn) return explore(grid, from, to, group, manner);
-  const outcome = explore(grid, to, from, group, manner);
+  if (!walledIn) return explore(grid, link, manner);
+  const outcome = explore(grid, { ...link, from: to, to: from }, manner);
   outcome.path?.reverse();
   return outcome;
 }

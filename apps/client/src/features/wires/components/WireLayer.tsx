@@ -11,8 +11,15 @@ export function WireLayer(): ReactNode {
   const shown = useShownCircuit();
   // Colours come from the saved circuit, so they hold still while legs pass over holes.
   const saved = useProject(({ project }) => project.circuit);
-  const colours = useMemo(() => wireColours(saved), [saved]);
   const faultyId = useFaultyWireId();
+  // Nor does a faulty wire count: a short circuit would paint the supply as ground.
+  const colours = useMemo(
+    () =>
+      wireColours(
+        faultyId ? { ...saved, wires: saved.wires.filter(({ id }) => id !== faultyId) } : saved,
+      ),
+    [saved, faultyId],
+  );
   return (
     <>
       <NetGlow circuit={shown} />

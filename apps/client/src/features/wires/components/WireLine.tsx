@@ -13,7 +13,8 @@ interface Props extends Insulation {
   path: Point[];
   /** Junction dots, as an SVG path: a string, so that an unchanged wire is not drawn again. */
   junctions: string;
-  striped?: boolean;
+  /** The colour of dashes along it, so that a fault shows by more than its colour. */
+  stripe?: string;
   testID?: string;
 }
 
@@ -22,7 +23,7 @@ export const WireLine = memo(function WireLine({
   junctions,
   core,
   edge,
-  striped,
+  stripe,
   testID,
 }: Props): ReactNode {
   if (path.length < 2) return null;
@@ -33,7 +34,7 @@ export const WireLine = memo(function WireLine({
       <Path d={d} {...STROKE} stroke={edge} strokeWidth={WIRE_WIDTH + 2 * EDGE_WIDTH} />
       <Path d={dots} fill={core} stroke={edge} strokeWidth={EDGE_WIDTH} />
       <Path d={d} {...STROKE} stroke={core} strokeWidth={WIRE_WIDTH} testID={testID} />
-      {striped && <Path d={d} fill="none" stroke={edge} strokeWidth={1.2} strokeDasharray="3 5" />}
+      {stripe && <Path d={d} fill="none" stroke={stripe} strokeWidth={1.2} strokeDasharray="3 5" />}
     </G>
   );
 });

@@ -28,7 +28,7 @@ export function Wires({ wires, colours, faultyId, withTestIds }: Props): ReactNo
     const junctions = junctionsOf(ordered.map(({ path }) => path));
     return ordered.map((wire, i) => ({ wire, junctions: dotsAt(junctions[i], JUNCTION_RADIUS) }));
   }, [wires, faultyId]);
-  const faulty = { core: level.high, edge: level.contrast, striped: true };
+  const faulty = { core: level.high, edge: level.high, stripe: level.contrast };
   return (
     <G>
       {lines.map(({ wire: { id, path }, junctions }) => (
