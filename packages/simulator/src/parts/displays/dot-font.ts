@@ -29,7 +29,7 @@ function rowsOf(digits: string): number[] {
 }
 
 /** Stands for a sign of the real display that this font lacks. */
-export const OTHER_SIGN = "▒";
+const OTHER_SIGN = "▒";
 
 /** Eight rows of five dots; the highest of the five bits is the left dot. */
 export const glyphRows = (character: string): number[] => GLYPHS.get(character) ?? rowsOf("");

@@ -1,7 +1,16 @@
-import { definePart } from "@uno/simulator/parts/definition";
+import type { Element } from "@uno/circuit/element";
+import { definePart, type Part } from "@uno/simulator/parts/definition";
 import { chipShape, moduleSupply, VCC } from "@uno/simulator/parts/module";
 
-const CHANNELS = [1, 2, 3, 4];
+const STAGES = [1, 2, 3, 4].map(
+  (channel): Element<Part> => ({
+    kind: "driver",
+    pin: `OUT${channel}`,
+    input: `IN${channel}`,
+    enable: channel <= 2 ? "EN1" : "EN2",
+    high: "VM",
+  }),
+);
 const GROUNDS = ["GND", "GND2", "GND3", "GND4"];
 
 /** Four power stages. EN1 switches on the first two, and EN2 the others. VM feeds the motors. */
@@ -30,19 +39,14 @@ export const l293d = definePart({
   },
   model: {
     supply: moduleSupply(4.2, 20, 36),
-    elements: CHANNELS.map((channel) => ({
-      kind: "driver",
-      pin: `OUT${channel}`,
-      input: `IN${channel}`,
-      enable: channel <= 2 ? "EN1" : "EN2",
-      high: "VM",
-    })),
+    // The resistor is what the stages themselves draw from the motor supply.
+    elements: [...STAGES, { kind: "resistor", from: "VM", to: "GND", ohm: 2500 }],
     hints(part) {
       if (!part.powered) return [];
       const unset = (enable: string, inputs: string[]): boolean =>
         part.level(enable) === null && inputs.some((pin) => part.boardPin(pin) !== null);
       return [
-        ...(part.volts("VM") ? [] : [{ code: "driverNoMotorSupply", pins: ["VM"] }]),
+        ...((part.volts("VM") ?? 0) > 1 ? [] : [{ code: "driverNoMotorSupply", pins: ["VM"] }]),
         ...[
           ["EN1", "IN1", "IN2"],
           ["EN2", "IN3", "IN4"],
