@@ -37,6 +37,7 @@ export type HintCode =
   | "floatingInput"
   | "pullupToSupply"
   | "otherPin"
+  | "emptyPin"
   | "serialPins"
   | "pinStrained"
   | "noSupply"

@@ -11,12 +11,14 @@ export function neighboursOf({ nets }: Netlist, ref: PinRef): PinRef[] {
   return nets.legsOf(nets.netOf(ref)).filter((leg) => uidOf(leg) !== uidOf(ref));
 }
 
+const isVague = (code: HintCode): boolean => code === "noLoop" || code === "emptyPin";
+
 /** Leaves out the hints that only tell what follows from another one. */
 export function withoutEchoes(netlist: Netlist, hints: WiringHint[]): WiringHint[] {
-  const causes = hints.filter(({ code }) => code !== "noLoop" && code !== "floatingInput");
+  const causes = hints.filter(({ code }) => !isVague(code) && code !== "floatingInput");
   const explained = new Set(causes.flatMap(({ pins }) => pins.map(uidOf)));
   return hints.filter(({ code, pins }) => {
-    if (code === "noLoop") return causes.length === 0;
+    if (isVague(code)) return causes.length === 0;
     return (
       code !== "floatingInput" ||
       !neighboursOf(netlist, pins[0]).some((leg) => explained.has(uidOf(leg)))

@@ -48,13 +48,18 @@ function looseLeg(
   const refsOf = (...types: PinDef["type"][]): PinRef[] =>
     shape.pins.filter(({ type }) => types.includes(type)).map(({ id }) => pinRef(uid, id));
   const leadsOn = (ref: PinRef): boolean => neighboursOf(netlist, ref).length > 0;
-  if (!shape.pins.some(({ id }) => leadsOn(pinRef(uid, id)))) return null;
-  const needed = branches.length === 1 ? branches[0].ends : refsOf("power", "ground");
+  if (branches.length === 0 || !shape.pins.some(({ id }) => leadsOn(pinRef(uid, id)))) return null;
+  const isTransistor = branches.some(({ kind }) => kind === "npn" || kind === "mosfet");
+  const isCommon = (ref: PinRef): boolean => branches.every(({ ends }) => ends.includes(ref));
+  const supplyPins = refsOf("power", "ground");
+  const needed = shape.pins
+    .map(({ id }) => pinRef(uid, id))
+    .filter((ref) => isTransistor || isCommon(ref) || supplyPins.includes(ref));
   const pins = needed.filter((ref) => !leadsOn(ref));
   if (pins.length === 0) return null;
 
   const [[plus], [minus]] = [refsOf("power"), refsOf("ground")];
-  if (branches.length === 1 || !plus || !minus) {
+  if (branches.length === 1 || !plus || !minus || !pins.some((ref) => supplyPins.includes(ref))) {
     return { code: "looseLeg", values: { part: defId, pin: pinName(netlist, pins[0]) }, pins };
   }
   // A knob needs only two legs to serve as the resistor of another part.
@@ -71,6 +76,21 @@ function looseLeg(
   return { code: "noSupply", values, pins };
 }
 
+const anyLoops = (circuit: WorstCase, branch: Branch, forwards: boolean): Loop[] =>
+  loopsThrough(circuit, branch, { forwards, maxOhm: Infinity, pins: ~0 });
+
+/** A motor or a buzzer whose wires do not both reach a supply or a pin. */
+function idleLoad(
+  circuit: WorstCase,
+  { defId }: NetlistPart,
+  [load, other]: Branch[],
+): WiringHint | null {
+  if (load?.kind !== "load" || other || neighboursOf(circuit.netlist, load.ends[0]).length === 0)
+    return null;
+  const isIdle = [true, false].every((forwards) => anyLoops(circuit, load, forwards).length === 0);
+  return isIdle ? { code: "noLoop", values: { part: defId }, pins: load.ends } : null;
+}
+
 function ledHint(
   circuit: WorstCase,
   { defId }: NetlistPart,
@@ -79,7 +99,10 @@ function ledHint(
 ): WiringHint | null {
   const loopsOf = (forwards: boolean): [Branch, Loop][] =>
     leds.flatMap((led) =>
-      loopsThrough(circuit, led, { forwards, maxOhm: Infinity, pins: ~0 })
+      anyLoops(circuit, led, forwards)
+        .filter(({ branches }) =>
+          branches.every((branch) => branch === led || branch.uid !== led.uid),
+        )
         .slice(0, 1)
         .map((loop): [Branch, Loop] => [led, loop]),
     );
@@ -125,6 +148,7 @@ export function partHint(
     joinedLegs(part, branches) ??
     sameSide(netlist, part, branches) ??
     looseLeg(netlist, part, branches) ??
+    idleLoad(circuit, part, branches) ??
     ledHint(circuit, part, leds, unset)
   );
 }

@@ -13,6 +13,7 @@ export interface PinHistory {
   pullups: number;
   digitalReads: number;
   analogReads: number;
+  /** Read while floating. The first analog read of a pin does not count. */
   floatingReads: number;
   /** Named to a library. */
   lent: number;
@@ -48,20 +49,22 @@ export function pinHints(netlist: Netlist, history: PinHistory, usesSerial: bool
   };
 
   const used = outputs | pullups | digitalReads | analogReads | lent;
+  // One look at the noise on an empty analog pin is how sketches seed their random numbers.
+  const meant = outputs | pullups | digitalReads | floatingReads;
   // A library that misses its part has a hint of its own.
-  const empty = used & ~lent & ~occupied & ~netlist.wiredPins;
+  const empty = meant & ~lent & ~netlist.wiredPins;
   const [wanted] = pinsIn(empty & ~BUILT_IN_LED || empty);
   const [nearest] = pinsIn(occupied & ~used).sort(
     (a, b) => Math.abs(a - wanted) - Math.abs(b - wanted),
   );
   const isMisplaced = wanted !== undefined && nearest !== undefined;
-  // Reading the noise on an empty analog pin is how sketches seed their random numbers.
-  const floating = floatingReads & (netlist.wiredPins | digitalReads) & ~lent;
+  const hasParts = netlist.parts.size > 1;
+  const isForgotten = !isMisplaced && hasParts && (empty & ~BUILT_IN_LED) !== 0;
+  const floating = floatingReads & ~lent & (hasParts ? netlist.wiredPins : digitalReads);
   return [
     ...(isMisplaced ? [about("otherPin", wanted, nearest)] : []),
-    ...pinsIn(floating & ~(isMisplaced ? 1 << wanted : 0)).map((pin) =>
-      about("floatingInput", pin),
-    ),
+    ...(isForgotten ? [about("emptyPin", wanted)] : []),
+    ...pinsIn(floating).map((pin) => about("floatingInput", pin)),
     ...pinsIn(pullups & digitalReads)
       .filter((pin) => switchesOnlyToSupply(netlist, pin))
       .map((pin) => about("pullupToSupply", pin)),

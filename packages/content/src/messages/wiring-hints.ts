@@ -58,6 +58,10 @@ export const wiringHintMessages = withPartNames(
         message: "Pin {{pin}} is always HIGH: its pull-up and its switch both lead to 5V.",
         hint: "With INPUT_PULLUP, wire the other side of the switch to GND.",
       },
+      emptyPin: {
+        message: "Your sketch uses pin {{pin}}, but nothing is wired to it.",
+        hint: "Is a wire still missing?",
+      },
       otherPin: {
         message: "Your sketch uses pin {{pin}}, but your part is on pin {{other}}.",
         hint: "Move the wire, or change the number in the sketch.",
@@ -140,6 +144,10 @@ export const wiringHintMessages = withPartNames(
       pullupToSupply: {
         message: "Pin {{pin}} ist immer HIGH: Sein Pull-up und sein Schalter führen beide zu 5V.",
         hint: "Verbinde bei INPUT_PULLUP die andere Seite des Schalters mit GND.",
+      },
+      emptyPin: {
+        message: "Dein Sketch nutzt Pin {{pin}}, aber dort ist nichts angeschlossen.",
+        hint: "Fehlt noch ein Kabel?",
       },
       otherPin: {
         message: "Dein Sketch nutzt Pin {{pin}}, aber dein Bauteil hängt an Pin {{other}}.",

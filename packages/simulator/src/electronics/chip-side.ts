@@ -90,16 +90,22 @@ export class ChipSide implements Host {
     const bit = 1 << pin;
     this.history.digitalReads |= bit;
     if (((this.floating | this.waving) & bit) === 0) return this.levels & bit ? 1 : 0;
-    if (this.floating & bit) return this.noise(pin, now) >= HIGH_VOLTS ? 1 : 0;
+    if (this.floating & bit) {
+      this.history.floatingReads |= bit;
+      return noiseVolts(pin, now) >= HIGH_VOLTS ? 1 : 0;
+    }
     const cycles = (now * this.hertzAt(pin)) / 1e6 + 1e-9;
     return cycles % 1 < this.shareAt(pin) ? 1 : 0;
   }
 
   readVolts(pin: number, now: number): number {
     if (now >= this.nextEventAt) this.advance(now);
-    this.history.analogReads |= 1 << pin;
+    const { history } = this;
+    const bit = 1 << pin;
+    history.floatingReads |= bit & this.floating & history.analogReads;
+    history.analogReads |= bit;
+    if (this.floating & bit) return noiseVolts(pin, now);
     const place = this.bench?.pinPlaces[pin];
-    if ((this.floating >> pin) & 1) return this.noise(pin, now);
     if (!place) return bareVolts(this.pins[pin]) ?? 0;
     const { state, plan } = place.island;
     return state.volts[plan.network.devices[place.slot].nodes[0]];
@@ -206,11 +212,6 @@ export class ChipSide implements Host {
     if (!this.fault && this.safeOutputs.has(outputs)) return;
     if (this.fault || conflictIn(this.bench, outputs)) this.checkFault();
     else this.safeOutputs.add(outputs);
-  }
-
-  private noise(pin: number, now: number): number {
-    this.history.floatingReads |= 1 << pin;
-    return noiseVolts(pin, now);
   }
 
   private shareAt(pin: number): number {

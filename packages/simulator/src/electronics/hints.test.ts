@@ -59,6 +59,8 @@ describe("hints", () => {
     ["railsApart", desk(PLUGGED, "D13 bb.e1", "bb.e9 bb.tn5", "bb.bn1 GND2")],
     ["buttonSameSide", desk([BUTTON], "D2 btn.1a", "btn.1b GND1")],
     ["noLoop", desk([resistor("r", 220), LED], "D13 r.1", "r.2 led.A", "led.K AREF")],
+    ["noLoop", desk([part("m", "dc-motor")], "m.PLUS AREF", "m.MINUS GND1")],
+    ["looseLeg", desk([part("c", "rgb-led"), resistor("r", 220)], "D13 r.1", "r.2 c.R")],
     ["noSupply", desk([SONAR], "s.VCC 5V")],
     ["noSupply", desk([SONAR], "s.GND GND1")],
     ["lowSupply", desk([SONAR], "s.VCC 3V3", "s.GND GND1")],
@@ -89,9 +91,18 @@ describe("hints", () => {
   it("tell a knob's missing supply, and not also that its pin floats", () => {
     const electronics = createElectronics(desk([part("k", "knob")], "k.OUT A0"));
     electronics.readVolts(14, 0);
+    electronics.readVolts(14, 0);
     expect(electronics.hints(false)).toMatchObject([
       { code: "noSupply", pins: ["k.GND", "k.VCC"] },
     ]);
+  });
+
+  it("miss a wire on a pin that the sketch keeps reading, but not on one that seeds random()", () => {
+    const electronics = running(ledCircuit(220));
+    electronics.readVolts(14, 0);
+    expect(codesOf(electronics)).toEqual([]);
+    electronics.readVolts(14, 0);
+    expect(electronics.hints(false)).toMatchObject([{ code: "emptyPin", values: { pin: "A0" } }]);
   });
 
   it("follow the sketch that runs now", () => {
