@@ -11,6 +11,8 @@ export interface Span {
 
 const CORE_TYPE = /^(?:byte|word|boolean|String|size_t|u?int\d+_t)$/;
 const CONSTANT = /^(?:[A-Z][A-Z\d_]+|true|false)$/;
+/** The rest of an endless line takes one colour, so that it is still quick to draw. */
+const MOST_SPANS = 200;
 const CALL = /[ \t]*\(/y;
 
 /** The lines from `first` to `last`, counted from 1, in coloured spans. No character is lost. */
@@ -48,7 +50,7 @@ export function colourLines(source: string, first = 1, last = Number.POSITIVE_IN
 
 function addSpan(spans: Span[], text: string, colour: Colour): void {
   const before = spans[spans.length - 1];
-  if (before?.colour === colour) before.text += text;
+  if (before?.colour === colour || spans.length >= MOST_SPANS) before.text += text;
   else if (text) spans.push({ text, colour });
 }
 

@@ -1,13 +1,7 @@
 import type { Expression } from "@uno/sketch/syntax/tree";
-import type { NodeOf } from "@uno/sketch/warnings/children";
+import { COMPARISONS, isComparison, type NodeOf } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
-import {
-  ANALOG_MAX,
-  COMPARISONS,
-  isComparison,
-  rangeOf,
-  type Values,
-} from "@uno/sketch/warnings/values";
+import { ANALOG_MAX, rangeOf, type Values } from "@uno/sketch/warnings/values";
 
 /** Tests that do not ask what they seem to ask. */
 export function checkConditions(survey: Survey, values: Values): void {
@@ -73,10 +67,9 @@ function checkFixedOutcome(
   if (!name || changesSign) return;
 
   const samples = [lowest, highest, Math.min(highest, Math.max(lowest, limit))];
+  const compare = COMPARISONS[test.operator];
   const outcomes = samples.map((sample) =>
-    COMPARISONS[test.operator]?.(
-      ...((flipped ? [limit, sample] : [sample, limit]) as [number, number]),
-    ),
+    flipped ? compare(limit, sample) : compare(sample, limit),
   );
   if (outcomes.some((outcome) => outcome !== outcomes[0])) return;
   const shown = { name, lowest, highest };
@@ -126,7 +119,7 @@ function checkDirection(survey: Survey, values: Values, loop: NodeOf<"for">): vo
   if (!counting) return;
   const { counter, start, step, operator, limit } = counting;
   const type = survey.facts.declaredType(counter);
-  const runs = COMPARISONS[operator]?.(start, limit);
+  const runs = COMPARISONS[operator](start, limit);
   const movesAway = operator[0] === (step > 0 ? ">" : "<") || (operator === "==" && !runs);
   // An unsigned counter may be meant to wrap round and so end the loop.
   const mayWrap =

@@ -1,8 +1,8 @@
 import type { Type } from "@uno/sketch/semantics/types";
-import type { Expression } from "@uno/sketch/syntax/tree";
-import type { NodeOf } from "@uno/sketch/warnings/children";
+import { type Expression, HEADER_LINE } from "@uno/sketch/syntax/tree";
+import { firstValueOf, type NodeOf } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
-import { firstValueOf, rangeOf, type Values } from "@uno/sketch/warnings/values";
+import { rangeOf, type Values } from "@uno/sketch/warnings/values";
 
 /** Numbers that do not survive the board's small types, and text that is taken for a number. */
 export function checkNumbers(survey: Survey, values: Values): void {
@@ -42,7 +42,11 @@ export function checkNumbers(survey: Survey, values: Values): void {
 function checkArguments(survey: Survey, values: Values, call: NodeOf<"call">): void {
   for (const argument of call.args) {
     const value = survey.facts.constantOf(argument);
-    const parameter = value === undefined ? undefined : survey.parameterFor(call, argument);
+    // The core's functions take what they are given, such as the low byte in Serial.write.
+    const isOwn =
+      argument.kind !== "name" && survey.facts.declarationOf(call)?.line !== HEADER_LINE;
+    const parameter =
+      value !== undefined || isOwn ? survey.parameterFor(call, argument) : undefined;
     const type = parameter && survey.facts.declaredType(parameter);
     // A note of 261.63 Hz loses nothing that matters; half a millisecond loses everything.
     const isHarmless =
@@ -127,8 +131,7 @@ function checkWholeDivision(survey: Survey, values: Values, node: Expression): v
   if (node.operator === "/") {
     const divisor = values.only(node.right);
     const isExact =
-      divisor !== undefined &&
-      (divisor === 1 || values.of(node.left)?.every((value) => value % divisor === 0));
+      divisor === 1 || (values.only(node.left) ?? Number.NaN) % (divisor ?? Number.NaN) === 0;
     if (!isExact) survey.warn(node.line, "wholeDivision");
   } else if (node.operator === "*" || node.operator === "+" || node.operator === "-") {
     checkWholeDivision(survey, values, node.left);
@@ -180,9 +183,11 @@ function checkArithmetic(survey: Survey, values: Values, node: NodeOf<"binary">)
 }
 
 /** 60000 in `minutes * 60 * 1000`, which overflows for any minutes but 0. */
-function constantFactor(survey: Survey, node: Expression): number {
+function constantFactor(survey: Survey, node: Expression, depth = 4): number {
   const constant = survey.facts.constantOf(node);
-  if (constant !== undefined || node.kind !== "binary" || node.operator !== "*")
+  if (constant !== undefined || depth === 0 || node.kind !== "binary" || node.operator !== "*")
     return constant ?? 1;
-  return constantFactor(survey, node.left) * constantFactor(survey, node.right);
+  return (
+    constantFactor(survey, node.left, depth - 1) * constantFactor(survey, node.right, depth - 1)
+  );
 }

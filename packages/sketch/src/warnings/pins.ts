@@ -1,7 +1,7 @@
 import { type Expression, HEADER_LINE } from "@uno/sketch/syntax/tree";
-import type { NodeOf } from "@uno/sketch/warnings/children";
+import { isComparison, type NodeOf } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
-import { ANALOG_MAX, isComparison, type Values } from "@uno/sketch/warnings/values";
+import { ANALOG_MAX, type Values } from "@uno/sketch/warnings/values";
 
 const FIRST_ANALOG = 14;
 const ANALOG_COUNT = 6;
@@ -11,6 +11,8 @@ const SPI_OUTPUTS = [10, 11, 13];
 const PWM_MAX = 255;
 /** Libraries take 255 and negative numbers for "no pin". */
 const NO_PIN = 255;
+const HIGH = 1;
+const OUTPUT = 1;
 const LEVEL = /^(?:HIGH|LOW)$/;
 const MODE = /^(?:INPUT|OUTPUT|INPUT_PULLUP)$/;
 
@@ -73,7 +75,7 @@ function checkCall(
     const isSwitching =
       levels?.every((level) => level === 0 || level === PWM_MAX) && levels.length === 1;
     // A loop over a whole row of pins expects some of them only to switch.
-    const isRow = pins.length > 1 && args[0].kind !== "index";
+    const isRow = pins.length > 1 && survey.variableOf(given) !== undefined;
     const pin = isSwitching || isRow ? undefined : pins.find((each) => !PWM_PINS.includes(each));
     if (pin !== undefined) survey.warn(line, "notPwmPin", { pin: pinName(pin) }, pin);
     const level = Math.max(...(levels ?? [0]));
@@ -104,28 +106,30 @@ function pinsGivenToLibraries(survey: Survey, values: Values): number[] {
 
 function checkOutputs(survey: Survey, values: Values, calls: PinCall[]): void {
   const outputs = new Set(pinsGivenToLibraries(survey, values));
-  const inputs = new Set<number>();
-  for (const { name, args, pins } of calls) {
-    const isInput =
-      name === "digitalRead" ||
-      name === "analogRead" ||
-      (name === "pinMode" && (values.only(args[1]) ?? 1) !== 1);
-    if (name === "digitalWrite" || (isInput && !pins)) continue;
+  const isReading = ({ name }: PinCall) => /Read$|^pulseIn/.test(name);
+  const isInputMode = ({ name, args }: PinCall) =>
+    name === "pinMode" && (values.only(args[1]) ?? OUTPUT) !== OUTPUT;
+  for (const call of calls) {
+    if (call.name === "digitalWrite" || isReading(call) || isInputMode(call)) continue;
     // With one output that cannot be worked out, any pin may be one.
-    if (!pins || LEVEL.test(args[0].macro ?? "") || MODE.test(args[0].macro ?? "")) return;
-    for (const pin of pins) (isInput ? inputs : outputs).add(pin);
+    const { macro = "" } = call.args[0];
+    if (!call.pins || LEVEL.test(macro) || MODE.test(macro)) return;
+    for (const pin of call.pins) outputs.add(pin);
   }
 
+  const pinsOf = (some: PinCall[]) => new Set(some.flatMap(({ pins = [] }) => pins));
   const writes = calls.filter(({ name }) => name === "digitalWrite");
-  const pulledLow = new Set(
-    writes.flatMap(({ args, pins = [] }) => (values.only(args[1]) === 1 ? [] : pins)),
-  );
-  const read = new Set(
-    calls.flatMap(({ name, pins = [] }) => (/Read$|^pulseIn/.test(name) ? pins : [])),
-  );
+  const inputs = pinsOf(calls.filter(isInputMode));
+  const lowered = pinsOf(writes.filter(({ args }) => values.only(args[1]) !== HIGH));
+  const read = pinsOf(calls.filter(isReading));
+  const readsUnseen =
+    calls.some((call) => isReading(call) && !call.pins) ||
+    survey.all("name").some(({ name }) => name === "attachInterrupt");
+  // Writing to an input is the old way to switch its pull-up.
+  const isPullUp = (pin: number) =>
+    read.has(pin) ? inputs.has(pin) || !lowered.has(pin) : readsUnseen && !lowered.has(pin);
+
   for (const { line, args, pins = [] } of writes) {
-    // HIGH on an input is the old way to switch its pull-up on.
-    const isPullUp = (pin: number) => read.has(pin) || (inputs.has(pin) && !pulledLow.has(pin));
     const pin = pins.find(
       (each) => each >= 0 && each < PIN_COUNT && !outputs.has(each) && !isPullUp(each),
     );

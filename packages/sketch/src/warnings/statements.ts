@@ -1,5 +1,5 @@
 import type { Expression, Statement } from "@uno/sketch/syntax/tree";
-import { childrenOf, type Node, type NodeOf } from "@uno/sketch/warnings/children";
+import { childrenOf, type Node, type NodeOf } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 
 /** Statements that do nothing, or that do not belong where their layout puts them. */
@@ -115,6 +115,15 @@ function checkLayout(survey: Survey): void {
   for (const { whenTrue, whenFalse } of survey.all("if")) {
     if (isStray(whenTrue) && !whenFalse)
       survey.warn(whenTrue.line, "semicolonEndsBlock", { keyword: "if" });
+  }
+  for (const { start, test, step, body } of survey.all("for")) {
+    const [counter] = start?.kind === "declarations" ? start.declarations : [];
+    // A volatile counter is an old way to wait.
+    const isPlain =
+      counter?.kind === "variable" && "isVolatile" in counter.type && !counter.type.isVolatile;
+    const onlyCounts = isPlain && step?.kind === "update" && test && !hasEffect(survey, test);
+    if (onlyCounts && isStray(body))
+      survey.warn(body.line, "semicolonEndsBlock", { keyword: "for" });
   }
   for (const [statement, next] of survey.neighbours()) {
     const { body, keyword } = lastBodyOf(statement) ?? {};

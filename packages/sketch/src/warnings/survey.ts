@@ -7,7 +7,7 @@ import {
   type Statement,
   type VariableDeclaration,
 } from "@uno/sketch/syntax/tree";
-import { childrenOf, type Node, type NodeOf } from "@uno/sketch/warnings/children";
+import { childrenOf, isLoop, type Node, type NodeOf } from "@uno/sketch/warnings/nodes";
 
 /** What one mention of a variable does. After "escapes", anything may happen to it. */
 export type Access = "reads" | "sets" | "changes" | "escapes";
@@ -19,6 +19,8 @@ export class Survey {
   private readonly parents = new Map<Node, Node>();
   private readonly mentions = new Map<DeclaringNode, Expression[]>();
   private readonly changes = new Map<DeclaringNode, Expression[]>();
+  private readonly calls = new Map<DeclaringNode, NodeOf<"call">[]>();
+  private readonly loopsWithJump = new Set<Node | undefined>();
   private readonly reported = new Set<string>();
 
   constructor(
@@ -34,6 +36,10 @@ export class Survey {
       const declaration = this.facts.declarationOf(node);
       if (declaration) addTo(this.mentions, declaration, node);
     }
+    const callee = node.kind === "call" && this.facts.declarationOf(node);
+    if (callee) addTo(this.calls, callee, node);
+    if (node.kind === "break" || node.kind === "continue" || node.kind === "return")
+      this.loopsWithJump.add(this.around(node, isLoop));
     for (const child of childrenOf(node)) {
       if (!child) continue;
       this.parents.set(child, node);
@@ -96,6 +102,15 @@ export class Survey {
     return this.facts.declarationOf(expression)?.line === HEADER_LINE
       ? expression.callee.name
       : undefined;
+  }
+
+  /** Some pass of this loop may end early. */
+  hasJump(loop: Node): boolean {
+    return this.loopsWithJump.has(loop);
+  }
+
+  callsOf(declaration: DeclaringNode): NodeOf<"call">[] {
+    return this.calls.get(declaration) ?? [];
   }
 
   mentionsOf(declaration: DeclaringNode): Expression[] {

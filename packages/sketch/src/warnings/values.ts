@@ -1,29 +1,19 @@
+import type { DeclaringNode } from "@uno/sketch/semantics/facts";
 import type { IntegerType } from "@uno/sketch/semantics/types";
-import type {
-  BinaryOperator,
-  ComparisonOperator,
-  Expression,
-  VariableDeclaration,
-} from "@uno/sketch/syntax/tree";
-import type { Node, NodeOf } from "@uno/sketch/warnings/children";
+import type { BinaryOperator, Expression, VariableDeclaration } from "@uno/sketch/syntax/tree";
+import {
+  type Counting,
+  countedValues,
+  findCounting,
+  MOST_VALUES,
+} from "@uno/sketch/warnings/counting";
+import { firstValueOf, isComparison, type Node, type NodeOf } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 
-const MOST_VALUES = 64;
 const DEEPEST = 40;
 export const ANALOG_MAX = 1023;
 
-type Operation<Result> = Partial<Record<BinaryOperator, (a: number, b: number) => Result>>;
-
-export const COMPARISONS: Operation<boolean> = {
-  "<": (a, b) => a < b,
-  "<=": (a, b) => a <= b,
-  ">": (a, b) => a > b,
-  ">=": (a, b) => a >= b,
-  "==": (a, b) => a === b,
-  "!=": (a, b) => a !== b,
-};
-
-const ARITHMETIC: Operation<number> = {
+const ARITHMETIC: Partial<Record<BinaryOperator, (a: number, b: number) => number>> = {
   "+": (a, b) => a + b,
   "-": (a, b) => a - b,
   "*": (a, b) => a * b,
@@ -36,21 +26,6 @@ export function rangeOf({ name, size, signed }: IntegerType): [number, number] {
   return signed ? [-count / 2, count / 2 - 1] : [0, count - 1];
 }
 
-export const isComparison = (
-  node: Node,
-): node is NodeOf<"binary"> & { operator: ComparisonOperator } =>
-  node.kind === "binary" && node.operator in COMPARISONS;
-
-/** A `for` that moves one variable by a fixed step from a known start, and compares it with a known limit. */
-export interface Counting {
-  loop: NodeOf<"for">;
-  counter: VariableDeclaration;
-  start: number;
-  step: number;
-  operator: BinaryOperator;
-  limit: number;
-}
-
 /**
  * Works out the values that an expression really takes: through constants, variables that never
  * change, loop counters and tables. Of a long run it gives only the two ends. Where the sketch
@@ -58,7 +33,7 @@ export interface Counting {
  */
 export class Values {
   private readonly known = new Map<Expression, number[] | undefined>();
-  private readonly tested = new Map<VariableDeclaration, Expression[]>();
+  private readonly tested = new Map<DeclaringNode, Expression[]>();
   private readonly countings = new Map<NodeOf<"for">, Counting | undefined>();
   private depth = 0;
 
@@ -104,7 +79,7 @@ export class Values {
   countingOf(loop: NodeOf<"for">): Counting | undefined {
     if (!this.countings.has(loop)) {
       this.countings.set(loop, undefined);
-      this.countings.set(loop, this.findCounting(loop));
+      this.countings.set(loop, findCounting(this.survey, this, loop));
     }
     return this.countings.get(loop);
   }
@@ -112,7 +87,7 @@ export class Values {
   private find(expression: Expression): number[] | undefined {
     if (expression.kind === "binary") return this.exactly(expression);
     if (expression.kind === "index") return this.ofTable(expression.target, expression.index);
-    if (expression.kind === "name") return this.ofVariable(expression);
+    if (expression.kind === "name") return this.ofName(expression);
     if (expression.kind !== "call") return undefined;
 
     const name = this.survey.coreFunctionOf(expression);
@@ -135,100 +110,85 @@ export class Values {
     return values?.every((value) => value !== undefined) ? values : undefined;
   }
 
-  private ofVariable(mention: Expression): number[] | undefined {
+  private ofName(mention: Expression): number[] | undefined {
     const { survey } = this;
+    const declaration = survey.facts.declarationOf(mention);
+    if (!declaration) return undefined;
     const variable = survey.variableOf(mention);
-    if (!variable) return undefined;
+    const values = variable ? this.ofSettled(variable) : this.ofParameter(declaration, mention);
+    if (!values) return variable && this.ofCounter(variable, mention);
+    const isCertain = variable && values.length === 1;
+    return isCertain || this.testsOf(declaration).length === 0 ? values : undefined;
+  }
+
+  /** A variable that gets its value in one place only. */
+  private ofSettled(variable: VariableDeclaration): number[] | undefined {
+    const { survey } = this;
     const owner = survey.parentOf(variable);
     const changes = survey.changesOf(variable);
-    const tests = this.testsOf(variable);
+    const first = firstValueOf(variable);
+    if (owner?.kind === "record" || changes.length > 1) return undefined;
+    if (changes.length === 0)
+      return owner?.kind === "forEach" ? this.ofTable(owner.range) : first && this.of(first);
 
-    if (changes.length === 0) {
-      if (owner?.kind === "record") return undefined;
-      const first = firstValueOf(variable);
-      const values =
-        owner?.kind === "forEach" ? this.ofTable(owner.range) : first && this.of(first);
-      return values?.length === 1 || tests.length === 0 ? values : undefined;
-    }
+    const change = survey.parentOf(changes[0]);
+    if (change?.kind !== "assign" || survey.accessOf(changes[0]) !== "sets") return undefined;
+    const values = this.of(change.value);
+    return !variable.initialiser || (first && this.only(first) === 0 && values?.[0] === 0)
+      ? values
+      : undefined;
+  }
 
+  /** What the calls of its function pass to it. */
+  private ofParameter(parameter: DeclaringNode, mention: Expression): number[] | undefined {
+    const { survey } = this;
+    const owner = survey.functionAround(mention);
+    if (owner?.kind !== "function" || survey.changesOf(parameter).length > 0) return undefined;
+    const position = (owner.type.parameters as DeclaringNode[]).indexOf(parameter);
+    const calls = survey.callsOf(owner);
+    if (calls.length === 0 || calls.length > MOST_VALUES || survey.parentOf(owner))
+      return undefined;
+    const passed = calls.map(({ args }) => args[position] && this.of(args[position]));
+    return passed.every((values) => values !== undefined) ? [...new Set(passed.flat())] : undefined;
+  }
+
+  private ofCounter(variable: VariableDeclaration, mention: Expression): number[] | undefined {
+    const { survey } = this;
     const loop = survey.around(
       mention,
       (node) => node.kind === "for" && this.countingOf(node)?.counter === variable,
     );
     const counting =
-      loop?.kind === "for" && survey.isInside(mention, loop.body)
-        ? this.countingOf(loop)
-        : undefined;
-    if (!counting) return undefined;
-    const isInBody = (node: Expression) => survey.isInside(node, counting.loop.body);
-    if (
-      changes.length > MOST_VALUES ||
-      tests.length > MOST_VALUES ||
-      changes.some(isInBody) ||
-      tests.some(isInBody)
-    )
-      return undefined;
-    return countedValues(counting);
+      loop?.kind === "for" && survey.isInside(mention, loop.body) && this.countingOf(loop);
+    const changes = survey.changesOf(variable);
+    const tests = this.testsOf(variable);
+    if (!counting || changes.length + tests.length > MOST_VALUES) return undefined;
+
+    const isInBody = (node: Node) => survey.isInside(node, counting.loop.body);
+    const mayGuard = (test: Expression) => {
+      const branch = survey.around(test, (node) => node.kind === "if" || node.kind === "block");
+      return (
+        branch?.kind !== "if" || survey.isInside(mention, branch) || survey.hasJump(counting.loop)
+      );
+    };
+    return changes.some(isInBody) || tests.filter(isInBody).some(mayGuard)
+      ? undefined
+      : countedValues(counting);
   }
 
   /** The mentions whose value decides a branch, as in `if (i + 1 < count)`. */
-  private testsOf(variable: VariableDeclaration): Expression[] {
+  private testsOf(declaration: DeclaringNode): Expression[] {
     const { survey } = this;
     const tests =
-      this.tested.get(variable) ??
-      survey.mentionsOf(variable).filter((mention) => {
+      this.tested.get(declaration) ??
+      survey.mentionsOf(declaration).filter((mention) => {
         const user = survey.around(mention, (node) => node.kind !== "binary" || isComparison(node));
         return (
           user !== undefined &&
           (isComparison(user) || /^(?:if|switch|conditional|unary)$/.test(user.kind))
         );
       });
-    this.tested.set(variable, tests);
+    this.tested.set(declaration, tests);
     return tests;
   }
-
-  private findCounting(loop: NodeOf<"for">): Counting | undefined {
-    const { test, step: change } = loop;
-    if (!test || !change || !isComparison(test)) return undefined;
-    const counter = this.survey.variableOf(test.left);
-    if (!counter) return undefined;
-
-    const opening = loop.start?.kind === "expression" ? loop.start.expression : undefined;
-    const isDeclaredHere =
-      loop.start?.kind === "declarations" && loop.start.declarations.includes(counter);
-    const isSetHere =
-      opening?.kind === "assign" &&
-      !opening.operator &&
-      this.survey.variableOf(opening.target) === counter;
-    const first = isDeclaredHere ? firstValueOf(counter) : isSetHere ? opening.value : undefined;
-    const start = first && this.only(first);
-    const limit = this.only(test.right);
-    const step = this.stepOf(change, counter);
-    if (start === undefined || limit === undefined || !step) return undefined;
-    return { loop, counter, start, step, operator: test.operator, limit };
-  }
-
-  private stepOf(change: Expression, counter: VariableDeclaration): number | undefined {
-    const isCounter = (node: Expression) => this.survey.variableOf(node) === counter;
-    if (change.kind === "update")
-      return isCounter(change.operand) ? (change.operator === "++" ? 1 : -1) : undefined;
-    if (change.kind !== "assign" || !isCounter(change.target)) return undefined;
-    const { value } = change;
-    const isSpelledOut = !change.operator && value.kind === "binary" && isCounter(value.left);
-    const operator = isSpelledOut ? value.operator : change.operator;
-    const amount = this.only(isSpelledOut ? value.right : value);
-    return operator === "+" ? amount : operator === "-" && amount ? -amount : undefined;
-  }
-}
-
-export const firstValueOf = ({ initialiser }: VariableDeclaration): Expression | undefined =>
-  initialiser?.kind === "value" ? initialiser.value : undefined;
-
-function countedValues({ start, step, operator, limit }: Counting): number[] | undefined {
-  if (operator[0] !== (step > 0 ? "<" : ">")) return undefined;
-  const steps = (limit - start) / step;
-  const count = operator[1] === "=" ? Math.floor(steps) + 1 : Math.ceil(steps);
-  if (count <= 0) return undefined;
-  if (count > MOST_VALUES) return [start, start + (count - 1) * step];
-  return Array.from({ length: count }, (_, index) => start + index * step);
 }

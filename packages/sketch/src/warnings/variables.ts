@@ -1,17 +1,17 @@
 import { isNumber } from "@uno/sketch/semantics/types";
 import type { Expression, VariableDeclaration } from "@uno/sketch/syntax/tree";
-import type { Node, NodeOf } from "@uno/sketch/warnings/children";
+import { firstValueOf, isLoop, type Node, type NodeOf } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
-import { firstValueOf, type Values } from "@uno/sketch/warnings/values";
-
-const isLoop = ({ kind }: Node) =>
-  kind === "for" || kind === "forEach" || kind === "while" || kind === "do";
+import type { Values } from "@uno/sketch/warnings/values";
 
 /** Variables that do not hold what the learner expects, and places outside an array. */
 export function checkVariables(survey: Survey, values: Values): void {
   const globals = new Set(
     survey.sketch.declarations.flatMap((node) => (node.kind === "variable" ? [node.name] : [])),
   );
+  // What sizeof measures does not count as a mention, yet it is used.
+  for (const { operand } of survey.all("sizeofValue"))
+    if (operand.kind === "name") globals.delete(operand.name);
   for (const variable of survey.all("variable")) {
     const type = survey.facts.declaredType(variable);
     const isLocal = survey.parentOf(variable)?.kind === "declarations" && !variable.storage;
@@ -19,33 +19,22 @@ export function checkVariables(survey: Survey, values: Values): void {
 
     const { name, line } = variable;
     if (!variable.initialiser) checkSetBeforeRead(survey, variable);
-    else if (
-      globals.has(name) &&
-      survey.mentionsOf(variable).length === 0 &&
-      !isMeasured(survey, name)
-    )
+    else if (globals.has(name) && survey.mentionsOf(variable).length === 0)
       survey.warn(line, "hidesGlobal", { name });
     else if (isForgottenEachLoop(survey, variable))
       survey.warn(line, "forgottenEachLoop", { name });
   }
 
-  const leftEarly = new Set(
-    [...survey.all("break"), ...survey.all("return")].map((jump) => survey.around(jump, isLoop)),
-  );
-  for (const node of survey.all("index")) checkIndex(survey, values, node, leftEarly);
+  for (const node of survey.all("index")) checkIndex(survey, values, node);
 }
-
-const isMeasured = (survey: Survey, name: string) =>
-  survey.all("sizeofValue").some(({ operand }) => operand.kind === "name" && operand.name === name);
 
 function checkSetBeforeRead(survey: Survey, variable: VariableDeclaration): void {
   const [first] = survey.mentionsOf(variable);
-  if (
-    !first ||
-    !/^(?:reads|changes)$/.test(survey.accessOf(first)) ||
-    survey.all("goto").length > 0
-  )
+  if (!first || survey.accessOf(first) === "escapes" || survey.all("goto").length > 0) return;
+  if (survey.accessOf(first) === "sets") {
+    checkSetOnEveryPath(survey, variable, first);
     return;
+  }
 
   // In a loop, a read behind an `if` may wait for a value that a later line sets on an earlier pass.
   const branch = survey.around(
@@ -58,6 +47,32 @@ function checkSetBeforeRead(survey: Survey, variable: VariableDeclaration): void
     !survey.isInside(variable, loop) &&
     survey.changesOf(variable).some((change) => setsAfresh(survey, change, variable));
   if (!isSetLater) survey.warn(first.line, "readBeforeSet", { name: variable.name });
+}
+
+/** Its only value is given inside an `if`, and it is read after that whichever way the `if` went. */
+function checkSetOnEveryPath(
+  survey: Survey,
+  variable: VariableDeclaration,
+  setter: Expression,
+): void {
+  const isFork = (node: Node) => isBranch(node) || isLoop(node);
+  const branch = survey.around(setter, isFork);
+  if (
+    branch?.kind !== "if" ||
+    branch.whenFalse ||
+    survey.isInside(setter, branch.test) ||
+    survey.changesOf(variable).length > 1
+  )
+    return;
+  const outer = survey.around(variable, isFork);
+  const read = survey
+    .mentionsOf(variable)
+    .find((mention) => survey.around(mention, isFork) === outer);
+  const hasExit = survey
+    .all("return")
+    .some((exit) => exit.line >= variable.line && exit.line < (read?.line ?? 0));
+  if (read && !hasExit && survey.around(branch, isFork) === outer)
+    survey.warn(read.line, "readBeforeSet", { name: variable.name });
 }
 
 const isBranch = (node: Node) =>
@@ -103,12 +118,7 @@ function isForgottenEachLoop(survey: Survey, variable: VariableDeclaration): boo
   return operator === "+" && survey.facts.constantOf(value) === 1;
 }
 
-function checkIndex(
-  survey: Survey,
-  values: Values,
-  node: NodeOf<"index">,
-  leftEarly: Set<Node | undefined>,
-): void {
+function checkIndex(survey: Survey, values: Values, node: NodeOf<"index">): void {
   const type = survey.facts.typeOf(node.target);
   if (type?.kind !== "array" || !type.length) return;
   const { length } = type;
@@ -124,7 +134,7 @@ function checkIndex(
   if (outside.length === 0 || isGuarded) return;
 
   const loop = survey.around(node, isLoop);
-  if (outside.length > 1 && loop && leftEarly.has(loop)) return;
+  if (outside.length > 1 && loop && survey.hasJump(loop)) return;
   let array = node.target;
   while (array.kind === "index") array = array.target;
   const name = "name" in array ? array.name : "[…]";

@@ -1,7 +1,33 @@
-import type { Declaration, Expression, Initialiser, Statement } from "@uno/sketch/syntax/tree";
+import type {
+  ComparisonOperator,
+  Declaration,
+  Expression,
+  Initialiser,
+  Statement,
+} from "@uno/sketch/syntax/tree";
 
 export type Node = Expression | Statement | Declaration;
 export type NodeOf<Kind extends Node["kind"]> = Extract<Node, { kind: Kind }>;
+
+export const COMPARISONS: Record<ComparisonOperator, (a: number, b: number) => boolean> = {
+  "<": (a, b) => a < b,
+  "<=": (a, b) => a <= b,
+  ">": (a, b) => a > b,
+  ">=": (a, b) => a >= b,
+  "==": (a, b) => a === b,
+  "!=": (a, b) => a !== b,
+};
+
+export const isComparison = (
+  node: Node,
+): node is NodeOf<"binary"> & { operator: ComparisonOperator } =>
+  node.kind === "binary" && node.operator in COMPARISONS;
+
+export const isLoop = ({ kind }: Node): boolean =>
+  kind === "for" || kind === "forEach" || kind === "while" || kind === "do";
+
+export const firstValueOf = ({ initialiser }: NodeOf<"variable">): Expression | undefined =>
+  initialiser?.kind === "value" ? initialiser.value : undefined;
 
 function partsOf(initialiser: Initialiser | null): Expression[] {
   if (!initialiser) return [];
