@@ -15,6 +15,10 @@ export const machineMessages = defineStrings("machine", {
       message: "The tables and texts in flash need {{bytes}} bytes, but the Uno has only {{room}}.",
       hint: "Make the PROGMEM tables smaller.",
     },
+    programTooBig: {
+      message: "This sketch is too long for the Uno.",
+      hint: "Leave something out, or put repeated lines into a function or a loop.",
+    },
     loopGuard: {
       message: "This loop has run 100,000 instructions without a break. It may never end.",
       hint: "Check that its condition can become false, or add a delay(). If you meant it, tap Continue.",
@@ -61,6 +65,10 @@ export const machineMessages = defineStrings("machine", {
       message:
         "Die Tabellen und Texte im Flash brauchen {{bytes}} Bytes, aber der Uno hat nur {{room}}.",
       hint: "Mach die PROGMEM-Tabellen kleiner.",
+    },
+    programTooBig: {
+      message: "Dieser Sketch ist zu lang für den Uno.",
+      hint: "Lass etwas weg oder packe wiederholte Zeilen in eine Funktion oder Schleife.",
     },
     loopGuard: {
       message:

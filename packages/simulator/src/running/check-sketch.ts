@@ -30,9 +30,12 @@ export function linePinsOf(
   return linePins;
 }
 
-/** Compiles a sketch against the core and every library. Asking again for the same text is free. */
-export function checkSketch(code: string): CheckedSketch {
-  if (latest?.code === code) return latest.checked;
+/** As `compileSketch`, but asking again for the same text is free. */
+export const checkSketch = (code: string): CheckedSketch =>
+  latest?.code === code ? latest.checked : compileSketch(code);
+
+/** Compiles a sketch against the core and every library. */
+export function compileSketch(code: string): CheckedSketch {
   environment ??= new Environment(
     Object.assign({}, ...LIBRARIES.map(({ headers }) => headers)),
     Object.assign({}, ...LIBRARIES.map(({ natives }) => natives)),

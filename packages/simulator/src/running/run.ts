@@ -2,7 +2,7 @@ import type { Circuit } from "@uno/circuit/model";
 import { Board, blankEeprom } from "@uno/simulator/board/board";
 import type { EventLog } from "@uno/simulator/board/event-log";
 import { createElectronics } from "@uno/simulator/electronics/create";
-import { checkSketch } from "@uno/simulator/running/check-sketch";
+import { checkSketch, compileSketch } from "@uno/simulator/running/check-sketch";
 import { Executor } from "@uno/simulator/running/executor";
 import { LiveSimulation } from "@uno/simulator/running/live-simulation";
 import type { Check, Clock, Simulation, TimedInput } from "@uno/simulator/simulation";
@@ -51,7 +51,7 @@ export function run(
   clock: Clock,
   { log, eeprom = blankEeprom() }: RunOptions = {},
 ): Simulation {
-  const sketch = checkSketch(code);
+  const sketch = compileSketch(code);
   if (!sketch.program) return unpowered(sketch);
   const board = new Board(createElectronics(circuit), eeprom, log ?? null);
   board.pinCalls = sketch.pinCalls;

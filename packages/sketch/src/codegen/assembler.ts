@@ -20,7 +20,7 @@ const ENDS_STRAIGHT_RUN = new Set([Op.Jump, Op.Call, Op.CallPointer, Op.Return, 
 
 type Code = Pick<
   Program<unknown>,
-  "code" | "cyclesAhead" | "statementsAhead" | "boundaries" | "lines"
+  "code" | "cyclesAhead" | "statementsAhead" | "boundaries" | "stops" | "lines"
 >;
 
 /** Collects instructions with what each costs on the board, and works out the jumps' charges. */
@@ -41,6 +41,11 @@ export class Assembler {
 
   get last(): Instruction {
     return this.instructions[this.instructions.length - 1];
+  }
+
+  /** Whether the next instruction could never run, because the last one returned. */
+  get hasReturned(): boolean {
+    return this.lastLabelAt !== this.here && this.words[this.last.at] === Op.Return;
   }
 
   emit(op: Op, cycles: number, ...operands: number[]): Instruction {
@@ -98,6 +103,7 @@ export class Assembler {
     const cyclesAhead = new Int32Array(length);
     const statementsAhead = new Int32Array(length);
     const boundaries = new Uint8Array(length);
+    const stops: number[] = [];
     const lines = new Int32Array(length);
     for (let i = 0; i < this.here; i++) code[i] = placeRegister(this.words[i]);
     for (const [at, label] of this.references) code[at] = label.at;
@@ -111,6 +117,7 @@ export class Assembler {
       cyclesAhead[at] = Math.max(cycles, Math.sign(boundary)) + cyclesAhead[next];
       statementsAhead[at] = Number(boundary === Boundary.Statement) + statementsAhead[next];
       boundaries[at] = boundary;
+      if (boundary !== Boundary.None) stops.push(at);
       for (let word = at; word < end; word++) lines[word] = line;
     }
     instructions.forEach(({ at, target }, i) => {
@@ -120,7 +127,7 @@ export class Assembler {
       code[at + 4] = cyclesAhead[to] - cyclesAhead[next] + 1;
       code[at + 5] = statementsAhead[to] - statementsAhead[next];
     });
-    return { code, cyclesAhead, statementsAhead, boundaries, lines };
+    return { code, cyclesAhead, statementsAhead, boundaries, stops, lines };
   }
 
   private hasJustStepped(register: number): boolean {

@@ -65,6 +65,7 @@ export function emitCall(
 
 function findMethod(f: Frame, { target, isVirtual }: TypedOf<"call">, self: number): number | null {
   if (!isVirtual || !target.owner) return null;
+  f.linker.callVirtually(target);
   const pointer = f.register();
   f.asm.emit(Op.LoadUnsigned, 2 * CYCLES.byte, pointer, self, target.owner.tableOffset);
   f.asm.emit(Op.FindMethod, 2 * CYCLES.byte, pointer, pointer, target.slot);

@@ -23,6 +23,7 @@ import {
 import type { NativeEntry } from "@uno/sketch/machine/native-entries";
 import { Op } from "@uno/sketch/machine/opcodes";
 import type { Program } from "@uno/sketch/machine/program";
+import { fitsWorkspace } from "@uno/sketch/machine/workspace";
 import {
   type FunctionSymbol,
   newFunction,
@@ -61,7 +62,7 @@ function writeFunction(linker: Linker, linked: LinkedFunction, write: (f: Frame)
   asm.line = line;
   asm.bind(linked.entry);
   write(f);
-  emitReturn(f, null);
+  if (!asm.hasReturned) emitReturn(f, null);
   const savedBytes =
     f.makesCalls && line !== HEADER_LINE ? Math.min(f.registerBytes, MOST_SAVED_BYTES) : 0;
   linked.savingCycles = savedBytes * CYCLES.savedByte;
@@ -233,29 +234,22 @@ export function generate<Host>(
   registers[HEAP_END] = data.ramEnd;
   registers[RANDOM_SEED] = 1;
   registers[RAND_SEED] = 1;
-  const { code, cyclesAhead, statementsAhead, boundaries, lines } = asm.finish((word) =>
-    linker.placeRegister(word),
-  );
-  // Spelt out, because a spread would give programs differing shapes and slow the hot loop down.
-  return {
-    code,
-    cyclesAhead,
-    statementsAhead,
-    boundaries,
-    lines,
+  const program: Program<Host> = {
+    ...asm.finish((word) => linker.placeRegister(word)),
     start,
     handlerStart,
     registers,
     firstConstant,
     ram: data.ram,
     arrayEnds: data.arrayEnds,
-    heapStart: data.ramEnd | 0,
+    heapStart: data.ramEnd,
     flash: Uint8Array.from(data.flash),
-    entries: Int32Array.of(0, ...linker.pointed.map(({ entry }) => entry.at)),
-    methods: Int32Array.from(linker.methods),
+    entries: [0, ...linker.pointed.map(({ entry }) => entry.at)],
+    methods: linker.methods,
     natives: linker.natives as NativeEntry<Host>[],
     loops: linker.loops,
     variables: linker.variables,
     arrayNames: linker.arrayNames,
   };
+  return fitsWorkspace(program) ? program : [{ code: "programTooBig", line: 1 }];
 }

@@ -1,4 +1,5 @@
 import { Assembler, type Instruction, type Label, newLabel } from "@uno/sketch/codegen/assembler";
+import { plainSettings } from "@uno/sketch/codegen/plain-constructors";
 import { constantBits, StaticData } from "@uno/sketch/codegen/static-data";
 import type { Diagnostic } from "@uno/sketch/diagnostic";
 import { FIXED_REGISTERS, ZERO } from "@uno/sketch/machine/layout";
@@ -6,6 +7,7 @@ import type { LoopInfo, VariableInfo } from "@uno/sketch/machine/program";
 import type { FunctionSymbol, Variable } from "@uno/sketch/semantics/symbols";
 import type { TypedExpression } from "@uno/sketch/semantics/typed-tree";
 import {
+  distanceToBase,
   type Field,
   isScalar,
   isWide,
@@ -76,6 +78,7 @@ export class Linker {
   private readonly globals: number[] = [];
   private readonly constants: number[] = [];
   private readonly constantRegisters = new Map<number, number>([[0, ZERO]]);
+  private readonly calledVirtually = new Set<FunctionSymbol>();
   private readonly tables = new Map<RecordType, number>();
 
   constructor(private readonly bind: (symbol: FunctionSymbol) => object | null) {}
@@ -148,11 +151,23 @@ export class Linker {
     if (table === undefined) {
       table = this.methods.length;
       this.tables.set(record, table);
-      for (const method of record.virtuals) {
-        this.methods.push(method.body || this.bind(method) ? this.functionPointer(method) : 0);
-      }
+      for (const _ of record.virtuals) this.methods.push(0);
+      for (const called of this.calledVirtually) this.fillSlot(record, table, called);
     }
     return table;
+  }
+
+  /** A table gets only those methods that some call looks up. */
+  callVirtually(called: FunctionSymbol): void {
+    if (this.calledVirtually.has(called)) return;
+    this.calledVirtually.add(called);
+    for (const [record, table] of this.tables) this.fillSlot(record, table, called);
+  }
+
+  private fillSlot(record: RecordType, table: number, { owner, slot }: FunctionSymbol): void {
+    if (!owner || distanceToBase(record, owner) < 0) return;
+    const method = record.virtuals[slot];
+    if (method.body || this.bind(method)) this.methods[table + slot] = this.functionPointer(method);
   }
 
   native(symbol: FunctionSymbol): number {
@@ -205,6 +220,10 @@ export class Linker {
         (part) => !part.bits && this.presetMemory(address + part.offset, part.value),
       );
     }
+    if (value.kind === "construct") {
+      const parts = value.args.length === 0 && plainSettings(value.target);
+      return parts ? this.presetMemory(address, { ...value, kind: "aggregate", parts }) : false;
+    }
     const words = isScalar(value.type) ? this.knownBits(value) : undefined;
     words?.forEach((word, i) => {
       this.data.write(address + 4 * i, Math.min(sizeOf(value.type), 4), word);
@@ -213,6 +232,7 @@ export class Linker {
   }
 
   private knownBits(value: TypedExpression): number[] | undefined {
+    if (value.kind === "methodTable") return [this.methodTable(value.record)];
     const address = value.type.kind === "pointer" ? this.knownPointer(value) : undefined;
     return address === undefined ? constantBits(value) : [address];
   }

@@ -4,11 +4,10 @@ import type { NativeCall } from "@uno/sketch/machine/native";
 import type { Program } from "@uno/sketch/machine/program";
 import { Fault } from "@uno/sketch/machine/run-faults";
 import { SketchMemory } from "@uno/sketch/machine/sketch-memory";
+import { workspace } from "@uno/sketch/machine/workspace";
 
 /** Statements that may run without a delay or a look at the outside world. */
 export const GUARD_STATEMENTS = 100_000;
-/** Room for the registers of deeper recursion than 2 KB of stack allow. */
-const STACK_WORDS = 16_384;
 
 export enum Wait {
   None,
@@ -29,17 +28,15 @@ export interface QueuedHandler {
 }
 
 /** The machine's state, and its side of a native call. */
-export class Core<Host> implements NativeCall<Host> {
-  readonly code: Int32Array;
-  readonly registers: Int32Array;
-  readonly floats: Float32Array;
-  readonly ram: Uint8Array;
-  readonly arrayEnds: Uint16Array;
+export abstract class Core<Host> implements NativeCall<Host> {
+  // These hold this machine's state only while it is the active one, as it is in a native call.
+  readonly code = workspace.code;
+  readonly registers = workspace.registers;
+  readonly floats = workspace.floats;
+  readonly ram = workspace.ram;
+  readonly arrayEnds = workspace.arrayEnds;
+  readonly stack = workspace.stack;
   readonly memory: SketchMemory;
-  /** For each call: the callee's registers if it was running already, their count, the place to return to, and the register for the result. */
-  readonly stack = new Int32Array(STACK_WORDS);
-  /** By loop: the statement count when it was last entered. */
-  readonly loopStarts: Float64Array;
   pc: number;
   top = 0;
   cycles = Number.NaN;
@@ -71,16 +68,13 @@ export class Core<Host> implements NativeCall<Host> {
     // Each count and time starts as NaN, so that an engine lays it out as a float from the start.
     this.cycles = this.statements = this.startedAt = this.progress = this.wakeAt = 0;
     this.guardAt = GUARD_STATEMENTS;
-    this.code = program.code;
-    this.registers = program.registers.slice();
-    this.floats = new Float32Array(this.registers.buffer);
-    this.ram = program.ram.slice();
-    this.arrayEnds = program.arrayEnds.slice();
     this.memory = new SketchMemory(this.ram, this.registers, program);
-    this.loopStarts = new Float64Array(program.loops.length);
     this.pc = program.start;
     this.idle = new IdleSkipper(this);
   }
+
+  /** Brings this machine's state into the workspace. */
+  protected abstract activate(): void;
 
   /** The statement that runs next, or the one that is calling or waiting. */
   get line(): number {
@@ -91,6 +85,7 @@ export class Core<Host> implements NativeCall<Host> {
   sketchPc(): number {
     const { lines } = this.program;
     let pc = this.callPc < 0 ? this.pc : this.callPc;
+    if (lines[pc] === 0) this.activate();
     for (let top = this.top; lines[pc] === 0 && top > 0; top -= 3 + this.stack[top - 3]) {
       pc = this.stack[top - 2] - 1;
     }

@@ -1,43 +1,35 @@
 import type { Core } from "@uno/sketch/machine/core";
-import { Cursor, Exit, runHotLoop } from "@uno/sketch/machine/hot-loop";
+import { cursor, Exit, runHotLoop } from "@uno/sketch/machine/hot-loop";
 import { Op } from "@uno/sketch/machine/opcodes";
 import { isInRam } from "@uno/sketch/machine/sketch-memory";
 import { executeWide } from "@uno/sketch/machine/wide";
+import { OPCODE, workspace } from "@uno/sketch/machine/workspace";
 
-const cursor = new Cursor();
-
-/**
- * Runs until a trap in `code`, a limit or a failure. The first instruction is taken from the
- * program's own code, so that a run can start on a trap.
- */
-export function execute<Host>(core: Core<Host>, code: Int32Array): Exit {
-  const { registers, floats, ram, arrayEnds, stack, loopStarts } = core;
-  const { code: plainCode, cyclesAhead, statementsAhead, entries, methods, natives } = core.program;
+/** Runs until a stop that the mask lets through, a limit or a failure. */
+export function execute<Host>(core: Core<Host>, mask: number): Exit {
+  const { code, cyclesAhead, statementsAhead } = workspace;
+  const { natives } = core.program;
   let { pc } = core;
-  let op = plainCode[pc];
+  let op = code[pc] & OPCODE;
   let fuel = (core.lastCycle - core.cycles - cyclesAhead[pc]) | 0;
   let allowance = (core.lastStatement - core.statements - statementsAhead[pc]) | 0;
-  for (;;) {
+  while (op <= OPCODE) {
     let exit = Exit.Handover;
     if (op !== Op.CallNative) {
       cursor.pc = pc;
       cursor.top = core.top;
       cursor.fuel = fuel;
       cursor.allowance = allowance;
-      // biome-ignore format: one line for the arrays
-      exit = runHotLoop(
-        cursor, op, code, registers, floats, ram, arrayEnds, stack,
-        cyclesAhead, statementsAhead, entries, methods, loopStarts, core.lastStatement,
-      );
+      exit = runHotLoop(mask, core.lastStatement);
       ({ pc, fuel, allowance } = cursor);
       core.top = cursor.top;
-      op = plainCode[pc];
+      op = code[pc] & OPCODE;
     }
     const at = pc;
     if (exit === Exit.Handover) {
       if (op === Op.CallNative) pc += 4 + code[pc + 3];
       else if (op === Op.EndHandler) exit = Exit.HandlerEnded;
-      else pc += executeBulky(core, pc);
+      else pc += executeBulky(op, pc);
       if (pc === at && exit === Exit.Handover) exit = Exit.Failed;
     }
     core.pc = pc;
@@ -45,28 +37,29 @@ export function execute<Host>(core: Core<Host>, code: Int32Array): Exit {
     core.statements = core.lastStatement - allowance - statementsAhead[pc];
     if (exit !== Exit.Handover) return exit;
     if (op === Op.CallNative) {
-      if (!natives[code[at + 2]](core, at)) return Exit.Paused;
+      if (!natives[code[at + 2]](core, at)) break;
       fuel = (core.lastCycle - core.cycles - cyclesAhead[pc]) | 0;
       allowance = (core.lastStatement - core.statements - statementsAhead[pc]) | 0;
-      if ((fuel | allowance) < 0) return Exit.Paused;
+      if ((fuel | allowance) < 0) break;
     }
-    op = code[pc];
+    op = code[pc] & mask;
   }
+  return Exit.Paused;
 }
 
 /** The instructions on more than 32 bits. Returns their length, or 0 where one fails. */
-function executeBulky<Host>(core: Core<Host>, pc: number): number {
-  const { code, registers, floats, ram } = core;
-  if (code[pc] === Op.Wide) return executeWide(registers, floats, code, pc) ? 5 : 0;
+function executeBulky(op: Op, pc: number): number {
+  const { code, registers, floats, ram, arrayEnds } = workspace;
+  if (op === Op.Wide) return executeWide(registers, floats, code, pc) ? 5 : 0;
   const address = registers[code[pc + 1]];
   const other = registers[code[pc + 2]];
   const literal = code[pc + 3];
-  if (code[pc] === Op.Clear) {
+  if (op === Op.Clear) {
     ram.fill(0, address, address + other);
     return 3;
   }
-  if (code[pc] === Op.MarkArray) {
-    core.arrayEnds.fill((address + other) * literal, address, address + other);
+  if (op === Op.MarkArray) {
+    arrayEnds.fill((address + other) * literal, address, address + other);
     return 4;
   }
   if (!isInRam(address, literal) || !isInRam(other, literal)) return 0;

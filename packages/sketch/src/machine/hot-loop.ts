@@ -1,8 +1,9 @@
 import { HEAP_END, STACK_POINTER } from "@uno/sketch/machine/layout";
 import type { Op } from "@uno/sketch/machine/opcodes";
+import { workspace } from "@uno/sketch/machine/workspace";
 
 export enum Exit {
-  /** At a trap, or because a limit may be reached before the next jump. */
+  /** At a stop that the mask lets through, or because a limit may be reached before the next jump. */
   Paused,
   /** The instruction at `pc` needs a call, which the hot loop leaves to its caller. */
   Handover,
@@ -12,474 +13,471 @@ export enum Exit {
 }
 
 /** What the hot loop takes up, and leaves behind when it returns. */
-export class Cursor {
-  pc = 0;
+export const cursor = {
+  pc: 0,
   /** The height of the stack of calls. */
-  top = 0;
+  top: 0,
   /** Cycles and statements that are left once the straight run from `pc` is paid for. */
-  fuel = 0;
-  allowance = 0;
-}
+  fuel: 0,
+  allowance: 0,
+};
 
 /**
- * Carries out instructions until one of them needs more than typed arrays. It is one function
- * with literal opcodes and RAM bounds, because only then do engines without a JIT use a jump table
- * and look nothing up. It calls nothing, so that a JIT keeps its variables in registers.
+ * Carries out instructions until one of them needs more than typed arrays. The first is not
+ * masked, so that a run can start on a stop. It is one function with literal opcodes and RAM
+ * bounds, because only then do engines without a JIT use a jump table and look nothing up.
+ * It calls nothing, so that a JIT keeps its variables in registers.
  */
-export function runHotLoop(
-  cursor: Cursor,
-  firstOp: number,
-  code: Int32Array,
-  r: Int32Array,
-  f: Float32Array,
-  ram: Uint8Array,
-  arrayEnds: Uint16Array,
-  stack: Int32Array,
-  cyclesAhead: Int32Array,
-  statementsAhead: Int32Array,
-  entries: Int32Array,
-  methods: Int32Array,
-  loopStarts: Float64Array,
-  lastStatement: number,
-): Exit {
+export const runHotLoop = createHotLoop(workspace, cursor);
+
+function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
+  // Constants of this closure are built into compiled code, and copies of them are quick without it.
+  const { code: CODE, registers: REGISTERS, floats: FLOATS, ram: RAM, stack: STACK } = arrays;
+  const { cyclesAhead, statementsAhead, entries, methods, arrayEnds, loopStarts } = arrays;
   const stackPointer = STACK_POINTER;
   const heapEnd = HEAP_END;
-  let pc = cursor.pc | 0;
-  let top = cursor.top | 0;
-  let fuel = cursor.fuel | 0;
-  let allowance = cursor.allowance | 0;
-  let exit = Exit.Paused;
-  let x = 0;
-  let y = 0;
+  return (opcodeMask: number, lastStatement: number): Exit => {
+    const code = CODE;
+    const r = REGISTERS;
+    const f = FLOATS;
+    const ram = RAM;
+    const stack = STACK;
+    const mask = opcodeMask | 0;
+    let pc = at.pc | 0;
+    let top = at.top | 0;
+    let fuel = at.fuel | 0;
+    let allowance = at.allowance | 0;
+    let exit = Exit.Paused;
+    let x = 0;
+    let y = 0;
 
-  // biome-ignore lint/suspicious/noConfusingLabels: two ways out of the loop, with no flag to test in it
-  running: {
-    failing: for (let op = firstOp | 0; ; op = code[pc]) {
-      const a = code[pc + 1];
-      const b = code[pc + 2];
-      // `continue` goes on to the next instruction, and `break` takes a jump.
-      switch (op) {
-        case 0 satisfies Op.Trap:
-          break running;
-        case 1 satisfies Op.Move:
-          r[a] = r[b];
-          pc = (pc + 3) | 0;
-          continue;
-        case 2 satisfies Op.AddInt:
-          r[a] = ((r[b] + r[code[pc + 3]]) << 16) >> 16;
-          pc = (pc + 4) | 0;
-          continue;
-        case 3 satisfies Op.AddUnsigned:
-          r[a] = (r[b] + r[code[pc + 3]]) & 0xffff;
-          pc = (pc + 4) | 0;
-          continue;
-        case 4 satisfies Op.AddLong:
-          r[a] = (r[b] + r[code[pc + 3]]) | 0;
-          pc = (pc + 4) | 0;
-          continue;
-        case 5 satisfies Op.SubtractInt:
-          r[a] = ((r[b] - r[code[pc + 3]]) << 16) >> 16;
-          pc = (pc + 4) | 0;
-          continue;
-        case 6 satisfies Op.SubtractUnsigned:
-          r[a] = (r[b] - r[code[pc + 3]]) & 0xffff;
-          pc = (pc + 4) | 0;
-          continue;
-        case 7 satisfies Op.SubtractLong:
-          r[a] = (r[b] - r[code[pc + 3]]) | 0;
-          pc = (pc + 4) | 0;
-          continue;
-        case 8 satisfies Op.MultiplyInt:
-          r[a] = ((r[b] * r[code[pc + 3]]) << 16) >> 16;
-          pc = (pc + 4) | 0;
-          continue;
-        case 9 satisfies Op.MultiplyUnsigned:
-          r[a] = Math.imul(r[b], r[code[pc + 3]]) & 0xffff;
-          pc = (pc + 4) | 0;
-          continue;
-        case 10 satisfies Op.MultiplyLong:
-          r[a] = Math.imul(r[b], r[code[pc + 3]]);
-          pc = (pc + 4) | 0;
-          continue;
-        case 11 satisfies Op.Divide:
-          x = r[code[pc + 3]];
-          if (x === 0) break failing;
-          r[a] = (r[b] / x) | 0;
-          pc = (pc + 4) | 0;
-          continue;
-        case 12 satisfies Op.DivideUnsigned:
-          x = r[code[pc + 3]];
-          if (x === 0) break failing;
-          r[a] = ((r[b] >>> 0) / (x >>> 0)) | 0;
-          pc = (pc + 4) | 0;
-          continue;
-        case 13 satisfies Op.Remainder:
-          x = r[code[pc + 3]];
-          if (x === 0) break failing;
-          r[a] = (r[b] % x) | 0;
-          pc = (pc + 4) | 0;
-          continue;
-        case 14 satisfies Op.RemainderUnsigned:
-          x = r[code[pc + 3]];
-          if (x === 0) break failing;
-          r[a] = ((r[b] >>> 0) % (x >>> 0)) | 0;
-          pc = (pc + 4) | 0;
-          continue;
-        case 15 satisfies Op.And:
-          r[a] = r[b] & r[code[pc + 3]];
-          pc = (pc + 4) | 0;
-          continue;
-        case 16 satisfies Op.Or:
-          r[a] = r[b] | r[code[pc + 3]];
-          pc = (pc + 4) | 0;
-          continue;
-        case 17 satisfies Op.Xor:
-          r[a] = r[b] ^ r[code[pc + 3]];
-          pc = (pc + 4) | 0;
-          continue;
-        case 18 satisfies Op.ShiftLeft:
-          x = r[code[pc + 3]] & 0xff;
-          if (x > 128) x = 0;
-          r[a] = x > 31 ? 0 : r[b] << x;
-          pc = (pc + 4) | 0;
-          continue;
-        case 19 satisfies Op.ShiftRight:
-          x = r[code[pc + 3]] & 0xff;
-          if (x > 128) x = 0;
-          r[a] = x > 31 ? r[b] >> 31 : r[b] >> x;
-          pc = (pc + 4) | 0;
-          continue;
-        case 20 satisfies Op.ShiftRightUnsigned:
-          x = r[code[pc + 3]] & 0xff;
-          if (x > 128) x = 0;
-          r[a] = x > 31 ? 0 : r[b] >>> x;
-          pc = (pc + 4) | 0;
-          continue;
-        case 21 satisfies Op.ToChar:
-          r[a] = (r[b] << 24) >> 24;
-          pc = (pc + 3) | 0;
-          continue;
-        case 22 satisfies Op.ToByte:
-          r[a] = r[b] & 0xff;
-          pc = (pc + 3) | 0;
-          continue;
-        case 23 satisfies Op.ToInt:
-          r[a] = (r[b] << 16) >> 16;
-          pc = (pc + 3) | 0;
-          continue;
-        case 24 satisfies Op.ToUnsigned:
-          r[a] = r[b] & 0xffff;
-          pc = (pc + 3) | 0;
-          continue;
-        case 25 satisfies Op.IsZero:
-          r[a] = r[b] === 0 ? 1 : 0;
-          pc = (pc + 3) | 0;
-          continue;
-        case 26 satisfies Op.AddFloat:
-          f[a] = f[b] + f[code[pc + 3]];
-          pc = (pc + 4) | 0;
-          continue;
-        case 27 satisfies Op.SubtractFloat:
-          f[a] = f[b] - f[code[pc + 3]];
-          pc = (pc + 4) | 0;
-          continue;
-        case 28 satisfies Op.MultiplyFloat:
-          f[a] = f[b] * f[code[pc + 3]];
-          pc = (pc + 4) | 0;
-          continue;
-        case 29 satisfies Op.DivideFloat:
-          f[a] = f[b] / f[code[pc + 3]];
-          pc = (pc + 4) | 0;
-          continue;
-        case 30 satisfies Op.SignedToFloat:
-          f[a] = r[b];
-          pc = (pc + 3) | 0;
-          continue;
-        case 31 satisfies Op.UnsignedToFloat:
-          f[a] = r[b] >>> 0;
-          pc = (pc + 3) | 0;
-          continue;
-        case 32 satisfies Op.FloatToSigned:
-          r[a] = f[b] > -2147483648 && f[b] < 2147483648 ? f[b] : -2147483648;
-          pc = (pc + 3) | 0;
-          continue;
-        case 33 satisfies Op.FloatToUnsigned:
-          r[a] = f[b] > -4294967296 && f[b] < 4294967296 ? f[b] : 0;
-          pc = (pc + 3) | 0;
-          continue;
-        case 35 satisfies Op.LoadChar:
-          x = r[b] + code[pc + 3];
-          if (x < 0x100 || x > 0x8ff) break failing;
-          r[a] = (ram[x] << 24) >> 24;
-          pc = (pc + 4) | 0;
-          continue;
-        case 36 satisfies Op.LoadByte:
-          x = r[b] + code[pc + 3];
-          if (x < 0x100 || x > 0x8ff) break failing;
-          r[a] = ram[x];
-          pc = (pc + 4) | 0;
-          continue;
-        case 37 satisfies Op.LoadInt:
-          x = r[b] + code[pc + 3];
-          if (x < 0x100 || x > 0x8fe) break failing;
-          r[a] = ram[x] | ((ram[x + 1] << 24) >> 16);
-          pc = (pc + 4) | 0;
-          continue;
-        case 38 satisfies Op.LoadUnsigned:
-          x = r[b] + code[pc + 3];
-          if (x < 0x100 || x > 0x8fe) break failing;
-          r[a] = ram[x] | (ram[x + 1] << 8);
-          pc = (pc + 4) | 0;
-          continue;
-        case 39 satisfies Op.LoadLong:
-          x = r[b] + code[pc + 3];
-          if (x < 0x100 || x > 0x8fc) break failing;
-          r[a] = ram[x] | (ram[x + 1] << 8) | (ram[x + 2] << 16) | (ram[x + 3] << 24);
-          pc = (pc + 4) | 0;
-          continue;
-        case 40 satisfies Op.Store8:
-          x = r[b] + code[pc + 3];
-          if (x < 0x100 || x > 0x8ff) break failing;
-          ram[x] = r[a];
-          pc = (pc + 4) | 0;
-          continue;
-        case 41 satisfies Op.Store16:
-          x = r[b] + code[pc + 3];
-          if (x < 0x100 || x > 0x8fe) break failing;
-          y = r[a];
-          ram[x] = y;
-          ram[x + 1] = y >> 8;
-          pc = (pc + 4) | 0;
-          continue;
-        case 42 satisfies Op.Store32:
-          x = r[b] + code[pc + 3];
-          if (x < 0x100 || x > 0x8fc) break failing;
-          y = r[a];
-          ram[x] = y;
-          ram[x + 1] = y >> 8;
-          ram[x + 2] = y >> 16;
-          ram[x + 3] = y >> 24;
-          pc = (pc + 4) | 0;
-          continue;
-        case 43 satisfies Op.LoadCharAt:
-          x = r[code[pc + 3]] + code[pc + 5];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          x += r[b];
-          r[a] = (ram[x] << 24) >> 24;
-          pc = (pc + 6) | 0;
-          continue;
-        case 44 satisfies Op.LoadByteAt:
-          x = r[code[pc + 3]] + code[pc + 5];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          x += r[b];
-          r[a] = ram[x];
-          pc = (pc + 6) | 0;
-          continue;
-        case 45 satisfies Op.LoadIntAt:
-          x = r[code[pc + 3]] + code[pc + 5];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          x = r[b] + (x << 1);
-          r[a] = ram[x] | ((ram[x + 1] << 24) >> 16);
-          pc = (pc + 6) | 0;
-          continue;
-        case 46 satisfies Op.LoadUnsignedAt:
-          x = r[code[pc + 3]] + code[pc + 5];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          x = r[b] + (x << 1);
-          r[a] = ram[x] | (ram[x + 1] << 8);
-          pc = (pc + 6) | 0;
-          continue;
-        case 47 satisfies Op.LoadLongAt:
-          x = r[code[pc + 3]] + code[pc + 5];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          x = r[b] + (x << 2);
-          r[a] = ram[x] | (ram[x + 1] << 8) | (ram[x + 2] << 16) | (ram[x + 3] << 24);
-          pc = (pc + 6) | 0;
-          continue;
-        case 48 satisfies Op.Store8At:
-          x = r[code[pc + 3]] + code[pc + 5];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          x += r[b];
-          ram[x] = r[a];
-          pc = (pc + 6) | 0;
-          continue;
-        case 49 satisfies Op.Store16At:
-          x = r[code[pc + 3]] + code[pc + 5];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          x = r[b] + (x << 1);
-          y = r[a];
-          ram[x] = y;
-          ram[x + 1] = y >> 8;
-          pc = (pc + 6) | 0;
-          continue;
-        case 50 satisfies Op.Store32At:
-          x = r[code[pc + 3]] + code[pc + 5];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          x = r[b] + (x << 2);
-          y = r[a];
-          ram[x] = y;
-          ram[x + 1] = y >> 8;
-          ram[x + 2] = y >> 16;
-          ram[x + 3] = y >> 24;
-          pc = (pc + 6) | 0;
-          continue;
-        case 51 satisfies Op.Element:
-          x = r[code[pc + 3]] + code[pc + 5];
-          if (x < 0 || x >= code[pc + 4]) break failing;
-          r[a] = r[b] + x * code[pc + 6];
-          pc = (pc + 7) | 0;
-          continue;
-        case 52 satisfies Op.PointerElement:
-          y = r[b];
-          x = (y + Math.imul(r[code[pc + 3]], code[pc + 4])) & 0xffff;
-          if (x > y && y < 0x900 && arrayEnds[y] !== 0 && x >= arrayEnds[y]) break failing;
-          r[a] = x;
-          pc = (pc + 5) | 0;
-          continue;
-        case 56 satisfies Op.Reserve:
-          x = r[stackPointer] - r[b];
-          if (x < r[heapEnd]) break failing;
-          r[stackPointer] = x;
-          r[a] = x;
-          pc = (pc + 3) | 0;
-          continue;
-        case 57 satisfies Op.Jump:
-          break;
-        case 58 satisfies Op.JumpEqual:
-          if (r[a] === r[b]) break;
-          pc = (pc + 6) | 0;
-          continue;
-        case 59 satisfies Op.JumpNotEqual:
-          if (r[a] !== r[b]) break;
-          pc = (pc + 6) | 0;
-          continue;
-        case 60 satisfies Op.JumpLess:
-          if (r[a] < r[b]) break;
-          pc = (pc + 6) | 0;
-          continue;
-        case 61 satisfies Op.JumpAtMost:
-          if (r[a] <= r[b]) break;
-          pc = (pc + 6) | 0;
-          continue;
-        case 62 satisfies Op.JumpLessUnsigned:
-          if (r[a] >>> 0 < r[b] >>> 0) break;
-          pc = (pc + 6) | 0;
-          continue;
-        case 63 satisfies Op.JumpAtMostUnsigned:
-          if (r[a] >>> 0 <= r[b] >>> 0) break;
-          pc = (pc + 6) | 0;
-          continue;
-        case 64 satisfies Op.JumpEqualFloat:
-          if (f[a] === f[b]) break;
-          pc = (pc + 6) | 0;
-          continue;
-        case 65 satisfies Op.JumpNotEqualFloat:
-          if (f[a] !== f[b]) break;
-          pc = (pc + 6) | 0;
-          continue;
-        case 66 satisfies Op.JumpLessFloat:
-          if (f[a] < f[b]) break;
-          pc = (pc + 6) | 0;
-          continue;
-        case 67 satisfies Op.JumpAtMostFloat:
-          if (f[a] <= f[b]) break;
-          pc = (pc + 6) | 0;
-          continue;
-        case 68 satisfies Op.JumpNotLessFloat:
-          if (!(f[a] < f[b])) break;
-          pc = (pc + 6) | 0;
-          continue;
-        case 69 satisfies Op.JumpNotAtMostFloat:
-          if (!(f[a] <= f[b])) break;
-          pc = (pc + 6) | 0;
-          continue;
-        case 70 satisfies Op.StepJumpLess:
-          x = ((r[a] + r[code[pc + 6]]) << 16) >> 16;
-          r[a] = x;
-          if (x < r[b]) break;
-          pc = (pc + 7) | 0;
-          continue;
-        case 71 satisfies Op.StepJumpAtMost:
-          x = ((r[a] + r[code[pc + 6]]) << 16) >> 16;
-          r[a] = x;
-          if (x <= r[b]) break;
-          pc = (pc + 7) | 0;
-          continue;
-        case 72 satisfies Op.Call:
-        case 73 satisfies Op.CallPointer: {
-          const entry =
-            op === (72 satisfies Op.Call) ? b : r[b] < entries.length ? entries[r[b]] : 0;
-          if (entry === 0) break failing;
-          const first = code[entry - 3];
-          const count = code[pc + 3];
-          const next = pc + 4 + count;
-          // A function's first register holds its frame's address while it runs, and else zero.
-          const kept = r[first] === 0 ? 0 : code[entry - 2];
-          x = r[stackPointer] - code[entry - 1];
-          if (x < r[heapEnd] || top + kept + 3 > stack.length) break failing;
-          if (kept === 0) {
-            for (let i = 0; i < count; i++) r[first + 1 + i] = r[code[pc + 4 + i]];
-          } else {
-            for (let i = 0; i < kept; i++) stack[top + i] = r[first + i];
-            for (let i = 0; i < count; i++) {
-              y = code[pc + 4 + i];
-              r[first + 1 + i] = y > first && y <= first + i ? stack[top + y - first] : r[y];
+    // biome-ignore lint/suspicious/noConfusingLabels: two ways out of the loop, with no flag to test in it
+    running: {
+      failing: for (let op = code[pc] & 0xff; ; op = code[pc] & mask) {
+        const a = code[pc + 1];
+        const b = code[pc + 2];
+        // `continue` goes on to the next instruction, and `break` takes a jump.
+        switch (op) {
+          case 0 satisfies Op.Move:
+            r[a] = r[b];
+            pc = (pc + 3) | 0;
+            continue;
+          case 1 satisfies Op.AddInt:
+            r[a] = ((r[b] + r[code[pc + 3]]) << 16) >> 16;
+            pc = (pc + 4) | 0;
+            continue;
+          case 2 satisfies Op.AddUnsigned:
+            r[a] = (r[b] + r[code[pc + 3]]) & 0xffff;
+            pc = (pc + 4) | 0;
+            continue;
+          case 3 satisfies Op.AddLong:
+            r[a] = (r[b] + r[code[pc + 3]]) | 0;
+            pc = (pc + 4) | 0;
+            continue;
+          case 4 satisfies Op.SubtractInt:
+            r[a] = ((r[b] - r[code[pc + 3]]) << 16) >> 16;
+            pc = (pc + 4) | 0;
+            continue;
+          case 5 satisfies Op.SubtractUnsigned:
+            r[a] = (r[b] - r[code[pc + 3]]) & 0xffff;
+            pc = (pc + 4) | 0;
+            continue;
+          case 6 satisfies Op.SubtractLong:
+            r[a] = (r[b] - r[code[pc + 3]]) | 0;
+            pc = (pc + 4) | 0;
+            continue;
+          case 7 satisfies Op.MultiplyInt:
+            r[a] = ((r[b] * r[code[pc + 3]]) << 16) >> 16;
+            pc = (pc + 4) | 0;
+            continue;
+          case 8 satisfies Op.MultiplyUnsigned:
+            r[a] = Math.imul(r[b], r[code[pc + 3]]) & 0xffff;
+            pc = (pc + 4) | 0;
+            continue;
+          case 9 satisfies Op.MultiplyLong:
+            r[a] = Math.imul(r[b], r[code[pc + 3]]);
+            pc = (pc + 4) | 0;
+            continue;
+          case 10 satisfies Op.Divide:
+            x = r[code[pc + 3]];
+            if (x === 0) break failing;
+            r[a] = (r[b] / x) | 0;
+            pc = (pc + 4) | 0;
+            continue;
+          case 11 satisfies Op.DivideUnsigned:
+            x = r[code[pc + 3]];
+            if (x === 0) break failing;
+            r[a] = ((r[b] >>> 0) / (x >>> 0)) | 0;
+            pc = (pc + 4) | 0;
+            continue;
+          case 12 satisfies Op.Remainder:
+            x = r[code[pc + 3]];
+            if (x === 0) break failing;
+            r[a] = (r[b] % x) | 0;
+            pc = (pc + 4) | 0;
+            continue;
+          case 13 satisfies Op.RemainderUnsigned:
+            x = r[code[pc + 3]];
+            if (x === 0) break failing;
+            r[a] = ((r[b] >>> 0) % (x >>> 0)) | 0;
+            pc = (pc + 4) | 0;
+            continue;
+          case 14 satisfies Op.And:
+            r[a] = r[b] & r[code[pc + 3]];
+            pc = (pc + 4) | 0;
+            continue;
+          case 15 satisfies Op.Or:
+            r[a] = r[b] | r[code[pc + 3]];
+            pc = (pc + 4) | 0;
+            continue;
+          case 16 satisfies Op.Xor:
+            r[a] = r[b] ^ r[code[pc + 3]];
+            pc = (pc + 4) | 0;
+            continue;
+          case 17 satisfies Op.ShiftLeft:
+            x = r[code[pc + 3]] & 0xff;
+            if (x > 128) x = 0;
+            r[a] = x > 31 ? 0 : r[b] << x;
+            pc = (pc + 4) | 0;
+            continue;
+          case 18 satisfies Op.ShiftRight:
+            x = r[code[pc + 3]] & 0xff;
+            if (x > 128) x = 0;
+            r[a] = x > 31 ? r[b] >> 31 : r[b] >> x;
+            pc = (pc + 4) | 0;
+            continue;
+          case 19 satisfies Op.ShiftRightUnsigned:
+            x = r[code[pc + 3]] & 0xff;
+            if (x > 128) x = 0;
+            r[a] = x > 31 ? 0 : r[b] >>> x;
+            pc = (pc + 4) | 0;
+            continue;
+          case 20 satisfies Op.ToChar:
+            r[a] = (r[b] << 24) >> 24;
+            pc = (pc + 3) | 0;
+            continue;
+          case 21 satisfies Op.ToByte:
+            r[a] = r[b] & 0xff;
+            pc = (pc + 3) | 0;
+            continue;
+          case 22 satisfies Op.ToInt:
+            r[a] = (r[b] << 16) >> 16;
+            pc = (pc + 3) | 0;
+            continue;
+          case 23 satisfies Op.ToUnsigned:
+            r[a] = r[b] & 0xffff;
+            pc = (pc + 3) | 0;
+            continue;
+          case 24 satisfies Op.IsZero:
+            r[a] = r[b] === 0 ? 1 : 0;
+            pc = (pc + 3) | 0;
+            continue;
+          case 25 satisfies Op.AddFloat:
+            f[a] = f[b] + f[code[pc + 3]];
+            pc = (pc + 4) | 0;
+            continue;
+          case 26 satisfies Op.SubtractFloat:
+            f[a] = f[b] - f[code[pc + 3]];
+            pc = (pc + 4) | 0;
+            continue;
+          case 27 satisfies Op.MultiplyFloat:
+            f[a] = f[b] * f[code[pc + 3]];
+            pc = (pc + 4) | 0;
+            continue;
+          case 28 satisfies Op.DivideFloat:
+            f[a] = f[b] / f[code[pc + 3]];
+            pc = (pc + 4) | 0;
+            continue;
+          case 29 satisfies Op.SignedToFloat:
+            f[a] = r[b];
+            pc = (pc + 3) | 0;
+            continue;
+          case 30 satisfies Op.UnsignedToFloat:
+            f[a] = r[b] >>> 0;
+            pc = (pc + 3) | 0;
+            continue;
+          case 31 satisfies Op.FloatToSigned:
+            r[a] = f[b] > -2147483648 && f[b] < 2147483648 ? f[b] : -2147483648;
+            pc = (pc + 3) | 0;
+            continue;
+          case 32 satisfies Op.FloatToUnsigned:
+            r[a] = f[b] > -4294967296 && f[b] < 4294967296 ? f[b] : 0;
+            pc = (pc + 3) | 0;
+            continue;
+          case 34 satisfies Op.LoadChar:
+            x = r[b] + code[pc + 3];
+            if (x < 0x100 || x > 0x8ff) break failing;
+            r[a] = (ram[x] << 24) >> 24;
+            pc = (pc + 4) | 0;
+            continue;
+          case 35 satisfies Op.LoadByte:
+            x = r[b] + code[pc + 3];
+            if (x < 0x100 || x > 0x8ff) break failing;
+            r[a] = ram[x];
+            pc = (pc + 4) | 0;
+            continue;
+          case 36 satisfies Op.LoadInt:
+            x = r[b] + code[pc + 3];
+            if (x < 0x100 || x > 0x8fe) break failing;
+            r[a] = ram[x] | ((ram[x + 1] << 24) >> 16);
+            pc = (pc + 4) | 0;
+            continue;
+          case 37 satisfies Op.LoadUnsigned:
+            x = r[b] + code[pc + 3];
+            if (x < 0x100 || x > 0x8fe) break failing;
+            r[a] = ram[x] | (ram[x + 1] << 8);
+            pc = (pc + 4) | 0;
+            continue;
+          case 38 satisfies Op.LoadLong:
+            x = r[b] + code[pc + 3];
+            if (x < 0x100 || x > 0x8fc) break failing;
+            r[a] = ram[x] | (ram[x + 1] << 8) | (ram[x + 2] << 16) | (ram[x + 3] << 24);
+            pc = (pc + 4) | 0;
+            continue;
+          case 39 satisfies Op.Store8:
+            x = r[b] + code[pc + 3];
+            if (x < 0x100 || x > 0x8ff) break failing;
+            ram[x] = r[a];
+            pc = (pc + 4) | 0;
+            continue;
+          case 40 satisfies Op.Store16:
+            x = r[b] + code[pc + 3];
+            if (x < 0x100 || x > 0x8fe) break failing;
+            y = r[a];
+            ram[x] = y;
+            ram[x + 1] = y >> 8;
+            pc = (pc + 4) | 0;
+            continue;
+          case 41 satisfies Op.Store32:
+            x = r[b] + code[pc + 3];
+            if (x < 0x100 || x > 0x8fc) break failing;
+            y = r[a];
+            ram[x] = y;
+            ram[x + 1] = y >> 8;
+            ram[x + 2] = y >> 16;
+            ram[x + 3] = y >> 24;
+            pc = (pc + 4) | 0;
+            continue;
+          case 42 satisfies Op.LoadCharAt:
+            x = r[code[pc + 3]] + code[pc + 5];
+            if (x < 0 || x >= code[pc + 4]) break failing;
+            x += r[b];
+            r[a] = (ram[x] << 24) >> 24;
+            pc = (pc + 6) | 0;
+            continue;
+          case 43 satisfies Op.LoadByteAt:
+            x = r[code[pc + 3]] + code[pc + 5];
+            if (x < 0 || x >= code[pc + 4]) break failing;
+            x += r[b];
+            r[a] = ram[x];
+            pc = (pc + 6) | 0;
+            continue;
+          case 44 satisfies Op.LoadIntAt:
+            x = r[code[pc + 3]] + code[pc + 5];
+            if (x < 0 || x >= code[pc + 4]) break failing;
+            x = r[b] + (x << 1);
+            r[a] = ram[x] | ((ram[x + 1] << 24) >> 16);
+            pc = (pc + 6) | 0;
+            continue;
+          case 45 satisfies Op.LoadUnsignedAt:
+            x = r[code[pc + 3]] + code[pc + 5];
+            if (x < 0 || x >= code[pc + 4]) break failing;
+            x = r[b] + (x << 1);
+            r[a] = ram[x] | (ram[x + 1] << 8);
+            pc = (pc + 6) | 0;
+            continue;
+          case 46 satisfies Op.LoadLongAt:
+            x = r[code[pc + 3]] + code[pc + 5];
+            if (x < 0 || x >= code[pc + 4]) break failing;
+            x = r[b] + (x << 2);
+            r[a] = ram[x] | (ram[x + 1] << 8) | (ram[x + 2] << 16) | (ram[x + 3] << 24);
+            pc = (pc + 6) | 0;
+            continue;
+          case 47 satisfies Op.Store8At:
+            x = r[code[pc + 3]] + code[pc + 5];
+            if (x < 0 || x >= code[pc + 4]) break failing;
+            x += r[b];
+            ram[x] = r[a];
+            pc = (pc + 6) | 0;
+            continue;
+          case 48 satisfies Op.Store16At:
+            x = r[code[pc + 3]] + code[pc + 5];
+            if (x < 0 || x >= code[pc + 4]) break failing;
+            x = r[b] + (x << 1);
+            y = r[a];
+            ram[x] = y;
+            ram[x + 1] = y >> 8;
+            pc = (pc + 6) | 0;
+            continue;
+          case 49 satisfies Op.Store32At:
+            x = r[code[pc + 3]] + code[pc + 5];
+            if (x < 0 || x >= code[pc + 4]) break failing;
+            x = r[b] + (x << 2);
+            y = r[a];
+            ram[x] = y;
+            ram[x + 1] = y >> 8;
+            ram[x + 2] = y >> 16;
+            ram[x + 3] = y >> 24;
+            pc = (pc + 6) | 0;
+            continue;
+          case 50 satisfies Op.Element:
+            x = r[code[pc + 3]] + code[pc + 5];
+            if (x < 0 || x >= code[pc + 4]) break failing;
+            r[a] = r[b] + x * code[pc + 6];
+            pc = (pc + 7) | 0;
+            continue;
+          case 51 satisfies Op.PointerElement:
+            y = r[b];
+            x = (y + Math.imul(r[code[pc + 3]], code[pc + 4])) & 0xffff;
+            if (x > y && y < 0x900 && arrayEnds[y] !== 0 && x >= arrayEnds[y]) break failing;
+            r[a] = x;
+            pc = (pc + 5) | 0;
+            continue;
+          case 55 satisfies Op.Reserve:
+            x = r[stackPointer] - r[b];
+            if (x < r[heapEnd]) break failing;
+            r[stackPointer] = x;
+            r[a] = x;
+            pc = (pc + 3) | 0;
+            continue;
+          case 56 satisfies Op.Jump:
+            break;
+          case 57 satisfies Op.JumpEqual:
+            if (r[a] === r[b]) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 58 satisfies Op.JumpNotEqual:
+            if (r[a] !== r[b]) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 59 satisfies Op.JumpLess:
+            if (r[a] < r[b]) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 60 satisfies Op.JumpAtMost:
+            if (r[a] <= r[b]) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 61 satisfies Op.JumpLessUnsigned:
+            if (r[a] >>> 0 < r[b] >>> 0) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 62 satisfies Op.JumpAtMostUnsigned:
+            if (r[a] >>> 0 <= r[b] >>> 0) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 63 satisfies Op.JumpEqualFloat:
+            if (f[a] === f[b]) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 64 satisfies Op.JumpNotEqualFloat:
+            if (f[a] !== f[b]) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 65 satisfies Op.JumpLessFloat:
+            if (f[a] < f[b]) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 66 satisfies Op.JumpAtMostFloat:
+            if (f[a] <= f[b]) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 67 satisfies Op.JumpNotLessFloat:
+            if (!(f[a] < f[b])) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 68 satisfies Op.JumpNotAtMostFloat:
+            if (!(f[a] <= f[b])) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 69 satisfies Op.StepJumpLess:
+            x = ((r[a] + r[code[pc + 6]]) << 16) >> 16;
+            r[a] = x;
+            if (x < r[b]) break;
+            pc = (pc + 7) | 0;
+            continue;
+          case 70 satisfies Op.StepJumpAtMost:
+            x = ((r[a] + r[code[pc + 6]]) << 16) >> 16;
+            r[a] = x;
+            if (x <= r[b]) break;
+            pc = (pc + 7) | 0;
+            continue;
+          case 71 satisfies Op.Call:
+          case 72 satisfies Op.CallPointer: {
+            const entry =
+              op === (71 satisfies Op.Call) ? b : r[b] < entries.length ? entries[r[b]] : 0;
+            if (entry === 0) break failing;
+            const first = code[entry - 3];
+            const count = code[pc + 3];
+            const next = pc + 4 + count;
+            // A function's first register holds its frame's address while it runs, and else zero.
+            const kept = r[first] === 0 ? 0 : code[entry - 2];
+            x = r[stackPointer] - code[entry - 1];
+            if (x < r[heapEnd] || top + kept + 3 > stack.length) break failing;
+            if (kept === 0) {
+              for (let i = 0; i < count; i++) r[first + 1 + i] = r[code[pc + 4 + i]];
+            } else {
+              for (let i = 0; i < kept; i++) stack[top + i] = r[first + i];
+              for (let i = 0; i < count; i++) {
+                y = code[pc + 4 + i];
+                r[first + 1 + i] = y > first && y <= first + i ? stack[top + y - first] : r[y];
+              }
+              top += kept;
             }
-            top += kept;
+            stack[top] = kept;
+            stack[top + 1] = next;
+            stack[top + 2] = a;
+            top += 3;
+            r[stackPointer] = x;
+            r[first] = x;
+            pc = entry;
+            fuel = (fuel - cyclesAhead[pc]) | 0;
+            allowance = (allowance - statementsAhead[pc]) | 0;
+            if ((fuel | allowance) < 0) break running;
+            continue;
           }
-          stack[top] = kept;
-          stack[top + 1] = next;
-          stack[top + 2] = a;
-          top += 3;
-          r[stackPointer] = x;
-          r[first] = x;
-          pc = entry;
-          fuel = (fuel - cyclesAhead[pc]) | 0;
-          allowance = (allowance - statementsAhead[pc]) | 0;
-          if ((fuel | allowance) < 0) break running;
-          continue;
+          case 74 satisfies Op.FindMethod:
+            x = r[b] + code[pc + 3];
+            r[a] = x < methods.length ? methods[x] : 0;
+            pc = (pc + 4) | 0;
+            continue;
+          case 75 satisfies Op.Return: {
+            const first = code[b - 3];
+            x = r[a];
+            r[stackPointer] = r[first] + code[b - 1];
+            top -= 3;
+            const kept = stack[top];
+            pc = stack[top + 1];
+            y = stack[top + 2];
+            top -= kept;
+            r[first] = 0;
+            for (let i = 0; i < kept; i++) r[first + i] = stack[top + i];
+            r[y] = x;
+            fuel = (fuel - cyclesAhead[pc]) | 0;
+            allowance = (allowance - statementsAhead[pc]) | 0;
+            if ((fuel | allowance) < 0) break running;
+            continue;
+          }
+          case 76 satisfies Op.EnterLoop:
+            loopStarts[a] = lastStatement - allowance;
+            pc = (pc + 2) | 0;
+            continue;
+          default:
+            exit = op > 0xff ? Exit.Paused : Exit.Handover;
+            break running;
         }
-        case 75 satisfies Op.FindMethod:
-          x = r[b] + code[pc + 3];
-          r[a] = x < methods.length ? methods[x] : 0;
-          pc = (pc + 4) | 0;
-          continue;
-        case 76 satisfies Op.Return: {
-          const first = code[b - 3];
-          x = r[a];
-          r[stackPointer] = r[first] + code[b - 1];
-          top -= 3;
-          const kept = stack[top];
-          pc = stack[top + 1];
-          y = stack[top + 2];
-          top -= kept;
-          r[first] = 0;
-          for (let i = 0; i < kept; i++) r[first + i] = stack[top + i];
-          r[y] = x;
-          fuel = (fuel - cyclesAhead[pc]) | 0;
-          allowance = (allowance - statementsAhead[pc]) | 0;
-          if ((fuel | allowance) < 0) break running;
-          continue;
-        }
-        case 77 satisfies Op.EnterLoop:
-          loopStarts[a] = lastStatement - allowance;
-          pc = (pc + 2) | 0;
-          continue;
-        default:
-          exit = Exit.Handover;
-          break running;
+        fuel = (fuel - code[pc + 4]) | 0;
+        allowance = (allowance - code[pc + 5]) | 0;
+        pc = code[pc + 3];
+        if ((fuel | allowance) < 0) break running;
       }
-      fuel = (fuel - code[pc + 4]) | 0;
-      allowance = (allowance - code[pc + 5]) | 0;
-      pc = code[pc + 3];
-      if ((fuel | allowance) < 0) break running;
+      exit = Exit.Failed;
     }
-    exit = Exit.Failed;
-  }
 
-  cursor.pc = pc;
-  cursor.top = top;
-  cursor.fuel = fuel;
-  cursor.allowance = allowance;
-  return exit;
+    at.pc = pc;
+    at.top = top;
+    at.fuel = fuel;
+    at.allowance = allowance;
+    return exit;
+  };
 }

@@ -2,7 +2,7 @@ import type { Core } from "@uno/sketch/machine/core";
 import { HEAP_END, RAM_END, RAM_START, STACK_POINTER } from "@uno/sketch/machine/layout";
 
 const FIRST_PATIENCE = 4;
-const LONGEST_PATIENCE = 512;
+const LONGEST_PATIENCE = 128;
 const LONGEST_REST = 63;
 
 /**
@@ -23,6 +23,8 @@ export class IdleSkipper<Host> {
   private cycles = Number.NaN;
   private statements = Number.NaN;
   private polls = 0;
+  /** The register that last spoilt a comparison, such as a counter. It is looked at first. */
+  private restless = 0;
   private patience = FIRST_PATIENCE;
   /** Polls to ignore, so that a busy sketch does not pay for marks that lead nowhere. */
   private resting = 0;
@@ -47,7 +49,9 @@ export class IdleSkipper<Host> {
     } else if (this.placeOfCall() === this.place && this.isAsMarked()) {
       this.skip();
     } else if (++this.polls >= this.patience) {
-      this.patience = Math.min(this.patience * 2, LONGEST_PATIENCE);
+      // A sketch that keeps on counting is left alone for a while.
+      if (this.patience >= LONGEST_PATIENCE) this.resting = 8 * LONGEST_PATIENCE;
+      this.patience = this.resting > 0 ? FIRST_PATIENCE : this.patience * 2;
       this.mark();
     }
   }
@@ -97,15 +101,18 @@ export class IdleSkipper<Host> {
 
   private isAsMarked(): boolean {
     const { registers, variables, ram, markedRam } = this;
+    if (variables[this.restless] !== registers[this.restless]) return false;
+    const differing = firstDifference(variables, registers, 0, registers.length);
+    if (differing >= 0) this.restless = differing;
     return (
-      isSame(variables, registers, 0, registers.length) &&
-      isSame(ram, markedRam, variables[STACK_POINTER] >> 2, ram.length) &&
-      isSame(ram, markedRam, RAM_START >> 2, (variables[HEAP_END] + 3) >> 2)
+      differing < 0 &&
+      firstDifference(ram, markedRam, variables[STACK_POINTER] >> 2, ram.length) < 0 &&
+      firstDifference(ram, markedRam, RAM_START >> 2, (variables[HEAP_END] + 3) >> 2) < 0
     );
   }
 }
 
-function isSame(a: Int32Array, b: Int32Array, from: number, to: number): boolean {
-  for (let i = from; i < to; i++) if (a[i] !== b[i]) return false;
-  return true;
+function firstDifference(a: Int32Array, b: Int32Array, from: number, to: number): number {
+  for (let i = from; i < to; i++) if (a[i] !== b[i]) return i;
+  return -1;
 }

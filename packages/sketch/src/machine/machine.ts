@@ -3,10 +3,19 @@ import { Core, GUARD_STATEMENTS, type QueuedHandler, Wait } from "@uno/sketch/ma
 import { execute } from "@uno/sketch/machine/execute";
 import { Exit } from "@uno/sketch/machine/hot-loop";
 import { HANDLER } from "@uno/sketch/machine/layout";
-import { Op } from "@uno/sketch/machine/opcodes";
 import { Boundary } from "@uno/sketch/machine/program";
 import { explainFailure, Fault } from "@uno/sketch/machine/run-faults";
 import { type VariableView, viewVariables } from "@uno/sketch/machine/variables";
+import {
+  AT_BOUNDARY,
+  AT_BREAKPOINT,
+  type Contents,
+  copyContents,
+  loadContents,
+  loadProgram,
+  OPCODE,
+  workspace,
+} from "@uno/sketch/machine/workspace";
 
 export type Stop = "time" | "statement" | "breakpoint" | "stuck" | "fault";
 
@@ -33,21 +42,18 @@ export interface MachineState {
   queue: QueuedHandler[];
   guardAt: number;
   failure: Diagnostic | null;
-  registers: Int32Array;
-  ram: Uint8Array;
-  arrayEnds: Uint16Array;
-  stack: Int32Array;
-  loopStarts: Float64Array;
+  contents: Contents;
 }
+
+let active: { park(): void } | null = null;
 
 /** Runs a program. Between runs it rests before a statement, or within a call that waits. */
 export class Machine<Host> extends Core<Host> {
   private interrupted: Activity | null = null;
   private failure: Diagnostic | null = null;
   private breakpoints = new Set<number>();
-  /** The code with a trap on each breakpoint, and with one on each boundary. */
-  private fastCode = this.program.code;
-  private carefulCode: Int32Array | null = null;
+  /** Its part of the workspace, while another machine has that. */
+  private parked: Contents | null = null;
   /** The statement that the learner has already been shown, where no breakpoint stops again. */
   private shownStatement = -1;
 
@@ -73,6 +79,7 @@ export class Machine<Host> extends Core<Host> {
    * How a run is sliced changes nothing. One step is `run(until, machine.statements + 1)`.
    */
   run(until: number, statements = Number.POSITIVE_INFINITY): Stop {
+    this.activate();
     this.isRetrying = false;
     this.until = Math.ceil(until);
     this.statementLimit = statements;
@@ -92,16 +99,15 @@ export class Machine<Host> extends Core<Host> {
 
   /** A line without a statement stands for the next line that has one. */
   setBreakpoints(wanted: readonly number[]): void {
-    const { boundaries, lines } = this.program;
-    const starts: number[] = [];
-    for (let pc = 0; wanted.length > 0 && pc < boundaries.length; pc++) {
-      if (boundaries[pc] === Boundary.Statement) starts.push(pc);
-    }
+    const { boundaries, lines, stops } = this.program;
+    const starts = stops.filter((pc) => boundaries[pc] === Boundary.Statement);
     const nextLine = (line: number) =>
       starts.reduce((best, pc) => (lines[pc] >= line ? Math.min(best, lines[pc]) : best), 1e9);
     const chosen = new Set(wanted.map(nextLine));
+    this.activate();
+    for (const pc of this.breakpoints) this.code[pc] &= ~AT_BREAKPOINT;
     this.breakpoints = new Set(starts.filter((pc) => chosen.has(lines[pc])));
-    this.fastCode = this.codeWithTraps((pc) => this.breakpoints.has(pc));
+    this.markBreakpoints();
   }
 
   /** Makes a call that waits in `retryAt` try again now. */
@@ -113,6 +119,7 @@ export class Machine<Host> extends Core<Host> {
   }
 
   save(): MachineState {
+    this.activate();
     return {
       cycles: this.cycles,
       statements: this.statements,
@@ -122,15 +129,12 @@ export class Machine<Host> extends Core<Host> {
       queue: this.queue,
       guardAt: this.guardAt,
       failure: this.failure,
-      registers: this.registers.slice(0, this.program.firstConstant),
-      ram: this.ram.slice(),
-      arrayEnds: this.arrayEnds.slice(),
-      stack: this.stack.slice(0, this.top),
-      loopStarts: this.loopStarts.slice(),
+      contents: copyContents(this.program, this.top),
     };
   }
 
   restore(state: MachineState): void {
+    this.activate();
     this.cycles = state.cycles;
     this.statements = state.statements;
     this.takeUp(state.activity);
@@ -139,18 +143,33 @@ export class Machine<Host> extends Core<Host> {
     this.queue = state.queue;
     this.guardAt = state.guardAt;
     this.failure = state.failure;
-    this.registers.set(state.registers);
-    this.ram.set(state.ram);
-    this.arrayEnds.set(state.arrayEnds);
-    this.stack.set(state.stack);
-    this.top = state.stack.length;
-    this.loopStarts.set(state.loopStarts);
+    loadContents(state.contents);
+    this.top = state.contents.stack.length;
     this.shownStatement = state.statements;
   }
 
   /** The sketch's variables in scope, locals first. */
   variables(): VariableView[] {
+    this.activate();
     return viewVariables(this);
+  }
+
+  protected activate(): void {
+    if (active === this) return;
+    active?.park();
+    active = this;
+    loadProgram(this.program);
+    if (this.parked) loadContents(this.parked);
+    this.markBreakpoints();
+  }
+
+  /** Makes way for another machine. */
+  park(): void {
+    this.parked = copyContents(this.program, this.top);
+  }
+
+  private markBreakpoints(): void {
+    for (const pc of this.breakpoints) this.code[pc] |= AT_BREAKPOINT;
   }
 
   protected override isHandlerDue(): boolean {
@@ -179,7 +198,8 @@ export class Machine<Host> extends Core<Host> {
       this.statements + statementsAhead[this.pc] > this.lastStatement;
     // With no time left, every jump and call returns here, so a due handler is not kept waiting.
     if (this.isHandlerDue()) this.lastCycle = this.cycles - 1;
-    const exit = execute(this, isNearLimit || this.isHandlerDue() ? this.careful() : this.fastCode);
+    const isCareful = isNearLimit || this.isHandlerDue();
+    const exit = execute(this, OPCODE | AT_BREAKPOINT | (isCareful ? AT_BOUNDARY : 0));
     if (exit === Exit.HandlerEnded) this.leaveHandler();
     if (exit === Exit.Failed) this.fail(explainFailure(this));
     return null;
@@ -253,18 +273,9 @@ export class Machine<Host> extends Core<Host> {
     this.failure = { ...message, line: Math.max(this.line, 1) };
   }
 
-  private careful(): Int32Array {
-    const { boundaries } = this.program;
-    this.carefulCode ??= this.codeWithTraps((pc) => boundaries[pc] !== Boundary.None);
-    return this.carefulCode;
-  }
-
-  private codeWithTraps(isTrap: (pc: number) => boolean): Int32Array {
-    return this.program.code.map((word, pc) => (isTrap(pc) ? Op.Trap : word));
-  }
-
   /** The innermost loop that has been running for most of the guard's statements. */
   private stuckLine(): number {
+    this.activate();
     const places = [this.pc];
     for (let top = this.top; top > 0; top -= 3 + this.stack[top - 3]) {
       places.push(this.stack[top - 2] - 1);
@@ -272,7 +283,7 @@ export class Machine<Host> extends Core<Host> {
     const longAgo = this.statements - GUARD_STATEMENTS / 2;
     for (const pc of places) {
       const loops = this.program.loops.filter(
-        ({ from, to }, i) => from <= pc && pc < to && this.loopStarts[i] < longAgo,
+        ({ from, to }, i) => from <= pc && pc < to && workspace.loopStarts[i] < longAgo,
       );
       if (loops.length > 0) return loops[loops.length - 1].line;
     }

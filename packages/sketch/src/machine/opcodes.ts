@@ -4,8 +4,6 @@
  * 32 bits as its type demands, or the bits of a float.
  */
 export enum Op {
-  /** Stands in for the first opcode of a statement at which the machine may have to stop. */
-  Trap,
   Move,
   AddInt,
   AddUnsigned,

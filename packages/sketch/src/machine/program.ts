@@ -38,6 +38,8 @@ export interface Program<Host> {
   cyclesAhead: Int32Array;
   statementsAhead: Int32Array;
   boundaries: Uint8Array;
+  /** The instructions that have a boundary. */
+  stops: number[];
   /** By word of code. */
   lines: Int32Array;
   start: number;
@@ -51,9 +53,9 @@ export interface Program<Host> {
   heapStart: number;
   flash: Uint8Array;
   /** By function pointer. */
-  entries: Int32Array;
+  entries: number[];
   /** Function pointers, by a table's number plus the slot. */
-  methods: Int32Array;
+  methods: number[];
   natives: NativeEntry<Host>[];
   loops: LoopInfo[];
   variables: VariableInfo[];
