@@ -46,7 +46,7 @@ export type HintCode =
   | "wrongPin";
 
 /** `part` is a defId. `pin` and `other` are named as they are printed. */
-export type Values = Record<string, string | number>;
+type Values = Record<string, string | number>;
 
 /** Something found in a circuit, and the pins that it concerns. */
 export interface Finding<Code extends string> {

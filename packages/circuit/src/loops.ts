@@ -14,7 +14,7 @@ export interface WorstCase {
 }
 
 /** A place where current can come from, or return to. */
-export interface Terminal {
+interface Terminal {
   ref: PinRef;
   volts: number;
   ohm: number;
