@@ -1,8 +1,13 @@
+import { CYCLES_PER_MILLISECOND } from "@uno/sketch/machine/native";
+
 /** Step back reaches at least this far. */
 export const HISTORY_STATEMENTS = 1000;
+/** A replay of this much is quick even on a slow device, so copies need be no closer. */
+const SPACING_CYCLES = 50 * CYCLES_PER_MILLISECOND;
 
 interface Checkpoint<State> {
   statements: number;
+  cycles: number;
   state: State;
 }
 
@@ -27,13 +32,17 @@ export class History<State> {
   }
 
   /** Call it before running on. It takes a copy if one is due. */
-  record(statements: number): void {
+  record(statements: number, cycles: number): void {
     const { checkpoints } = this;
-    const since = statements - (checkpoints[checkpoints.length - 1]?.statements ?? 0);
-    if (!this.isDisturbed && since < HISTORY_STATEMENTS) return;
+    const last = checkpoints[checkpoints.length - 1];
+    const isDue =
+      this.isDisturbed ||
+      (statements - last.statements >= HISTORY_STATEMENTS &&
+        cycles - last.cycles >= SPACING_CYCLES);
+    if (!isDue) return;
     this.isDisturbed = false;
-    if (since === 0) checkpoints.pop();
-    checkpoints.push({ statements, state: this.save() });
+    if (last?.statements === statements) checkpoints.pop();
+    checkpoints.push({ statements, cycles, state: this.save() });
     while (checkpoints[1]?.statements <= statements - HISTORY_STATEMENTS) checkpoints.shift();
   }
 

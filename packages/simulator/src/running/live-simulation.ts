@@ -212,7 +212,8 @@ export class LiveSimulation implements Simulation {
   /** All running forward goes through here, so that it can be undone and can pause the board. */
   private proceed(until: number, statements?: number): ReturnType<Executor["run"]> {
     const { executor } = this;
-    if (!executor.board.log) this.history.record(executor.machine.statements);
+    const { machine, board } = executor;
+    if (!board.log) this.history.record(machine.statements, machine.cycles);
     const reason = executor.run(until, statements);
     this.isStirred = false;
     if (reason !== "time" && reason !== "statement") this.isRunning = false;
@@ -226,6 +227,8 @@ export class LiveSimulation implements Simulation {
     for (let chunk = 0; chunk < STEP_CHUNKS; chunk++) {
       const from = machine.isWaiting ? this.quietUntil() : machine.cycles;
       if (this.proceed(from + CHUNK_CYCLES, statements) !== "time") return;
+      // An empty loop() has no statement to reach.
+      if (machine.quietUntil === Number.POSITIVE_INFINITY) return;
     }
   }
 

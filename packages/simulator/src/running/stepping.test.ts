@@ -134,7 +134,7 @@ describe("Step back", () => {
     const history = new History(() => null);
     for (let statements = 0; statements < 100_000; statements += 100) {
       history.disturb();
-      history.record(statements);
+      history.record(statements, statements);
     }
     expect([history.reaches(98_900), history.reaches(98_000)]).toEqual([true, false]);
   });

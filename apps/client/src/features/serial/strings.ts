@@ -33,7 +33,7 @@ export const serialStrings = defineStrings("serial", {
     },
   },
   de: {
-    title: "Serieller Monitor",
+    title: "Monitor",
     empty: "Hier erscheint, was dein Sketch mit Serial.println() ausgibt.",
     clear: "Löschen",
     newest: "Neueste zeigen",

@@ -44,7 +44,7 @@ const Block = memo(function Block({ text }: { text: string }): ReactNode {
 });
 
 /** Follows the newest line. Scrolled back, it holds still, so that it can be read in a flood. */
-export function SerialLog(): ReactNode {
+export function SerialLog({ wraps }: { wraps: boolean }): ReactNode {
   const t = useStrings(serialStrings);
   const lines = useSnapshot(({ serialLog }) => serialLog);
   const start = useSnapshot(({ serialStart }) => serialStart);
@@ -86,7 +86,7 @@ export function SerialLog(): ReactNode {
         onLayout={held ? undefined : toEnd}
         onContentSizeChange={() => held ?? toEnd()}
       >
-        <View className="px-3 py-1">
+        <View className={`px-3 py-1 ${wraps ? "w-full" : "w-[600px]"}`}>
           {blocksOf(held ?? { lines, start }).map(({ number, text }) => (
             <Block key={number} text={text} />
           ))}

@@ -9,12 +9,10 @@ import { Choice } from "@/features/serial/components/Choice";
 import { Plotter } from "@/features/serial/components/Plotter";
 import { SendLine } from "@/features/serial/components/SendLine";
 import { SerialLog } from "@/features/serial/components/SerialLog";
-import { BAUD_RATES, useSerialSettings } from "@/features/serial/stores/serialStore";
+import { BAUD_RATES, setBaud, useSerialSettings } from "@/features/serial/stores/serialStore";
 import { serialStrings } from "@/features/serial/strings";
 import { simulationActions, useSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useStrings } from "@/lib/useStrings";
-
-const setBaud = (baud: number): void => useSerialSettings.setState({ baud });
 
 function BaudChoice(): ReactNode {
   const t = useStrings(serialStrings);
@@ -82,7 +80,7 @@ export function SerialPanel(): ReactNode {
       </View>
       <BaudWarning />
       <View className="flex-1 flex-row">
-        <SerialLog />
+        <SerialLog wraps={!plotting} />
         {plotting && (
           <View className="border-gray-6 flex-[2] border-l">
             <Plotter />

@@ -1,4 +1,9 @@
 import { create } from "zustand";
+import { serialStrings } from "@/features/serial/strings";
+import { simulationStore } from "@/features/simulation/stores/simulationStore";
+import { usePanels } from "@/features/workbench/stores/panelStore";
+import { notify } from "@/lib/notify";
+import { stringsNow } from "@/lib/useStrings";
 
 export const BAUD_RATES = [
   300, 1200, 2400, 4800, 9600, 19_200, 38_400, 57_600, 74_880, 115_200, 230_400, 250_000,
@@ -19,3 +24,17 @@ export const useSerialSettings = create<SerialSettings>(() => ({
   lineEnding: "newline",
   plotting: false,
 }));
+
+export const setBaud = (baud: number): void => useSerialSettings.setState({ baud });
+
+// An open monitor shows the warning itself.
+simulationStore.subscribe(({ snapshot: { baud: sketch } }, before) => {
+  if (sketch === null || sketch === before.snapshot.baud || usePanels.getState().serial) return;
+  const { baud } = useSerialSettings.getState();
+  if (sketch === baud) return;
+  const t = stringsNow(serialStrings);
+  notify({
+    text: t("baud.mismatch", { sketch, baud }),
+    action: { label: t("baud.use", { sketch }), onPress: () => setBaud(sketch) },
+  });
+});

@@ -19,7 +19,12 @@ import {
   useSnapshot,
 } from "@/features/simulation/stores/simulationStore";
 import { simulationStrings } from "@/features/simulation/strings";
+import { useFormFactor } from "@/lib/useFormFactor";
 import { useStrings } from "@/lib/useStrings";
+
+/** Seven items have to fit a small phone. */
+const SNUG = { flexGrow: 1, minWidth: 44, paddingLeft: 2, paddingRight: 2 };
+const WIDE = { minWidth: 80 };
 
 const COMMANDS = {
   run: { icon: PlayIcon, isPossible: ({ status }) => status !== "running" },
@@ -32,6 +37,7 @@ const COMMANDS = {
 function Command({ name }: { name: keyof typeof COMMANDS }): ReactNode {
   const t = useStrings(simulationStrings);
   const { icon, isPossible } = COMMANDS[name];
+  const isRoomy = useFormFactor() !== "phone";
   const enabled = useSnapshot(isPossible);
   return (
     <Button
@@ -40,7 +46,7 @@ function Command({ name }: { name: keyof typeof COMMANDS }): ReactNode {
       icon={icon}
       layout="stacked"
       look={name === "run" ? "primary" : "quiet"}
-      className={name === "run" ? "grow md:min-w-20" : "grow"}
+      style={name === "run" && isRoomy ? WIDE : SNUG}
       disabled={!enabled}
       onPress={() => simulationActions[name]()}
     />
@@ -59,7 +65,7 @@ function SlowMotion(): ReactNode {
       icon={HourglassMediumIcon}
       layout="stacked"
       look={isOn ? "selected" : "quiet"}
-      className="grow"
+      style={SNUG}
       onPress={() => simulationActions.setSlowMotion(!isOn)}
     />
   );
@@ -92,7 +98,7 @@ function whileInView(): () => void {
 export function RunBar(): ReactNode {
   useFocusEffect(whileInView);
   return (
-    <View className="flex-row flex-wrap items-center justify-center md:gap-0.5">
+    <View className="flex-row flex-wrap items-center justify-center md:gap-1.5">
       <Command name="run" />
       <Command name="pause" />
       <Command name="stop" />

@@ -1,20 +1,30 @@
 import type { Variable } from "@uno/simulator/snapshot";
 import { SparkleIcon } from "phosphor-react-native/src/icons/Sparkle";
-import { memo, type ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { type ReactNode, useRef } from "react";
+import { type LayoutChangeEvent, ScrollView, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
 import { simulationStrings } from "@/features/simulation/strings";
+import { useFormFactor } from "@/lib/useFormFactor";
 import { useStrings } from "@/lib/useStrings";
 
-const Chip = memo(function Chip({ variable }: { variable: Variable }): ReactNode {
+/** How much stays in view before a variable that is scrolled to. */
+const PEEK = 64;
+
+interface ChipProps {
+  variable: Variable;
+  onLayout?: (event: LayoutChangeEvent) => void;
+}
+
+function Chip({ variable, onLayout }: ChipProps): ReactNode {
   const t = useStrings(simulationStrings);
   const { name, type, value, changed } = variable;
   const look = changed ? "border-accent-7 bg-accent-3" : "border-gray-6 bg-gray-2";
   return (
     <View
       role="listitem"
+      onLayout={onLayout}
       aria-label={`${name} = ${value}${changed ? `, ${t("changed")}` : ""}`}
       className={`max-w-full flex-row items-center gap-1 rounded-lg border px-2 py-1 ${look}`}
     >
@@ -27,26 +37,42 @@ const Chip = memo(function Chip({ variable }: { variable: Variable }): ReactNode
       </Text>
     </View>
   );
-});
+}
 
+/** Its height is fixed, so that the circuit above it does not jump at each step. */
 export function Variables(): ReactNode {
   const t = useStrings(simulationStrings);
   const variables = useSnapshot((snapshot) => snapshot.variables);
-  if (variables.length === 0) {
-    return (
-      <Text variant="caption" tone="muted" className="py-[5px]">
-        {t("noVariables")}
-      </Text>
-    );
-  }
+  const isOneRow = useFormFactor() === "phone";
+  const scroller = useRef<ScrollView>(null);
+  const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    scroller.current?.scrollTo(isOneRow ? { x: layout.x - PEEK } : { y: layout.y - PEEK / 2 });
+  const firstChanged = variables.findIndex(({ changed }) => changed);
   return (
-    <ScrollView className="max-h-[74px] grow-0 md:max-h-[106px]" tabIndex={0}>
-      <View role="list" aria-label={t("variables")} className="flex-row flex-wrap gap-1">
-        {variables.map((variable, index) => (
-          // biome-ignore lint/suspicious/noArrayIndexKey: a local may have the name of a global
-          <Chip key={index} variable={variable} />
-        ))}
-      </View>
-    </ScrollView>
+    <View className={isOneRow ? "h-8" : "h-[68px]"}>
+      {variables.length === 0 ? (
+        <Text variant="caption" tone="muted">
+          {t("noVariables")}
+        </Text>
+      ) : (
+        <ScrollView ref={scroller} horizontal={isOneRow} tabIndex={0}>
+          <View
+            role="list"
+            aria-label={t("variables")}
+            className={`flex-row items-start gap-1 ${isOneRow ? "flex-nowrap" : "flex-wrap"}`}
+          >
+            {variables.map((variable, index) => (
+              <Chip
+                // The first that changed is mounted anew, so that it reports its place.
+                // biome-ignore lint/suspicious/noArrayIndexKey: a local may have the name of a global
+                key={`${index} ${index === firstChanged}`}
+                variable={variable}
+                onLayout={index === firstChanged ? reveal : undefined}
+              />
+            ))}
+          </View>
+        </ScrollView>
+      )}
+    </View>
   );
 }
