@@ -10,7 +10,7 @@ const LSB_FIRST = 0;
 const TONE_TIMER_PINS = [3, 11];
 
 const enum Cost {
-  Tone = 1700,
+  Tone = 1000,
   PulseIn = 90,
   ShiftedBit = 21,
 }

@@ -227,7 +227,7 @@ export class LiveSimulation implements Simulation {
     for (let chunk = 0; chunk < STEP_CHUNKS; chunk++) {
       const from = machine.isWaiting ? this.quietUntil() : machine.cycles;
       if (this.proceed(from + CHUNK_CYCLES, statements) !== "time") return;
-      // An empty loop() has no statement to reach.
+      // After exit(), there is no statement to reach.
       if (machine.quietUntil === Number.POSITIVE_INFINITY) return;
     }
   }
