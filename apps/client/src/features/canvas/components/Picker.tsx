@@ -1,4 +1,4 @@
-import type { Point } from "@uno/circuit/model";
+import { BOARD_UID, type Point } from "@uno/circuit/model";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import { type ReactNode, type RefObject, useCallback, useEffect, useMemo } from "react";
 import { View } from "react-native";
@@ -104,7 +104,7 @@ function Drawer({ viewport }: Props): ReactNode {
           onPress={() => showPicker(false)}
         />
       </View>
-      <PartList onPick={pick} wrap={wrap} without="board" />
+      <PartList onPick={pick} wrap={wrap} without={BOARD_UID} />
     </View>
   );
 }

@@ -53,7 +53,7 @@ export function ResistanceField({ ohms, min, max, onChange }: Props): ReactNode 
       <Field
         label={t("resistance")}
         hideLabel
-        className="min-w-24 flex-1"
+        className={error ? "flex-1" : "max-w-48 min-w-24 flex-1"}
         value={typed ?? format(ohms)}
         error={error}
         maxLength={24}

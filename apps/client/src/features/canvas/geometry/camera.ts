@@ -72,6 +72,13 @@ export function showing(camera: Camera, rect: Rect, view: Size): Camera {
   };
 }
 
+/** On whole pixels, where lines are crispest. */
+export const onPixels = ({ x, y, scale }: Camera): Camera => ({
+  x: Math.round(x),
+  y: Math.round(y),
+  scale,
+});
+
 export const visibleRect = (camera: Camera, view: Size): Rect => ({
   ...toCanvas(camera, { x: 0, y: 0 }),
   width: view.width / camera.scale,

@@ -1,5 +1,5 @@
 import { BOARD_UID, type Circuit, PITCH, type Point } from "@uno/circuit/model";
-import type { Rect } from "@uno/circuit/shape";
+import type { PartShape, Rect } from "@uno/circuit/shape";
 import { fitScale } from "@/features/canvas/geometry/camera";
 import {
   boundsOf,
@@ -36,10 +36,19 @@ const spotsAround = (box: Rect, { width, height }: Size, gap: number): Point[] =
   { x: box.x - gap - width, y: box.y },
 ];
 
-/** Near the board and never left of it, where the whole circuit stays largest in a view of this shape. */
-export function freeSpot(circuit: Circuit, size: Size, view: Size): Point {
-  const boxes = sceneOf(circuit).map(({ box }) => box);
+/** The middle of the board's pins that a part is most likely to be wired to. */
+function homeOf({ pins }: PartShape, board: ScenePart): Point {
+  const isAnalog = pins.some(({ type }) => type === "analog");
+  const header = board.pins.filter(({ id }) => (isAnalog ? /^A\d/ : /^D\d/).test(id));
+  return centreOf(boundsOf(header));
+}
+
+/** Near its pins on the board and never left of it, where the circuit stays largest in this view. */
+export function freeSpot(circuit: Circuit, size: PartShape, view: Size): Point {
+  const scene = sceneOf(circuit);
+  const boxes = scene.map(({ box }) => box);
   const [board] = boxes;
+  const home = homeOf(size, scene[0]);
   const bounds = boundsOf(boxes);
   const spots = [...boxes, bounds]
     .flatMap((box) => spotsAround(box, size, GAP))
@@ -47,8 +56,8 @@ export function freeSpot(circuit: Circuit, size: Size, view: Size): Point {
     .filter((spot) => spot.x >= board.x && !boxes.some((box) => overlap(grow(box, GAP), spot)));
   const { x, y } = cheapest(spots, (spot) => {
     const shrinking = 1 / fitScale(grow(boundsOf([bounds, spot]), GAP / 2), view);
-    const above = spot.y < board.y ? GAP : 0;
-    return 1000 * shrinking + distance(centreOf(spot), centreOf(board)) + above;
+
+    return 600 * shrinking + distance(centreOf(spot), home);
   }) ?? { x: bounds.x + bounds.width + GAP, y: board.y };
   return { x, y };
 }

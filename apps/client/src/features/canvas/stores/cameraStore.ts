@@ -2,7 +2,14 @@ import type { Point } from "@uno/circuit/model";
 import type { Rect } from "@uno/circuit/shape";
 import { Easing, makeMutable, withTiming } from "react-native-reanimated";
 import { create } from "zustand";
-import { type Camera, fitted, showing, tethered, zoomed } from "@/features/canvas/geometry/camera";
+import {
+  type Camera,
+  fitted,
+  onPixels,
+  showing,
+  tethered,
+  zoomed,
+} from "@/features/canvas/geometry/camera";
 import { FINGER_SCALE } from "@/features/canvas/geometry/hitTest";
 import type { Size } from "@/features/canvas/geometry/rect";
 import { circuitBounds } from "@/features/canvas/geometry/scene";
@@ -56,16 +63,16 @@ export function openView(): Size {
 function restAfter(ms: number): void {
   clearTimeout(restTimer);
   restTimer = setTimeout(() => {
-    goal = null;
-    useView.setState({ rested: camera.get() });
+    jumpTo(heading());
   }, ms);
 }
 
 function jumpTo(next: Camera): void {
   if (useView.getState().size.width === 0) return;
   goal = null;
-  camera.set(next);
-  useView.setState({ rested: next });
+  const rested = onPixels(next);
+  camera.set(rested);
+  useView.setState({ rested });
 }
 
 function glideTo(next: Camera): void {

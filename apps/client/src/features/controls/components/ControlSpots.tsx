@@ -1,5 +1,5 @@
 import type { Rect } from "@uno/circuit/shape";
-import { controlLabel } from "@uno/content/components/catalogue";
+import { controlLabel, partName } from "@uno/content/components/catalogue";
 import { type ReactNode, useRef } from "react";
 import { View, type ViewProps } from "react-native";
 import { accessProps } from "@/features/canvas/access";
@@ -24,10 +24,11 @@ interface Props<H extends Handle = Handle> {
 }
 
 function useSpot({ handle: { part, control }, frame }: Props): ViewProps {
+  const language = useLanguage();
   const isDial = control.kind === "dial";
   return {
     testID: isDial ? `dial:${part.uid}` : `control:${part.uid}.${control.id}`,
-    "aria-label": controlLabel(part.defId, control.id, useLanguage()),
+    "aria-label": `${controlLabel(part.defId, control.id, language)} (${partName(part.defId, language)})`,
     tabIndex: 0,
     style: [
       frameStyle(frame, LAYER.controls),
