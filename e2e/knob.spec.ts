@@ -1,0 +1,136 @@
+import { expect, type Page } from "@playwright/test";
+import { type App, test } from "./support/app";
+
+const supplied = (uid: string, pin: string): string[][] => [
+  [`${uid}.OUT`, `board.${pin}`],
+  [`${uid}.VCC`, "board.5V"],
+  [`${uid}.GND`, "board.GND2"],
+];
+
+const DESK = {
+  parts: [
+    { uid: "left", defId: "knob", x: 40, y: 260 },
+    { uid: "right", defId: "knob", x: 190, y: 260 },
+    { uid: "button", defId: "button", x: 240, y: -70 },
+  ],
+  wires: [
+    ...supplied("left", "A0"),
+    ...supplied("right", "A1"),
+    ["button.2b", "board.D2"],
+    ["button.1b", "board.GND1"],
+  ],
+  code: `void setup() { Serial.begin(9600); Serial.println("start"); pinMode(2, INPUT_PULLUP); }
+void loop() { analogRead(A0); analogRead(A1); digitalRead(2); }`,
+};
+
+const expectPin = ({ canvas }: App, pin: string, ending: string) =>
+  expect(canvas.pin(`board.${pin}`)).toHaveAccessibleName(new RegExp(`: ${ending}$`));
+
+const position = async ({ canvas }: App, uid: string) =>
+  Number(await canvas.dial(uid).getAttribute("aria-valuenow"));
+
+const serialLog = (page: Page) => page.getByTestId("serial-log");
+
+test("a knob on A0, turned to its stop, prints 1023", async ({ app, page }) => {
+  const { canvas } = app;
+  await app.openProject({
+    code: "void setup() { Serial.begin(9600); }\nvoid loop() { Serial.println(analogRead(A0)); delay(100); }",
+  });
+  const knob = await canvas.place("Rotary knob");
+  await canvas.wire(`${knob}.OUT`, "board.A0");
+  await canvas.turn(knob, 30);
+  // The first turn adds the two supply wires.
+  await expect(canvas.wires).toHaveCount(3);
+  await app.showPanel("Serial");
+  await app.pressButton("Run");
+  await canvas.turn(knob, 400);
+  await expect(serialLog(page)).toContainText("1023");
+  await canvas.turn(knob, -400);
+  await expectPin(app, "A0", "0");
+});
+
+test("turning moves nothing else, restarts nothing, and is saved", async ({ app, page }) => {
+  const { canvas } = app;
+  await app.openProject(DESK);
+  await app.showPanel("Serial");
+  await app.pressButton("Run");
+  await expect(serialLog(page)).toContainText("start");
+  const box = await canvas.boxOf(canvas.part("left"));
+  await canvas.longPress({ x: box.x + box.width * 0.7, y: box.y + box.height * 0.4 });
+  expect(await position(app, "left")).toBe(0);
+  await canvas.turn("left", 90);
+  await expect.poll(async () => Math.abs((await position(app, "left")) - 341)).toBeLessThan(15);
+  const value = await position(app, "left");
+  await expectPin(app, "A0", `${value}`);
+  await expectPin(app, "A1", "0");
+  expect(await canvas.boxOf(canvas.part("left"))).toEqual(box);
+  expect((await serialLog(page).innerText()).match(/start/g)).toHaveLength(1);
+  await expect(app.button("Undo")).toBeDisabled();
+
+  await app.pressButton("Pause");
+  await canvas.turn("right", 300);
+  await expectPin(app, "A1", "1023");
+  await page.reload();
+  expect([await position(app, "left"), await position(app, "right")]).toEqual([value, 1023]);
+});
+
+test("the wheel and the keys turn it", async ({ app, page }) => {
+  test.skip(app.touch, "A phone has neither.");
+  await app.openProject(DESK);
+  await app.pressButton("Run");
+  const dial = app.canvas.dial("left");
+  await dial.click();
+  const box = await app.canvas.boxOf(dial);
+  await page.mouse.wheel(0, -100);
+  await expectPin(app, "A0", "20");
+  const keys = { ArrowUp: 30, "Shift+ArrowLeft": 29, End: 1023, PageDown: 923, Home: 0 };
+  for (const [key, value] of Object.entries(keys)) {
+    await page.keyboard.press(key);
+    await expectPin(app, "A0", `${value}`);
+  }
+  expect(await app.canvas.boxOf(dial)).toEqual(box);
+});
+
+test("one finger holds a button while another turns a knob", async ({ app }) => {
+  test.skip(!app.touch, "A mouse is one finger.");
+  const { canvas } = app;
+  await app.openProject(DESK);
+  await app.pressButton("Run");
+  await canvas.down(canvas.control("button.pressed"), 0);
+  await canvas.turn("left", 300, 1);
+  await expectPin(app, "A0", "1023");
+  await expectPin(app, "D2", "LOW");
+  await canvas.up(0);
+  await expectPin(app, "D2", "HIGH");
+});
+
+test("a button is held while running, latches while paused, and is never deleted", async ({
+  app,
+}) => {
+  const { canvas } = app;
+  const cap = canvas.control("button.pressed");
+  await app.openProject(DESK);
+  await canvas.longPress(cap);
+  await app.pressButton("Run");
+  await canvas.longPress(cap);
+  await expectPin(app, "D2", "HIGH");
+  await app.pressButton("Pause");
+  await app.press(cap);
+  await app.pressButton("Step");
+  await expectPin(app, "D2", "LOW");
+  await app.pressButton("Run");
+  await expectPin(app, "D2", "HIGH");
+  await expect(canvas.parts).toHaveCount(4);
+});
+
+test("a sensor's sliders appear while its sketch runs", async ({ app, page }) => {
+  await page.goto("/catalogue/dht11");
+  await app.pressButton("Open on workbench");
+  await app.showPanel("Serial");
+  await app.pressButton("Run");
+  const slider = page.getByRole("slider", { name: "Temperature" });
+  const { x, y, width, height } = await app.canvas.boxOf(slider);
+  await app.canvas.drag(slider, { x: x + width - 2, y: y + height / 2 });
+  await expect(slider).toHaveAttribute("aria-valuenow", "50");
+  await expect(serialLog(page)).toContainText("50");
+});
