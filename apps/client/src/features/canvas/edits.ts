@@ -75,13 +75,14 @@ export function rotatePart(circuit: Circuit, uid: string): Circuit {
   }));
 }
 
+export const hangsOn = (uids: string[], { fromPin, toPin }: Wire): boolean =>
+  [fromPin, toPin].some((end) => uids.includes(splitPinRef(end).uid));
+
 export function removePart(circuit: Circuit, uid: string): Circuit {
   if (uid === BOARD_UID) return circuit;
-  const touches = ({ fromPin, toPin }: Wire): boolean =>
-    [fromPin, toPin].some((end) => splitPinRef(end).uid === uid);
   return {
     components: circuit.components.filter((part) => part.uid !== uid),
-    wires: circuit.wires.filter((wire) => !touches(wire)),
+    wires: circuit.wires.filter((wire) => !hangsOn([uid], wire)),
   };
 }
 

@@ -18,33 +18,45 @@ import { stringsNow } from "@/lib/useStrings";
 
 /** The quickest click still lasts long enough for a sketch that debounces it. */
 const SHORTEST_PRESS_MS = 100;
+/** A wheel has no moment of letting go, so a rest this long counts as one. */
+const WHEEL_REST_MS = 250;
 
 export type RangeHandle = Handle & { control: Control & Range };
 
 export const hasRange = (handle: Handle): handle is RangeHandle => "min" in handle.control;
 
-const releases = new Map<string, ReturnType<typeof setTimeout>>();
+const timers = new Map<string, ReturnType<typeof setTimeout>>();
+const keyOf = ({ part, control }: Handle): string => `${part.uid}.${control.id}`;
+
+/** True if something was waiting. */
+function dropWaiting(handle: Handle): boolean {
+  clearTimeout(timers.get(keyOf(handle)));
+  return timers.delete(keyOf(handle));
+}
+
+function later(handle: Handle, ms: number, action: () => void): void {
+  dropWaiting(handle);
+  const run = (): void => {
+    dropWaiting(handle);
+    action();
+  };
+  timers.set(keyOf(handle), setTimeout(run, ms));
+}
 
 /** Returns how to let go. While the sketch is paused, the button latches instead. */
 export function press(handle: Handle): () => void {
-  const key = `${handle.part.uid}.${handle.control.id}`;
-  if (releases.has(key)) work(handle, 0);
-  clearTimeout(releases.get(key));
-  releases.delete(key);
+  if (dropWaiting(handle)) work(handle, 0);
   if (isStopped()) notify({ text: stringsNow(controlStrings)("runFirst") });
   if (isPaused()) flip(handle);
   if (isStopped() || isPaused()) return () => {};
 
   const pressedAt = Date.now();
   work(handle, 1);
-  const release = (): void => {
-    releases.delete(key);
-    work(handle, 0);
-  };
+
   return () => {
     const left = pressedAt + SHORTEST_PRESS_MS - Date.now();
-    if (left > 0) releases.set(key, setTimeout(release, left));
-    else release();
+    if (left > 0) later(handle, left, () => work(handle, 0));
+    else work(handle, 0);
   };
 }
 
@@ -66,7 +78,7 @@ export function slideTo(handle: RangeHandle, value: number): void {
 export function slideBy(handle: RangeHandle, notches: number): void {
   const { control } = handle;
   slideTo(handle, onStep(control, currentValue(handle) + notches * notchOf(control)));
-  if (control.saved) letGo(handle);
+  if (control.saved) later(handle, WHEEL_REST_MS, () => letGo(handle));
 }
 
 /** False for a key that does not move it. `letGo` follows when the key comes up. */

@@ -1,23 +1,36 @@
-import { memo, type ReactNode } from "react";
+import { BOARD_UID } from "@uno/circuit/model";
+import { memo, type ReactNode, useMemo } from "react";
 import { View } from "react-native";
-import { LAYER } from "@/features/canvas/components/layers";
+import { G } from "react-native-svg";
+import { Carried } from "@/features/canvas/components/Carried";
+import { LAYER, OWN_LAYER } from "@/features/canvas/components/layers";
 import { PartBody } from "@/features/canvas/components/PartBody";
 import { PinSpots } from "@/features/canvas/components/PinSpots";
 import { Pointers } from "@/features/canvas/components/Pointers";
 import { Surface } from "@/features/canvas/components/Surface";
-import { type ScenePart, sceneOf } from "@/features/canvas/geometry/scene";
-import { useShownCircuit } from "@/features/canvas/stores/canvasStore";
+import { hasSockets, type ScenePart, sceneOf } from "@/features/canvas/geometry/scene";
+import { useCanvas, useShownCircuit } from "@/features/canvas/stores/canvasStore";
 import { ControlSpots } from "@/features/controls/components/ControlSpots";
 import { MarkerLayer } from "@/features/markers/components/MarkerLayer";
+import { useProject } from "@/features/projects/stores/projectStore";
+import { wireColours } from "@/features/wires/colours";
 import { WireLayer } from "@/features/wires/components/WireLayer";
 import { WirePreview } from "@/features/wires/components/WirePreview";
+import { Wires } from "@/features/wires/components/Wires";
 
 const Part = memo(function Part({ item }: { item: ScenePart }): ReactNode {
+  const { part, definition, box } = item;
+  const { uid, rotation } = part;
+  const isBase = hasSockets(item) || uid === BOARD_UID;
   return (
     <>
-      <PartBody item={item} />
-      <ControlSpots item={item} />
-      <PinSpots item={item} />
+      <Carried uid={uid} box={box} layer={isBase ? LAYER.bases : LAYER.parts}>
+        <PartBody item={item} />
+        <ControlSpots item={item} />
+      </Carried>
+      <Carried uid={uid} box={box} layer={hasSockets(item) ? LAYER.holes : LAYER.pins}>
+        <PinSpots uid={uid} definition={definition} rotation={rotation} />
+      </Carried>
     </>
   );
 });
@@ -26,17 +39,45 @@ function Parts(): ReactNode {
   return sceneOf(useShownCircuit()).map((item) => <Part key={item.part.uid} item={item} />);
 }
 
+const Markers = memo(function Markers({ carried }: { carried: boolean }): ReactNode {
+  const uids = useCanvas(({ drag }) => drag?.uids);
+  return <MarkerLayer shows={(uid) => (uids?.includes(uid) ?? false) === carried} />;
+});
+
+/** The wires and markers of dragged parts. */
+function Trail(): ReactNode {
+  const drag = useCanvas((state) => state.drag);
+  const saved = useProject(({ project }) => project.circuit);
+  const isDragging = drag !== null;
+  const colours = useMemo(() => isDragging && wireColours(saved), [isDragging, saved]);
+  if (!drag || !colours) return null;
+  return (
+    <>
+      <Wires wires={drag.wires} colours={colours} withTestIds />
+      <G transform={`translate(${drag.shift.x} ${drag.shift.y})`}>
+        <Markers carried />
+      </G>
+    </>
+  );
+}
+
+/** What follows the pointer has a layer of its own, so that the rest is not drawn again under it. */
 export function CircuitLayers(): ReactNode {
   return (
     <>
       <Parts />
-      <View pointerEvents="none" style={{ position: "absolute", zIndex: LAYER.drawings }}>
+      <View pointerEvents="none" style={{ position: "absolute", zIndex: LAYER.wires }}>
         <Surface>
           <WireLayer />
-          <WirePreview />
         </Surface>
         <Surface>
-          <MarkerLayer />
+          <Markers carried={false} />
+        </Surface>
+      </View>
+      <View pointerEvents="none" style={[{ position: "absolute", zIndex: LAYER.live }, OWN_LAYER]}>
+        <Surface>
+          <Trail />
+          <WirePreview />
           <Pointers />
         </Surface>
       </View>

@@ -15,6 +15,7 @@ import type { Target } from "@/features/canvas/geometry/hitTest";
 import type { ScenePart } from "@/features/canvas/geometry/scene";
 import { currentCircuit, select } from "@/features/canvas/stores/canvasStore";
 import { canvasStrings } from "@/features/canvas/strings";
+import { ControlTip } from "@/features/controls/components/ControlTip";
 import { PanelControls } from "@/features/controls/components/ControlTray";
 import { pinTitle } from "@/features/markers/pinTitle";
 import { TidyWiresButton } from "@/features/wires/components/TidyWiresButton";
@@ -81,6 +82,7 @@ export function PartInspector({ item }: { item: ScenePart }): ReactNode {
         </View>
       ))}
       <PanelControls item={item} />
+      <ControlTip item={item} />
     </Frame>
   );
 }

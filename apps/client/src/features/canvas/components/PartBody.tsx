@@ -5,10 +5,10 @@ import { View } from "react-native";
 import { G } from "react-native-svg";
 import { accessProps } from "@/features/canvas/access";
 import { revealSelection } from "@/features/canvas/actions";
-import { CANVAS_CURSOR, frameStyle, LAYER } from "@/features/canvas/components/layers";
+import { CANVAS_CURSOR, frameStyle } from "@/features/canvas/components/layers";
 import { Surface } from "@/features/canvas/components/Surface";
 import { grow } from "@/features/canvas/geometry/rect";
-import { hasSockets, type ScenePart } from "@/features/canvas/geometry/scene";
+import type { ScenePart } from "@/features/canvas/geometry/scene";
 import { select, useCanvas } from "@/features/canvas/stores/canvasStore";
 import { useControls } from "@/features/controls/stores/controlStore";
 import { PartDrawing } from "@/features/parts/components/PartDrawing";
@@ -40,13 +40,13 @@ export function PartBody({ item }: { item: ScenePart }): ReactNode {
   );
   const frame = grow(box, -INSET);
   const inFrame = { ...part, x: -INSET, y: -INSET };
-  const isBase = hasSockets(item) || part.uid === BOARD_UID;
+
   return (
     <View
       testID={`part:${part.defId}:${part.uid}`}
       role="button"
       aria-label={describePart(part.defId, view, language)}
-      style={[frameStyle(frame, isBase ? LAYER.breadboards : LAYER.parts), CANVAS_CURSOR]}
+      style={[frameStyle({ ...frame, x: INSET, y: INSET }), CANVAS_CURSOR]}
       {...accessProps({ activate: () => choose(part), enter: () => choose(part) })}
     >
       <Surface region={grow(box, DRAWING_BLEED)} origin={frame}>

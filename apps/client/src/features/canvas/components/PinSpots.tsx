@@ -5,8 +5,8 @@ import { memo, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { accessProps, focusOn } from "@/features/canvas/access";
 import { revealPins, takePin } from "@/features/canvas/actions";
-import { CANVAS_CURSOR, frameStyle, LAYER } from "@/features/canvas/components/layers";
-import { hasSockets, pinToward, type ScenePart } from "@/features/canvas/geometry/scene";
+import { CANVAS_CURSOR, frameStyle } from "@/features/canvas/components/layers";
+import { pinToward } from "@/features/canvas/geometry/scene";
 import { ARROWS } from "@/features/canvas/gestures/keys";
 import { currentCircuit, useCanvas } from "@/features/canvas/stores/canvasStore";
 import { describeLevel } from "@/features/markers/describeLevel";
@@ -77,8 +77,8 @@ function LevelSpot(props: SpotProps): ReactNode {
   return <Spot {...props} level={describeLevel(view, language)} />;
 }
 
-/** Its props stay the same while the part is dragged. */
-const Spots = memo(function Spots(owner: Owner): ReactNode {
+/** One unseen element on each pin, for the keyboard and for screen readers. */
+export const PinSpots = memo(function PinSpots(owner: Owner): ReactNode {
   const { pins, sockets } = owner.definition.shape;
   const [tabStop, setTabStop] = useState(pins[0]?.id);
   // A breadboard's hundreds of holes follow no level.
@@ -93,14 +93,3 @@ const Spots = memo(function Spots(owner: Owner): ReactNode {
     />
   ));
 });
-
-/** One unseen element on each pin, for the keyboard and for screen readers. */
-export function PinSpots({ item }: { item: ScenePart }): ReactNode {
-  const { part, definition, box } = item;
-  const layer = hasSockets(item) ? LAYER.holes : LAYER.pins;
-  return (
-    <View pointerEvents="box-none" style={frameStyle(box, layer)}>
-      <Spots uid={part.uid} definition={definition} rotation={part.rotation} />
-    </View>
-  );
-}

@@ -1,3 +1,4 @@
+import { splitPinRef } from "@uno/circuit/model";
 import type { ReactNode } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { Tag } from "@/features/canvas/components/Tag";
@@ -19,9 +20,11 @@ export function PinTags(): ReactNode {
   const scale = useView(({ rested }) => rested.scale);
   const aimedAt = useCanvas(({ pending }) => pending?.toPin);
   const pins = useCanvas(useShallow(pointedPins)).flatMap((ref) => findPin(circuit, ref) ?? []);
+  const carried = useCanvas(({ drag }) => drag?.uids);
   const collide = (a: ScenePin, b: ScenePin): boolean =>
     Math.abs(a.x - b.x) * scale < TAG_ROOM.x && Math.abs(a.y - b.y) * scale < TAG_ROOM.y;
   return pins
+    .filter(({ ref }) => !carried?.includes(splitPinRef(ref).uid))
     .filter((pin, index) => !pins.slice(0, index).some((earlier) => collide(earlier, pin)))
     .map((pin) => (
       <Tag

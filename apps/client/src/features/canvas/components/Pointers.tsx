@@ -3,6 +3,7 @@ import type { Rect as Box } from "@uno/circuit/shape";
 import type { ReactNode } from "react";
 import { Circle, G, Rect } from "react-native-svg";
 import { useShallow } from "zustand/react/shallow";
+import { shiftParts } from "@/features/canvas/edits";
 import { boundsOf, grow } from "@/features/canvas/geometry/rect";
 import { findPart, findPin, holesUnder, stripOf } from "@/features/canvas/geometry/scene";
 import { pointedPins, useCanvas, useShownCircuit } from "@/features/canvas/stores/canvasStore";
@@ -75,7 +76,9 @@ function Rings({ circuit }: { circuit: Circuit }): ReactNode {
 
 /** Whatever points at something on the canvas, as an SVG fragment in canvas units. */
 export function Pointers(): ReactNode {
-  const circuit = useShownCircuit();
+  const shown = useShownCircuit();
+  const drag = useCanvas((state) => state.drag);
+  const circuit = drag ? shiftParts(shown, drag.uids, drag.shift) : shown;
   return (
     <>
       <Strips circuit={circuit} />

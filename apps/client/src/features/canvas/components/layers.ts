@@ -2,7 +2,10 @@ import type { Rect } from "@uno/circuit/shape";
 import { Platform, type ViewStyle } from "react-native";
 
 /** From the bottom up. The order of elements is the keyboard's, part by part. */
-export const LAYER = { breadboards: 0, holes: 1, parts: 2, drawings: 3, controls: 4, pins: 5 };
+export const LAYER = { bases: 0, holes: 1, parts: 2, wires: 3, pins: 4, lifted: 10, live: 20 };
+
+/** A browser keeps such a view as a picture of its own. */
+export const OWN_LAYER: object = Platform.OS === "web" ? { willChange: "transform" } : {};
 
 export const frameStyle = ({ x, y, width, height }: Rect, zIndex?: number): ViewStyle => ({
   position: "absolute",

@@ -57,7 +57,9 @@ export function freeSpot(circuit: Circuit, size: PartShape, view: Size): Point {
   const { x, y } = cheapest(spots, (spot) => {
     const shrinking = 1 / fitScale(grow(boundsOf([bounds, spot]), GAP / 2), view);
 
-    return 600 * shrinking + distance(centreOf(spot), home);
+    const { x, y } = centreOf(spot);
+    // On a wide view a step sideways costs less than one up or down, and on a tall one more.
+    return 600 * shrinking + Math.hypot(((x - home.x) * view.height) / view.width, y - home.y);
   }) ?? { x: bounds.x + bounds.width + GAP, y: board.y };
   return { x, y };
 }

@@ -1,13 +1,14 @@
 import { BOARD_UID, type Circuit, type Point } from "@uno/circuit/model";
 import { definitionOf } from "@uno/simulator/parts/registry";
 import { connect, startWire } from "@/features/canvas/actions";
-import { newPart, shiftParts, withPart, withRiders } from "@/features/canvas/edits";
+import { hangsOn, newPart, shiftParts, withPart, withRiders } from "@/features/canvas/edits";
 import { toCanvas } from "@/features/canvas/geometry/camera";
 import { nearestPin, type Probe } from "@/features/canvas/geometry/hitTest";
 import { landingSpots } from "@/features/canvas/geometry/placement";
 import { contains, distance, snap } from "@/features/canvas/geometry/rect";
 import { layOut, type ScenePart, type ScenePin } from "@/features/canvas/geometry/scene";
 import type { Grip, Pointer } from "@/features/canvas/gestures/fingers";
+import { FollowingWires } from "@/features/canvas/gestures/followingWires";
 import { camera, useView } from "@/features/canvas/stores/cameraStore";
 import {
   currentCircuit,
@@ -16,7 +17,6 @@ import {
   useCanvas,
 } from "@/features/canvas/stores/canvasStore";
 import { projectActions } from "@/features/projects/stores/projectStore";
-import { withLiveRoutes } from "@/features/wires/withRoutes";
 
 export function probeAt(pointer: Omit<Pointer, "id">): Probe {
   const now = camera.get();
@@ -55,10 +55,27 @@ export function dragPart(circuit: Circuit, moved: ScenePart, grabbed: Point): Gr
   const before = currentCircuit();
   const uids = withRiders(circuit, moved.part.uid);
   const landing = landingSpots(circuit, moved);
+  const following = new FollowingWires(circuit, uids, () => performance.now());
+  const still = { ...circuit, wires: circuit.wires.filter((wire) => !hangsOn(uids, wire)) };
   let shift = { x: 0, y: 0 };
-  let shown = circuit;
-  const cancel = (): void => useCanvas.setState({ drag: null });
-  useCanvas.setState({ drag: { uids, circuit }, hovered: null });
+  let catchUp: ReturnType<typeof setTimeout> | undefined;
+
+  function show(): void {
+    clearTimeout(catchUp);
+    const shifted = shiftParts(circuit, uids, shift);
+    if (following.wait > 0) catchUp = setTimeout(show, following.wait);
+    else following.route(shifted);
+    useCanvas.setState({ drag: { uids, still, shift, wires: following.stretched(shifted) } });
+  }
+
+  function cancel(): void {
+    clearTimeout(catchUp);
+    useCanvas.setState({ drag: null });
+  }
+
+  if (useCanvas.getState().selection?.kind !== "part") select(null);
+  useCanvas.setState({ hovered: null });
+  show();
   return {
     move(to) {
       const point = toCanvas(camera.get(), to);
@@ -67,13 +84,13 @@ export function dragPart(circuit: Circuit, moved: ScenePart, grabbed: Point): Gr
       const next = { x: spot.x - box.x, y: spot.y - box.y };
       if (distance(next, shift) === 0) return;
       shift = next;
-      shown = withLiveRoutes({ ...shiftParts(circuit, uids, shift), wires: shown.wires });
-      useCanvas.setState({ drag: { uids, circuit: shown } });
+      show();
     },
     release() {
-      const isUnchanged = circuit === before && shift.x === 0 && shift.y === 0;
+      const shifted = shiftParts(circuit, uids, shift);
       // An undo or a fault may have changed the circuit under the finger.
-      if (!isUnchanged && currentCircuit() === before) projectActions.editCircuit(() => shown);
+      if (shifted !== before && currentCircuit() === before)
+        projectActions.editCircuit(() => following.route(shifted));
       cancel();
     },
     cancel,

@@ -1,4 +1,4 @@
-import type { Circuit, PinRef, Point } from "@uno/circuit/model";
+import type { Circuit, PinRef, Point, Wire } from "@uno/circuit/model";
 import { create } from "zustand";
 import type { Hold } from "@/features/canvas/gestures/fingers";
 import { projectStore, useProject } from "@/features/projects/stores/projectStore";
@@ -13,10 +13,13 @@ export interface PendingWire {
   toPin?: PinRef;
 }
 
-/** The circuit as it would be if the dragged parts were let go now. */
 export interface Drag {
   uids: string[];
-  circuit: Circuit;
+  /** The circuit as it was grabbed, less the wires of the dragged parts. It never changes. */
+  still: Circuit;
+  shift: Point;
+  /** The wires of the dragged parts, where they run now. */
+  wires: Wire[];
 }
 
 export type HighlightSource = "assistant" | "hint" | "code";
@@ -65,10 +68,10 @@ export function pointedPins({ hovered, selection, highlights }: CanvasState): Pi
 
 export const currentCircuit = (): Circuit => projectStore.getState().project.circuit;
 
-/** The project's circuit, with dragged parts where they are at the moment. */
+/** The project's circuit, or what stands still of it during a drag. */
 export function useShownCircuit(): Circuit {
   const saved = useProject(({ project }) => project.circuit);
-  return useCanvas(({ drag }) => drag?.circuit) ?? saved;
+  return useCanvas(({ drag }) => drag?.still) ?? saved;
 }
 
 function exists(selection: Selection, { components, wires }: Circuit): boolean {

@@ -1,9 +1,10 @@
+import { BOARD_UID } from "@uno/circuit/model";
 import type { Rect } from "@uno/circuit/shape";
 import { controlLabel, partName } from "@uno/content/components/catalogue";
 import { type ReactNode, useRef } from "react";
 import { View, type ViewProps } from "react-native";
 import { accessProps } from "@/features/canvas/access";
-import { CANVAS_CURSOR, frameStyle, LAYER } from "@/features/canvas/components/layers";
+import { CANVAS_CURSOR, frameStyle } from "@/features/canvas/components/layers";
 import { placedArea, type ScenePart } from "@/features/canvas/geometry/scene";
 import { reveal } from "@/features/canvas/stores/cameraStore";
 import { formatValue } from "@/features/controls/formatValue";
@@ -16,6 +17,8 @@ import {
   slideByKey,
 } from "@/features/controls/operate";
 import { type Handle, letGo, useControlValue } from "@/features/controls/stores/controlStore";
+import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useTheme } from "@/lib/theme/useTheme";
 import { useLanguage } from "@/lib/useStrings";
 
 interface Props<H extends Handle = Handle> {
@@ -25,15 +28,23 @@ interface Props<H extends Handle = Handle> {
 
 function useSpot({ handle: { part, control }, frame }: Props): ViewProps {
   const language = useLanguage();
+  const { accent } = useTheme();
+  const isOn = useSnapshot(({ status }) => status !== "stopped");
   const isDial = control.kind === "dial";
+  // A dial speaks for itself, and the board's reset button is not part of the learner's circuit.
+  const invites = isOn && !isDial && part.uid !== BOARD_UID;
   return {
     testID: isDial ? `dial:${part.uid}` : `control:${part.uid}.${control.id}`,
     "aria-label": `${controlLabel(part.defId, control.id, language)} (${partName(part.defId, language)})`,
     tabIndex: 0,
     style: [
-      frameStyle(frame, LAYER.controls),
+      frameStyle({ ...frame, x: frame.x - part.x, y: frame.y - part.y }),
       CANVAS_CURSOR,
-      { borderRadius: isDial ? frame.width : 4 },
+      {
+        borderRadius: isDial ? frame.width : 6,
+        borderWidth: invites ? 1 : 0,
+        borderColor: accent[9],
+      },
     ],
   };
 }
@@ -87,7 +98,7 @@ function ButtonSpot(props: Props): ReactNode {
   );
 }
 
-/** One unseen element on each control of a part's drawing, for the keyboard and for screen readers. */
+/** One element on each control of a drawing: for keys and screen readers, and outlined while it works. */
 export function ControlSpots({ item }: { item: ScenePart }): ReactNode {
   return item.definition.controls?.map((control) => {
     if (!control.area) return null;

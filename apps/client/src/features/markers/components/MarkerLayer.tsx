@@ -1,13 +1,13 @@
-import { PITCH } from "@uno/circuit/model";
+import { PITCH, splitPinRef } from "@uno/circuit/model";
 import { IO_REFS } from "@uno/circuit/uno";
 import type { PinView } from "@uno/simulator/snapshot";
 import { memo, type ReactNode, useMemo } from "react";
 import { G, Path, Rect } from "react-native-svg";
-import { useShownCircuit } from "@/features/canvas/stores/canvasStore";
 import { LevelGlyph } from "@/features/markers/components/LevelGlyph";
 import { percentOf } from "@/features/markers/describeLevel";
 import { type MarkedPin, markedPins } from "@/features/markers/markedPins";
 import { Label } from "@/features/parts/kit/Label";
+import { useProject } from "@/features/projects/stores/projectStore";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
 import { palettes } from "@/lib/theme/palettes";
 
@@ -63,8 +63,10 @@ const Marker = memo(function Marker(marked: MarkedPin): ReactNode {
 });
 
 /** The pins' levels, as an SVG fragment in canvas units. Each marker follows its own pin. */
-export function MarkerLayer(): ReactNode {
-  const circuit = useShownCircuit();
+export function MarkerLayer({ shows }: { shows: (uid: string) => boolean }): ReactNode {
+  const circuit = useProject(({ project }) => project.circuit);
   const pins = useMemo(() => markedPins(circuit), [circuit]);
-  return pins.map((marked) => <Marker key={marked.pin} {...marked} />);
+  return pins
+    .filter(({ pin }) => shows(splitPinRef(pin).uid))
+    .map((marked) => <Marker key={marked.pin} {...marked} />);
 }

@@ -1,4 +1,5 @@
 import type { Point } from "@uno/circuit/model";
+import { memo } from "react";
 import { Text } from "react-native-svg";
 import { MATERIAL } from "@/features/parts/kit/materials";
 import { FONT } from "@/lib/theme/fonts";
@@ -16,7 +17,7 @@ interface LabelProps extends Point {
 }
 
 /** Printed text, centred on y. */
-export function Label({
+export const Label = memo(function Label({
   x,
   y,
   children,
@@ -38,4 +39,4 @@ export function Label({
       {children}
     </Text>
   );
-}
+});

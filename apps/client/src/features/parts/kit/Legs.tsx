@@ -1,4 +1,5 @@
 import type { PinDef } from "@uno/circuit/shape";
+import { memo } from "react";
 import { Path } from "react-native-svg";
 import { MATERIAL } from "@/features/parts/kit/materials";
 import { behindPin } from "@/features/parts/kit/paths";
@@ -21,10 +22,10 @@ interface LegsProps {
 }
 
 /** A straight leg from each pin towards the body. Draw it first, so that the body covers its end. */
-export function Legs({ pins, length = 12, width }: LegsProps) {
+export const Legs = memo(function Legs({ pins, length = 12, width }: LegsProps) {
   const d = pins.map((pin) => {
     const end = behindPin(pin, length);
     return `M${pin.x} ${pin.y}L${end.x} ${end.y}`;
   });
   return <Lead d={d.join("")} width={width} />;
-}
+});

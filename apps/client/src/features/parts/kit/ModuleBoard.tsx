@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Path, Rect } from "react-native-svg";
 import { BOARD_COLOUR, MATERIAL } from "@/features/parts/kit/materials";
 import { dotsPath } from "@/features/parts/kit/paths";
@@ -15,7 +16,7 @@ interface ModuleBoardProps {
 }
 
 /** The small circuit board that a module is built on. */
-export function ModuleBoard({
+export const ModuleBoard = memo(function ModuleBoard({
   x = 0,
   y = 0,
   width,
@@ -49,4 +50,4 @@ export function ModuleBoard({
       )}
     </>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Circle, G, Path } from "react-native-svg";
 import { MATERIAL } from "@/features/parts/kit/materials";
 import { dotsPath, pointRing } from "@/features/parts/kit/paths";
@@ -9,10 +10,9 @@ interface GripProps {
   degrees: number;
 }
 
-/** A ribbed cap with a pointer, seen from above. */
-export function Grip({ x, y, radius, degrees }: GripProps) {
+const Cap = memo(function Cap({ radius }: { radius: number }) {
   return (
-    <G transform={`translate(${x} ${y}) rotate(${degrees})`}>
+    <>
       <Path
         d={dotsPath(pointRing({ x: 0, y: 0 }, 18, radius * 0.88), radius * 0.12)}
         fill={MATERIAL.plasticEdge}
@@ -25,6 +25,15 @@ export function Grip({ x, y, radius, degrees }: GripProps) {
         strokeWidth={radius * 0.12}
         strokeLinecap="round"
       />
+    </>
+  );
+});
+
+/** A ribbed cap with a pointer, seen from above. */
+export function Grip({ x, y, radius, degrees }: GripProps) {
+  return (
+    <G transform={`translate(${x} ${y}) rotate(${degrees})`}>
+      <Cap radius={radius} />
     </G>
   );
 }
