@@ -69,8 +69,8 @@ export class Canvas {
 
   /** Picks a part by its name in the picker, and returns its uid. */
   async place(name: string) {
-    const count = await this.parts.count();
     await this.app.pressButton("Add component");
+    const count = await this.parts.count();
     await this.app.press(this.tile(name));
     await expect(this.parts).toHaveCount(count + 1);
     const testId = await this.parts.last().getAttribute("data-testid");

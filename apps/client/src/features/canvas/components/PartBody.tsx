@@ -44,7 +44,8 @@ export function PartBody({ item }: { item: ScenePart }): ReactNode {
   return (
     <View
       testID={`part:${part.defId}:${part.uid}`}
-      role="button"
+      role="img"
+      tabIndex={0}
       aria-label={describePart(part.defId, view, language)}
       style={[frameStyle({ ...frame, x: INSET, y: INSET }), CANVAS_CURSOR]}
       {...accessProps({ activate: () => choose(part), enter: () => choose(part) })}

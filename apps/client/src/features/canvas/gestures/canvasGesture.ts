@@ -3,6 +3,7 @@ import {
   type GestureTouchEvent,
   type ManualGesture,
   PointerType,
+  State,
   type TouchData,
 } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
@@ -31,8 +32,7 @@ export const createCanvasGesture = (): ManualGesture =>
     .shouldCancelWhenOutside(false)
     .onTouchesDown((event, state) => {
       "worklet";
-      state.begin();
-      state.activate();
+      if (event.state !== State.ACTIVE) state.activate();
       trackDown(pointersOf(event, [...event.allTouches, ...event.changedTouches]));
       scheduleOnRN(report, "down", pointersOf(event, event.changedTouches));
     })
