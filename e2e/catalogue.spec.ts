@@ -32,6 +32,9 @@ test("finds parts by kind and by everyday, German or chip name", async ({ app, p
   await page.goto("/catalogue");
   const tiles = page.getByTestId(/^catalogue-item:/);
   await expect(tiles).toHaveCount(54);
+  for (const [index, name] of ["LED", "Resistor", "Push button", "Rotary knob"].entries()) {
+    await expect(tiles.nth(index)).toHaveAccessibleName(name);
+  }
   await app.press(page.getByRole("radio", { name: "Light" }));
   await expect(tiles).toHaveCount(7);
 

@@ -1,6 +1,6 @@
 import type { ComponentEntry } from "@uno/content/components/entry";
 import { memo } from "react";
-import { Pressable } from "react-native";
+import { Pressable, View } from "react-native";
 import { Text } from "@/components/Text";
 import { PartPicture } from "@/features/parts/components/PartPicture";
 import { useLanguage } from "@/lib/useStrings";
@@ -20,18 +20,19 @@ export const PartTile = memo(function PartTile({ entry, width, testID, onPick }:
   return (
     <Pressable
       role="button"
-      aria-label={name}
       testID={testID}
       onPress={() => onPick(entry.id)}
       className="border-gray-6 bg-gray-1 hover:bg-gray-3 active:bg-gray-5 grow items-center gap-1 rounded-xl border px-1 py-2"
       style={{ width }}
     >
-      <PartPicture
-        defId={entry.id}
-        view={entry.atWork}
-        width={width - 20}
-        height={Math.round(width * 0.62)}
-      />
+      <View aria-hidden>
+        <PartPicture
+          defId={entry.id}
+          view={entry.atWork}
+          width={width - 20}
+          height={Math.round(width * 0.62)}
+        />
+      </View>
       <Text variant="caption" selectable={false} className="max-w-full text-center">
         {withBreak(name)}
       </Text>
