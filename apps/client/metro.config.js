@@ -21,8 +21,8 @@ config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(context, photoModules[name] ?? name, platform);
 
 module.exports = withNativeWind(config, {
-  input: "./src/global.css",
-  configPath: "./tailwind.config.ts",
+  input: path.join(__dirname, "src/global.css"),
+  configPath: path.join(__dirname, "tailwind.config.ts"),
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });

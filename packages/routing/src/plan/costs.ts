@@ -1,7 +1,7 @@
 /** What a route pays. One STEP is one lane's width of wire. */
 export const STEP = 2;
 export const BEND = 20;
-export const CROSSING = 12;
+export const CROSSING = 20;
 export const IN_APPROACH = 4;
 export const OVER_FLAT = 1;
 export const ALONG_FLAT_EDGE = 4;

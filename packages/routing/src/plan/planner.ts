@@ -2,9 +2,9 @@ import { distance, distanceToPath, joins, stretch } from "@uno/routing/path";
 import { BEND, CROSSING, FLAW, STEP } from "@uno/routing/plan/costs";
 import type { Grid } from "@uno/routing/plan/grid";
 import { jointPrice, settle, untangle } from "@uno/routing/plan/lanes";
-import { type Link, plainPath } from "@uno/routing/plan/link";
+import { type Link, type Port, plainPath } from "@uno/routing/plan/link";
 import { CAREFUL, type Manner, search } from "@uno/routing/plan/search";
-import type { Point } from "@uno/routing/scene";
+import { LANE, type Point } from "@uno/routing/scene";
 
 /** Slots to visit before haste wins over polish. A count, not a time, so that results repeat. */
 const BASE_EFFORT = 300_000;
@@ -25,6 +25,24 @@ const shortestFirst = (a: Link, b: Link): number =>
 const touch = (a: Point[], b: Point[]): boolean =>
   a.some((point) => distanceToPath(point, b) === 0) ||
   b.some((point) => distanceToPath(point, a) === 0);
+
+const BUS_WIDTH = 8 * LANE;
+
+/** Runs of links with neighbouring ends. One of them alone gains nothing by going another way. */
+function busesOf(links: Link[]): Link[][] {
+  const near = (a: Port, b: Port): boolean => distance(a.pin, b.pin) <= BUS_WIDTH;
+  const buses: Link[][] = [];
+  for (const link of links) {
+    const bus = buses.find(
+      ([{ from, to }]) =>
+        (near(from, link.from) && near(to, link.to)) ||
+        (near(from, link.to) && near(to, link.from)),
+    );
+    if (bus && bus.length < MAX_PARTY) bus.push(link);
+    else buses.unshift([link]);
+  }
+  return buses;
+}
 
 /** Gives every link a path, and changes as few of the paths that are there as it can. */
 export class Planner {
@@ -116,10 +134,10 @@ export class Planner {
     const { grid } = this;
     const present = link.path.length ? grid.price(link, link.path) : undefined;
     const saved = present && !this.moved.includes(link);
-    // Most early crossings are undone by trading lanes. Polishing deals with the rest.
+    // Early crossings count half: many are undone by trading lanes.
     const found = saved
       ? this.find(link, { ...this.manner(), below: present.total })
-      : this.findAny(link, this.live ? CROSSING : 0);
+      : this.findAny(link, this.live ? CROSSING : CROSSING / 2);
     if (found) {
       const offer = grid.price(link, found);
       if (
@@ -175,6 +193,7 @@ export class Planner {
       member.path = this.findAny(member, CROSSING);
       grid.lay(member);
     });
+    untangle(grid, party);
     for (const member of party) grid.lift(member);
     const worthIt = jointPrice(grid, party, paths()) < limit;
     party.forEach((member, i) => {
@@ -201,6 +220,9 @@ export class Planner {
       this.rework([link, ...this.blockers(link, BEND, 1, fresh)], 0);
     }
     untangle(grid, fresh);
+    for (const bus of busesOf(fresh)) {
+      if (this.effort > 0 && !this.rework(bus, 0)) this.rework(bus.reverse(), 0);
+    }
     for (const link of fresh) this.improve(link, 0);
   }
 }

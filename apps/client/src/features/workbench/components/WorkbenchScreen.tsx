@@ -67,10 +67,11 @@ export function WorkbenchScreen(): ReactNode {
             <Canvas />
           </View>
           <HintBar />
-          <RunStatus />
+          {beside && <RunStatus />}
         </View>
         <Panels beside={beside} />
       </View>
+      {!beside && !isTyping && <RunStatus />}
       {phone && !isTyping && (
         <View className="border-gray-6 border-t px-2 py-1">
           <RunBar />
