@@ -125,10 +125,16 @@ describe("a trap gets one warning", () => {
   ])("%j", expectWarnings);
 });
 
+it("names the first product that overflows, not what follows from it", () => {
+  const { warnings } = checkSketch("void setup() { delay(1000 * 60 * 60); } void loop() {}");
+  expect(warnings).toMatchObject([{ code: "overflows", values: { value: 60_000 } }]);
+});
+
 describe("correct code gets none", () => {
   it.each([
     "while (!Serial);\nwhile (digitalRead(2) == LOW);\nx++;",
     "while (!Serial) {\n  ;\n}\nwhile (x)\n  ;\ny++;",
+    "while (!Serial);\n{\n  x++;\n}",
     "#define LOG(text) --- if (x) LOG(1);\nLOG(2);",
     "char s[4], *p = s; --- while (x = *p++) y++;\nif ((x = Serial.read())) y++;\nif ((x = y) > 1) y++;",
     "if ((x > 1) == (y > 1)) y++;\nif (x > 1 == y > 1) y++;\nif (x > 1 & y > 1) y++;",

@@ -42,3 +42,7 @@ test("only libraries that do not come with the board are named", () => {
     extraHeaders('#include <Wire.h>\n#include <math.h>\n#include "DHT.h"\n// #include <Servo.h>'),
   ).toEqual(["DHT.h"]);
 });
+
+it("gives the IDE plain quotes and spaces", () => {
+  expect(sketchForIde("\ufeffSerial.print(“Hi”,\u00a01);")).toBe('Serial.print("Hi", 1);');
+});

@@ -64,7 +64,7 @@ export function parseValue(cursor: Cursor): Expression {
 }
 
 /** `(a, b)` */
-export function parseArguments(cursor: Cursor): Expression[] {
+function parseArguments(cursor: Cursor): Expression[] {
   const args: Expression[] = [];
   expect(cursor, "(");
   if (cursor.accept(")")) return args;

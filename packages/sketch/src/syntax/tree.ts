@@ -29,7 +29,7 @@ export type BuiltinName =
   | "float"
   | "double";
 
-export interface Qualifiers {
+interface Qualifiers {
   isConst: boolean;
   isVolatile: boolean;
 }

@@ -172,14 +172,30 @@ function checkArithmetic(survey: Survey, values: Values, node: NodeOf<"binary">)
   } else if (operator === "<<") {
     if ((facts.constantOf(right) ?? 0) >= type.size * 8)
       survey.warn(line, "shiftTooFar", { bits: type.size * 8 });
-  } else if (operator === "*" || (operator === "+" && type.signed)) {
-    const [lowest, highest] = rangeOf(type);
-    const results = values.exactly(node) ?? [constantFactor(survey, node)];
-    const value = results.find((result) => result < lowest || result > highest);
-    // Hashes and random generators let unsigned numbers wrap on purpose.
-    if (value !== undefined && (type.signed || type.size === 2))
-      survey.warn(line, "overflows", { value, type: type.name, highest }, node.macro);
+  } else {
+    const value = overflowOf(survey, values, node);
+    const followsAnother = value !== undefined && overflowOf(survey, values, left) !== undefined;
+    if (value !== undefined && !followsAnother)
+      survey.warn(
+        line,
+        "overflows",
+        { value, type: type.name, highest: rangeOf(type)[1] },
+        node.macro,
+      );
   }
+}
+
+/** The true result of a sum or product, where its type cannot hold that. */
+function overflowOf(survey: Survey, values: Values, node: Expression): number | undefined {
+  const type = survey.facts.typeOf(node);
+  if (node.kind !== "binary" || type?.kind !== "integer") return undefined;
+  // Hashes and random generators let unsigned numbers wrap on purpose.
+  const matters =
+    node.operator === "*" ? type.signed || type.size === 2 : node.operator === "+" && type.signed;
+  if (!matters) return undefined;
+  const [lowest, highest] = rangeOf(type);
+  const results = values.exactly(node) ?? [constantFactor(survey, node)];
+  return results.find((result) => result < lowest || result > highest);
 }
 
 /** 60000 in `minutes * 60 * 1000`, which overflows for any minutes but 0. */

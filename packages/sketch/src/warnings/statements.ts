@@ -102,6 +102,14 @@ function lastBodyOf(statement: Statement): { body: Statement; keyword: string } 
     : undefined;
 }
 
+/** `while (!Serial);` is meant just as it is written. */
+function waitsForSerial(statement: Statement): boolean {
+  const test = statement.kind === "while" && statement.body.kind === "empty" && statement.test;
+  return (
+    test && test.kind === "unary" && test.operand.kind === "name" && test.operand.name === "Serial"
+  );
+}
+
 function checkLayout(survey: Survey): void {
   const indents = new Map<number, number>();
   const deliberate = new Set<number>();
@@ -127,7 +135,7 @@ function checkLayout(survey: Survey): void {
   }
   for (const [statement, next] of survey.neighbours()) {
     const { body, keyword } = lastBodyOf(statement) ?? {};
-    if (!body || !keyword || body.kind === "block") continue;
+    if (!body || !keyword || body.kind === "block" || waitsForSerial(statement)) continue;
     const looksInside = next.line > body.line && indentOf(next) > indentOf(statement);
     if (isStray(body) && (next.kind === "block" || looksInside)) {
       survey.warn(body.line, "semicolonEndsBlock", { keyword });
