@@ -6,6 +6,7 @@ import type { ComponentEntry } from "@uno/content/components/entry";
 import { LIGHT_ENTRIES } from "@uno/content/components/light/entries";
 import { MOTION_ENTRIES } from "@uno/content/components/motion/entries";
 import { SENSORS_ENTRIES } from "@uno/content/components/sensors/entries";
+import { onOrOff } from "@uno/content/components/states";
 import type { Language, Localised } from "@uno/content/language";
 import type { PartView } from "@uno/simulator/snapshot";
 
@@ -45,7 +46,7 @@ export const partName = (defId: string, language: Language): string =>
 export const controlLabel = (defId: string, control: string, language: Language): string =>
   findComponent(defId)?.controls?.[control]?.[language] ?? control;
 
-/** A part's accessible name, which ends in what it shows: "LED: on". */
+/** A part's accessible name, which ends in what it shows: "LED: on". With no view it is off. */
 export function describePart(
   defId: string,
   view: PartView | undefined,
@@ -53,7 +54,8 @@ export function describePart(
 ): string {
   const name = partName(defId, language);
   // An entry and the definition of the same id agree on the view's type.
-  const shown = view && findComponent(defId)?.shows?.(view as never);
+  const shows = findComponent(defId)?.shows;
+  const shown = shows && (view ? shows(view as never) : onOrOff(false));
   if (!shown) return name;
   return `${name}: ${typeof shown === "string" ? shown : shown[language]}`;
 }

@@ -1,7 +1,7 @@
 import type { Rect } from "@uno/circuit/shape";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { frameStyle, LAYER, OWN_LAYER } from "@/features/canvas/components/layers";
+import { frameStyle, LAYER, SLIDING } from "@/features/canvas/components/layers";
 import { useCanvas } from "@/features/canvas/stores/canvasStore";
 
 interface Props {
@@ -17,7 +17,7 @@ export function Carried({ uid, box, layer, children }: Props): ReactNode {
   const style = shift
     ? {
         ...frameStyle(box, LAYER.lifted + layer),
-        ...OWN_LAYER,
+        ...SLIDING,
         transform: [{ translateX: shift.x }, { translateY: shift.y }],
       }
     : frameStyle(box, layer);

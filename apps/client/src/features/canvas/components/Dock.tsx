@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from "react";
-import { ScrollView, View } from "react-native";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
 import { selectionBox } from "@/features/canvas/actions";
@@ -11,18 +11,34 @@ import { canvasStrings } from "@/features/canvas/strings";
 import { ControlTray, needsPanel } from "@/features/controls/components/ControlTray";
 import { useProject } from "@/features/projects/stores/projectStore";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useKeyboardCover } from "@/lib/keyboard";
 import { useStrings } from "@/lib/useStrings";
 
 /** Lies over the bottom of the canvas, and has the camera keep the circuit clear of it. */
 function Cover({ children }: { children: ReactNode }): ReactNode {
+  const floor = useRef<View>(null);
+  const [height, setHeight] = useState(0);
+  const [lift, setLift] = useState(0);
+  const keyboard = useKeyboardCover().height;
+  const windowHeight = useWindowDimensions().height;
+  useEffect(() => {
+    if (keyboard === 0) setLift(0);
+    else
+      floor.current?.measureInWindow((_x, y) => setLift(Math.max(0, y + keyboard - windowHeight)));
+  }, [keyboard, windowHeight]);
+  useEffect(() => coverView(height + lift, selectionBox()), [height, lift]);
   useEffect(() => () => coverView(0, undefined), []);
   return (
-    <View
-      className="border-gray-6 bg-gray-1 absolute inset-x-0 bottom-0 max-h-[60%] border-t"
-      onLayout={({ nativeEvent }) => coverView(nativeEvent.layout.height, selectionBox())}
-    >
-      <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
-    </View>
+    <>
+      <View ref={floor} collapsable={false} />
+      <View
+        className="border-gray-6 bg-gray-1 absolute inset-x-0 max-h-[60%] border-t"
+        style={{ bottom: lift }}
+        onLayout={({ nativeEvent: { layout } }) => setHeight((last) => layout.height || last)}
+      >
+        <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+      </View>
+    </>
   );
 }
 

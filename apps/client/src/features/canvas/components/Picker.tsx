@@ -1,22 +1,18 @@
-import { BOARD_UID, type Point } from "@uno/circuit/model";
+import { BOARD_UID } from "@uno/circuit/model";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import { type ReactNode, type RefObject, useCallback, useEffect, useMemo } from "react";
 import { View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { GestureDetector } from "react-native-gesture-handler";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
 import { focusOn } from "@/features/canvas/access";
 import { placePart } from "@/features/canvas/actions";
-import { dragNewPart } from "@/features/canvas/gestures/drags";
-import type { Grip, Pointer } from "@/features/canvas/gestures/fingers";
+import { createDragOut } from "@/features/canvas/gestures/dragOut";
 import { showPicker, useCanvas } from "@/features/canvas/stores/canvasStore";
 import { canvasStrings } from "@/features/canvas/strings";
 import { PartList } from "@/features/catalogue/components/PartList";
 import { commonStrings } from "@/lib/strings";
 import { useStrings } from "@/lib/useStrings";
-
-/** In pixels: sideways a tile is dragged out, and up or down the list scrolls. */
-const DRAG_START = 12;
 
 interface Props {
   viewport: RefObject<View | null>;
@@ -27,31 +23,7 @@ function DragOut({
   viewport,
   children,
 }: Props & { defId: string; children: ReactNode }): ReactNode {
-  const gesture = useMemo(() => {
-    let corner: Point = { x: 0, y: 0 };
-    let grip: Grip | null = null;
-    const pointerOf = (event: { absoluteX: number; absoluteY: number }): Pointer => ({
-      id: 0,
-      finger: true,
-      x: event.absoluteX - corner.x,
-      y: event.absoluteY - corner.y,
-    });
-    return Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-DRAG_START, DRAG_START])
-      .onBegin(() =>
-        viewport.current?.measure((_x, _y, _width, _height, x, y) => {
-          corner = { x, y };
-        }),
-      )
-      .onStart((event) => {
-        grip = dragNewPart(defId, pointerOf(event));
-      })
-      .onUpdate((event) => grip?.move?.(pointerOf(event)))
-      .onEnd((event, wasLetGo) =>
-        wasLetGo ? grip?.release(pointerOf(event), false) : grip?.cancel(),
-      );
-  }, [defId, viewport]);
+  const gesture = useMemo(() => createDragOut(defId, viewport), [defId, viewport]);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} className="grow">

@@ -13,6 +13,8 @@ import { trackDown, trackMove } from "@/features/canvas/gestures/uiThread";
 
 function pointersOf({ pointerType }: GestureTouchEvent, touches: TouchData[]): Pointer[] {
   "worklet";
+  // On the web, Enter arrives as a touch too, but the focused element has its own answer to it.
+  if (pointerType === PointerType.KEY) return [];
   const finger = pointerType !== PointerType.MOUSE && pointerType !== PointerType.STYLUS;
   return touches.map(({ id, x, y }) => ({ id, x, y, finger }));
 }

@@ -1,5 +1,6 @@
 import type { Point } from "@uno/circuit/model";
 import type { Rect } from "@uno/circuit/shape";
+import { Platform } from "react-native";
 import { Easing, makeMutable, withTiming } from "react-native-reanimated";
 import { create } from "zustand";
 import {
@@ -19,6 +20,7 @@ import { projectStore } from "@/features/projects/stores/projectStore";
 const GLIDE = { duration: 200, easing: Easing.out(Easing.cubic) };
 /** After so long without a move, the camera has come to rest. */
 const REST_MS = 150;
+const REDRAW_MS = 250;
 const ZOOM_STEP = 1.4;
 const HOME: Camera = { x: 0, y: 0, scale: 1 };
 
@@ -50,6 +52,7 @@ let following = true;
 let goal: Camera | null = null;
 /** Where to go back to after a crowded tap has zoomed in. */
 let wayBack: { camera: Camera; following: boolean } | null = null;
+let redrawnAt = 0;
 let restTimer: ReturnType<typeof setTimeout> | undefined;
 
 const heading = (): Camera => goal ?? camera.get();
@@ -88,6 +91,10 @@ export function noteSteering(): void {
   wayBack = null;
   goal = null;
   restAfter(REST_MS);
+  // Native drawings end a little beyond the view, so they must keep up with a long pan.
+  if (Platform.OS === "web" || Date.now() - redrawnAt < REDRAW_MS) return;
+  redrawnAt = Date.now();
+  useView.setState({ rested: camera.get() });
 }
 
 export function steerBy(factor: number, from: Point, to: Point): void {
