@@ -43,6 +43,6 @@ test("only libraries that do not come with the board are named", () => {
   ).toEqual(["DHT.h"]);
 });
 
-it("gives the IDE plain quotes and spaces", () => {
+test("gives the IDE plain quotes and spaces", () => {
   expect(sketchForIde("\ufeffSerial.print(“Hi”,\u00a01);")).toBe('Serial.print("Hi", 1);');
 });
