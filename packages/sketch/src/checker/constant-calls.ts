@@ -35,14 +35,21 @@ interface Evaluation {
 
 /** The result of a call that is known when compiling: of a `constexpr` function, or of maths. */
 export function foldCall(symbol: FunctionSymbol, args: TypedExpression[]): number | undefined {
-  if (symbol.line === HEADER_LINE && symbol.name === "strlen") return literalLength(args[0]);
+  if (symbol.line === HEADER_LINE && /^str(len|cmp)$/.test(symbol.name))
+    return foldOnLiterals(args);
   if (!symbol.source?.isConstexpr && !BUILT_IN.has(symbol.name)) return undefined;
   return evaluateCall(symbol, args, { bound: new Map(), depth: 0, budget: { steps: MOST_STEPS } });
 }
 
-function literalLength(text: TypedExpression): number | undefined {
-  if (text.kind !== "address" || text.place.kind !== "text") return undefined;
-  return [...text.place.bytes, 0].indexOf(0);
+function foldOnLiterals(args: TypedExpression[]): number | undefined {
+  const texts = args.flatMap((arg) =>
+    arg.kind === "address" && arg.place.kind === "text" ? [[...arg.place.bytes, 0]] : [],
+  );
+  if (texts.length < args.length) return undefined;
+  const [a, b] = texts;
+  if (!b) return a.indexOf(0);
+  const at = a.findIndex((byte, i) => byte === 0 || byte !== b[i]);
+  return Math.sign(a[at] - b[at]);
 }
 
 function evaluateCall(

@@ -47,9 +47,21 @@ export interface FunctionContext {
   self: Variable | null;
   locals: Set<Variable>;
   loops: number;
+  /** What each `return` names, or null where it is not a variable. */
+  returned: Set<Variable | null>;
   switch: SwitchContext | null;
   labels: Map<string, { target: JumpTarget; line: number; isDefined: boolean }>;
 }
+
+export const enterFunction = (symbol: FunctionSymbol, self: Variable | null): FunctionContext => ({
+  symbol,
+  self,
+  locals: new Set(self ? [self] : []),
+  loops: 0,
+  returned: new Set(),
+  switch: null,
+  labels: new Map(),
+});
 
 export interface Context {
   unit: Unit;

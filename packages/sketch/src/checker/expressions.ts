@@ -30,6 +30,7 @@ import { isPlace, type TypedExpression } from "@uno/sketch/semantics/typed-tree"
 import {
   BOOL,
   DOUBLE,
+  FLOAT,
   isWide,
   LONG,
   pointerTo,
@@ -64,7 +65,7 @@ function checkNode(c: Context, node: Expression): TypedExpression {
     case "integer":
       return integerLiteral(node);
     case "float":
-      return constant(DOUBLE, Math.fround(node.value));
+      return constant(node.hasSuffixF ? FLOAT : DOUBLE, Math.fround(node.value));
     case "character":
       return characterLiteral(node.bytes);
     case "string":

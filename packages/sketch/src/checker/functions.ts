@@ -1,7 +1,7 @@
 import {
   attempt,
   type Context,
-  type FunctionContext,
+  enterFunction,
   fail,
   inScope,
   requireSoundHeader,
@@ -181,14 +181,7 @@ export function defineBody(c: Context, symbol: FunctionSymbol, node: Definition)
 function checkBody(c: Context, symbol: FunctionSymbol, node: Definition): FunctionBody {
   const { owner, type } = symbol;
   const self = owner && symbol.hasThis ? selfVariable(owner, symbol.isConst) : null;
-  const inside: FunctionContext = {
-    symbol,
-    self,
-    locals: new Set(),
-    loops: 0,
-    switch: null,
-    labels: new Map(),
-  };
+  const inside = enterFunction(symbol, self);
   c.function = inside;
   const named = node.type.parameters.map((source, i): Variable => {
     const variable = newVariable(source.name ?? `__${i}`, source.line, type.parameters[i]);
@@ -215,7 +208,13 @@ function checkBody(c: Context, symbol: FunctionSymbol, node: Definition): Functi
   for (const [name, { line, isDefined }] of inside.labels) {
     if (!isDefined) c.unit.errors.push({ code: "unknownLabel", line, values: { name } });
   }
-  return { parameters, statement: block(statements) };
+  const [only] = inside.returned.size === 1 ? inside.returned : [];
+  const isResult =
+    only?.type.kind === "record" &&
+    only.type === storedType(type.returns) &&
+    only.storage === "local" &&
+    statements.some((statement) => statement.kind === "declare" && statement.variable === only);
+  return { parameters, statement: block(statements), result: isResult ? only : undefined };
 }
 
 /** A parameter as it arrived, to pass it on. */

@@ -1,5 +1,5 @@
 import { assign } from "@uno/sketch/checker/assignments";
-import { type Context, fail, inScope } from "@uno/sketch/checker/context";
+import { type Context, enterFunction, fail, inScope } from "@uno/sketch/checker/context";
 import { copyOf, defaultValue, initialise } from "@uno/sketch/checker/initialisers";
 import {
   addressOf,
@@ -136,14 +136,7 @@ export const implicitConstructor = (c: Context, record: RecordType): FunctionSym
   cached(record, "create", () => {
     const self = selfVariable(record);
     const symbol = synthesise(record, [self], []);
-    const inside = {
-      symbol,
-      self,
-      locals: new Set([self]),
-      loops: 0,
-      switch: null,
-      labels: new Map(),
-    };
+    const inside = enterFunction(symbol, self);
     const statements = initialiseMembers(
       { ...c, scope: record.members, function: inside },
       record,

@@ -1,6 +1,7 @@
 import { CheckError, type Context, fail, noteUse } from "@uno/sketch/checker/context";
 import { describeType, requireValue } from "@uno/sketch/checker/conversions";
 import { checkExpression } from "@uno/sketch/checker/expressions";
+import { textLiteral } from "@uno/sketch/checker/literals";
 import { failUnknownMember, findIn, lookUp, requireAccess } from "@uno/sketch/checker/names";
 import {
   constant,
@@ -61,8 +62,15 @@ function pointee(c: Context, node: ExpressionOf<"member">): TypedExpression {
   return pointer.type.kind === "pointer" ? dereference(pointer) : pointer;
 }
 
-export const checkName = (c: Context, node: ExpressionOf<"name">): TypedExpression =>
-  meaningOf(c, node, resolveName(c, node, false));
+export function checkName(c: Context, node: ExpressionOf<"name">): TypedExpression {
+  if (c.function && (node.name === "__func__" || node.name === "__FUNCTION__")) {
+    return textLiteral(
+      Array.from(c.function.symbol.name, (letter) => letter.charCodeAt(0)),
+      false,
+    );
+  }
+  return meaningOf(c, node, resolveName(c, node, false));
+}
 
 export const checkMember = (c: Context, node: ExpressionOf<"member">): TypedExpression =>
   meaningOf(c, node, resolveMember(c, node));

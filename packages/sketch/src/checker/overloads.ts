@@ -8,7 +8,7 @@ import {
   requireValue,
 } from "@uno/sketch/checker/conversions";
 import { checkArgument } from "@uno/sketch/checker/expressions";
-import { requireAccess } from "@uno/sketch/checker/names";
+import { find, requireAccess } from "@uno/sketch/checker/names";
 import {
   addressOf,
   callNode,
@@ -145,6 +145,16 @@ function argumentsFor(c: Context, symbol: FunctionSymbol, args: Argument[]): Typ
   return passArguments(c, symbol.type, [...args, ...defaults]);
 }
 
+/** gcc turns `pow(x, 2)` into a multiplication, which is quicker and more exact. */
+function simplifiedCall(symbol: FunctionSymbol, args: TypedExpression[]): TypedExpression {
+  const power = symbol.line === HEADER_LINE && symbol.name === "pow" ? args[1].constant : undefined;
+  if (power === 1) return args[0];
+  const square = power === 2 ? find(symbol.scope, "square") : undefined;
+  return square?.kind === "functions"
+    ? callNode(square.overloads[0], [args[0]])
+    : callNode(symbol, args);
+}
+
 /** With `isQualified`, as in `Base::show()`, a virtual method is called as named. */
 export function callFunction(
   c: Context,
@@ -155,7 +165,7 @@ export function callFunction(
 ): TypedExpression {
   const passed = argumentsFor(c, symbol, args);
   if (!symbol.hasThis) {
-    const call = { ...callNode(symbol, passed), constant: foldCall(symbol, passed) };
+    const call = { ...simplifiedCall(symbol, passed), constant: foldCall(symbol, passed) };
     return follow(call, symbol.type.returns);
   }
   if (!object) fail(c, "objectNeeded", { name: symbol.name, owner: symbol.owner?.name ?? "" });

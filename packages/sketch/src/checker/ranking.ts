@@ -113,11 +113,13 @@ const bestOf = (choices: Choice[]): Choice | undefined =>
 
 /** The constructor that turns a value into an object without being asked. */
 export function convertingConstructor(value: TypedExpression, to: RecordType): Choice | undefined {
-  return bestOf(
-    to.constructors
-      .filter((made) => !made.isExplicit && made.defaults.length > 0 && requiredCount(made) <= 1)
-      .map((method) => ({ method, rank: rankArgument(value, method.type.parameters[0], false) })),
-  );
+  const choices = to.constructors
+    .filter((made) => !made.isExplicit && made.defaults.length > 0 && requiredCount(made) <= 1)
+    .map((method) => ({ method, rank: rankArgument(value, method.type.parameters[0], false) }));
+  const best = bestOf(choices);
+  // A number fits any pointer equally badly, so `String text = 5;` is refused.
+  const isTied = choices.some((choice) => choice !== best && choice.rank === best?.rank);
+  return isTied && best && best.rank >= Rank.permissive ? undefined : best;
 }
 
 /** The `operator int()` or the like that turns an object into another type. */

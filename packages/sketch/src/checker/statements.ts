@@ -192,6 +192,7 @@ function checkLabel(c: Context, node: StatementOf<"label" | "goto">): TypedState
 function checkResult(c: Context, node: Expression): TypedExpression {
   const { type } = functionOf(c).symbol;
   const value = checkArgument(c, node);
+  functionOf(c).returned.add(value.kind === "variable" ? value.variable : null);
   if (type.returns.type === AUTO && value.kind !== "list" && value.type !== VOID) {
     type.returns = deduce(c, type.returns, value);
   }

@@ -34,6 +34,8 @@ export class Frame {
   previous = 0;
   /** Holds the address at which the caller wants the object that is returned. */
   resultAddress = 0;
+  /** A local object that is made at that address to begin with. */
+  result: Variable | undefined;
 
   constructor(
     readonly linker: Linker,

@@ -87,6 +87,7 @@ function emitBody(f: Frame, isLoop: boolean): void {
     asm.referTo(f.linked.entry);
     return;
   }
+  f.result = body.result;
   const scope = { from: asm.here, to: 0 };
   const registers = body.parameters.map((parameter) => f.register(storedType(parameter)));
   body.parameters.forEach((parameter, i) => {
@@ -224,8 +225,11 @@ export function generate<Host>(
 
   settleCallCosts(linker);
   for (const variable of globals) {
-    const location = linker.statics.get(variable);
-    if (location && !variable.isConst) showVariable(linker, variable, location, null);
+    // The learner can look at an unused array too, though it takes up no RAM.
+    const hasPlace =
+      linker.statics.has(variable) || data.flash.length + sizeOf(variable.type) <= FLASH_SIZE;
+    if (hasPlace && !variable.isConst)
+      showVariable(linker, variable, linker.static(variable, "flash"), null);
   }
   for (const variable of linker.variables)
     variable.register = linker.placeRegister(variable.register);

@@ -185,11 +185,11 @@ export class Linker {
   }
 
   /** A scalar that nothing points to lives in a register, though its bytes still count as used. */
-  static(variable: Variable): Location {
+  static(variable: Variable, storage = variable.storage): Location {
     const known = this.statics.get(variable);
     if (known) return known;
     const type = storedType(variable);
-    const { initial, storage } = variable;
+    const { initial } = variable;
     const address = this.data.allocate(sizeOf(type), storage === "flash");
     const isShared = variable.isAddressed || variable.line === HEADER_LINE;
     const location: Location =

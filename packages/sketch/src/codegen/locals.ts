@@ -91,7 +91,7 @@ function emitLocal(f: Frame, variable: Variable, value: TypedExpression | null):
     );
     return location;
   }
-  const inFrame = f.memory(sizeOf(type));
+  const inFrame = variable === f.result ? at(f.resultAddress) : f.memory(sizeOf(type));
   const isIndexed = type.kind === "array" && f.switches === 0;
   const location = isIndexed ? at(addressIn(f, inFrame, f.register())) : inFrame;
   f.locals.set(variable, location);
@@ -99,7 +99,7 @@ function emitLocal(f: Frame, variable: Variable, value: TypedExpression | null):
   if (type.kind === "array" && variable.isAddressed && variable.line !== HEADER_LINE) {
     markArray(f, inFrame, f.linker.constant(sizeOf(type)));
   }
-  destroyLater(f, type, inFrame);
+  if (variable !== f.result) destroyLater(f, type, inFrame);
   return location;
 }
 

@@ -174,8 +174,9 @@ export function emitReturn(f: Frame, value: TypedExpression | null): void {
   const { asm, linked, next, usedBytes } = f;
   const count = f.cleanups.length;
   let result = ZERO;
-  if (value?.type.kind === "record") emitInto(f, value, at(f.resultAddress));
-  else if (value && !isScalar(value.type)) emitEffect(f, value);
+  if (value?.type.kind === "record") {
+    if (!f.result) emitInto(f, value, at(f.resultAddress));
+  } else if (value && !isScalar(value.type)) emitEffect(f, value);
   else if (value) result = emitValue(f, value, count > 0 ? f.register(value.type) : undefined);
   f.unwind(0);
   if (value && isWide(value.type)) move(f, result + 1, RESULT_HIGH);

@@ -1,22 +1,35 @@
 import { RAND_SEED, RANDOM_SEED } from "@uno/sketch/machine/layout";
+import {
+  acos,
+  asin,
+  atan,
+  atan2,
+  cos,
+  exp,
+  log,
+  log10,
+  pow,
+  sin,
+  tan,
+} from "@uno/sketch/runtime/float-functions";
 import { type RuntimeCall, type RuntimeModule, timed } from "@uno/sketch/runtime/module";
 
 const roundAway = (x: number): number => Math.sign(x) * Math.round(Math.abs(x));
 
 /** Each with its typical cycles on the board. */
 const OF_ONE: Record<string, [number, (x: number) => number]> = {
-  sin: [1650, Math.sin],
-  cos: [1660, Math.cos],
-  tan: [2180, Math.tan],
-  asin: [2550, Math.asin],
-  acos: [2450, Math.acos],
-  atan: [2270, Math.atan],
+  sin: [1650, sin],
+  cos: [1660, cos],
+  tan: [2180, tan],
+  asin: [2550, asin],
+  acos: [2450, acos],
+  atan: [2270, atan],
   sinh: [3460, Math.sinh],
   cosh: [3450, Math.cosh],
   tanh: [3170, Math.tanh],
-  exp: [2600, Math.exp],
-  log: [2340, Math.log],
-  log10: [2500, Math.log10],
+  exp: [2600, exp],
+  log: [2340, log],
+  log10: [2500, log10],
   sqrt: [490, Math.sqrt],
   cbrt: [2500, Math.cbrt],
   square: [140, (x) => x * x],
@@ -27,8 +40,8 @@ const OF_ONE: Record<string, [number, (x: number) => number]> = {
 };
 
 const OF_TWO: Record<string, [number, (x: number, y: number) => number]> = {
-  pow: [5100, Math.pow],
-  atan2: [2850, Math.atan2],
+  pow: [5100, pow],
+  atan2: [2850, atan2],
   hypot: [900, Math.hypot],
   fmod: [130, (x, y) => x % y],
   fmin: [30, (x, y) => (Number.isNaN(y) || x < y ? x : y)],

@@ -130,6 +130,7 @@ const findFrom = (text: string, part: string, from: number): number =>
 /** Arduino's String. As there, `a + b + c` makes one StringSumHelper and adds to it. */
 export const stringClass: RuntimeModule = {
   header: `
+class StringSumHelper;
 class String {
 public:
   String(const char *text = "");
@@ -143,6 +144,7 @@ ${each(
   ({ declared }) => `String &operator+=(${declared} value);
   unsigned char concat(${declared} value) { *this += value; return 1; }`,
 )}
+  String &operator=(const StringSumHelper &text) { return *this = (const String &)text; }
   explicit operator bool() const { return buffer; }
   unsigned char reserve(unsigned int size);
   unsigned int length() const { return len; }

@@ -31,6 +31,8 @@ export interface FunctionBody {
   /** `this` first, and last the address of the arguments that `...` stands for. */
   parameters: Variable[];
   statement: TypedStatement;
+  /** The one local object that every `return` names. gcc makes it right where the caller wants it. */
+  result?: Variable;
 }
 
 export interface FunctionSymbol {

@@ -13,7 +13,10 @@ export function readNumber({ text, line }: Token): Expression {
   const integer = INTEGER.exec(text);
   if (!integer || (integer[2] && integer[4])) {
     const float = FLOAT.exec(text);
-    if (float) return { kind: "float", line, value: Number(float[1]) };
+    if (float) {
+      const hasSuffixF = /f$/i.test(text) || undefined;
+      return { kind: "float", line, value: Number(float[1]), hasSuffixF };
+    }
     if (/^0x[\da-f.]+p/i.test(text)) throw unsupported(line, text);
     const [, number, unit] = /^([\d.]+)(ms|s|us|sec|min|hz|v|cm|mm|m|k)$/i.exec(text) ?? [];
     throw unit

@@ -79,7 +79,7 @@ export type Expression = Node & {
         /** How many L suffixes. */
         longs: 0 | 1 | 2;
       }
-    | { kind: "float"; value: number }
+    | { kind: "float"; value: number; hasSuffixF?: true }
     /** One byte is a char. More ('ab', or a UTF-8 'ä') make an int, first byte highest. */
     | { kind: "character"; bytes: number[] }
     /** UTF-8, without the closing zero. Neighbouring literals are already joined. */
