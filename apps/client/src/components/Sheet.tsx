@@ -60,7 +60,7 @@ export function Sheet({ title, onClose, footer, tall, low, children }: Props): R
             className={`border-gray-6 bg-gray-2 w-full shrink border ${shape} ${tall ? "grow" : ""}`}
             style={{ paddingBottom: insets.bottom }}
           >
-            <View className="border-gray-6 min-h-14 flex-row items-center gap-2 border-b py-1 pr-2 pl-4">
+            <View className="border-gray-6 min-h-14 flex-row items-center gap-2 border-b py-1.5 pr-2 pl-4">
               <Text variant="heading" role="heading" aria-level={2} className="flex-1">
                 {title}
               </Text>

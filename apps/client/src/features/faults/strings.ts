@@ -9,6 +9,7 @@ export const faultStrings = defineStrings("faults", {
     understood: "Understood",
     takeBack: "Take back my change",
     showPins: "Show me",
+    more: "Help",
     nextHint: "Next hint ({{number}} of {{total}})",
     hideHint: "Hide this hint",
     knobSupplied:
@@ -22,6 +23,7 @@ export const faultStrings = defineStrings("faults", {
     understood: "Verstanden",
     takeBack: "Meine Änderung zurücknehmen",
     showPins: "Zeig es mir",
+    more: "Hilfe",
     nextHint: "Nächster Tipp ({{number}} von {{total}})",
     hideHint: "Diesen Tipp ausblenden",
     knobSupplied:

@@ -11,9 +11,8 @@ import { Button } from "@/components/Button";
 import { type Glyph, Icon } from "@/components/Icon";
 import { Sheet } from "@/components/Sheet";
 import { Text, type Tone } from "@/components/Text";
-import { revealPins } from "@/features/canvas/actions";
-import { currentCircuit } from "@/features/canvas/stores/canvasStore";
 import { blamedWire } from "@/features/faults/remedy";
+import { revealFault } from "@/features/faults/revealFault";
 import { confirmFault, useFault, watchFaults } from "@/features/faults/stores/faultStore";
 import { faultStrings } from "@/features/faults/strings";
 import { supplyKnobs } from "@/features/faults/supplyKnobs";
@@ -63,10 +62,7 @@ function OpenSheet({ fault }: { fault: Fault }): ReactNode {
   const t = faultStrings(language);
   const circuit = useProject(({ project }) => project.circuit);
   const canTakeBack = useFault((state) => state.canTakeBack);
-  useEffect(() => {
-    const wire = blamedWire(fault, currentCircuit());
-    if (wire) revealPins([wire.fromPin, wire.toPin]);
-  }, [fault]);
+  useEffect(() => revealFault(fault), [fault]);
   const { message, consequence, hint } = explain(fault, language);
   return (
     <Sheet

@@ -13,14 +13,19 @@ import { highlightPins } from "@/features/canvas/stores/canvasStore";
 import { useFault } from "@/features/faults/stores/faultStore";
 import { faultStrings } from "@/features/faults/strings";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useFormFactor } from "@/lib/useFormFactor";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
 const keyOf = ({ code, pins }: Hint): string => `${code} ${pins.join(" ")}`;
 
-/** Rings the hint's pins while it shows. A tap brings them into view. */
+/** Rings the hint's pins while it shows. A tap brings them into view, and unfolds it on a phone. */
 function HintText({ hint }: { hint: Hint }): ReactNode {
   const language = useLanguage();
   const { message, hint: advice } = explain(hint, language);
+  const t = faultStrings(language);
+  const phone = useFormFactor() === "phone";
+  const [isUnfolded, setUnfolded] = useState(false);
+  const isFolded = phone && !isUnfolded && advice !== "";
   useEffect(() => {
     highlightPins("hint", hint.pins);
     return () => highlightPins("hint", []);
@@ -28,13 +33,23 @@ function HintText({ hint }: { hint: Hint }): ReactNode {
   return (
     <Pressable
       role="button"
-      accessibilityHint={faultStrings(language)("showPins")}
-      onPress={() => revealPins(hint.pins)}
+      accessibilityHint={t("showPins")}
+      onPress={() => {
+        setUnfolded(!isUnfolded);
+        revealPins(hint.pins);
+      }}
       className="active:bg-accent-4 min-h-11 flex-1 flex-row items-center gap-2 py-1.5 pl-3"
     >
-      <Icon glyph={LightbulbIcon} tone="accent" />
+      {!phone && <Icon glyph={LightbulbIcon} tone="accent" />}
       <Text className="flex-1" aria-live="polite">
-        <Text variant="strong">{message}</Text> {advice}
+        <Text variant="strong">{message}</Text>{" "}
+        {isFolded ? (
+          <Text tone="accent" className="underline">
+            {t("more")}
+          </Text>
+        ) : (
+          advice
+        )}
       </Text>
     </Pressable>
   );

@@ -4,6 +4,7 @@ import { Canvas } from "@/features/canvas/components/Canvas";
 import { CodePanel } from "@/features/code/components/CodePanel";
 import { FaultSheet } from "@/features/faults/components/FaultSheet";
 import { HintBar } from "@/features/faults/components/HintBar";
+import { SheetRoom } from "@/features/faults/components/SheetRoom";
 import { ExerciseGuide } from "@/features/learn/components/ExerciseGuide";
 import { ProjectButton } from "@/features/projects/components/ProjectButton";
 import { useProject } from "@/features/projects/stores/projectStore";
@@ -67,6 +68,7 @@ export function WorkbenchScreen(): ReactNode {
             <Canvas />
           </View>
           <HintBar />
+          <SheetRoom />
           {beside && <RunStatus />}
         </View>
         <Panels beside={beside} />
