@@ -2,7 +2,7 @@ import type { Branch } from "@uno/circuit/branch";
 import { type Damage, findDamage } from "@uno/circuit/faults/damage";
 import type { Netlist } from "@uno/circuit/netlist";
 import { type Network, type Solution, solve } from "@uno/circuit/solver/solve";
-import { HIGH_VOLTS, PIN_AMPS } from "@uno/circuit/uno";
+import { HIGH_VOLTS, isInBetween, PIN_AMPS } from "@uno/circuit/uno";
 
 /** An LED looks fully lit at this current, and dark below a ten-thousandth of it. */
 const BRIGHT_AMPS = 0.01;
@@ -13,7 +13,7 @@ const MAX_STATES = 4096;
 export interface State extends Solution {
   /**
    * What is watched over time: for each node the share of the time that it is HIGH, then for each
-   * branch the light of an LED, from 0 to 1.
+   * branch the light of an LED, then for each node the share that it is in between. All from 0 to 1.
    */
   signals: Float64Array;
   /** 1 where a node's voltage moves with a wave. */
@@ -97,9 +97,10 @@ export class Island {
   private steady(values: Float64Array): State {
     const solution = solve(this.network, values);
     const { volts, floating, amps } = solution;
-    const signals = new Float64Array(volts.length + amps.length);
+    const signals = new Float64Array(2 * volts.length + amps.length);
     volts.forEach((level, node) => {
       signals[node] = !floating[node] && level > HIGH_VOLTS - 1e-5 ? 1 : 0;
+      signals[volts.length + amps.length + node] = !floating[node] && isInBetween(level) ? 1 : 0;
     });
     let strainedPins = 0;
     this.branches.forEach(({ kind, pin = 0 }, slot) => {

@@ -28,6 +28,9 @@ export const RAILS: { ref: PinRef; name: string; volts: number }[] = [
 export const supplyFor = (maxVolts: number = SUPPLY_VOLTS): string =>
   maxVolts < SUPPLY_VOLTS ? "3.3V" : "5V";
 
+/** Neither clearly LOW nor clearly HIGH, like the plus leg of a lit LED. */
+export const isInBetween = (volts: number): boolean => volts > 0.8 && volts < 4;
+
 /** What analogRead gives. The tiny addition keeps rounding errors from costing a step. */
 export function analogValue(volts: number, reference: number = SUPPLY_VOLTS): number {
   const steps = Math.floor((volts / reference) * (ANALOG_MAX + 1) + 1e-3);

@@ -12,6 +12,13 @@ export const pinReasonMessages = withPartNames(
       wroteTone: { message: "Line {{line}} makes it swing {{hertz}} times a second." },
       wroteServo: { message: "Line {{line}} makes it send servo pulses of {{micros}} µs." },
       switchingFast: { message: "It switches between HIGH and LOW too fast to see." },
+      pulsing: {
+        message: "Its voltage goes up and down too fast to see, in time with a pin of the board.",
+      },
+      inBetween: {
+        message:
+          "It lies between LOW and HIGH, because the parts on both sides each take a share of the voltage.",
+      },
       pullupHolds: { message: "The pull-up inside the chip holds it HIGH." },
       unconnected: { message: "Nothing is connected." },
       undriven: { message: "Nothing holds it HIGH or LOW." },
@@ -34,6 +41,14 @@ export const pinReasonMessages = withPartNames(
       wroteServo: { message: "Zeile {{line}} lässt ihn Servo-Pulse von {{micros}} µs senden." },
       switchingFast: {
         message: "Er wechselt schneller zwischen HIGH und LOW, als du sehen kannst.",
+      },
+      pulsing: {
+        message:
+          "Seine Spannung steigt und fällt im Takt eines Pins, schneller als du sehen kannst.",
+      },
+      inBetween: {
+        message:
+          "Er liegt zwischen LOW und HIGH, weil sich die Bauteile auf beiden Seiten die Spannung teilen.",
       },
       pullupHolds: { message: "Der Pull-up im Chip hält ihn auf HIGH." },
       unconnected: { message: "Hier ist nichts angeschlossen." },

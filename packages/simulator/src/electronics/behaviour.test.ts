@@ -85,6 +85,20 @@ describe("an LED", () => {
     ]);
   });
 
+  it("never shows LOW on the plus leg while it is lit", () => {
+    const electronics = driven(ledCircuit(220), { 13: Drive.High });
+    expect(electronics.views(0, true).pins["led.A"]).toMatchObject({
+      level: "analog",
+      volts: 1.92,
+      reason: { code: "inBetween" },
+    });
+    electronics.pwm(13, 0.2, SECOND, 1);
+    expect(electronics.views(SECOND, true).pins["led.A"]).toMatchObject({
+      level: "pwm",
+      share: 0.2,
+    });
+  });
+
   it("does not flicker when it is switched too fast to see, and is exact for Step", () => {
     const electronics = driven(ledCircuit(220));
     const seen = new Set<number>();
@@ -94,6 +108,10 @@ describe("an LED", () => {
     }
     expect([...seen]).toEqual([0.25]);
     expect(electronics.views(SECOND, false).pins["board.D13"]).toMatchObject({
+      level: "pwm",
+      share: 0.25,
+    });
+    expect(electronics.views(SECOND, false).pins["led.A"]).toMatchObject({
       level: "pwm",
       share: 0.25,
     });

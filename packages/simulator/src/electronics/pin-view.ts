@@ -1,7 +1,7 @@
-import { type Branch, OFF, PULLUP } from "@uno/circuit/branch";
+import { type Branch, isModuleOutput, OFF, PULLUP } from "@uno/circuit/branch";
 import type { Meter } from "@uno/circuit/meter";
 import { pinName } from "@uno/circuit/pin-name";
-import { analogValue, OUTPUT_OHM, PULLUP_OHM, SUPPLY_VOLTS } from "@uno/circuit/uno";
+import { analogValue, isInBetween, OUTPUT_OHM, PULLUP_OHM, SUPPLY_VOLTS } from "@uno/circuit/uno";
 import type { Bench } from "@uno/simulator/electronics/bench";
 import { type ChipPin, SERVO_HERTZ } from "@uno/simulator/electronics/chip-pins";
 import { bareShare, bareVolts, type ChipSide } from "@uno/simulator/electronics/chip-side";
@@ -10,9 +10,6 @@ import type { PinView } from "@uno/simulator/snapshot";
 import type { Message } from "@uno/sketch/diagnostic";
 
 const FIRST_ANALOG_PIN = 14;
-/** Between these, a voltage that no digital input judges is shown as it is. */
-const SURELY_LOW_VOLTS = 0.8;
-const SURELY_HIGH_VOLTS = 4;
 
 interface Reading {
   volts: number | null;
@@ -53,6 +50,8 @@ function reasonAt(bench: Bench, node: number, level: PinView["level"], self?: nu
     if (holder.pin === self) return { code: "pullupHolds" };
     return { code: "followsPin", values: { pin: pinName(netlist, holder.ends[0]) } };
   }
+  if (level === "analog" && self === undefined && !isModuleOutput(holder))
+    return { code: "inBetween" };
   const code = level === "high" ? "pulledHigh" : level === "low" ? "pulledLow" : "setByPart";
   return { code, values: { part } };
 }
@@ -85,9 +84,11 @@ function levelOf(
   if (volts === null) return { level: "floating", share: 0, volts };
   if (share > 0 && share < 1) return { level: "pwm", share, volts: rounded(volts) };
 
-  const isBetween = volts > SURELY_LOW_VOLTS && volts < SURELY_HIGH_VOLTS;
   const isJudged = pins & (history.digitalReads | history.pullups | ((1 << FIRST_ANALOG_PIN) - 1));
-  if (!(pins & pinUse.outputs) && (pins & history.analogReads || (isBetween && !isJudged))) {
+  if (
+    !(pins & pinUse.outputs) &&
+    (pins & history.analogReads || (isInBetween(volts) && !isJudged))
+  ) {
     const view = {
       level: "analog",
       share: rounded(Math.min(1, Math.max(0, volts / SUPPLY_VOLTS))),
@@ -109,6 +110,12 @@ export function nodeView(chip: ChipSide, bench: Bench, probe: Probe, self?: numb
   // A rail that no analog input reads is HIGH or LOW, also at 3.3 V.
   const judged = isRail && self === undefined ? 1 : pins;
   const { fast, ...view } = levelOf(chip, reading, judged, bench.exact);
+  if (pins === 0 && view.level !== "pwm") {
+    // Behind its resistor, a dimmed LED's leg switches without ever reaching HIGH.
+    const share = rounded(probe.shareInBetween(chip.now, bench.exact));
+    if (share > 0 && share < 1)
+      return { level: "pwm", share, volts: null, reason: { code: "pulsing" } };
+  }
   return {
     ...view,
     reason: fast ? { code: "switchingFast" } : reasonAt(bench, node, view.level, self),

@@ -16,6 +16,14 @@ export class Probe {
     return this.island?.meters[this.slot];
   }
 
+  /** The share of the time that it is neither LOW nor HIGH, with fast switching averaged or not. */
+  shareInBetween(now: number, exact: boolean): number {
+    if (!this.island) return 0;
+    const { plan, state, meters } = this.island;
+    const signal = plan.nodes.length + plan.branches.length + this.slot;
+    return exact ? state.signals[signal] : meters[signal].average(now);
+  }
+
   /** Null while it floats. */
   volts(): number | null {
     if (!this.island) return this.railVolts;
