@@ -1,7 +1,7 @@
 import { definePart } from "@uno/simulator/parts/definition";
 import { type PinSpec, pinRow } from "@uno/simulator/parts/pins";
 
-const PWM_PINS = [3, 5, 6, 9, 10, 11];
+export const PWM_PINS = [3, 5, 6, 9, 10, 11];
 
 const digital = (pins: number[]): PinSpec[] =>
   pins.map((pin) => [`D${pin}`, "digital", PWM_PINS.includes(pin) ? `~${pin}` : `${pin}`]);
