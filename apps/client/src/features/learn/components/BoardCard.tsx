@@ -1,0 +1,32 @@
+import type { LegendEntry } from "@uno/content/legend/entry";
+import { type ReactNode, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { Card } from "@/components/Card";
+import { Text } from "@/components/Text";
+import { Hotspots } from "@/features/learn/components/Hotspots";
+import { learnStrings } from "@/features/learn/strings";
+import { BoardFigure } from "@/features/legend/components/BoardFigure";
+import { useLanguage, useStrings } from "@/lib/useStrings";
+
+export function BoardCard(): ReactNode {
+  const t = useStrings(learnStrings);
+  const language = useLanguage();
+  const { height } = useWindowDimensions();
+  const [part, setPart] = useState<LegendEntry>();
+  return (
+    <Card>
+      {/* Room for the longest explanation, so that the picture stays under the finger. */}
+      <View testID="hotspot-note" aria-live="polite" className="min-h-[92px]">
+        <Text variant="heading" role="heading" aria-level={2}>
+          {part?.name[language] ?? t("explore.title")}
+        </Text>
+        <Text>{part?.text[language] ?? t("explore.text")}</Text>
+      </View>
+      <BoardFigure
+        marked={part?.spots ?? []}
+        maxHeight={Math.max(height * 0.48, 280)}
+        overlay={(figure) => <Hotspots figure={figure} onPick={setPart} />}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { buildCircuit } from "@uno/content/circuit-plan";
+import { exerciseById } from "@uno/content/tutorial/course";
+import type { Exercise } from "@uno/content/tutorial/exercise";
+import { router } from "expo-router";
+import { create, useStore } from "zustand";
+import { learnStrings } from "@/features/learn/strings";
+import { exerciseProgress } from "@/features/progress/stores/progressStore";
+import type { Draft, Lesson } from "@/features/projects/project";
+import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
+import { currentSettings } from "@/features/settings/stores/settingsStore";
+import { notify } from "@/lib/notify";
+import { stringsNow } from "@/lib/useStrings";
+
+/** The first exercise is played in a sheet over the Learn tab. */
+export const useTour = create(() => ({ isOpen: false }));
+
+export const closeTour = (): void => useTour.setState({ isOpen: false });
+
+export function useIsDone(): (id: string) => boolean {
+  const records = useStore(exerciseProgress, (state) => state.records);
+  return (id) => records[id]?.done ?? false;
+}
+
+export const setDone = (id: string, done: boolean): void =>
+  exerciseProgress.update(id, (record) => ({ ...record, done }));
+
+const lessonOf = ({ id }: Exercise): Lesson => ({ kind: "exercise", taskId: id });
+
+function draftOf({ title, start, code }: Exercise): Draft {
+  const { language } = currentSettings();
+  return { name: title[language], circuit: buildCircuit(start), code: code[language] };
+}
+
+/** Goes on where the learner left it. */
+export async function openExercise(id: string): Promise<void> {
+  const exercise = exerciseById(id);
+  useTour.setState({ isOpen: !exercise });
+  if (exercise) await projectActions.openLesson(lessonOf(exercise), draftOf(exercise));
+  router.navigate(exercise ? "/workbench" : "/learn");
+}
+
+/** A fresh project takes the place of the earlier one, which a notice offers to bring back. */
+async function startAfresh(exercise: Exercise, wasDone: boolean): Promise<void> {
+  await projectActions.openLesson(lessonOf(exercise), draftOf(exercise));
+  const earlier = projectStore.getState().project;
+  if (earlier.kind !== "exercise" || earlier.taskId !== exercise.id) return;
+  projectActions.create(draftOf(exercise), lessonOf(exercise));
+  const fresh = projectStore.getState().project;
+  projectActions.remove(earlier.id);
+  const bringBack = async (): Promise<void> => {
+    projectActions.putBack(earlier);
+    setDone(exercise.id, wasDone);
+    await projectActions.open(earlier.id);
+    await projectActions.remove(fresh.id);
+  };
+  const t = stringsNow(learnStrings);
+  notify({ text: t("restarted"), action: { label: t("bringBack"), onPress: bringBack } });
+}
+
+export async function repeatExercise(id: string): Promise<void> {
+  const exercise = exerciseById(id);
+  if (exercise) await startAfresh(exercise, exerciseProgress.getState().records[id]?.done ?? false);
+  setDone(id, false);
+  await openExercise(id);
+}

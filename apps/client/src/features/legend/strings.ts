@@ -1,0 +1,32 @@
+import { defineStrings } from "@uno/content/language";
+
+export const legendStrings = defineStrings("legend", {
+  en: {
+    search: "Search: AREF, PWM, 13 …",
+    nothing: {
+      title: "Nothing found",
+      text: "Try a name that is printed on the board, such as GND.",
+      action: "Show everything",
+    },
+    example: "Example",
+    open: "Open on workbench",
+    picture: { photo: "Photo of the Uno", drawing: "Drawing of the Uno" },
+    show: { photo: "Photo", drawing: "Drawing" },
+    drawingNote: "A drawing, seen from above",
+    wholeBoard: "Whole board",
+  },
+  de: {
+    search: "Suche: AREF, PWM, 13 …",
+    nothing: {
+      title: "Nichts gefunden",
+      text: "Versuch einen Namen, der auf dem Board steht, etwa GND.",
+      action: "Alles zeigen",
+    },
+    example: "Beispiel",
+    open: "Auf der Werkbank öffnen",
+    picture: { photo: "Foto des Uno", drawing: "Zeichnung des Uno" },
+    show: { photo: "Foto", drawing: "Zeichnung" },
+    drawingNote: "Eine Zeichnung, von oben gesehen",
+    wholeBoard: "Ganzes Board",
+  },
+});
