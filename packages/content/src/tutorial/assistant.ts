@@ -50,7 +50,9 @@ function matchOf({ steps }: Exercise, circuit: Circuit): WiringMatch {
 /** Among the board and the parts that play a role. Whatever else the learner builds is theirs. */
 function wrongJoins(circuit: Circuit, match: WiringMatch): Stray["pins"][] {
   const uids = [BOARD_UID, ...Object.values(match.parts).map(({ uid }) => uid)];
-  const cast = shapesIn(circuit).filter(({ part, shape }) => uids.includes(part.uid) && !shape.sockets);
+  const cast = shapesIn(circuit).filter(
+    ({ part, shape }) => uids.includes(part.uid) && !shape.sockets,
+  );
   const wanted = netsOf({
     components: cast.map(({ part }) => part),
     wires: match.rules.flatMap(({ from, to }): Wire[] =>
@@ -105,7 +107,9 @@ function socketsFor(circuit: Circuit, ref: PinRef): Socket[] {
   const covers = placed.flatMap(({ part, shape }) => (shape.sockets ? [] : placedBox(part, shape)));
   const taken = circuit.wires.flatMap(({ fromPin, toPin }) => [fromPin, toPin]);
   const isCovered = ({ x, y }: Point): boolean =>
-    covers.some((box) => x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height);
+    covers.some(
+      (box) => x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height,
+    );
   const onNet = placed.flatMap(({ part, shape }) =>
     shape.pins
       .filter(({ id }) => nets.joined(ref, pinRef(part.uid, id)))
@@ -132,7 +136,9 @@ function socketsFor(circuit: Circuit, ref: PinRef): Socket[] {
 /** The two places, closest to each other, where a new wire would join these pins. */
 export function wireEnds(circuit: Circuit, from: PinRef, to: PinRef): [Socket, Socket] {
   const targets = socketsFor(circuit, to);
-  const pairs = socketsFor(circuit, from).flatMap((a) => targets.map((b): [Socket, Socket] => [a, b]));
+  const pairs = socketsFor(circuit, from).flatMap((a) =>
+    targets.map((b): [Socket, Socket] => [a, b]),
+  );
   const length = ([a, b]: [Socket, Socket]): number => Math.abs(a.x - b.x) + Math.abs(a.y - b.y);
   return pairs.reduce((best, pair) => (length(pair) < length(best) ? pair : best));
 }

@@ -19,7 +19,12 @@ export const wire = (from: PinRef, to: PinRef, reason: Localised): StepDraft => 
 export const prepared = (...steps: StepDraft[]): StepDraft[] =>
   steps.map((step) => ({ ...step, prepared: true }));
 
-export const add = (role: string, defId: string, text: Localised, reason: Localised): StepDraft => ({
+export const add = (
+  role: string,
+  defId: string,
+  text: Localised,
+  reason: Localised,
+): StepDraft => ({
   text,
   reason,
   panel: "circuit",

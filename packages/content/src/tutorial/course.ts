@@ -26,7 +26,10 @@ export const exerciseById = (id: string | null): Exercise | undefined =>
   EXERCISES.find((exercise) => exercise.id === id);
 
 /** The first that is not done, looking on from this one and then from the top. */
-export function nextInCourse(isDone: (id: string) => boolean, afterId?: string): Listing | undefined {
+export function nextInCourse(
+  isDone: (id: string) => boolean,
+  afterId?: string,
+): Listing | undefined {
   const later = COURSE.slice(COURSE.findIndex(({ id }) => id === afterId) + 1);
   return [...later, ...COURSE].find(({ id }) => !isDone(id));
 }

@@ -42,7 +42,10 @@ export const DETOURS = {
     },
   },
   wrongValue: {
-    text: { en: "Tap the resistor and choose 220 Ω.", de: "Tippe den Widerstand an und wähle 220 Ω." },
+    text: {
+      en: "Tap the resistor and choose 220 Ω.",
+      de: "Tippe den Widerstand an und wähle 220 Ω.",
+    },
     reason: {
       en: "With that value the LED is bright, and still safe.",
       de: "Mit diesem Wert ist die LED hell und trotzdem sicher.",
@@ -50,7 +53,10 @@ export const DETOURS = {
   },
   notRunning: {
     text: TAP_RUN,
-    reason: { en: "For this step the sketch must run.", de: "Für diesen Schritt muss der Sketch laufen." },
+    reason: {
+      en: "For this step the sketch must run.",
+      de: "Für diesen Schritt muss der Sketch laufen.",
+    },
   },
   stillTyping: {
     text: { en: "Finished typing? Tap Check.", de: "Fertig getippt? Tippe auf Prüfen." },
@@ -87,7 +93,8 @@ export function advance(exercise: Exercise, progress: Progress, scene: Scene): P
   const { passed, seen } = progress;
   const { until = [], types } = exercise.steps[passed];
   if (seen >= until.length) return advance(exercise, { passed: passed + 1, seen: 0 }, scene);
-  const isSeen = (types || !scene.isTyping) && until[seen](scene, (role) => match.parts[role].uid ?? "");
+  const isSeen =
+    (types || !scene.isTyping) && until[seen](scene, (role) => match.parts[role].uid ?? "");
   return isSeen ? advance(exercise, { passed, seen: seen + 1 }, scene) : progress;
 }
 
@@ -131,7 +138,10 @@ export function adviceFor(
 }
 
 /** For a progress bar. Steps that the starting circuit had done do not count. */
-export function stepCount({ steps }: Exercise, { passed }: Progress): { done: number; total: number } {
+export function stepCount(
+  { steps }: Exercise,
+  { passed }: Progress,
+): { done: number; total: number } {
   const own = steps.filter(({ prepared }) => !prepared);
   return { done: own.filter(({ order }) => order <= passed).length, total: own.length };
 }

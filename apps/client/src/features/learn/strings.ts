@@ -17,7 +17,10 @@ export const learnStrings = defineStrings("learn", {
       action: "Go to the tasks",
     },
     off: "The tutorial is off, so exercises open without steps and get no tick.",
-    explore: { title: "This is the Uno", text: "It is a tiny computer. Tap a dot to see what each part does." },
+    explore: {
+      title: "This is the Uno",
+      text: "It is a tiny computer. Tap a dot to see what each part does.",
+    },
     exercises: "Exercises",
     count: "{{done}} of {{total}} done",
     finished: "{{title}}, done",
@@ -53,7 +56,10 @@ export const learnStrings = defineStrings("learn", {
       action: "Zu den Aufgaben",
     },
     off: "Das Tutorial ist aus. Übungen öffnen ohne Schritte und bekommen keinen Haken.",
-    explore: { title: "Das ist der Uno", text: "Er ist ein winziger Computer. Tippe auf einen Punkt und entdecke seine Teile." },
+    explore: {
+      title: "Das ist der Uno",
+      text: "Er ist ein winziger Computer. Tippe auf einen Punkt und entdecke seine Teile.",
+    },
     exercises: "Übungen",
     count: "{{done}} von {{total}} geschafft",
     finished: "{{title}}, geschafft",

@@ -1,5 +1,13 @@
 import { ledParts, ledWires, readyLed, TAP_RUN } from "@uno/content/tutorial/building";
-import { all, blinks, codeHas, dark, lit, paused, pinShows } from "@uno/content/tutorial/conditions";
+import {
+  all,
+  blinks,
+  codeHas,
+  dark,
+  lit,
+  paused,
+  pinShows,
+} from "@uno/content/tutorial/conditions";
 import { defineExercise } from "@uno/content/tutorial/exercise";
 import { BARE_BOARD, BLINK, LED_ON_13 } from "@uno/content/tutorial/exercises/starts";
 
@@ -17,7 +25,10 @@ export const firstLed = defineExercise({
     ...ledParts(),
     ...ledWires(13),
     {
-      text: { en: "The circle is closed. Tap Run!", de: "Der Kreis ist geschlossen. Tippe auf Start!" },
+      text: {
+        en: "The circle is closed. Tap Run!",
+        de: "Der Kreis ist geschlossen. Tippe auf Start!",
+      },
       reason: {
         en: "The board runs its program, the sketch. Watch your LED.",
         de: "Das Board führt sein Programm aus, den Sketch. Schau auf deine LED.",
@@ -49,14 +60,22 @@ export const setupAndLoop = defineExercise({
       until: [paused],
     },
     {
-      text: { en: "You are in setup(). Tap Step again.", de: "Du bist in setup(). Tippe noch mal auf Schritt." },
+      text: {
+        en: "You are in setup(). Tap Step again.",
+        de: "Du bist in setup(). Tippe noch mal auf Schritt.",
+      },
       reason: {
         en: "setup() runs once, at the start. Here it makes pin 13 an output.",
         de: "setup() läuft einmal, am Anfang. Hier macht es Pin 13 zum Ausgang.",
       },
       panel: "code",
       highlightPins: ["board.D13"],
-      until: [all(paused, pinShows("D13", ({ mode }) => mode === "output"))],
+      until: [
+        all(
+          paused,
+          pinShows("D13", ({ mode }) => mode === "output"),
+        ),
+      ],
     },
     {
       text: {
@@ -118,7 +137,10 @@ export const blink = defineExercise({
       until: blinks(2),
     },
     {
-      text: { en: "In the first delay, change 500 to 1000.", de: "Ändere im ersten delay 500 zu 1000." },
+      text: {
+        en: "In the first delay, change 500 to 1000.",
+        de: "Ändere im ersten delay 500 zu 1000.",
+      },
       reason: {
         en: "Tap in the code to type. 1000 milliseconds are one second.",
         de: "Tippe zum Schreiben in den Code. 1000 Millisekunden sind eine Sekunde.",
@@ -128,7 +150,10 @@ export const blink = defineExercise({
       until: [codeHas("delay(1000)")],
     },
     {
-      text: { en: "In the other delay, change 500 to 1000 too.", de: "Ändere auch im anderen delay 500 zu 1000." },
+      text: {
+        en: "In the other delay, change 500 to 1000 too.",
+        de: "Ändere auch im anderen delay 500 zu 1000.",
+      },
       reason: {
         en: "One delay keeps the LED on, and the other keeps it off.",
         de: "Ein delay lässt die LED an, das andere lässt sie aus.",

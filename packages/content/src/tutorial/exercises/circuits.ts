@@ -99,7 +99,10 @@ void loop() {
         "breadboard",
         "breadboard",
         { en: "Add a breadboard.", de: "Hol dir ein Steckbrett." },
-        { en: "It holds parts and joins their legs.", de: "Es hält Bauteile und verbindet ihre Beine." },
+        {
+          en: "It holds parts and joins their legs.",
+          de: "Es hält Bauteile und verbindet ihre Beine.",
+        },
       ),
       ...ledParts(),
     ),
@@ -219,7 +222,10 @@ void loop() {
 export const secondLed = defineExercise({
   id: "second-led",
   title: { en: "Your own line", de: "Deine eigene Zeile" },
-  goal: { en: "Add a second LED, and write its code.", de: "Bau eine zweite LED und schreib ihren Code." },
+  goal: {
+    en: "Add a second LED, and write its code.",
+    de: "Bau eine zweite LED und schreib ihren Code.",
+  },
   lesson: {
     en: "You built it, and you wrote it. You are ready for the tasks!",
     de: "Selbst gebaut, selbst geschrieben. Du bist bereit für die Aufgaben!",

@@ -59,7 +59,10 @@ void loop() {
     ...prepared(ADD_KNOB),
     ...KNOB_WIRES,
     {
-      text: { en: "Turn the knob all the way up, to 1023.", de: "Dreh den Knopf ganz auf, bis 1023." },
+      text: {
+        en: "Turn the knob all the way up, to 1023.",
+        de: "Dreh den Knopf ganz auf, bis 1023.",
+      },
       reason: {
         en: "Drag it round to the right. The serial monitor shows what A0 reads.",
         de: "Zieh ihn im Kreis nach rechts. Der Monitor zeigt, was A0 misst.",
@@ -117,7 +120,13 @@ void loop() {
         de: "Der Sketch liest den Drehknopf und stellt die Helligkeit danach ein.",
       },
       needsRun: true,
-      until: [all(running, lit(), pinShows("D9", ({ share }) => share > 0.95))],
+      until: [
+        all(
+          running,
+          lit(),
+          pinShows("D9", ({ share }) => share > 0.95),
+        ),
+      ],
     },
     {
       text: { en: "Turn the knob back to about 500.", de: "Dreh den Knopf zurück auf etwa 500." },

@@ -39,7 +39,10 @@ void loop() {
   steps: [
     ...readyLed(13),
     {
-      text: { en: "Two mistakes hide in this sketch. Tap Check.", de: "Hier stecken zwei Fehler. Tippe auf Prüfen." },
+      text: {
+        en: "Two mistakes hide in this sketch. Tap Check.",
+        de: "Hier stecken zwei Fehler. Tippe auf Prüfen.",
+      },
       reason: {
         en: "Check names the line, and tells you how to repair it.",
         de: "Prüfen nennt die Zeile und sagt dir, wie du sie reparierst.",
@@ -59,7 +62,10 @@ void loop() {
       until: [codeHas("OUTPUT);")],
     },
     {
-      text: { en: "Now change digitalwrite to digitalWrite.", de: "Ändere jetzt digitalwrite zu digitalWrite." },
+      text: {
+        en: "Now change digitalwrite to digitalWrite.",
+        de: "Ändere jetzt digitalwrite zu digitalWrite.",
+      },
       reason: {
         en: "Spot the big W. For the board, w and W are different letters.",
         de: "Achte auf das große W. Für das Board sind w und W verschieden.",
@@ -84,7 +90,10 @@ const GREETINGS = ["Hello", "Hallo"];
 export const serial = defineExercise({
   id: "serial",
   title: { en: "The board talks", de: "Das Board spricht" },
-  goal: { en: "Read its words in the serial monitor.", de: "Lies seine Worte im seriellen Monitor." },
+  goal: {
+    en: "Read its words in the serial monitor.",
+    de: "Lies seine Worte im seriellen Monitor.",
+  },
   lesson: {
     en: "Serial.println sends a line to the serial monitor.",
     de: "Serial.println schickt eine Zeile an den seriellen Monitor.",
@@ -102,7 +111,10 @@ void loop() {
 `),
   steps: [
     {
-      text: { en: "Tap Run and read the serial monitor.", de: "Tippe auf Start und lies den seriellen Monitor." },
+      text: {
+        en: "Tap Run and read the serial monitor.",
+        de: "Tippe auf Start und lies den seriellen Monitor.",
+      },
       reason: {
         en: "The board has no screen. It sends its words through the USB cable.",
         de: "Das Board hat keinen Bildschirm. Es schickt Worte durch das USB-Kabel.",
@@ -131,7 +143,13 @@ void loop() {
       },
       panel: "serial",
       needsRun: true,
-      until: [all(running, ranFor(2000), prints((line) => !GREETINGS.includes(line)))],
+      until: [
+        all(
+          running,
+          ranFor(2000),
+          prints((line) => !GREETINGS.includes(line)),
+        ),
+      ],
     },
   ],
 });
@@ -183,7 +201,12 @@ void loop() {
       reason: { en: "Each round of loop() adds 10.", de: "Jede Runde von loop() zählt 10 dazu." },
       panel: "serial",
       needsRun: true,
-      until: [all(running, prints((line) => Number(line) >= 50))],
+      until: [
+        all(
+          running,
+          prints((line) => Number(line) >= 50),
+        ),
+      ],
     },
   ],
 });

@@ -5,7 +5,14 @@ export const BARE_BOARD: CircuitPlan = { parts: [], connections: [] };
 
 /** Above the board, which keeps the circuit narrow enough for a phone. */
 export const LED_PARTS: CircuitPlan["parts"] = [
-  { uid: "resistor", defId: "resistor", x: 110, y: -50, rotation: 180, props: { resistanceOhm: 220 } },
+  {
+    uid: "resistor",
+    defId: "resistor",
+    x: 110,
+    y: -50,
+    rotation: 180,
+    props: { resistanceOhm: 220 },
+  },
   { uid: "led", defId: "led", x: 40, y: -90, props: { colour: "red" } },
 ];
 

@@ -18,7 +18,11 @@ const SPARKS = [red, yellow, green, blue, orange, red, yellow, green, blue, oran
   (colour, index, { length }) => ({ colour, angle: (2 * Math.PI * index) / length }),
 );
 
-function Spark({ colour, angle, time }: (typeof SPARKS)[number] & { time: SharedValue<number> }): ReactNode {
+function Spark({
+  colour,
+  angle,
+  time,
+}: (typeof SPARKS)[number] & { time: SharedValue<number> }): ReactNode {
   const flight = useAnimatedStyle(() => ({
     opacity: 1 - time.get() ** 3,
     transform: [

@@ -46,11 +46,27 @@ function Offer({ advice: { adds, removes } }: { advice: Advice }): ReactNode {
   const language = useLanguage();
   if (adds) {
     const label = t("addNamed", { name: partName(adds, language) });
-    return <Button {...OFFER} label={label} caption={t("add")} icon={PlusIcon} onPress={() => placePart(adds)} />;
+    return (
+      <Button
+        {...OFFER}
+        label={label}
+        caption={t("add")}
+        icon={PlusIcon}
+        onPress={() => placePart(adds)}
+      />
+    );
   }
   if (!removes) return null;
   const remove = () => projectActions.editCircuit((circuit) => removeWire(circuit, removes));
-  return <Button {...OFFER} label={t("removeWire")} caption={t("remove")} icon={TrashIcon} onPress={remove} />;
+  return (
+    <Button
+      {...OFFER}
+      label={t("removeWire")}
+      caption={t("remove")}
+      icon={TrashIcon}
+      onPress={remove}
+    />
+  );
 }
 
 function NextStep({ exercise }: { exercise: Exercise }): ReactNode {

@@ -13,7 +13,13 @@ function openTasks(): void {
 }
 
 /** Leads from a finished exercise to the next, and from the last to the tasks. */
-export function NextButton({ afterId, compact }: { afterId: string; compact?: boolean }): ReactNode {
+export function NextButton({
+  afterId,
+  compact,
+}: {
+  afterId: string;
+  compact?: boolean;
+}): ReactNode {
   const t = useStrings(learnStrings);
   const language = useLanguage();
   const next = nextInCourse(useIsDone(), afterId);

@@ -87,7 +87,13 @@ interface Props {
 }
 
 /** The photo of the board with its credit, or our drawing of it. One tap changes between them. */
-export function BoardFigure({ marked, first = "photo", zooms, maxHeight, overlay }: Props): ReactNode {
+export function BoardFigure({
+  marked,
+  first = "photo",
+  zooms,
+  maxHeight,
+  overlay,
+}: Props): ReactNode {
   const t = useStrings(legendStrings);
   const common = useStrings(commonStrings);
   const [kind, setKind] = useState(source ? first : "drawing");

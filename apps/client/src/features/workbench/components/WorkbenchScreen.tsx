@@ -13,7 +13,7 @@ import { RunBar } from "@/features/simulation/components/RunBar";
 import { RunStatus } from "@/features/simulation/components/RunStatus";
 import { TaskBar } from "@/features/tasks/components/TaskBar";
 import { EditBar } from "@/features/workbench/components/EditBar";
-import { usePanels } from "@/features/workbench/stores/panelStore";
+import { standsBeside, usePanels } from "@/features/workbench/stores/panelStore";
 import { useFormFactor } from "@/lib/useFormFactor";
 
 function LessonBar(): ReactNode {
@@ -47,7 +47,7 @@ export function WorkbenchScreen(): ReactNode {
   const loading = useProject((state) => state.loading);
   const phone = useFormFactor() === "phone";
   const { width, height } = useWindowDimensions();
-  const beside = !phone && (width > height || width >= 1000);
+  const beside = standsBeside(width, height);
   const codeWantsRoom = usePanels(
     (panels) => panels.code && (panels.isCodeEnlarged || panels.isTyping),
   );

@@ -6,6 +6,10 @@ export type Panel = "code" | "serial";
 
 const formFactor = (): FormFactor => formFactorOf(Dimensions.get("window").width);
 
+/** Whether a window of this size has the panels beside the circuit, rather than under it. */
+export const standsBeside = (width: number, height: number): boolean =>
+  formFactorOf(width) !== "phone" && (width > height || width >= 1000);
+
 interface Panels extends Record<Panel, boolean> {
   isCodeEnlarged: boolean;
   /** The on-screen keyboard is up for the code. */
@@ -27,4 +31,10 @@ export function showPanel(panel: Panel, open = true): void {
   // A phone has room for one panel beside the circuit.
   const others = open && formFactor() === "phone" ? { code: false, serial: false } : {};
   usePanels.setState({ ...others, [panel]: open });
+}
+
+/** Closes the panels where they take their room from the circuit's height. */
+export function favourCircuit(): void {
+  const { width, height } = Dimensions.get("window");
+  if (!standsBeside(width, height)) usePanels.setState({ code: false, serial: false });
 }
