@@ -56,7 +56,7 @@ test("a breadboard circuit is built from an empty workbench, and moves as one", 
   await expect(canvas.part("led1")).toHaveAccessibleName("LED: on");
 });
 
-test("Reset circuit keeps the board and the code, and can be undone", async ({ app, page }) => {
+test("4: Reset circuit keeps the board and the code, and can be undone", async ({ app, page }) => {
   const { canvas } = app;
   await app.openProject({ code: LIGHT_UP });
   await canvas.wire("board.D2", `${await canvas.place("Push button")}.1b`);
@@ -257,4 +257,17 @@ test("axe finds nothing serious on the canvas, its inspector or its picker", asy
     );
     expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
   }
+});
+
+test("the tap that opens the inspector presses none of its buttons", async ({ app, page }) => {
+  const { canvas } = app;
+  await app.openProject(LAMP);
+  await app.press(canvas.part("led"));
+  const bin = await canvas.spotOf(app.button("Delete"));
+  await app.pressButton("Close");
+  await canvas.drag(canvas.part("led"), bin);
+  await canvas.tap(bin);
+  const led = await canvas.boxOf(canvas.part("led"));
+  expect(led.y + led.height).toBeLessThan((await canvas.boxOf(page.getByTestId("inspector"))).y);
+  await expect(canvas.parts).toHaveCount(3);
 });

@@ -31,7 +31,7 @@ const position = async ({ canvas }: App, uid: string) =>
 
 const serialLog = (page: Page) => page.getByTestId("serial-log");
 
-test("a knob on A0, turned to its stop, prints 1023", async ({ app, page }) => {
+test("7: a knob on A0, turned to its stop, prints 1023", async ({ app, page }) => {
   const { canvas } = app;
   await app.openProject({
     code: "void setup() { Serial.begin(9600); }\nvoid loop() { Serial.println(analogRead(A0)); delay(100); }",

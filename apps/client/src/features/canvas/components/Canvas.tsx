@@ -6,13 +6,13 @@ import { CanvasBar } from "@/features/canvas/components/CanvasBar";
 import { CircuitLayers } from "@/features/canvas/components/CircuitLayers";
 import { Dock } from "@/features/canvas/components/Dock";
 import { HoldCue } from "@/features/canvas/components/HoldCue";
-import { LevelNotes } from "@/features/canvas/components/LevelNotes";
 import { Picker } from "@/features/canvas/components/Picker";
 import { PinTags } from "@/features/canvas/components/PinTags";
+import { TappedPinCard } from "@/features/canvas/components/TappedPinCard";
 import { World } from "@/features/canvas/components/World";
 import { createCanvasGesture } from "@/features/canvas/gestures/canvasGesture";
 import { fingers } from "@/features/canvas/gestures/hands";
-import { useDesktopInput } from "@/features/canvas/hooks/useDesktopInput";
+import { useBrowserInput } from "@/features/canvas/hooks/useBrowserInput";
 import { resizeView } from "@/features/canvas/stores/cameraStore";
 import { canvasStrings } from "@/features/canvas/strings";
 import { DialReadouts } from "@/features/controls/components/DialReadouts";
@@ -22,7 +22,7 @@ export function Canvas(): ReactNode {
   const t = useStrings(canvasStrings);
   const viewport = useRef<View>(null);
   const gesture = useMemo(createCanvasGesture, []);
-  useDesktopInput(viewport);
+  useBrowserInput(viewport);
   useEffect(() => () => fingers.cancelAll(), []);
   return (
     <View className="flex-1">
@@ -45,7 +45,7 @@ export function Canvas(): ReactNode {
             </World>
           </View>
         </GestureDetector>
-        <LevelNotes />
+        <TappedPinCard />
         <PinTags />
         <DialReadouts />
         <Dock />

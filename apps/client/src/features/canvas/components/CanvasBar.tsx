@@ -15,12 +15,14 @@ import {
   useCanvas,
 } from "@/features/canvas/stores/canvasStore";
 import { canvasStrings } from "@/features/canvas/strings";
+import { MarkerKey } from "@/features/markers/components/MarkerKey";
 import { pinTitle } from "@/features/markers/pinTitle";
+import { useSnapshot } from "@/features/simulation/stores/simulationStore";
 import { commonStrings } from "@/lib/strings";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
-/** From this width on, a pending wire's prompt fits between the buttons. */
-const ROOMY = 720;
+/** The widths from which each of these fits between the buttons as they are. */
+const ROOM_FOR = { prompt: 720, key: 560 };
 
 function WirePrompt({ from }: { from: PinRef }): ReactNode {
   const t = useStrings(canvasStrings);
@@ -63,8 +65,9 @@ export function CanvasBar(): ReactNode {
   const t = useStrings(canvasStrings);
   const from = useCanvas(({ pending }) => pending?.from);
   const picking = useCanvas((state) => state.picking);
-  const isRoomy = useView(({ size }) => size.width >= ROOMY);
-  const isTight = from !== undefined && !isRoomy;
+  const isOn = useSnapshot(({ status }) => status !== "stopped");
+  const guest = from ? "prompt" : isOn ? "key" : undefined;
+  const isTight = useView(({ size }) => guest !== undefined && size.width < ROOM_FOR[guest]);
   return (
     <View className="border-gray-6 bg-gray-2 h-14 flex-row items-center justify-between gap-2 border-t px-2">
       <Button
@@ -77,7 +80,12 @@ export function CanvasBar(): ReactNode {
         onPress={() => showPicker(!picking)}
       />
       {from && <WirePrompt from={from} />}
-      {!isTight && <ZoomButtons />}
+      {guest === "key" && (
+        <View className="shrink">
+          <MarkerKey />
+        </View>
+      )}
+      {!(from && isTight) && <ZoomButtons />}
     </View>
   );
 }

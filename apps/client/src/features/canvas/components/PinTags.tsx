@@ -11,14 +11,14 @@ import { useLanguage } from "@/lib/useStrings";
 /** In pixels: two pins closer than this would have their names on top of each other. */
 const TAG_ROOM = { x: 110, y: 34 };
 const LIFT = 6;
-/** Clear of the finger that drags a wire. */
+/** Clear of the finger. */
 const FINGER_LIFT = 36;
 
 export function PinTags(): ReactNode {
   const circuit = useShownCircuit();
   const language = useLanguage();
   const scale = useView(({ rested }) => rested.scale);
-  const aimedAt = useCanvas(({ pending }) => pending?.toPin);
+  const aimedAt = useCanvas(({ touched, pending }) => touched ?? pending?.toPin);
   const pins = useCanvas(useShallow(pointedPins)).flatMap((ref) => findPin(circuit, ref) ?? []);
   const carried = useCanvas(({ drag }) => drag?.uids);
   const collide = (a: ScenePin, b: ScenePin): boolean =>

@@ -6,10 +6,13 @@ import { useShallow } from "zustand/react/shallow";
 import { shiftParts } from "@/features/canvas/edits";
 import { boundsOf, grow } from "@/features/canvas/geometry/rect";
 import { findPart, findPin, holesUnder, stripOf } from "@/features/canvas/geometry/scene";
+import { useView } from "@/features/canvas/stores/cameraStore";
 import { pointedPins, useCanvas, useShownCircuit } from "@/features/canvas/stores/canvasStore";
 import { useTheme } from "@/lib/theme/useTheme";
 
 const RING_RADIUS = 6.5;
+/** Below this zoom a ring stops shrinking, so that it is still seen. */
+const RING_SCALE = 1.1;
 
 function Outline({
   box,
@@ -35,7 +38,7 @@ function Outline({
 /** The strip of a hole that is pointed at, and those that a dragged part would plug into. */
 function Strips({ circuit }: { circuit: Circuit }): ReactNode {
   const { accent } = useTheme();
-  const hovered = useCanvas((state) => state.hovered);
+  const hovered = useCanvas((state) => state.touched ?? state.hovered);
   const started = useCanvas(({ pending }) => pending?.from);
   const dragged = useCanvas(({ drag }) => drag?.uids[0]);
   const holes = dragged ? holesUnder(circuit, dragged) : [hovered, started];
@@ -60,14 +63,15 @@ function ChosenPart({ circuit }: { circuit: Circuit }): ReactNode {
 
 function Rings({ circuit }: { circuit: Circuit }): ReactNode {
   const { accent } = useTheme();
+  const size = useView(({ rested }) => Math.max(1, RING_SCALE / rested.scale));
   return useCanvas(useShallow(pointedPins)).map((ref) => {
     const pin = findPin(circuit, ref);
-    const ring = pin && { cx: pin.x, cy: pin.y, r: RING_RADIUS, fill: "none" };
+    const ring = pin && { cx: pin.x, cy: pin.y, r: RING_RADIUS * size, fill: "none" };
     return (
       ring && (
         <G key={ref} testID={`ring:${ref}`}>
-          <Circle {...ring} stroke={accent.contrast} strokeWidth={3.6} />
-          <Circle {...ring} stroke={accent[9]} strokeWidth={2.2} />
+          <Circle {...ring} stroke={accent.contrast} strokeWidth={3.6 * size} />
+          <Circle {...ring} stroke={accent[9]} strokeWidth={2.2 * size} />
         </G>
       )
     );

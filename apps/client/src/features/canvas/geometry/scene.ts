@@ -1,5 +1,7 @@
 import {
+  BOARD_UID,
   type Circuit,
+  PITCH,
   type PinRef,
   type PlacedComponent,
   type Point,
@@ -9,7 +11,7 @@ import {
 import { type PinDef, placedBox, placedPin, placedPoint, type Rect } from "@uno/circuit/shape";
 import type { PartDefinition } from "@uno/simulator/parts/definition";
 import { definitionOf } from "@uno/simulator/parts/registry";
-import { boundsOf, cheapest, grow } from "@/features/canvas/geometry/rect";
+import { boundsOf, cheapest, clamp, grow } from "@/features/canvas/geometry/rect";
 
 /** Room around the parts for wires that are still to come. */
 const WIRE_ROOM = 24;
@@ -62,9 +64,16 @@ export function placedArea({ part, definition: { shape } }: ScenePart, area: Rec
   return boundsOf(corners.map((corner) => placedPoint(part, shape, corner)));
 }
 
+/** Wires that leave a part downwards mostly turn round, each in a lane of its own. */
+function withWireRoom({ box, pins, part }: ScenePart): Rect {
+  const lanes = part.uid === BOARD_UID ? 0 : pins.filter(({ exit }) => exit === "down").length;
+  const room = grow(box, WIRE_ROOM);
+  return { ...room, height: room.height + clamp(lanes - 1, 0, 3) * PITCH };
+}
+
 export const circuitBounds = (circuit: Circuit): Rect =>
   boundsOf([
-    ...sceneOf(circuit).map(({ box }) => grow(box, WIRE_ROOM)),
+    ...sceneOf(circuit).map(withWireRoom),
     ...circuit.wires
       .filter(({ path }) => path.length > 0)
       .map(({ path }) => grow(boundsOf(path), 8)),

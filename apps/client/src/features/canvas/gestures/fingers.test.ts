@@ -37,6 +37,7 @@ beforeEach(() => {
     tap: ({ tap }) => log.push(`tap ${tap?.kind}`),
     remove: () => log.push("remove"),
     showHold: () => {},
+    point: () => {},
     steer: (ids) => log.push(`steer ${ids}`),
   });
 });

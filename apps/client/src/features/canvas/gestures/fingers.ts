@@ -33,6 +33,8 @@ export interface Hold {
 /** What fingers can do to the canvas. */
 export interface Hands {
   hitAt(pointer: Pointer): Hit;
+  /** Names the pin under a finger that has just landed, or none. */
+  point(hit: Hit | null): void;
   /** Null where no control responds at once. */
   work(hit: Hit, pointer: Pointer): Grip | null;
   /** Null where a drag moves the camera. */
@@ -78,6 +80,7 @@ export class Fingers {
     const grip = this.hands.work(hit, pointer);
     if (grip) Object.assign(finger, { role: "control", grip });
     else if (hit.hold) this.startHold(finger, hit.hold);
+    if (pointer.finger) this.hands.point(hit);
   }
 
   move(pointer: Pointer): void {
@@ -86,7 +89,7 @@ export class Fingers {
     if (distance(pointer, finger.start) > (pointer.finger ? SLOP.finger : SLOP.mouse))
       finger.still = false;
     if (finger.role === "undecided" && !finger.still) {
-      this.stopHold(finger);
+      this.dropCues(finger);
       const grip = this.hands.drag(finger.hit, finger.start);
       if (grip) Object.assign(finger, { role: "drag", grip });
       else this.giveToCamera([finger]);
@@ -115,14 +118,14 @@ export class Fingers {
   private lift(id: number): Finger | undefined {
     const finger = this.fingers.get(id);
     this.fingers.delete(id);
-    if (finger) this.stopHold(finger);
+    if (finger) this.dropCues(finger);
     if (finger?.role === "camera") this.giveToCamera([]);
     return finger;
   }
 
   private giveToCamera(fingers: Finger[]): void {
     for (const finger of fingers) {
-      this.stopHold(finger);
+      this.dropCues(finger);
       finger.grip?.cancel();
       Object.assign(finger, { role: "camera", grip: undefined });
     }
@@ -141,7 +144,8 @@ export class Fingers {
     }, HOLD_MS.quiet);
   }
 
-  private stopHold(finger: Finger): void {
+  private dropCues(finger: Finger): void {
+    if (finger.role === "undecided") this.hands.point(null);
     if (finger.timer === undefined) return;
     clearTimeout(finger.timer);
     finger.timer = undefined;

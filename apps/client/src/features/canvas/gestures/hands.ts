@@ -47,6 +47,10 @@ function tap({ tap: meaning, control }: Hit, at: Pointer): void {
 
 export const fingers = new Fingers({
   hitAt,
+  point(hit) {
+    const touched = hit?.tap?.kind === "pin" && !hit.tap.crowded ? hit.tap.pin.ref : null;
+    if (touched !== useCanvas.getState().touched) useCanvas.setState({ touched });
+  },
   work: ({ control }, pointer) => (control ? gripControl(control, pointer) : null),
   drag,
   tap,

@@ -28,8 +28,10 @@ export interface CanvasState {
   selection: Selection | null;
   pending: PendingWire | null;
   drag: Drag | null;
-  /** The pin under the mouse, a finger or the keyboard's focus. */
+  /** The pin under the mouse, a dragged wire or the keyboard's focus. */
   hovered: PinRef | null;
+  /** The pin that a finger rests on. */
+  touched: PinRef | null;
   /** A long press that is about to delete something. */
   hold: Hold | null;
   picking: boolean;
@@ -41,6 +43,7 @@ const IDLE = {
   pending: null,
   drag: null,
   hovered: null,
+  touched: null,
   hold: null,
   picking: false,
 };
@@ -60,9 +63,9 @@ export const highlightPins = (source: HighlightSource, pins: readonly PinRef[]):
   useCanvas.setState(({ highlights }) => ({ highlights: { ...highlights, [source]: pins } }));
 
 /** The pins that wear a ring and their name, the learner's own first. */
-export function pointedPins({ hovered, selection, highlights }: CanvasState): PinRef[] {
+export function pointedPins({ touched, hovered, selection, highlights }: CanvasState): PinRef[] {
   const selected = selection?.kind === "pin" ? selection.ref : null;
-  const refs = [hovered, selected, ...Object.values(highlights).flat()];
+  const refs = [touched, hovered, selected, ...Object.values(highlights).flat()];
   return [...new Set(refs.filter((ref) => ref !== null))];
 }
 

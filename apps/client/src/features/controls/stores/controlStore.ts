@@ -50,7 +50,7 @@ export function letGo(handle: Handle): void {
   if (control.saved) {
     projectActions.saveControl(part.uid, { [control.id]: value });
     useControls.setState({ values: { ...values, [part.uid]: others } });
-  } else if ("springs" in control && control.springs && !isPaused()) work(handle, control.initial);
+  } else if (springsBack(control) && !isPaused()) work(handle, control.initial);
 }
 
 export function setControl(handle: Handle, value: number): void {
@@ -61,21 +61,23 @@ export function setControl(handle: Handle, value: number): void {
 export const isPaused = (): boolean => simulationStore.getState().snapshot.status === "paused";
 export const isStopped = (): boolean => simulationStore.getState().snapshot.status === "stopped";
 
-/** Buttons and sticks that were latched for stepping. */
-function unlatch(): void {
+const springsBack = (control: Control): boolean =>
+  control.kind === "press" || ("springs" in control && control.springs === true);
+
+function putBack(which: (control: Control) => boolean): void {
   const { values } = useControls.getState();
   for (const { part, definition } of sceneOf(projectStore.getState().project.circuit))
     for (const control of definition.controls ?? []) {
-      const returns = control.kind === "press" || ("springs" in control && control.springs);
       const value = values[part.uid]?.[control.id] ?? control.initial;
-      if (returns && value !== control.initial) work({ part, control }, control.initial);
+      if (which(control) && value !== control.initial) work({ part, control }, control.initial);
     }
 }
 
 simulationStore.subscribe(({ snapshot: { status } }, { snapshot: before }) => {
   if (status === before.status) return;
-  if (status === "stopped" || before.status === "stopped") useControls.setState({ values: {} });
-  else if (status === "running") unlatch();
+  if (status === "stopped") putBack(({ saved }) => !saved);
+  // Buttons and sticks latch only for stepping.
+  if (status === "running") putBack(springsBack);
 });
 
 projectStore.subscribe(({ opening, project: { circuit } }, before) => {

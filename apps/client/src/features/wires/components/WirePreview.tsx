@@ -7,6 +7,9 @@ import { previewPath } from "@/features/wires/previewPath";
 import { lineThrough } from "@/features/wires/svgPaths";
 import { useTheme } from "@/lib/theme/useTheme";
 
+/** It begins with a gap, which leaves the pin's marker in view. */
+const DASHES = { strokeDasharray: "4 7", strokeDashoffset: 4 };
+
 /** The wire that is being made, dashed, as an SVG fragment in canvas units. */
 export function WirePreview(): ReactNode {
   const { accent } = useTheme();
@@ -21,19 +24,13 @@ export function WirePreview(): ReactNode {
   if (!d) return null;
   return (
     <G>
-      <Path
-        d={d}
-        {...STROKE}
-        stroke={accent.contrast}
-        strokeWidth={WIRE_WIDTH + 1.6}
-        strokeDasharray="4 7"
-      />
+      <Path d={d} {...STROKE} stroke={accent.contrast} strokeWidth={WIRE_WIDTH + 1.6} {...DASHES} />
       <Path
         d={d}
         {...STROKE}
         stroke={accent[9]}
         strokeWidth={WIRE_WIDTH}
-        strokeDasharray="4 7"
+        {...DASHES}
         testID="wire-preview"
       />
     </G>

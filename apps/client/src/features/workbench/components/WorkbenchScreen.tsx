@@ -53,6 +53,8 @@ export function WorkbenchScreen(): ReactNode {
   );
   const isTyping = usePanels((panels) => panels.isTyping);
   const hidesCanvas = codeWantsRoom && !beside;
+  // Under the circuit, a few lines of the monitor are enough.
+  const canvasShare = usePanels(({ code }) => (beside || code ? "flex-1" : "flex-[1.7]"));
   if (loading) return <View className="bg-gray-2 flex-1" />;
   return (
     <View className="bg-gray-2 flex-1">
@@ -62,15 +64,16 @@ export function WorkbenchScreen(): ReactNode {
         <EditBar />
       </View>
       <View className={`flex-1 ${beside ? "flex-row" : "flex-col"}`}>
-        <View className={hidesCanvas ? (isTyping ? "hidden" : "flex-none") : "flex-1"}>
+        <View className={hidesCanvas ? (isTyping ? "hidden" : "flex-none") : canvasShare}>
           <LessonBar />
           <View className={`flex-1 overflow-hidden ${hidesCanvas ? "hidden" : "flex"}`}>
             <Canvas />
           </View>
-          <HintBar />
+          {beside && <HintBar />}
           <SheetRoom />
           {beside && <RunStatus />}
         </View>
+        {!beside && !isTyping && <HintBar />}
         <Panels beside={beside} />
       </View>
       {!beside && !isTyping && <RunStatus />}

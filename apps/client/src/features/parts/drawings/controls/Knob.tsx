@@ -1,6 +1,7 @@
 import { ANALOG_MAX } from "@uno/circuit/uno";
 import type { KnobView } from "@uno/simulator/parts/controls/knob";
 import { Path } from "react-native-svg";
+import { SWEEP } from "@/features/controls/dial";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { Grip } from "@/features/parts/drawings/controls/Grip";
 import { Label } from "@/features/parts/kit/Label";
@@ -10,7 +11,7 @@ import { MATERIAL } from "@/features/parts/kit/materials";
 import { useLanguage } from "@/lib/useStrings";
 
 const CENTRE = 50;
-const SWEEP = 270;
+
 const TRACK_RADIUS = 37;
 const AMBER = "#f5a91f";
 

@@ -96,7 +96,7 @@ function takeOverScroll(element: HTMLElement): void {
 }
 
 /** Wheel, trackpad, hover and keys, for as long as the workbench is the screen in front. */
-export function useDesktopInput(viewport: RefObject<View | null>): void {
+export function useBrowserInput(viewport: RefObject<View | null>): void {
   useFocusEffect(
     useCallback(() => {
       const element: unknown = viewport.current;
@@ -112,6 +112,12 @@ export function useDesktopInput(viewport: RefObject<View | null>): void {
       );
       element.addEventListener("scroll", () => takeOverScroll(element), options);
       element.addEventListener("contextmenu", (event) => event.preventDefault(), options);
+      // The click that a browser adds to a tap would land on whatever that tap has just opened.
+      element.addEventListener(
+        "touchend",
+        (event) => event.cancelable && event.preventDefault(),
+        options,
+      );
       window.addEventListener("keydown", (event) => pressKey(element, event), options);
       return () => listening.abort();
     }, [viewport]),

@@ -2,4 +2,4 @@ import type { RefObject } from "react";
 import type { View } from "react-native";
 
 /** Wheel, hover and keys are a browser's. See the .web twin. */
-export function useDesktopInput(_viewport: RefObject<View | null>): void {}
+export function useBrowserInput(_viewport: RefObject<View | null>): void {}

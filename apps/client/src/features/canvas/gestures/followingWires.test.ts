@@ -1,0 +1,36 @@
+import { isRightAngled, joins } from "@uno/routing/path";
+import { expect, test } from "vitest";
+import { addWire, shiftParts } from "@/features/canvas/edits";
+import { FollowingWires } from "@/features/canvas/gestures/followingWires";
+import { circuitOf, pinIn } from "@/features/canvas/testing/circuits";
+import { withRoutes } from "@/features/wires/withRoutes";
+
+const circuit = withRoutes(
+  addWire(addWire(circuitOf(["led", 400, 0]), "board.D2", "led.A"), "board.D4", "board.D7"),
+);
+
+test("between two routings, the dragged part's wires stay on their pins and at right angles", () => {
+  const following = new FollowingWires(circuit, ["led"], () => 0);
+  for (const shift of [
+    { x: 30, y: 0 },
+    { x: -200, y: -150 },
+    { x: 0, y: 300 },
+  ]) {
+    const moved = shiftParts(circuit, ["led"], shift);
+    const [{ path }, ...others] = following.stretched(moved);
+    expect(others).toEqual([]);
+    expect(joins(path, pinIn(moved, "board.D2"), pinIn(moved, "led.A"))).toBe(true);
+    expect(isRightAngled(path)).toBe(true);
+    following.route(moved);
+  }
+});
+
+test("the slower routing is, the longer it rests", () => {
+  const waits = [1, 10].map((cost) => {
+    const readings = [0, cost, cost];
+    const following = new FollowingWires(circuit, ["led"], () => readings.shift() ?? 0);
+    following.route(circuit);
+    return following.wait;
+  });
+  expect(waits).toEqual([11, 110]);
+});
