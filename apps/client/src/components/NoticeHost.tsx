@@ -8,6 +8,7 @@ import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import type { Notice } from "@/lib/notify";
+import { useFormFactor } from "@/lib/useFormFactor";
 
 function NoticeCard({ text, tone = "info", action }: Notice): ReactNode {
   return (
@@ -40,6 +41,10 @@ const config: ToastConfig = {
   notice: ({ props, isVisible }) => isVisible && <NoticeCard {...props} />,
 };
 
+/** The tabs, and on a phone the run buttons. A notice sits above them and leaves the circuit free. */
+const BARS_HEIGHT = { phone: 120, tablet: 54, desktop: 54 };
+
 export function NoticeHost(): ReactNode {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 64} swipeable={false} />;
+  const offset = useSafeAreaInsets().bottom + BARS_HEIGHT[useFormFactor()];
+  return <Toast config={config} position="bottom" bottomOffset={offset} swipeable={false} />;
 }
