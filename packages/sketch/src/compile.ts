@@ -5,8 +5,8 @@ import type { Diagnostic } from "@uno/sketch/diagnostic";
 import { Machine } from "@uno/sketch/machine/machine";
 import type { Program } from "@uno/sketch/machine/program";
 import type { Environment } from "@uno/sketch/runtime/environment";
+import { steadyValue } from "@uno/sketch/semantics/evaluation";
 import type { FunctionSymbol } from "@uno/sketch/semantics/symbols";
-import type { TypedExpression } from "@uno/sketch/semantics/typed-tree";
 import { LIMITS } from "@uno/sketch/syntax/mistake";
 import { parseSketch } from "@uno/sketch/syntax/parse-sketch";
 import { WARM_UP_SKETCH } from "@uno/sketch/warm-up";
@@ -63,7 +63,9 @@ function translate<Host>(code: string, environment: Environment<Host>): Compiled
   if (unit.errors.length > 0) return refuse(unit.errors);
   const program = generate(rootsOf(unit), (symbol) => environment.bind(symbol));
   if (Array.isArray(program)) return refuse(program);
-  const warnings = [...unit.warnings, ...findWarnings(parsed, factsOf(unit, parsed.headers))];
+  const traps = findWarnings(parsed, factsOf(unit, parsed.headers));
+  const isNew = ({ line }: Diagnostic) => traps.every((trap) => trap.line !== line);
+  const warnings = [...traps, ...unit.warnings.filter(isNew)];
   return {
     errors: [],
     warnings: warnings.sort((a, b) => a.line - b.line),
@@ -85,10 +87,4 @@ function rootsOf({ scope, globals }: Unit): Roots {
     endOfLoop: required("__endOfLoop"),
     serialEvent: isDue && handler?.body ? { isDue, handler } : null,
   };
-}
-
-function steadyValue(value: TypedExpression): number | undefined {
-  if (value.kind !== "variable" || value.constant !== undefined) return value.constant;
-  const { isAssigned, isAddressed, initial } = value.variable;
-  return isAssigned || isAddressed ? undefined : initial?.constant;
 }

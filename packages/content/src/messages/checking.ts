@@ -7,6 +7,14 @@ export const checkingMessages = defineStrings("checking", {
       message: "The board does not know the name {{name}}.",
       hint: "Did you mean {{suggestion}}? Every letter counts, and so do capitals.",
     },
+    misspeltFunction: {
+      message: "{{name}} is misspelt, or not supported in the simulator.",
+      hint: "Did you mean {{suggestion}}? Every letter counts, and so do capitals.",
+    },
+    onlyOneSerial: {
+      message: "The Uno has no {{name}}. That belongs to bigger boards.",
+      hint: "Write Serial instead.",
+    },
     unknownVariable: {
       message: "The board does not know the name {{name}}.",
       hint: "Check the spelling, or make the variable first, like this: int {{name}} = 0;",
@@ -136,6 +144,14 @@ export const checkingMessages = defineStrings("checking", {
     misspeltName: {
       message: "Das Board kennt den Namen {{name}} nicht.",
       hint: "Meinst du {{suggestion}}? Jeder Buchstabe zählt, auch Groß- und Kleinschreibung.",
+    },
+    misspeltFunction: {
+      message: "{{name}} ist falsch geschrieben oder wird im Simulator nicht unterstützt.",
+      hint: "Meinst du {{suggestion}}? Jeder Buchstabe zählt, auch Groß- und Kleinschreibung.",
+    },
+    onlyOneSerial: {
+      message: "Der Uno hat kein {{name}}. Das gibt es nur bei größeren Boards.",
+      hint: "Schreibe stattdessen Serial.",
     },
     unknownVariable: {
       message: "Das Board kennt den Namen {{name}} nicht.",

@@ -43,6 +43,10 @@ export const classMessages = defineStrings("classes", {
       message: "{{type}} has no constructor that takes these values.",
       hint: "Write a constructor. A plain struct without starting values inside can be filled with { }.",
     },
+    staticWithValue: {
+      message: "A static variable that can change gets its value below the class.",
+      hint: "Leave out the value here. After the class, write for example: int {{owner}}::{{name}} = 0;",
+    },
     methodNotAnnounced: {
       message: "{{owner}} does not announce a {{name}} like this one.",
       hint: "Write it inside the class too, with the same types in the brackets.",
@@ -100,6 +104,10 @@ export const classMessages = defineStrings("classes", {
     noConstructor: {
       message: "{{type}} hat keinen Konstruktor für diese Werte.",
       hint: "Schreibe einen Konstruktor. Ein einfaches struct ohne Startwerte darin kannst du mit { } füllen.",
+    },
+    staticWithValue: {
+      message: "Eine veränderbare static-Variable bekommt ihren Wert unter der Klasse.",
+      hint: "Lass den Wert hier weg. Schreibe nach der Klasse zum Beispiel: int {{owner}}::{{name}} = 0;",
     },
     methodNotAnnounced: {
       message: "{{owner}} kündigt kein solches {{name}} an.",

@@ -52,7 +52,7 @@ export const valueMessages = defineStrings("values", {
       hint: "Put the values in round brackets instead: {{name}}(…);",
     },
     countingEnum: {
-      message: "{{operator}} does not work with the enum {{type}}.",
+      message: "You cannot count directly with the enum {{type}}.",
       hint: "Write it out: x = ({{type}})(x + 1);",
     },
     typeAsValue: {
@@ -96,7 +96,7 @@ export const valueMessages = defineStrings("values", {
       hint: "Put the list into an array first, and use the array's name here.",
     },
     notAnArray: {
-      message: "[ ] only works with an array, but this is {{type}}.",
+      message: "[ ] only works with an array.",
       hint: "Remove the [ ], or make the variable an array. Functions use ( ).",
     },
     indexNotWhole: {
@@ -182,7 +182,7 @@ export const valueMessages = defineStrings("values", {
       hint: "Schreibe die Werte stattdessen in runde Klammern: {{name}}(…);",
     },
     countingEnum: {
-      message: "{{operator}} funktioniert nicht mit dem enum {{type}}.",
+      message: "Mit dem enum {{type}} kannst du nicht direkt zählen.",
       hint: "Schreibe es aus: x = ({{type}})(x + 1);",
     },
     typeAsValue: {
@@ -226,7 +226,7 @@ export const valueMessages = defineStrings("values", {
       hint: "Lege die Liste zuerst in ein Array und nimm hier dessen Namen.",
     },
     notAnArray: {
-      message: "[ ] geht nur bei einem Array, aber das hier ist {{type}}.",
+      message: "[ ] geht nur bei einem Array.",
       hint: "Entferne die [ ] oder mach die Variable zum Array. Funktionen brauchen ( ).",
     },
     indexNotWhole: {

@@ -80,6 +80,8 @@ public:
 
 protected:
   void awaitByte(unsigned long timeout);
+  // The real buffers take this much of the sketch's RAM.
+  uint8_t _buffers[145];
 };
 
 HardwareSerial Serial;

@@ -15,7 +15,7 @@ import {
 import { applyArithmetic, callOperator } from "@uno/sketch/checker/operators";
 import { type Argument, bindsDirectly } from "@uno/sketch/checker/ranking";
 import { isPlace, type TypedExpression } from "@uno/sketch/semantics/typed-tree";
-import { INT, isScalar, type RecordType } from "@uno/sketch/semantics/types";
+import { BOOL, INT, isScalar, type RecordType } from "@uno/sketch/semantics/types";
 import type { ArithmeticOperator } from "@uno/sketch/syntax/tree";
 
 function writablePlace(c: Context, value: TypedExpression): TypedExpression {
@@ -64,6 +64,7 @@ export function assignCompound(
 ): TypedExpression {
   const { type } = targetValue;
   if (type.kind === "array" && operator === "+") fail(c, "addingTexts");
+  if (type.kind === "integer" && type.enumeration) fail(c, "countingEnum", { type: type.name });
   const target = writablePlace(c, targetValue);
   const result = applyArithmetic(c, operator, { kind: "previous", type }, operand);
   if (!isScalar(type)) failConversion(c, result, type);
@@ -78,9 +79,8 @@ export function update(
 ): TypedExpression {
   const called = callOperator(c, operator, target, ...(prefix ? [] : [constant(INT, 0)]));
   if (called) return called;
-  if (target.type.kind === "integer" && target.type.enumeration) {
-    fail(c, "countingEnum", { operator, type: target.type.name });
-  }
+  if (target.type === BOOL && operator === "--")
+    fail(c, "wrongOperands", { operator, types: "bool" });
   const step = operator === "++" ? "+" : "-";
   return assignCompound(c, step, target, constant(INT, 1), prefix ? "compound" : "postfix");
 }

@@ -30,6 +30,7 @@ function newUnit(headers: Header[], core: Header, isHeader: boolean): Unit {
     globals: [],
     waitingBodies: [],
     uses: new Map(),
+    onlyCalls: new Map(),
     localNames: new Map(),
     globalNames: new Map(),
     unknownNames: new Set(),
@@ -147,6 +148,13 @@ export function checkSketch(
   for (const node of declarations) {
     if (node === first) addPrototypes(c, functions, declarations);
     attempt(c, node.line, () => checkDeclaration(c, node));
+  }
+  // gcc writes such a function into its caller, and so knows what its parameters start as.
+  for (const [symbol, args] of unit.onlyCalls) {
+    const parameters = args && symbol.line !== HEADER_LINE ? symbol.body?.().parameters : undefined;
+    parameters?.forEach((parameter, i) => {
+      parameter.initial = args?.[i] ?? null;
+    });
   }
   unit.errors = tidy(unit.errors.length > 0 ? unit.errors : missingParts(unit, functions));
   return unit;

@@ -3,6 +3,7 @@ import type { DeclaringNode } from "@uno/sketch/semantics/facts";
 import type { FunctionSymbol, Scope, Variable } from "@uno/sketch/semantics/symbols";
 import type { JumpTarget, SwitchCase, TypedExpression } from "@uno/sketch/semantics/typed-tree";
 import type { IntegerType, Type } from "@uno/sketch/semantics/types";
+import { LIMITS } from "@uno/sketch/syntax/mistake";
 import { type Expression, HEADER_LINE } from "@uno/sketch/syntax/tree";
 
 /** What is gathered while one file, a header or the sketch, is checked. */
@@ -18,6 +19,8 @@ export interface Unit {
   waitingBodies: FunctionSymbol[];
   /** The line of each call, to blame one whose function never gets a body. */
   uses: Map<FunctionSymbol | Variable, number>;
+  /** The arguments of each function that is called from one place only, and else null. */
+  onlyCalls: Map<FunctionSymbol, TypedExpression[] | null>;
   /** Where names are declared that may be out of sight, to explain why. */
   localNames: Map<string, number>;
   globalNames: Map<string, number>;
@@ -80,6 +83,12 @@ export function fail(c: Context, code: string, values?: Message["values"]): neve
   throw new CheckError({ code, values, line: c.line });
 }
 
+/** For code that compiles, but not to what was meant. One a line. */
+export function warn(c: Context, code: string, values?: Message["values"], line = c.line): void {
+  const { warnings } = c.unit;
+  if (!warnings.some((other) => other.line === line)) warnings.push({ code, values, line });
+}
+
 /** For valid C++ that the simulator leaves out. */
 export function unsupported(c: Context, what: string): never {
   fail(c, "unsupportedFeature", { what });
@@ -88,6 +97,7 @@ export function unsupported(c: Context, what: string): never {
 /** Runs one step of the check on a line, and records its error. */
 export function attempt<T>(c: Context, line: number, step: () => T): T | null {
   const { scope } = c;
+  if (c.unit.errors.length > 2 * LIMITS.errors) return null;
   if (line !== HEADER_LINE) c.line = line;
   try {
     return step();

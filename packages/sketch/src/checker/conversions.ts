@@ -1,4 +1,4 @@
-import { type Context, fail } from "@uno/sketch/checker/context";
+import { type Context, fail, warn } from "@uno/sketch/checker/context";
 import { construct, copyOf, initialiseFromList } from "@uno/sketch/checker/initialisers";
 import {
   addressOf,
@@ -17,6 +17,7 @@ import {
   bindsDirectly,
   conversionMethod,
   convertingConstructor,
+  isNull,
   isScopedEnum,
   promotedType,
   Rank,
@@ -47,7 +48,7 @@ const isText = (type: Type): boolean =>
 
 /** The name of a value's type, in which all kinds of text are alike to a learner. */
 export const describeType = (type: Type): string =>
-  type.kind === "record" && type.name === "StringSumHelper" ? "String" : typeName(type);
+  typeName(type).replace("StringSumHelper", "String").replace("const __FlashStringHelper*", "F(…)");
 
 export function requireValue(c: Context, value: TypedExpression): void {
   if (value.type.kind !== "void") return;
@@ -72,6 +73,7 @@ export function convert(c: Context, value: Argument, to: Type): TypedExpression 
   if (to.kind === "record") {
     if (distanceToBase(value.type, to) >= 0) return copyOf(c, value, to);
     const made = convertingConstructor(value, to);
+    if (made && made.rank >= Rank.permissive && isText(to)) failConversion(c, value, to);
     if (made) return constructWith(c, made.method, [value]);
   }
   const converted = callConversion(c, value, to, false);
@@ -107,6 +109,12 @@ export function passArgument(c: Context, value: Argument, to: Declared): TypedEx
   if (to.type === OBJECT_SPAN && value.kind !== "list") {
     const address = convertTo(addressOf(materialise(value)), OBJECT_SPAN);
     return arithmetic("|", address, constant(OBJECT_SPAN, sizeOf(value.type) * 0x10000));
+  }
+  const isMistaken = value.kind !== "list" && value.type.kind === "integer" && !isNull(value);
+  // The board takes such a number for the address of a text.
+  if (isMistaken && to.type.kind === "record" && isText(to.type)) {
+    warn(c, "numberAsText");
+    return passArgument(c, convertTo(value, pointerTo(CHAR, true)), to);
   }
   const converted = convertFor(c, value, to);
   return converted.type.kind === "record" ? addressOf(temporary(converted)) : converted;

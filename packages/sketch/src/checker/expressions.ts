@@ -196,7 +196,7 @@ function checkIndex(c: Context, node: ExpressionOf<"index">): TypedExpression {
   const array = target.type.kind === "array" ? materialise(target) : asOperand(c, target);
   const { type } = array;
   const element = type.kind === "array" ? type.of : type.kind === "pointer" ? type.to : null;
-  if (!element) fail(c, "notAnArray", { type: describeType(type) });
+  if (!element || element.kind === "function") fail(c, "notAnArray");
   requireComplete(c, element);
   const index = asOperand(c, position);
   if (index.type.kind !== "integer" || index.type.enumeration?.scoped) {

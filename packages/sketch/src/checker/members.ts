@@ -52,6 +52,8 @@ export function resolveMember(c: Context, node: ExpressionOf<"member">): Named {
   if (type.kind !== "record") fail(c, "notAnObject", { name, type: describeType(type) });
   const entity = findIn(type.members, name) ?? failUnknownMember(c, type, name);
   if (entity.kind === "broken") throw new CheckError(null);
+  if (!type.members.names.has(name))
+    requireAccess(c, { name, owner: type, access: type.baseAccess });
   return { name, entity, object };
 }
 
@@ -92,6 +94,7 @@ export function meaningOf(c: Context, node: Expression, named: Named): TypedExpr
       if (target.hasThis) fail(c, "methodNotCalled", { name });
       if (target.source && node.line !== HEADER_LINE) c.unit.declarations.set(node, target.source);
       noteUse(c, target);
+      c.unit.onlyCalls.set(target, null);
       return functionPointer(target);
     }
     default:

@@ -9,9 +9,15 @@ import {
 import { closestName } from "@uno/sketch/syntax/spelling";
 import { type Access, HEADER_LINE, type Path } from "@uno/sketch/syntax/tree";
 
-/** The chip's registers and their bits, and the rest of what avr-libc offers for the bare chip. */
-const CHIP_NAME =
-  /^((PORT|DDR|PIN)[B-D]\d?|(P|DD)[B-D]\d|(TCCR|TCNT|OCR|ICR|TIMSK|TIFR|UCSR|UBRR|UDR|PCMSK|DIDR)\d[A-CHL]?|ADC(SR[AB]|[HLW])?|ADMUX|SREG|SP[CSD]R|TW[BCSDA]R|EI(CRA|MSK|FR)|PC(ICR|IFR)|MCU[CS]R|WDTCSR|EE[CDA]R|PRR|ACSR|SMCR|CLKPR|ISR|\w+_vect|__\w+)$/;
+/** The chip's registers and their bits. They are macros, so nothing else can have their names. */
+const REGISTER_NAME =
+  /^((PORT|DDR|PIN)[B-D]\d?|(P|DD)[B-D]\d|(TCCR|TCNT|OCR|ICR|TIMSK|TIFR|UCSR|UBRR|UDR|PCMSK|DIDR)\d[A-CHL]?|ADC(SR[AB]|[HLW])?|ADMUX|SREG|SP[CSD]R|TW[BCSDA]R|EI(CRA|MSK|FR)|PC(ICR|IFR)|MCU[CS]R|WDTCSR|EE[CDA]R|PRR|ACSR|SMCR|CLKPR|S[EP]|(PIN|PORT)[0-7])$/;
+const BARE_CHIP_NAME = /^(ISR|\w+_vect|__\w+)$/;
+
+/** Functions of the real core and C library that the runtime lacks. No global can have their names. */
+const REAL_FUNCTIONS = new Set(
+  "abort bsearch frexp getenv init main printf puts round scanf system".split(" "),
+);
 
 /** A variable may share its name with a class, which then stays known under this key. */
 const hiddenTypeKey = (name: string): string => `type ${name}`;
@@ -79,7 +85,8 @@ function failUnknownName(c: Context, name: string, isCalled: boolean): never {
   const { unknownNames, localNames, globalNames } = c.unit;
   if (unknownNames.has(name)) throw new CheckError(null);
   unknownNames.add(name);
-  if (CHIP_NAME.test(name)) unsupported(c, name);
+  if (REGISTER_NAME.test(name) || BARE_CHIP_NAME.test(name)) unsupported(c, name);
+  if (/^Serial[1-3]$/.test(name)) fail(c, "onlyOneSerial", { name });
   const later = globalNames.get(name);
   if (later && later >= c.line) fail(c, "declaredLater", { name, line: later });
   const elsewhere = localNames.get(name);
@@ -92,7 +99,7 @@ function failUnknownName(c: Context, name: string, isCalled: boolean): never {
   for (let scope: Scope | null = c.scope; scope; scope = scope.parent)
     known.push(...namesIn(scope));
   const suggestion = closestName(name, [...known, ...c.unit.macroNames()]);
-  if (suggestion && suggestion !== name) fail(c, "misspeltName", { name, suggestion });
+  if (suggestion) fail(c, isCalled ? "misspeltFunction" : "misspeltName", { name, suggestion });
   return fail(c, isCalled ? "unknownFunction" : "unknownVariable", { name });
 }
 
@@ -108,7 +115,7 @@ function failMissingMember(
   isLibrary: boolean,
 ): never {
   const suggestion = closestName(name, known);
-  if (suggestion) fail(c, "misspeltName", { name, suggestion });
+  if (suggestion) fail(c, isLibrary ? "misspeltFunction" : "misspeltName", { name, suggestion });
   return fail(c, isLibrary ? "unsupportedMember" : "unknownMember", { name, owner });
 }
 
@@ -122,6 +129,9 @@ export function findClash(c: Context, name: string): Entity | undefined {
 }
 
 export function declare(c: Context, name: string, entity: Entity): void {
+  const isRealFunction = c.scope === c.unit.scope && REAL_FUNCTIONS.has(name);
+  if (!c.unit.isHeader && (isRealFunction || REGISTER_NAME.test(name)))
+    fail(c, "nameTaken", { name });
   const clash = findClash(c, name);
   if (clash && entity.kind !== "type" && isClassNamed(clash, name)) {
     c.scope.names.set(hiddenTypeKey(name), clash);

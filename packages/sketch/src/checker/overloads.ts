@@ -1,5 +1,4 @@
-import { foldCall } from "@uno/sketch/checker/constant-calls";
-import { type Context, fail, inScope, noteUse } from "@uno/sketch/checker/context";
+import { type Context, fail, inScope, noteUse, warn } from "@uno/sketch/checker/context";
 import {
   asOperand,
   describeType,
@@ -24,6 +23,7 @@ import {
   requiredCount,
   SLIGHTLY,
 } from "@uno/sketch/checker/ranking";
+import { foldCall } from "@uno/sketch/semantics/evaluation";
 import type { FunctionSymbol } from "@uno/sketch/semantics/symbols";
 import type { Part, TypedExpression } from "@uno/sketch/semantics/typed-tree";
 import {
@@ -69,13 +69,18 @@ export function bestCandidate(c: Context, candidates: Candidate[]): Candidate | 
   let best: Candidate | null = null;
   let bestScore: number = Rank.none;
   let isTied = false;
+  let viable = 0;
   for (const candidate of candidates) {
     const score = scoreOf(candidate);
+    if (score < Rank.none) viable++;
     if (score <= bestScore) isTied = score === bestScore;
     if (score < bestScore) [best, bestScore] = [candidate, score];
   }
+  if (viable > 1 && bestScore >= Rank.permissive * 1000) return null;
   // Headers here have fewer overloads than the real ones, so a tie among them means little.
-  const isDoubtful = (arg: Argument) => arg.kind !== "list" && isWide(arg.type);
+  const isDoubtful = (arg: Argument) =>
+    arg.kind !== "list" &&
+    (isWide(arg.type) || (arg.type.kind === "float" && best?.symbol.name === "write"));
   if (best && isTied && (best.symbol.line !== HEADER_LINE || best.args.some(isDoubtful))) {
     fail(c, "ambiguousCall", { name: best.symbol.name });
   }
@@ -126,8 +131,9 @@ function packArguments(c: Context, args: Argument[]): TypedExpression {
   let length = 0;
   const parts = args.map((arg): Part => {
     if (arg.kind === "list") fail(c, "misplacedList");
-    if (arg.type.kind === "record" && arg.type.name === "String") fail(c, "stringAsChars");
-    const value = promote(asOperand(c, arg));
+    const isString = describeType(arg.type) === "String";
+    if (isString) warn(c, "stringAsChars");
+    const value = isString ? addressOf(materialise(arg)) : promote(asOperand(c, arg));
     if (!isScalar(value.type)) fail(c, "wrongType", { from: describeType(arg.type), to: "..." });
     length += sizeOf(value.type);
     return { offset: length - sizeOf(value.type), value };
@@ -165,6 +171,7 @@ export function callFunction(
 ): TypedExpression {
   const passed = argumentsFor(c, symbol, args);
   if (!symbol.hasThis) {
+    c.unit.onlyCalls.set(symbol, c.unit.onlyCalls.has(symbol) ? null : passed);
     const call = { ...simplifiedCall(symbol, passed), constant: foldCall(symbol, passed) };
     return follow(call, symbol.type.returns);
   }

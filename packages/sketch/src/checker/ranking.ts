@@ -113,13 +113,11 @@ const bestOf = (choices: Choice[]): Choice | undefined =>
 
 /** The constructor that turns a value into an object without being asked. */
 export function convertingConstructor(value: TypedExpression, to: RecordType): Choice | undefined {
-  const choices = to.constructors
-    .filter((made) => !made.isExplicit && made.defaults.length > 0 && requiredCount(made) <= 1)
-    .map((method) => ({ method, rank: rankArgument(value, method.type.parameters[0], false) }));
-  const best = bestOf(choices);
-  // A number fits any pointer equally badly, so `String text = 5;` is refused.
-  const isTied = choices.some((choice) => choice !== best && choice.rank === best?.rank);
-  return isTied && best && best.rank >= Rank.permissive ? undefined : best;
+  return bestOf(
+    to.constructors
+      .filter((made) => !made.isExplicit && made.defaults.length > 0 && requiredCount(made) <= 1)
+      .map((method) => ({ method, rank: rankArgument(value, method.type.parameters[0], false) })),
+  );
 }
 
 /** The `operator int()` or the like that turns an object into another type. */
@@ -127,7 +125,7 @@ export function conversionMethod(from: Type, to: Type, isAsked: boolean): Choice
   if (from.kind !== "record") return undefined;
   const choices = from.conversions.flatMap((method) => {
     const { type } = method.type.returns;
-    const isAllowed = !method.isExplicit || (isAsked && sameType(type, to));
+    const isAllowed = !method.isExplicit || ((isAsked || from.fromHeader) && sameType(type, to));
     return isAllowed ? [{ method, rank: rankStandard({ kind: "previous", type }, to) }] : [];
   });
   return bestOf(choices) ?? (from.base ? conversionMethod(from.base, to, isAsked) : undefined);

@@ -49,6 +49,7 @@ function announceRecord(c: Context, node: RecordDeclaration): RecordType {
     fromHeader: c.unit.isHeader,
     size: 0,
     base: null,
+    baseAccess: "public",
     fields: [],
     members: newScope(c.scope),
     friends: [],
@@ -103,6 +104,7 @@ function inherit(c: Context, record: RecordType, { bases }: RecordDeclaration): 
   if (type.kind !== "record") fail(c, "hasNoMembers", { name: bases[0].path.join("::") });
   requireComplete(c, type);
   record.base = type;
+  record.baseAccess = bases[0].access;
   record.virtuals = [...type.virtuals];
   record.tableOffset = type.tableOffset;
 }

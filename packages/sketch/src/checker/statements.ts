@@ -5,6 +5,7 @@ import {
   fail,
   inScope,
   type SwitchContext,
+  warn,
 } from "@uno/sketch/checker/context";
 import { convertFor, describeType, promote } from "@uno/sketch/checker/conversions";
 import { checkDeclaration } from "@uno/sketch/checker/declarations";
@@ -19,7 +20,7 @@ import { checkRangeLoop } from "@uno/sketch/checker/range-loop";
 import { AUTO, constantInteger } from "@uno/sketch/checker/type-nodes";
 import { deduce } from "@uno/sketch/checker/variables";
 import { wrap } from "@uno/sketch/semantics/arithmetic";
-import { newScope } from "@uno/sketch/semantics/symbols";
+import { newScope, type Scope } from "@uno/sketch/semantics/symbols";
 import type { TypedExpression, TypedStatement } from "@uno/sketch/semantics/typed-tree";
 import { BOOL, INT, isWide, LONG, VOID } from "@uno/sketch/semantics/types";
 import type { Expression, Statement, StatementOf } from "@uno/sketch/syntax/tree";
@@ -44,14 +45,19 @@ export function checkStatements(c: Context, nodes: Statement[]): TypedStatement[
   return statements;
 }
 
-function checkScoped(c: Context, node: Statement): TypedStatement {
+function checkScoped(
+  c: Context,
+  node: Statement,
+  names: Scope["names"] = new Map(),
+): TypedStatement {
   const nodes = node.kind === "block" ? node.statements : [node];
-  return inScope(c, newScope(c.scope), () => block(checkStatements(c, nodes)));
+  return inScope(c, { ...newScope(c.scope), names }, () => block(checkStatements(c, nodes)));
 }
 
-export function checkLoopBody(c: Context, node: Statement): TypedStatement {
+/** The body cannot declare again the `names` of the loop's own head. */
+export function checkLoopBody(c: Context, node: Statement, names?: Scope["names"]): TypedStatement {
   functionOf(c).loops++;
-  const body = checkScoped(c, node);
+  const body = checkScoped(c, node, names);
   functionOf(c).loops--;
   return body;
 }
@@ -116,7 +122,7 @@ function checkFor(c: Context, node: StatementOf<"for">): TypedStatement {
   const start = checkStatements(c, node.start ? [node.start] : []);
   const test = node.test && checkTest(c, node.test);
   const step = stepNode && attempt(c, stepNode.line, () => checkExpression(c, stepNode));
-  const body = checkLoopBody(c, node.body);
+  const body = checkLoopBody(c, node.body, new Map(c.scope.names));
   return block([
     ...start,
     { kind: "loop", line, test, step, body, testsFirst: true, testLine: line },
@@ -168,8 +174,7 @@ function checkCase(
   // avr-gcc lets a jump past a variable's first value through, but then drops the label.
   if (within.initialised) {
     const { name, line } = within.initialised;
-    const isReported = c.unit.warnings.some((warning) => warning.line === line);
-    if (!isReported) c.unit.warnings.push({ code: "caseAfterVariable", line, values: { name } });
+    warn(c, "caseAfterVariable", { name }, line);
   } else if (node.kind === "case") {
     within.cases.push({ low, high, target });
   } else {

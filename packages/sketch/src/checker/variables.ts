@@ -41,8 +41,6 @@ export function deduce(c: Context, declared: Declared, value: TypedExpression): 
   return { ...declared, type: value.type, isConst: declared.isConst || isReadonly(value) };
 }
 
-const isVolatile = (type: TypeNode): boolean => "isVolatile" in type && type.isVolatile;
-
 /** The variable, and its value where that had to be checked first to find the type. */
 function describe(c: Context, node: VariableDeclaration, declared: Declared) {
   const given =
@@ -51,6 +49,7 @@ function describe(c: Context, node: VariableDeclaration, declared: Declared) {
     declared.type === AUTO ? checkExpression(c, given ?? fail(c, "autoNeedsValue")) : null;
   const settled = deduced ? deduce(c, declared, deduced) : declared;
   const variable: Variable = { ...newVariable(node.name, node.line, settled), source: node };
+  variable.isVolatile = "isVolatile" in node.type && node.type.isVolatile;
   if (node.inFlash && !settled.isConst) fail(c, "flashNeedsConst", { name: node.name });
   const isSizedLater =
     settled.type.kind === "array" && (node.initialiser || node.storage === "extern");
@@ -75,7 +74,7 @@ function firstValue(
     variable.isConst &&
     !variable.isReference &&
     isScalar(variable.type) &&
-    !isVolatile(node.type)
+    !variable.isVolatile
   ) {
     variable.constant = value?.constant;
   }
@@ -136,6 +135,9 @@ function checkSizedWhenRunning(
 /** Also a class's static member, which its class only announces unless it is a constant. */
 function checkGlobal(c: Context, node: VariableDeclaration): TypedStatement[] {
   const { variable: fresh, deduced } = describe(c, node, resolveType(c, node.type));
+  if (c.scope.record && node.initialiser && !fresh.isConst) {
+    fail(c, "staticWithValue", { name: node.name, owner: c.scope.record.name });
+  }
   const isDefinition = node.initialiser !== null || (node.storage !== "extern" && !c.scope.record);
   const earlier = findClash(c.function ? { ...c, scope: c.unit.scope } : c, node.name);
   const isAnnounced =

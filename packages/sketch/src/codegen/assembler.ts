@@ -10,6 +10,8 @@ export const newLabel = (): Label => ({ at: -1 });
 export interface Instruction {
   at: number;
   cycles: number;
+  /** The part of them that gcc moves out of a loop without calls: fetching globals, and indexing. */
+  movable: number;
   line: number;
   boundary: Boundary;
   /** Where a jump goes. */
@@ -30,6 +32,7 @@ export class Assembler {
   /** Goes to the next instruction, as do the cycles. */
   boundary = Boundary.None;
   pendingCycles = 0;
+  pendingMovable = 0;
   statementCount = 0;
   private readonly instructions: Instruction[] = [];
   private readonly references: [number, Label][] = [];
@@ -52,7 +55,8 @@ export class Assembler {
     const { line, boundary } = this;
     const instruction = {
       at: this.here,
-      cycles: cycles + this.pendingCycles,
+      cycles: cycles + this.pendingCycles + this.pendingMovable,
+      movable: this.pendingMovable,
       line,
       boundary,
       target: null,
@@ -62,6 +66,7 @@ export class Assembler {
     this.words.push(op, ...operands);
     this.boundary = Boundary.None;
     this.pendingCycles = 0;
+    this.pendingMovable = 0;
     return instruction;
   }
 
@@ -81,11 +86,22 @@ export class Assembler {
       this.words.length = last.at;
       const fused = op === Op.JumpLess ? Op.StepJumpLess : Op.StepJumpAtMost;
       this.words.push(fused, left, right, 0, 0, 0, step);
-      last.cycles += cycles + this.pendingCycles;
+      last.cycles += cycles + this.pendingCycles + this.pendingMovable;
+      last.movable += this.pendingMovable;
+      this.pendingMovable = 0;
       last.target = target;
       this.pendingCycles = 0;
     } else {
       this.emit(op, cycles, left, right, 0, 0, 0).target = target;
+    }
+  }
+
+  /** Takes the movable cycles off the instructions from that place on. */
+  moveOutOfLoop(from: number): void {
+    for (let i = this.instructions.length - 1; this.instructions[i]?.at >= from; i--) {
+      const instruction = this.instructions[i];
+      instruction.cycles -= instruction.movable;
+      instruction.movable = 0;
     }
   }
 

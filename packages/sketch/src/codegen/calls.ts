@@ -27,7 +27,7 @@ export function callWithRegisters(
   result: number,
 ): void {
   const { asm, linker } = f;
-  f.makesCalls = true;
+  if (target.body || target.type.returns.type.kind !== "float") f.calls++;
   if (target.body) {
     const linked = linker.function(target);
     const cycles = CYCLES.call + args.length;
@@ -54,7 +54,7 @@ export function emitCall(
   f.next = next;
   const result = into ?? f.register(call.type);
   if (pointer !== null) {
-    f.makesCalls = true;
+    f.calls++;
     f.asm.emit(Op.CallPointer, CYCLES.call + args.length, result, pointer, args.length, ...args);
   } else if (call.kind === "call") {
     callWithRegisters(f, call.target, args, result);

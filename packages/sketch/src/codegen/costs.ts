@@ -12,17 +12,17 @@ export const CYCLES = {
   savedByte: 4,
   copiedByte: 7,
   clearedByte: 5,
-  floatCompare: 52,
-  toFloat: 70,
-  fromFloat: 70,
+  floatCompare: 46,
+  toFloat: 56,
+  fromFloat: 66,
   wide: 60,
 };
 
-const FLOAT: Record<string, number> = { "+": 112, "-": 116, "*": 138, "/": 482 };
-const MULTIPLY: Record<number, number> = { 1: 3, 2: 9, 4: 74, 8: 320 };
-const DIVIDE: Record<number, number> = { 1: 82, 2: 205, 4: 590, 8: 1100 };
-const SIGNED_DIVIDE_EXTRA = 24;
-const WIDENING_MULTIPLY = 38;
+const FLOAT: Record<string, number> = { "+": 112, "-": 114, "*": 131, "/": 479 };
+const MULTIPLY: Record<number, number> = { 1: 3, 2: 9, 4: 76, 8: 350 };
+const DIVIDE: Record<number, number> = { 1: 82, 2: 202, 4: 598, 8: 1270 };
+const SIGNED_DIVIDE_EXTRA: Record<number, number> = { 2: 13, 4: 28, 8: 30 };
+const WIDENING_MULTIPLY = 52;
 
 /** How many bytes of a value matter: a byte that was promoted to an int still has one. */
 export function significantBytes(value: TypedExpression): number {
@@ -51,9 +51,9 @@ const powerOfTwo = (value: number | undefined): number | undefined =>
 
 /** Whole bytes move at once. Other shifts go bit by bit, in a loop where that is shorter. */
 function shiftCycles(size: number, count: number | undefined): number {
-  if (count === undefined) return 4 * (size + 3);
+  if (count === undefined) return (size === 2 ? 4 : 8) * (size + 3);
   if (count % 8 === 0) return size;
-  return count <= 2 ? count * size : size <= 2 ? Math.min(count * 2, 7) : count * (size + 3);
+  return count <= 2 ? count * size : size <= 2 ? Math.min(count * 4, 12) : count * (size + 3);
 }
 
 export function arithmeticCycles({ operator, type, left, right }: TypedOf<"arithmetic">): number {
@@ -74,7 +74,10 @@ export function arithmeticCycles({ operator, type, left, right }: TypedOf<"arith
       return size === 4 && needed <= 2 ? WIDENING_MULTIPLY : MULTIPLY[size === 2 ? needed : size];
     case "/":
     case "%":
-      if (!unsigned) return DIVIDE[size] + SIGNED_DIVIDE_EXTRA;
+      if (!unsigned) {
+        const isShifted = operator === "/" && size === 2 && power !== undefined;
+        return isShifted ? 3 + shiftCycles(size, power) : DIVIDE[size] + SIGNED_DIVIDE_EXTRA[size];
+      }
       if (power === undefined) return DIVIDE[needed];
       return operator === "%" ? size : shiftCycles(needed, power);
     default:

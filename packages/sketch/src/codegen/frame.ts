@@ -21,7 +21,7 @@ export class Frame {
   mostBytes = 0;
   /** Bytes of the variables in registers, which the board saves on its stack across calls. */
   registerBytes = 0;
-  makesCalls = false;
+  calls = 0;
   readonly locals = new Map<Variable, Location>();
   /** Each writes the code that ends the life of a variable or temporary. */
   readonly cleanups: (() => void)[] = [];

@@ -64,7 +64,7 @@ function writeFunction(linker: Linker, linked: LinkedFunction, write: (f: Frame)
   write(f);
   if (!asm.hasReturned) emitReturn(f, null);
   const savedBytes =
-    f.makesCalls && line !== HEADER_LINE ? Math.min(f.registerBytes, MOST_SAVED_BYTES) : 0;
+    f.calls > 0 && line !== HEADER_LINE ? Math.min(f.registerBytes, MOST_SAVED_BYTES) : 0;
   linked.savingCycles = savedBytes * CYCLES.savedByte;
   const stackBytes = f.mostBytes + savedBytes + RETURN_ADDRESS_BYTES;
   asm.words.splice(header, FUNCTION_HEADER, f.first, f.end - f.first, stackBytes);

@@ -28,7 +28,7 @@ export interface InMemory {
 /** Where a value is kept. */
 export type Location =
   | InMemory
-  | { kind: "register"; register: number }
+  | { kind: "register"; register: number; isVolatile?: boolean }
   | { kind: "indexed"; base: number; index: number; bias: number; length: number; name: string };
 
 export interface LinkedFunction {
@@ -194,7 +194,11 @@ export class Linker {
     const isShared = variable.isAddressed || variable.line === HEADER_LINE;
     const location: Location =
       isScalar(type) && storage === "static" && !isShared
-        ? { kind: "register", register: this.global(isWide(type) ? [0, 0] : [0]) }
+        ? {
+            kind: "register",
+            register: this.global(isWide(type) ? [0, 0] : [0]),
+            isVolatile: variable.isVolatile,
+          }
         : { kind: "memory", base: this.constant(address), offset: 0 };
     this.statics.set(variable, location);
     this.addresses.set(variable, address);

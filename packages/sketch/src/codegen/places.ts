@@ -46,7 +46,7 @@ function inMemory(f: Frame, location: Location, size: number): InMemory {
   const { base, index, bias, length, name } = location;
   const address = f.register();
   f.linker.arrayNames.set(f.asm.here, name);
-  f.asm.emit(Op.Element, indexCycles(size), address, base, index, length, bias, size);
+  f.asm.emit(Op.Element, 1, address, base, index, length, bias, size);
   return at(address);
 }
 
@@ -76,9 +76,10 @@ function locateElement(f: Frame, { array, index, type }: TypedOf<"element">): Lo
   }
   const base = addressIn(f, whole);
   const [variablePart, bias] = length ? splitIndex(index) : [index, 0];
-  if (bias !== 0) f.asm.pendingCycles++;
   const position = emitValue(f, variablePart);
   const name = nameOf(array);
+  if (variablePart.kind === "variable") f.asm.pendingMovable += indexCycles(size);
+  else f.asm.pendingCycles += indexCycles(size);
   if (length) {
     const indexed: Location = { kind: "indexed", base, index: position, bias, length, name };
     return isWide(type) || !liesInVariable(array) ? inMemory(f, indexed, size) : indexed;
@@ -89,7 +90,7 @@ function locateElement(f: Frame, { array, index, type }: TypedOf<"element">): Lo
     f.asm.emit(Op.AddUnsigned, 2, address, base, position);
   } else {
     f.linker.arrayNames.set(f.asm.here, name);
-    f.asm.emit(Op.PointerElement, indexCycles(size), address, base, position, size);
+    f.asm.emit(Op.PointerElement, 1, address, base, position, size);
   }
   return at(address);
 }
@@ -142,7 +143,8 @@ export function load(f: Frame, location: Location, type: Type, into?: number): n
   const { asm, linker } = f;
   const cycles = CYCLES.byte * sizeOf(type);
   if (location.kind === "register") {
-    if (isGlobalRegister(location.register)) asm.pendingCycles += cycles;
+    if (location.isVolatile) asm.pendingCycles += cycles;
+    else if (isGlobalRegister(location.register)) asm.pendingMovable += cycles;
     return move(f, location.register, into, type);
   }
   if (location.kind === "indexed") {
@@ -150,7 +152,7 @@ export function load(f: Frame, location: Location, type: Type, into?: number): n
     const result = into ?? f.register();
     linker.arrayNames.set(asm.here, name);
     const op = Op.LoadCharAt + loadKind(type);
-    asm.emit(op, cycles + indexCycles(sizeOf(type)), result, base, index, length, bias);
+    asm.emit(op, cycles, result, base, index, length, bias);
     return result;
   }
   const { base, offset, bits } = location;
@@ -176,19 +178,13 @@ export function store(f: Frame, location: Location, type: Type, value: number): 
   const cycles = CYCLES.byte * size;
   if (location.kind === "register") {
     move(f, value, location.register, type);
-    if (isGlobalRegister(location.register)) asm.last.cycles += cycles;
+    if (!isGlobalRegister(location.register)) return;
+    asm.last.cycles += cycles;
+    if (!location.isVolatile) asm.last.movable += cycles;
   } else if (location.kind === "indexed") {
     const { base, index, bias, length, name } = location;
     linker.arrayNames.set(asm.here, name);
-    asm.emit(
-      Op.Store8At + storeKind(size),
-      cycles + indexCycles(size),
-      value,
-      base,
-      index,
-      length,
-      bias,
-    );
+    asm.emit(Op.Store8At + storeKind(size), cycles, value, base, index, length, bias);
   } else if (location.bits) {
     const { shift, width } = location.bits;
     const mask = (2 ** width - 1) << shift;

@@ -118,7 +118,7 @@ function emitIf(f: Frame, { test, whenTrue, whenFalse }: TypedStatementOf<"if">)
 
 /** The test is written twice, so that a pass takes only one jump. */
 function emitLoop(f: Frame, node: TypedStatementOf<"loop">): void {
-  const { asm, linker, breakTo, continueTo } = f;
+  const { asm, linker, breakTo, continueTo, calls } = f;
   const { line, test, step } = node;
   const [done, again] = [exitHere(f), exitHere(f)];
   const info = { line, from: asm.here, to: 0 };
@@ -137,6 +137,7 @@ function emitLoop(f: Frame, node: TypedStatementOf<"loop">): void {
   if (test) emitBranch(f, test, true, top);
   else asm.jump(top);
   endHead(f);
+  if (f.calls === calls) asm.moveOutOfLoop(top.at);
   info.to = asm.bind(done.label).at;
 }
 

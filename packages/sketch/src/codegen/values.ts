@@ -3,7 +3,7 @@ import { emitBranch } from "@uno/sketch/codegen/branches";
 import { emitCall } from "@uno/sketch/codegen/calls";
 import { arithmeticCycles, CYCLES } from "@uno/sketch/codegen/costs";
 import type { Frame } from "@uno/sketch/codegen/frame";
-import { isGlobalRegister } from "@uno/sketch/codegen/linker";
+import { isGlobalRegister, type Location } from "@uno/sketch/codegen/linker";
 import { assignObject, emitChoice, emitInto } from "@uno/sketch/codegen/objects";
 import {
   addressIn,
@@ -17,6 +17,7 @@ import {
 import { constantBits } from "@uno/sketch/codegen/static-data";
 import { DISCARD, ZERO } from "@uno/sketch/machine/layout";
 import { Op, WIDE_UNSIGNED, WideOp } from "@uno/sketch/machine/opcodes";
+import { steadyValue } from "@uno/sketch/semantics/evaluation";
 import type { TypedExpression, TypedOf } from "@uno/sketch/semantics/typed-tree";
 import { BOOL, isScalar, isWide, sizeOf, type Type } from "@uno/sketch/semantics/types";
 import type { ArithmeticOperator } from "@uno/sketch/syntax/tree";
@@ -67,7 +68,12 @@ const operationFor = (operator: ArithmeticOperator, type: Type): Op =>
 export function emitValue(f: Frame, value: TypedExpression, into?: number): number {
   const { linker } = f;
   const { type } = value;
-  const known = constantBits(value);
+  // Here gcc's own answer differs from the board's, so it matters which of them works it out.
+  const isDelicate =
+    value.kind === "convert"
+      ? value.operand.type.kind === "float"
+      : value.kind === "call" && type.kind === "float";
+  const known = constantBits(isDelicate ? { ...value, constant: steadyValue(value) } : value);
   if (known) {
     return move(
       f,
@@ -144,16 +150,16 @@ export function emitEffect(f: Frame, value: TypedExpression): void {
   f.next = next;
 }
 
-function mayCall(value: TypedExpression): boolean {
-  if ("operand" in value) return mayCall(value.operand);
-  if ("left" in value) return mayCall(value.right) || mayCall(value.left);
-  return value.kind === "call" || value.kind === "indirectCall";
+function hasEffects(value: TypedExpression): boolean {
+  if ("operand" in value) return hasEffects(value.operand);
+  if ("left" in value) return hasEffects(value.right) || hasEffects(value.left);
+  return value.kind === "call" || value.kind === "indirectCall" || value.kind === "assign";
 }
 
 /** Evaluates an operand so that the calls among the later ones cannot change it. */
 export function emitBefore(f: Frame, value: TypedExpression, later: TypedExpression[]): number {
   const register = emitValue(f, value);
-  const isAtRisk = isGlobalRegister(register) && later.some(mayCall);
+  const isAtRisk = isGlobalRegister(register) && later.some(hasEffects);
   return isAtRisk ? move(f, register, f.register(value.type), value.type) : register;
 }
 
@@ -288,9 +294,21 @@ function withoutNarrowing(value: TypedExpression): TypedExpression {
   return isCut ? operand : value;
 }
 
+/** The same place, even if the variables that lead to it change before it is written. */
+function pinned(f: Frame, location: Location): Location {
+  const keep = (register: number) => {
+    const copy = f.register();
+    f.asm.emit(Op.Move, 0, copy, register);
+    return copy;
+  };
+  if (location.kind === "indexed") return { ...location, index: keep(location.index) };
+  const isMovable = location.kind === "memory" && isGlobalRegister(location.base);
+  return isMovable ? { ...location, base: keep(location.base) } : location;
+}
+
 function emitAssignment(f: Frame, node: TypedOf<"assign">, isUsed: boolean): number {
   const { target, type, mode } = node;
-  const location = locate(f, target);
+  const location = hasEffects(node.value) ? pinned(f, locate(f, target)) : locate(f, target);
   const outer = f.previous;
   if (mode !== "plain") {
     const kept = mode === "postfix" && isUsed ? f.register(type) : undefined;

@@ -37,7 +37,7 @@ export function viewVariables<Host>(core: Core<Host>): VariableView[] {
     .filter((variable) => visible.get(variable.name) === variable)
     .map((variable) => ({
       name: variable.name,
-      type: typeName(variable.type).replace(/^\(.*/, "struct"),
+      type: typeName(variable.type),
       value: viewValue(core, variable),
       isGlobal: !variable.scope,
     }));

@@ -2,7 +2,7 @@ import { OUT_OF_MEMORY } from "@uno/sketch/machine/run-faults";
 import type { RuntimeCall, RuntimeModule } from "@uno/sketch/runtime/module";
 
 export const ALLOCATE_CYCLES = 110;
-export const RELEASE_CYCLES = 80;
+export const RELEASE_CYCLES = 120;
 
 function forget({ arrayEnds }: RuntimeCall, block: number): void {
   arrayEnds.fill(0, block, arrayEnds[block] ?? 0);

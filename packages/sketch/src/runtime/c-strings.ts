@@ -11,7 +11,7 @@ import {
 } from "@uno/sketch/runtime/number-text";
 
 export const CYCLES_PER_CHARACTER = 6;
-export const CYCLES_PER_DIGIT = { 16: 170, 32: 380 };
+export const CYCLES_PER_DIGIT = { 16: 178, 32: 335 };
 export const FIXED_TEXT_CYCLES = 1300;
 export const PARSE_FLOAT_CYCLES = 700;
 

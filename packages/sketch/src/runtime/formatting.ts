@@ -6,7 +6,7 @@ import { INT, LONG } from "@uno/sketch/semantics/types";
 
 const CONVERSION = /%([-+ #0]*)(\d*)(?:\.(\d*))?(h*l?)(.?)/gs;
 const BASES: Record<string, number> = { d: 10, i: 10, u: 10, o: 8, x: 16, X: 16, p: 16 };
-const CYCLES_PER_OUTPUT = 75;
+const CYCLES_PER_OUTPUT = 80;
 
 function integerField(
   value: number,
@@ -48,7 +48,7 @@ function format(call: RuntimeCall, pattern: string, argumentsAt: number): string
       const bits = take(type === LONG ? 4 : 2);
       const value = letter === "d" || letter === "i" ? wrap(bits, type) : bits;
       field = integerField(value, letter, flags, width, precision?.slice(0, 2));
-      call.cycles += CYCLES_PER_DIGIT[16] + 50 * field.length;
+      call.cycles += 140 * field.length + CYCLES_PER_DIGIT[16];
     } else if (letter === "s" || letter === "S") {
       field = textAt(
         call,

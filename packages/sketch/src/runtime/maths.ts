@@ -18,21 +18,21 @@ const roundAway = (x: number): number => Math.sign(x) * Math.round(Math.abs(x));
 
 /** Each with its typical cycles on the board. */
 const OF_ONE: Record<string, [number, (x: number) => number]> = {
-  sin: [1650, sin],
-  cos: [1660, cos],
-  tan: [2180, tan],
-  asin: [2550, asin],
+  sin: [1775, sin],
+  cos: [1780, cos],
+  tan: [2190, tan],
+  asin: [2140, asin],
   acos: [2450, acos],
   atan: [2270, atan],
   sinh: [3460, Math.sinh],
   cosh: [3450, Math.cosh],
   tanh: [3170, Math.tanh],
-  exp: [2600, exp],
-  log: [2340, log],
-  log10: [2500, log10],
-  sqrt: [490, Math.sqrt],
+  exp: [2785, exp],
+  log: [2350, log],
+  log10: [2485, log10],
+  sqrt: [470, Math.sqrt],
   cbrt: [2500, Math.cbrt],
-  square: [140, (x) => x * x],
+  square: [131, (x) => x * x],
   fabs: [0, Math.abs],
   floor: [110, Math.floor],
   ceil: [110, Math.ceil],
@@ -40,10 +40,10 @@ const OF_ONE: Record<string, [number, (x: number) => number]> = {
 };
 
 const OF_TWO: Record<string, [number, (x: number, y: number) => number]> = {
-  pow: [5100, pow],
-  atan2: [2850, atan2],
+  pow: [5325, pow],
+  atan2: [2810, atan2],
   hypot: [900, Math.hypot],
-  fmod: [130, (x, y) => x % y],
+  fmod: [160, (x, y) => x % y],
   fmin: [30, (x, y) => (Number.isNaN(y) || x < y ? x : y)],
   fmax: [30, (x, y) => (Number.isNaN(y) || x > y ? x : y)],
   fdim: [110, (x, y) => Math.max(x - y, 0)],
@@ -57,7 +57,7 @@ const declarations = (table: object, parameters: string): string =>
 
 const LARGEST_RANDOM = 0x7fffffff;
 const RANDOM_CYCLES = 800;
-const REMAINDER_CYCLES = 620;
+const REMAINDER_CYCLES = 634;
 
 /** avr-libc's generator: Park and Miller's "minimal standard". */
 function nextRandom(call: RuntimeCall, seedRegister: number): number {

@@ -2,9 +2,9 @@ import type { RuntimeCall, RuntimeModule } from "@uno/sketch/runtime/module";
 import { printedFloat, printedInteger } from "@uno/sketch/runtime/number-text";
 
 /** Print divides a long for each digit, whatever the base. */
-const CYCLES_PER_DIGIT = 610;
-const FLOAT_CYCLES = 450;
-const CYCLES_PER_DECIMAL = 900;
+const CYCLES_PER_DIGIT = 636;
+const FLOAT_CYCLES = 950;
+const CYCLES_PER_DECIMAL = 945;
 const MOST_DECIMALS = 28;
 
 function put(call: RuntimeCall, to: number, text: string, cycles: number): number {

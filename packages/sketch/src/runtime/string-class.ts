@@ -94,6 +94,7 @@ function nativesFor({ name, option, text }: Source): [string, RuntimeNative][] {
     const made = text(call, value, choice);
     call.memory.requireRam(self, STRING_BYTES);
     call.ram.fill(0, self, self + STRING_BYTES);
+    call.cycles += ALLOCATE_CYCLES;
     write(call, self, made);
   };
   const join: RuntimeNative = (call, self, value) => {

@@ -22,6 +22,7 @@ export interface Variable extends Declared {
   /** Something points to it, so it cannot live in a register. */
   isAddressed: boolean;
   isAssigned: boolean;
+  isVolatile: boolean;
   /** For an array whose length is only known when running: the variable that holds its size. */
   byteCount: Variable | null;
   source: VariableDeclaration | Parameter | null;
@@ -95,6 +96,7 @@ export const newVariable = (
   initial: null,
   isAddressed: false,
   isAssigned: false,
+  isVolatile: false,
   byteCount: null,
   source: null,
 });

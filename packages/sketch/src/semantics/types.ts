@@ -51,6 +51,7 @@ export interface RecordType {
   fromHeader: boolean;
   size: number;
   base: RecordType | null;
+  baseAccess: Access;
   fields: Field[];
   members: Scope;
   friends: string[];
@@ -213,6 +214,6 @@ export function typeName(type: Type): string {
     case "void":
       return "void";
     default:
-      return type.name;
+      return type.name.startsWith("(") ? (type.kind === "record" ? "struct" : "enum") : type.name;
   }
 }

@@ -29,16 +29,31 @@ const MOST_DEPTH = 200;
 
 interface Evaluation {
   bound: Map<Variable, number>;
+  /** Whether a variable that nothing changes counts as its first value. */
+  trustsVariables: boolean;
   depth: number;
   budget: { steps: number };
 }
+
+const begin = (trustsVariables: boolean): Evaluation => ({
+  bound: new Map(),
+  trustsVariables,
+  depth: 0,
+  budget: { steps: MOST_STEPS },
+});
+
+/**
+ * The value that gcc's optimiser would find, which also sees through variables that never change.
+ * Ask only when the whole sketch is checked.
+ */
+export const steadyValue = (node: TypedExpression): number | undefined =>
+  evaluate(node, begin(true));
 
 /** The result of a call that is known when compiling: of a `constexpr` function, or of maths. */
 export function foldCall(symbol: FunctionSymbol, args: TypedExpression[]): number | undefined {
   if (symbol.line === HEADER_LINE && /^str(len|cmp)$/.test(symbol.name))
     return foldOnLiterals(args);
-  if (!symbol.source?.isConstexpr && !BUILT_IN.has(symbol.name)) return undefined;
-  return evaluateCall(symbol, args, { bound: new Map(), depth: 0, budget: { steps: MOST_STEPS } });
+  return evaluateCall(symbol, args, begin(false));
 }
 
 function foldOnLiterals(args: TypedExpression[]): number | undefined {
@@ -57,6 +72,7 @@ function evaluateCall(
   args: TypedExpression[],
   outer: Evaluation,
 ): number | undefined {
+  if (!symbol.source?.isConstexpr && !BUILT_IN.has(symbol.name)) return undefined;
   const values = args.map((arg) => evaluate(arg, outer));
   if (!values.every((value) => value !== undefined) || outer.depth > MOST_DEPTH) return undefined;
   const builtIn = symbol.line === HEADER_LINE && !symbol.owner && BUILT_IN.get(symbol.name);
@@ -81,8 +97,13 @@ function evaluate(node: TypedExpression, state: Evaluation): number | undefined 
     return value === undefined ? undefined : next(value);
   };
   switch (node.kind) {
-    case "variable":
-      return state.bound.get(node.variable);
+    case "variable": {
+      const { isAssigned, isAddressed, isVolatile, initial } = node.variable;
+      const isSteady =
+        state.trustsVariables && initial && !isAssigned && !isAddressed && !isVolatile;
+      if (!isSteady || state.depth > MOST_DEPTH) return state.bound.get(node.variable);
+      return evaluate(initial, { ...state, depth: state.depth + 1 });
+    }
     case "convert":
       return using(node.operand, (value) => foldConversion(value, node.operand.type, node.type));
     case "negate":
