@@ -249,6 +249,7 @@ test("axe finds nothing serious on the canvas, its inspector or its picker", asy
     y: index === 0 ? 250 : 500,
   }));
   await app.openProject({ ...LAMP, parts: [...LAMP.parts, ...extras] });
+  await app.showPanel("Serial", false);
   for (const next of [app.button("Run"), app.canvas.part("r"), app.button("Add component")]) {
     await app.press(next);
     const { violations } = await new AxeBuilder({ page }).analyze();

@@ -112,9 +112,10 @@ export function useBrowserInput(viewport: RefObject<View | null>): void {
       );
       element.addEventListener("scroll", () => takeOverScroll(element), options);
       element.addEventListener("contextmenu", (event) => event.preventDefault(), options);
-      // The click that a browser adds to a tap would land on whatever that tap has just opened.
+      // A browser's own click would land on whatever a tap has just opened, and its unseen fling
+      // after a pan would swallow the next tap.
       element.addEventListener(
-        "touchend",
+        "touchstart",
         (event) => event.cancelable && event.preventDefault(),
         options,
       );
