@@ -31,7 +31,7 @@ function Backdrop({ kind, view, width }: Figure): ReactNode {
   if (kind === "drawing") {
     return (
       <Picture width={width} height={width / FRAME_RATIO} bounds={view} margin={0}>
-        <Board shape={board.shape} props={{}} />
+        <Board shape={board.shape} props={{}} view={undefined} />
       </Picture>
     );
   }

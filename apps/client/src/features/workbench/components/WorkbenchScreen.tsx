@@ -16,9 +16,15 @@ import { EditBar } from "@/features/workbench/components/EditBar";
 import { standsBeside, usePanels } from "@/features/workbench/stores/panelStore";
 import { useFormFactor } from "@/lib/useFormFactor";
 
-function LessonBar(): ReactNode {
+/** An exercise says what to type, so its guide stays when the keyboard takes the room. */
+function LessonBar({ isTyping }: { isTyping?: boolean }): ReactNode {
   const kind = useProject(({ project }) => project.kind);
-  if (kind === "task") return <TaskBar />;
+  if (kind === "task")
+    return (
+      <View className={isTyping ? "hidden" : "flex"}>
+        <TaskBar />
+      </View>
+    );
   return kind === "exercise" ? <ExerciseGuide /> : null;
 }
 
@@ -63,9 +69,10 @@ export function WorkbenchScreen(): ReactNode {
         {!phone && <RunBar />}
         <EditBar />
       </View>
+      {!beside && <LessonBar isTyping={isTyping} />}
       <View className={`flex-1 ${beside ? "flex-row" : "flex-col"}`}>
         <View className={hidesCanvas ? (isTyping ? "hidden" : "flex-none") : canvasShare}>
-          <LessonBar />
+          {beside && <LessonBar />}
           <View className={`flex-1 overflow-hidden ${hidesCanvas ? "hidden" : "flex"}`}>
             <Canvas />
           </View>
