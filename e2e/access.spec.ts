@@ -2,12 +2,28 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect } from "@playwright/test";
 import { test } from "./support/app";
 
-const SCREENS = ["/learn", "/tasks", "/tasks/1.3", "/catalogue", "/catalogue/breadboard", "/catalogue/lcd", "/tools", "/tools/legend", "/tools/calculator", "/tools/settings"];
+const SCREENS = [
+  "/learn",
+  "/tasks",
+  "/tasks/1.3",
+  "/catalogue",
+  "/catalogue/breadboard",
+  "/catalogue/lcd",
+  "/tools",
+  "/tools/legend",
+  "/tools/calculator",
+  "/tools/settings",
+];
 
 async function expectAccessible(page, name) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
-  expect.soft(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`), name).toEqual([]);
+  expect
+    .soft(
+      serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
+      name,
+    )
+    .toEqual([]);
 }
 
 for (const colorScheme of ["light", "dark"] as const) {
@@ -24,8 +40,14 @@ for (const colorScheme of ["light", "dark"] as const) {
 
     test("axe finds nothing serious on the workbench and its sheets", async ({ app, page }) => {
       await app.openProject({
-        parts: [{ uid: "knob1", defId: "knob", x: 360, y: 60 }, { uid: "led1", defId: "led", x: 200, y: -100 }],
-        wires: [["knob1.OUT", "board.A0"], ["led1.K", "board.GND1"]],
+        parts: [
+          { uid: "knob1", defId: "knob", x: 360, y: 60 },
+          { uid: "led1", defId: "led", x: 200, y: -100 },
+        ],
+        wires: [
+          ["knob1.OUT", "board.A0"],
+          ["led1.K", "board.GND1"],
+        ],
         code: "int turn;\nvoid setup() { Serial.begin(9600); }\nvoid loop() {\n  turn = analogRead(A0);\n  Serial.println(turn);\n}\n",
       });
       await app.showPanel("Code");
