@@ -74,7 +74,7 @@ export class Learner {
   }
 
   private readonly moves: Move[] = [
-    [/^Add /, () => this.app.press(this.guide.getByRole("button", { name: /^Add / }))],
+    [/Tap Add/, () => this.app.press(this.guide.getByRole("button", { name: /^Add / }))],
     [
       /^Make a wire/,
       async () => {
@@ -104,8 +104,14 @@ export class Learner {
       ([old, fresh]) => this.edit((code) => code.replace(old, fresh)),
     ],
     [
-      /^After (.+), type a (.)/,
-      ([place, sign]) => this.edit((code) => code.replace(place, place + sign)),
+      /missing (.) at the end of line (\d+)/,
+      ([sign, line]) =>
+        this.edit((code) =>
+          code
+            .split("\n")
+            .map((text, index) => (index + 1 === Number(line) ? text + sign : text))
+            .join("\n"),
+        ),
     ],
     [/empty line.* type (.+)/, ([line]) => this.edit((code) => code.replace(/^ +$/m, line))],
     [/Tap Step/, (_, words) => this.stepOn(words)],

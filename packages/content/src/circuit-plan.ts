@@ -7,6 +7,7 @@ import {
 } from "@uno/circuit/model";
 
 export type PlannedPart = Omit<PlacedComponent, "props"> & { props?: PartProps };
+export type Place = Pick<PlacedComponent, "x" | "y" | "rotation">;
 export type Connection = [from: PinRef, to: PinRef];
 
 /** A circuit as content describes it: the parts around the board, and which pins are joined. */

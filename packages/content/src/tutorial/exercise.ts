@@ -1,5 +1,5 @@
 import type { Circuit, PinRef } from "@uno/circuit/model";
-import type { CircuitPlan } from "@uno/content/circuit-plan";
+import type { CircuitPlan, Place } from "@uno/content/circuit-plan";
 import type { Localised } from "@uno/content/language";
 import type { Role, WiringRule } from "@uno/simulator/checking/roles";
 import type { Snapshot } from "@uno/simulator/snapshot";
@@ -31,6 +31,8 @@ export interface TutorialStep {
   reason: Localised;
   /** The step is done for as long as some part plays this role. */
   part?: Role & { role: string };
+  /** Where the guide puts that part, if there is room. */
+  place?: Place;
   /** The wire's first end is a leg, to be plugged into the breadboard. */
   plugs?: boolean;
   /** The step is done for good once these have been seen, one after the other. */

@@ -14,7 +14,7 @@ export interface Progress {
 export const BEGINNING: Progress = { passed: 0, seen: 0 };
 
 /** What the guide says and shows at one moment. */
-export interface Advice extends Pick<TutorialStep, "text" | "reason" | "panel"> {
+export interface Advice extends Pick<TutorialStep, "text" | "reason" | "panel" | "place"> {
   /** To ring. The first two are the text's {{from}} and {{to}}. */
   pins: PinRef[];
   /** A part to offer, by its defId. */
@@ -106,12 +106,12 @@ const strayAdvice = ({ pins, wireId }: Stray): Advice => ({
 });
 
 function buildingAdvice(exercise: Exercise, circuit: Circuit, step: TutorialStep): Advice {
-  const { text, reason, panel, part } = step;
+  const { text, reason, panel, part, place } = step;
   if (part) {
     const isPlaced = surveyOf(exercise, circuit).match.parts[part.role].uid !== null;
     return isPlaced
       ? { ...DETOURS.wrongValue, panel, pins: [] }
-      : { text, reason, panel, pins: [], adds: part.defId };
+      : { text, reason, panel, pins: [], adds: part.defId, place };
   }
   const { from, to } = ruleOf(exercise, circuit, step);
   if (!from || !to) throw new Error(`${step.id} wires a part that no earlier step adds`);

@@ -1,5 +1,6 @@
 import { BOARD_UID, type PartProps, type PinRef, type Point } from "@uno/circuit/model";
 import type { Rect } from "@uno/circuit/shape";
+import type { Place } from "@uno/content/circuit-plan";
 import { partName } from "@uno/content/components/catalogue";
 import { definitionOf } from "@uno/simulator/parts/registry";
 import {
@@ -15,8 +16,8 @@ import {
 } from "@/features/canvas/edits";
 import type { Target } from "@/features/canvas/geometry/hitTest";
 import { freeSpot } from "@/features/canvas/geometry/placement";
-import { boundsOf, grow } from "@/features/canvas/geometry/rect";
-import { findPart, findPin } from "@/features/canvas/geometry/scene";
+import { boundsOf, grow, overlap } from "@/features/canvas/geometry/rect";
+import { findPart, findPin, sceneOf } from "@/features/canvas/geometry/scene";
 import { makeRoomFor, openView, reveal } from "@/features/canvas/stores/cameraStore";
 import { currentCircuit, select, useCanvas } from "@/features/canvas/stores/canvasStore";
 import { canvasStrings } from "@/features/canvas/strings";
@@ -57,13 +58,15 @@ export function revealSelection(): void {
   if (box) reveal(box);
 }
 
-/** Adds a part in a free spot and shows it. The one board is there already. */
-export function placePart(defId: string): void {
+/** Adds a part where it is wanted, or else in a free spot, and shows it. The one board is there already. */
+export function placePart(defId: string, wanted?: Place): void {
   const definition = definitionOf(defId);
   const circuit = currentCircuit();
   if (!definition || defId === BOARD_UID) return;
-  const spot = freeSpot(circuit, definition.shape, openView());
-  const part = newPart(circuit, definition, spot);
+  const isFree = (place: Place): boolean =>
+    sceneOf(circuit).every(({ box }) => !overlap(box, { ...definition.shape, ...place }));
+  const spot = wanted && isFree(wanted) ? wanted : freeSpot(circuit, definition.shape, openView());
+  const part = { ...newPart(circuit, definition, spot), ...spot };
   select(null);
   if (projectActions.editCircuit(() => withPart(circuit, part)))
     makeRoomFor(grow({ ...definition.shape, ...spot }, SURROUND));

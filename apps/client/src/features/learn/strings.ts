@@ -19,7 +19,7 @@ export const learnStrings = defineStrings("learn", {
     off: "The tutorial is off, so exercises open without steps and get no tick.",
     explore: {
       title: "This is the Uno",
-      text: "It is a tiny computer. Tap a dot to see what each part does.",
+      text: "It is a tiny computer. Tap a ring to see what each part does.",
     },
     exercises: "Exercises",
     count: "{{done}} of {{total}} done",
@@ -58,7 +58,7 @@ export const learnStrings = defineStrings("learn", {
     off: "Das Tutorial ist aus. Übungen öffnen ohne Schritte und bekommen keinen Haken.",
     explore: {
       title: "Das ist der Uno",
-      text: "Er ist ein winziger Computer. Tippe auf einen Punkt und entdecke seine Teile.",
+      text: "Er ist ein winziger Computer. Tippe auf einen Ring und entdecke seine Teile.",
     },
     exercises: "Übungen",
     count: "{{done}} von {{total}} geschafft",
@@ -68,7 +68,7 @@ export const learnStrings = defineStrings("learn", {
     restarted: "Die Übung beginnt von vorn.",
     bringBack: "Zurückholen",
     found: "Richtig! {{name}}",
-    missed: "Noch nicht. Das ist: {{name}}",
+    missed: "Nein, das ist: {{name}}",
     next: "Weiter",
     nextNamed: "Weiter: {{title}}",
     tasks: "Aufgaben",

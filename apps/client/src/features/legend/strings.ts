@@ -13,7 +13,7 @@ export const legendStrings = defineStrings("legend", {
     picture: { photo: "Photo of the Uno", drawing: "Drawing of the Uno" },
     show: { photo: "Photo", drawing: "Drawing" },
     drawingNote: "A drawing, seen from above",
-    wholeBoard: "Whole board",
+    wholeBoard: "Whole",
   },
   de: {
     search: "Suche: AREF, PWM, 13 …",
@@ -27,6 +27,6 @@ export const legendStrings = defineStrings("legend", {
     picture: { photo: "Foto des Uno", drawing: "Zeichnung des Uno" },
     show: { photo: "Foto", drawing: "Zeichnung" },
     drawingNote: "Eine Zeichnung, von oben gesehen",
-    wholeBoard: "Ganzes Board",
+    wholeBoard: "Ganz",
   },
 });

@@ -69,7 +69,6 @@ export const setupAndLoop = defineExercise({
         de: "setup() läuft einmal, am Anfang. Hier macht es Pin 13 zum Ausgang.",
       },
       panel: "code",
-      highlightPins: ["board.D13"],
       until: [
         all(
           paused,

@@ -98,7 +98,10 @@ void loop() {
       add(
         "breadboard",
         "breadboard",
-        { en: "Add a breadboard.", de: "Hol dir ein Steckbrett." },
+        {
+          en: "You need a breadboard. Tap Add.",
+          de: "Du brauchst ein Steckbrett. Tippe auf Holen.",
+        },
         {
           en: "It holds parts and joins their legs.",
           de: "Es hält Bauteile und verbindet ihre Beine.",
@@ -165,7 +168,7 @@ void loop() {
       add(
         "button",
         "button",
-        { en: "Add a push button.", de: "Hol dir einen Taster." },
+        { en: "You need a button. Tap Add.", de: "Du brauchst einen Taster. Tippe auf Holen." },
         { en: "Pressed, it joins its two sides.", de: "Gedrückt verbindet er seine zwei Seiten." },
       ),
     ),
@@ -190,7 +193,7 @@ void loop() {
       text: { en: "Tap the middle of the button.", de: "Tippe mitten auf den Taster." },
       reason: {
         en: "While you step, it stays down. Watch pin 2 turn blue.",
-        de: "Im Schrittbetrieb bleibt er unten. Schau, wie Pin 2 blau wird.",
+        de: "Bei Schritt bleibt er unten. Schau, wie Pin 2 blau wird.",
       },
       highlightPins: ["board.D2"],
       until: [pinIs("D2", "low")],
@@ -201,8 +204,8 @@ void loop() {
         de: "Lass ihn unten. Tippe auf Schritt, bis die LED leuchtet.",
       },
       reason: {
-        en: "The if reads LOW on pin 2, so pin 13 turns red.",
-        de: "Das if liest LOW an Pin 2, darum wird Pin 13 rot.",
+        en: "Pin 2 is LOW now, so the sketch turns pin 13 red.",
+        de: "Pin 2 ist jetzt LOW, darum macht der Sketch Pin 13 rot.",
       },
       highlightPins: ["board.D13"],
       until: [lit()],

@@ -16,7 +16,7 @@ const KNOB: CircuitPlan["parts"][number] = {
 const ADD_KNOB = add(
   "knob",
   "knob",
-  { en: "Add a rotary knob.", de: "Hol dir einen Drehknopf." },
+  { en: "You need a knob. Tap Add.", de: "Du brauchst einen Drehknopf. Tippe auf Holen." },
   { en: "It turns a voltage up and down.", de: "Er dreht eine Spannung hoch und runter." },
 );
 

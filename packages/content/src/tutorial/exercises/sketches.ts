@@ -52,7 +52,10 @@ void loop() {
       until: [checked],
     },
     {
-      text: { en: "After OUTPUT), type a ;", de: "Schreib hinter OUTPUT) ein ;" },
+      text: {
+        en: "Type the missing ; at the end of line 2.",
+        de: "Schreib das fehlende ; ans Ende von Zeile 2.",
+      },
       reason: {
         en: "A semicolon ends a command, as a full stop ends a sentence.",
         de: "Ein Semikolon beendet einen Befehl, wie ein Punkt einen Satz.",
@@ -63,8 +66,8 @@ void loop() {
     },
     {
       text: {
-        en: "Now change digitalwrite to digitalWrite.",
-        de: "Ändere jetzt digitalwrite zu digitalWrite.",
+        en: "One more: change digitalwrite to digitalWrite.",
+        de: "Noch einer: Ändere digitalwrite zu digitalWrite.",
       },
       reason: {
         en: "Spot the big W. For the board, w and W are different letters.",
@@ -178,10 +181,10 @@ void loop() {
 `),
   steps: [
     {
-      text: { en: "Tap Step until n is 2.", de: "Tippe auf Schritt, bis n 2 ist." },
+      text: { en: "Tap Step until you see n = 2.", de: "Tippe auf Schritt, bis du n = 2 siehst." },
       reason: {
-        en: "n is a variable: a box for a number. You see it under the circuit.",
-        de: "n ist eine Variable: eine Kiste für eine Zahl. Sie steht unter der Schaltung.",
+        en: "n is a variable: a box for a number. It shows at the bottom.",
+        de: "n ist eine Variable: eine Kiste für eine Zahl. Du siehst sie unten.",
       },
       panel: "code",
       until: [variableReaches("n", 2)],

@@ -23,6 +23,11 @@ export function PinTags(): ReactNode {
   const carried = useCanvas(({ drag }) => drag?.uids);
   const collide = (a: ScenePin, b: ScenePin): boolean =>
     Math.abs(a.x - b.x) * scale < TAG_ROOM.x && Math.abs(a.y - b.y) * scale < TAG_ROOM.y;
+  const advised = useCanvas(({ highlights }) => highlights.assistant);
+  // Above the lower end of an advised wire, a name would hide the way to the upper end.
+  const hangsBelow = (pin: ScenePin): boolean =>
+    pin.exit === "down" ||
+    (advised.includes(pin.ref) && pins.some(({ ref, y }) => advised.includes(ref) && y < pin.y));
   return pins
     .filter(({ ref }) => !carried?.includes(splitPinRef(ref).uid))
     .filter((pin, index) => !pins.slice(0, index).some((earlier) => collide(earlier, pin)))
@@ -30,7 +35,7 @@ export function PinTags(): ReactNode {
       <Tag
         key={pin.ref}
         at={pin}
-        lift={pin.ref === aimedAt ? FINGER_LIFT : pin.exit === "down" ? -LIFT : LIFT}
+        lift={pin.ref === aimedAt ? FINGER_LIFT : hangsBelow(pin) ? -LIFT : LIFT}
         text={pinTitle(circuit, pin.ref, language)}
       />
     ));

@@ -64,12 +64,22 @@ function ChosenPart({ circuit }: { circuit: Circuit }): ReactNode {
 function Rings({ circuit }: { circuit: Circuit }): ReactNode {
   const { accent } = useTheme();
   const size = useView(({ rested }) => Math.max(1, RING_SCALE / rested.scale));
+  const advised = useCanvas(({ highlights }) => highlights.assistant);
   return useCanvas(useShallow(pointedPins)).map((ref) => {
     const pin = findPin(circuit, ref);
     const ring = pin && { cx: pin.x, cy: pin.y, r: RING_RADIUS * size, fill: "none" };
     return (
       ring && (
         <G key={ref} testID={`ring:${ref}`}>
+          {advised.includes(ref) && (
+            <Circle
+              {...ring}
+              r={ring.r * 1.6}
+              stroke={accent[9]}
+              strokeWidth={ring.r}
+              opacity={0.45}
+            />
+          )}
           <Circle {...ring} stroke={accent.contrast} strokeWidth={3.6 * size} />
           <Circle {...ring} stroke={accent[9]} strokeWidth={2.2 * size} />
         </G>

@@ -84,3 +84,18 @@ test("a wire is taken along its length, and its pin at its end", () => {
   expect(touch(circuit, { x: 200, y: -48 }).hold).toEqual({ kind: "wire", id: "w" });
   expect(touch(circuit, { x: 140, y: 4 }).tap).toMatchObject({ pin: { id: "D13" } });
 });
+
+test("a finger that just misses a favoured pin takes it, unless it is dead on its neighbour", () => {
+  const circuit = circuitOf();
+  const pin = pinIn(circuit, "board.D13");
+  const tapAt = (aside: number) =>
+    hitTest({
+      circuit,
+      point: { x: pin.x + aside, y: pin.y },
+      scale: 1,
+      finger: true,
+      favoured: [pin.ref],
+    }).tap;
+  expect(tapAt(7)).toEqual({ kind: "pin", pin, crowded: false });
+  expect(tapAt(10)).toMatchObject({ pin: { ref: "board.D12" } });
+});

@@ -1,4 +1,4 @@
-import { BOARD_UID, type Circuit, PITCH, type Point } from "@uno/circuit/model";
+import { BOARD_UID, type Circuit, PITCH, type PinRef, type Point } from "@uno/circuit/model";
 import { netsOf } from "@uno/simulator/electronics/nets";
 import type { Control } from "@uno/simulator/parts/definition";
 import { centreOf, cheapest, contains, distance, grow } from "@/features/canvas/geometry/rect";
@@ -16,6 +16,8 @@ const SQUARELY = 3;
 /** In pixels: how far each kind of pointer reaches, and how well a finger aims. */
 const REACH = { finger: 22, mouse: 9 };
 const FINGER_ERROR = 8;
+/** In pixels: how far a finger may miss a favoured pin. */
+const FAVOUR = 16;
 /** From this zoom on, neighbouring pins are far enough apart for a finger. */
 export const FINGER_SCALE = 2.2;
 
@@ -25,6 +27,8 @@ export interface Probe {
   point: Point;
   scale: number;
   finger: boolean;
+  /** The pins that the wiring assistant rings. */
+  favoured?: readonly PinRef[];
 }
 
 export type Target = { kind: "part"; uid: string } | { kind: "wire"; id: string };
@@ -62,7 +66,24 @@ function pinsInReach(probe: Probe): ScenePin[] {
   ];
 }
 
-export function nearestPin(probe: Probe): PinHit | undefined {
+/** A finger near a favoured pin means that one, unless it is dead on another. */
+function favouredPin(probe: Probe): PinHit | undefined {
+  const { point, scale, finger, favoured = [] } = probe;
+  if (!finger || favoured.length === 0) return;
+  const away = (pin: ScenePin): number => distance(pin, point);
+  const pins = pinsInReach(probe);
+  const pin = cheapest(
+    pins.filter(({ ref }) => favoured.includes(ref)),
+    away,
+  );
+  const isOverruled = pins.some((other) => other !== pin && away(other) <= SQUARELY / 2);
+  return pin && away(pin) * scale <= FAVOUR && !isOverruled ? { pin, crowded: false } : undefined;
+}
+
+export const nearestPin = (probe: Probe): PinHit | undefined =>
+  favouredPin(probe) ?? closestPin(probe);
+
+function closestPin(probe: Probe): PinHit | undefined {
   const { circuit, point, scale, finger } = probe;
   const pins = pinsInReach(probe);
   const pin = cheapest(pins, (candidate) => distance(candidate, point));
@@ -115,7 +136,7 @@ export function hitTest(probe: Probe): Hit {
   const near = nearestPin(probe);
   const gap = near ? distance(near.pin, point) : Infinity;
   const owner = partAt(probe, Math.min(reach / 3, PITCH / 2));
-  if (near && gap <= SQUARELY) return pinHit(probe, near, owner);
+  if (near && (gap <= SQUARELY || favouredPin(probe))) return pinHit(probe, near, owner);
 
   const part = owner &&
     owner.part.uid !== BOARD_UID && { kind: "part" as const, uid: owner.part.uid };

@@ -21,7 +21,14 @@ import { projectActions } from "@/features/projects/stores/projectStore";
 export function probeAt(pointer: Omit<Pointer, "id">): Probe {
   const now = camera.get();
   const { finger } = pointer;
-  return { circuit: currentCircuit(), point: toCanvas(now, pointer), scale: now.scale, finger };
+  const favoured = useCanvas.getState().highlights.assistant;
+  return {
+    circuit: currentCircuit(),
+    point: toCanvas(now, pointer),
+    scale: now.scale,
+    finger,
+    favoured,
+  };
 }
 
 /** Points the pending wire at the pointer, or at the pin that it is on. */

@@ -24,7 +24,7 @@ export function BoardCard(): ReactNode {
       </View>
       <BoardFigure
         marked={part?.spots ?? []}
-        maxHeight={Math.max(height * 0.48, 280)}
+        maxHeight={Math.max(height * 0.42, 280)}
         overlay={(figure) => <Hotspots figure={figure} onPick={setPart} />}
       />
     </Card>

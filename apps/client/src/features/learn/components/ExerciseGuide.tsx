@@ -21,8 +21,10 @@ import { projectActions, useProject } from "@/features/projects/stores/projectSt
 import { useSettings } from "@/features/settings/stores/settingsStore";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
 import { favourCircuit, showPanel, usePanels } from "@/features/workbench/stores/panelStore";
+import { useFormFactor } from "@/lib/useFormFactor";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
+const NO_BREAK = "\u00a0";
 const OFFER = { layout: "stacked", look: "selected", className: "h-14 min-w-16" } as const;
 
 /** Rings the pins and opens the panel, once for each piece of advice: the learner may close it. */
@@ -41,7 +43,7 @@ function useStage({ pins, panel, reason }: Advice): void {
   }, [panel, reason]);
 }
 
-function Offer({ advice: { adds, removes } }: { advice: Advice }): ReactNode {
+function Offer({ advice: { adds, place, removes } }: { advice: Advice }): ReactNode {
   const t = useStrings(learnStrings);
   const language = useLanguage();
   if (adds) {
@@ -52,7 +54,7 @@ function Offer({ advice: { adds, removes } }: { advice: Advice }): ReactNode {
         label={label}
         caption={t("add")}
         icon={PlusIcon}
-        onPress={() => placePart(adds)}
+        onPress={() => placePart(adds, place)}
       />
     );
   }
@@ -71,6 +73,7 @@ function Offer({ advice: { adds, removes } }: { advice: Advice }): ReactNode {
 
 function NextStep({ exercise }: { exercise: Exercise }): ReactNode {
   const language = useLanguage();
+  const hasRoom = useFormFactor() !== "phone";
   const progress = useProgress(exercise);
   const circuit = useProject(({ project }) => project.circuit);
   const status = useSnapshot((snapshot) => snapshot.status);
@@ -81,12 +84,26 @@ function NextStep({ exercise }: { exercise: Exercise }): ReactNode {
   );
   useStage(advice);
   const text = advice.text[language].replace(/{{(from|to)}}/g, (_, end) =>
-    pinTitle(circuit, advice.pins[end === "from" ? 0 : 1], language),
+    pinTitle(circuit, advice.pins[end === "from" ? 0 : 1], language).replace(/ /g, NO_BREAK),
   );
   return (
     <GuideFrame count={stepCount(exercise, progress)} text={text} reason={advice.reason[language]}>
       <Offer advice={advice} />
+      {hasRoom && <RepeatButton exercise={exercise} />}
     </GuideFrame>
+  );
+}
+
+function RepeatButton({ exercise }: { exercise: Exercise }): ReactNode {
+  const t = useStrings(learnStrings);
+  return (
+    <Button
+      label={t("repeat")}
+      icon={ArrowCounterClockwiseIcon}
+      layout="stacked"
+      look="quiet"
+      onPress={() => repeatExercise(exercise.id)}
+    />
   );
 }
 
@@ -101,13 +118,7 @@ function Finished({ exercise }: { exercise: Exercise }): ReactNode {
       reason={exercise.lesson[language]}
       leading={<Cheer />}
     >
-      <Button
-        {...OFFER}
-        look="quiet"
-        label={t("repeat")}
-        icon={ArrowCounterClockwiseIcon}
-        onPress={() => repeatExercise(exercise.id)}
-      />
+      <RepeatButton exercise={exercise} />
       <NextButton afterId={exercise.id} compact />
     </GuideFrame>
   );

@@ -8,7 +8,12 @@ import { Icon } from "@/components/Icon";
 import { Row } from "@/components/Row";
 import { Text } from "@/components/Text";
 import { StepBar } from "@/features/learn/components/StepBar";
-import { openExercise, repeatExercise, useIsDone } from "@/features/learn/stores/courseStore";
+import {
+  openExercise,
+  repeatExercise,
+  useIsBegun,
+  useIsDone,
+} from "@/features/learn/stores/courseStore";
 import { learnStrings } from "@/features/learn/strings";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
@@ -25,6 +30,7 @@ export function ExerciseList(): ReactNode {
   const t = useStrings(learnStrings);
   const language = useLanguage();
   const isDone = useIsDone();
+  const isBegun = useIsBegun();
   const count = { done: COURSE.filter(({ id }) => isDone(id)).length, total: COURSE.length };
   return (
     <View className="gap-2">
@@ -45,11 +51,11 @@ export function ExerciseList(): ReactNode {
             title={title}
             detail={goal[language]}
             leading={<Badge number={index + 1} isDone={isDone(id)} />}
-            trailing={isDone(id) ? false : undefined}
+            trailing={isBegun(id) ? false : undefined}
             className="flex-1"
             onPress={() => openExercise(id)}
           />
-          {isDone(id) && (
+          {isBegun(id) && (
             <Button
               label={t("repeatNamed", { title })}
               caption={t("repeat")}

@@ -21,12 +21,13 @@ export function LearnScreen(): ReactNode {
       <View className={`gap-4 ${wide ? "flex-row items-start" : "flex-col"}`}>
         <View className={`gap-4 ${wide ? "w-[54%]" : "w-full"}`}>
           <BoardCard />
-          <TutorialSwitch />
+          {wide && <TutorialSwitch />}
         </View>
         <View className={wide ? "flex-1" : "flex-none"}>
           <ExerciseList />
         </View>
       </View>
+      {!wide && <TutorialSwitch />}
       {isTouring && <TourSheet />}
     </Screen>
   );

@@ -21,6 +21,11 @@ export function useIsDone(): (id: string) => boolean {
   return (id) => records[id]?.done ?? false;
 }
 
+export function useIsBegun(): (id: string) => boolean {
+  const records = useStore(exerciseProgress, (state) => state.records);
+  return (id) => id in records;
+}
+
 export const setDone = (id: string, done: boolean): void =>
   exerciseProgress.update(id, (record) => ({ ...record, done }));
 
@@ -35,7 +40,11 @@ function draftOf({ title, start, code }: Exercise): Draft {
 export async function openExercise(id: string): Promise<void> {
   const exercise = exerciseById(id);
   useTour.setState({ isOpen: !exercise });
-  if (exercise) await projectActions.openLesson(lessonOf(exercise), draftOf(exercise));
+  if (exercise) {
+    // Having a record is what marks it as begun.
+    exerciseProgress.update(id, (record) => record);
+    await projectActions.openLesson(lessonOf(exercise), draftOf(exercise));
+  }
   router.navigate(exercise ? "/workbench" : "/learn");
 }
 

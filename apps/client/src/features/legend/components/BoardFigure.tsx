@@ -1,6 +1,7 @@
 import { board } from "@uno/simulator/parts/basics/board";
 import { Image } from "expo-image";
 import { CameraIcon } from "phosphor-react-native/src/icons/Camera";
+import { CornersOutIcon } from "phosphor-react-native/src/icons/CornersOut";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
@@ -121,8 +122,8 @@ export function BoardFigure({
           </>
         )}
       </View>
-      <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <Text variant="caption" tone="muted" className="min-w-44 flex-1">
+      <View className="flex-row items-center gap-2">
+        <Text variant="caption" tone="muted" className="flex-1">
           {kind === "photo" ? common("photoCredit", { credit }) : t("drawingNote")}
         </Text>
         {zooms && (
@@ -130,6 +131,8 @@ export function BoardFigure({
             role="switch"
             aria-checked={isWhole}
             label={t("wholeBoard")}
+            icon={CornersOutIcon}
+            layout="stacked"
             look={isWhole ? "selected" : "secondary"}
             onPress={() => setWhole(!isWhole)}
           />
@@ -138,6 +141,7 @@ export function BoardFigure({
           <Button
             label={t(`show.${other}`)}
             icon={other === "photo" ? CameraIcon : PencilSimpleIcon}
+            layout={zooms ? "stacked" : "row"}
             onPress={() => setKind(other)}
           />
         )}

@@ -24,7 +24,7 @@ function Results({ results, shown, onChoose }: ResultsProps): ReactNode {
   const language = useLanguage();
   const phone = useFormFactor() === "phone";
   return (
-    <View className={phone ? "pb-2" : "w-72"}>
+    <View className={phone ? "pb-2" : "w-52"}>
       <ScrollView horizontal={phone} keyboardShouldPersistTaps="handled">
         <View className={`gap-2 pl-4 ${phone ? "flex-row pr-4" : "pb-4"}`}>
           {results.map(({ id, name }) => (
