@@ -21,13 +21,16 @@ export function PinTags(): ReactNode {
   const aimedAt = useCanvas(({ touched, pending }) => touched ?? pending?.toPin);
   const pins = useCanvas(useShallow(pointedPins)).flatMap((ref) => findPin(circuit, ref) ?? []);
   const carried = useCanvas(({ drag }) => drag?.uids);
-  const collide = (a: ScenePin, b: ScenePin): boolean =>
-    Math.abs(a.x - b.x) * scale < TAG_ROOM.x && Math.abs(a.y - b.y) * scale < TAG_ROOM.y;
   const advised = useCanvas(({ highlights }) => highlights.assistant);
   // Above the lower end of an advised wire, a name would hide the way to the upper end.
   const hangsBelow = (pin: ScenePin): boolean =>
     pin.exit === "down" ||
-    (advised.includes(pin.ref) && pins.some(({ ref, y }) => advised.includes(ref) && y < pin.y));
+    (advised.includes(pin.ref) &&
+      pins.some(({ ref, y }) => advised.includes(ref) && (pin.y - y) * scale > TAG_ROOM.y));
+  const collide = (a: ScenePin, b: ScenePin): boolean =>
+    hangsBelow(a) === hangsBelow(b) &&
+    Math.abs(a.x - b.x) * scale < TAG_ROOM.x &&
+    Math.abs(a.y - b.y) * scale < TAG_ROOM.y;
   return pins
     .filter(({ ref }) => !carried?.includes(splitPinRef(ref).uid))
     .filter((pin, index) => !pins.slice(0, index).some((earlier) => collide(earlier, pin)))

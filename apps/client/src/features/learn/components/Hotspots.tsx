@@ -50,7 +50,10 @@ export function Hotspots({ figure, onPick }: Props): ReactNode {
           style={styleOf(mark)}
           onPress={() => onPick(part)}
         >
-          <View className="border-accent-contrast h-[18px] w-[18px] rounded-full border">
+          <View
+            pointerEvents="none"
+            className="border-accent-contrast h-[18px] w-[18px] rounded-full border"
+          >
             <View className="border-accent-9 flex-1 rounded-full border-[3px]" />
           </View>
         </Pressable>
