@@ -88,6 +88,65 @@ export const logicTrapMessages = defineStrings("logicTraps", {
       message: "={{sign}} replaces the old value.",
       hint: "To change the old value, turn it round: {{sign}}=",
     },
+    neverBoth: {
+      message: "No value passes both of these tests, so this is never true.",
+      hint: "Check each < and >. If one of the two is enough, join them with || (or).",
+    },
+    alwaysEither: {
+      message: "Every value passes one of these tests, so this is always true.",
+      hint: "If both must be true, join them with && (and).",
+    },
+    branchNeverReached: {
+      message: "This part never runs: the tests above already catch all its values.",
+      hint: "Put the strictest test first, such as x > 500 before x > 100.",
+    },
+    neverReached: {
+      message: "This line never runs, because {{keyword}} comes first.",
+      hint: "Move it above the {{keyword}}.",
+    },
+    testNeverChanges: {
+      message: "Nothing in this loop changes {{name}}, so once it starts it never ends.",
+      hint: "Count {{name}} on, or read it again, inside the loop.",
+    },
+    loopCallsItself: {
+      message: "loop() calls itself here, which fills up the memory.",
+      hint: "loop() starts again by itself. To start again early, write return;",
+    },
+    undoneAtOnce: {
+      message: "loop() starts again at once and switches this pin back, too fast to see.",
+      hint: "Add a pause below this line, such as delay(1000);",
+    },
+    assignedToItself: {
+      message: "This gives {{name}} the value that it already has.",
+      hint: "If two variables are called {{name}}, rename one of them.",
+    },
+    workedOutTwice: {
+      message: "{{name}} may work out what is in its brackets more than once.",
+      hint: "Store that in a variable first, and give {{name}} the variable.",
+    },
+    macroLacksBrackets: {
+      message:
+        "#define only pastes the text of {{name}} here, so the sum is worked out in another order.",
+      hint: "Put brackets in the #define, like this: (2 + 3) or ((x) * (x))",
+    },
+    momentMayBeMissed: {
+      message: "The sketch may miss the one moment when millis() is exactly this.",
+      hint: "Ask whether the time has passed, with >=",
+    },
+    floatsRarelyEqual: {
+      message:
+        "Decimal numbers are slightly rounded, so adding them up rarely hits a number exactly.",
+      hint: "Compare with < or > instead.",
+    },
+    negativeBesideUnsigned: {
+      message:
+        "Unsigned numbers are never below 0, so a negative number counts as a huge one here.",
+      hint: "Use int or long on both sides, without unsigned.",
+    },
+    commaInIndex: {
+      message: "Only the number after the comma counts in these [ ].",
+      hint: "Give row and column their own brackets: table[1][2]",
+    },
   },
   de: {
     assignmentInCondition: {
@@ -176,6 +235,68 @@ export const logicTrapMessages = defineStrings("logicTraps", {
     signAfterEquals: {
       message: "={{sign}} ersetzt den alten Wert.",
       hint: "Um den alten Wert zu verändern, drehe es um: {{sign}}=",
+    },
+    neverBoth: {
+      message: "Kein Wert besteht beide Vergleiche, darum ist das nie wahr.",
+      hint: "Prüfe jedes < und >. Wenn einer von beiden reicht, verbinde sie mit || (oder).",
+    },
+    alwaysEither: {
+      message: "Jeder Wert besteht einen der beiden Vergleiche, darum ist das immer wahr.",
+      hint: "Wenn beide stimmen sollen, verbinde sie mit && (und).",
+    },
+    branchNeverReached: {
+      message: "Dieser Teil läuft nie: Die Bedingungen darüber fangen schon alle seine Werte ab.",
+      hint: "Setze die strengste Bedingung nach oben, etwa x > 500 vor x > 100.",
+    },
+    neverReached: {
+      message: "Diese Zeile läuft nie, weil vorher {{keyword}} kommt.",
+      hint: "Verschiebe sie über das {{keyword}}.",
+    },
+    testNeverChanges: {
+      message:
+        "In dieser Schleife ändert sich {{name}} nie. Einmal gestartet, hört sie nicht mehr auf.",
+      hint: "Zähle {{name}} in der Schleife weiter oder lies es dort neu ein.",
+    },
+    loopCallsItself: {
+      message: "loop() ruft sich hier selbst auf. Davon läuft der Speicher voll.",
+      hint: "loop() beginnt von allein wieder. Soll es früher neu beginnen, schreibe return;",
+    },
+    undoneAtOnce: {
+      message:
+        "loop() beginnt sofort wieder und schaltet diesen Pin zurück, bevor du etwas siehst.",
+      hint: "Ergänze unter dieser Zeile eine Pause, etwa delay(1000);",
+    },
+    assignedToItself: {
+      message: "Das gibt {{name}} den Wert, den es schon hat.",
+      hint: "Wenn zwei Variablen {{name}} heißen, benenne eine davon um.",
+    },
+    workedOutTwice: {
+      message: "{{name}} führt das in seinen Klammern manchmal mehrmals aus.",
+      hint: "Speichere es zuerst in einer Variable und gib {{name}} die Variable.",
+    },
+    macroLacksBrackets: {
+      message:
+        "#define setzt hier nur den Text von {{name}} ein. So wird in einer anderen Reihenfolge gerechnet.",
+      hint: "Setze im #define Klammern, so: (2 + 3) oder ((x) * (x))",
+    },
+    momentMayBeMissed: {
+      message:
+        "Den einen Moment, in dem millis() genau diesen Wert hat, kann der Sketch verpassen.",
+      hint: "Frage mit >=, ob die Zeit schon um ist.",
+    },
+    floatsRarelyEqual: {
+      message:
+        "Kommazahlen sind leicht gerundet. Beim Zusammenzählen treffen sie eine Zahl selten genau.",
+      hint: "Vergleiche lieber mit < oder >.",
+    },
+    negativeBesideUnsigned: {
+      message:
+        "Zahlen mit unsigned sind nie kleiner als 0. Eine negative Zahl zählt hier darum als riesig.",
+      hint: "Nimm auf beiden Seiten int oder long, ohne unsigned.",
+    },
+    commaInIndex: {
+      message: "In diesen [ ] zählt nur die Zahl hinter dem Komma.",
+      hint: "Gib Zeile und Spalte eigene Klammern: tabelle[1][2]",
     },
   },
 });

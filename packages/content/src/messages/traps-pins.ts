@@ -62,6 +62,39 @@ export const pinTrapMessages = defineStrings("pinTraps", {
       message: "Serial is used, but it is never started.",
       hint: "Add this to setup(): Serial.begin(9600);",
     },
+    pinNumberTested: {
+      message: "{{name}} is only the number of the pin, not what the pin measures.",
+      hint: "Ask the pin with {{reader}}({{name}})",
+    },
+    pinNumberSet: {
+      message: "This changes the number in {{name}}. It does not switch the pin.",
+      hint: "Write digitalWrite({{name}}, {{word}});",
+    },
+    severalPins: {
+      message: "{{name}} works on one pin at a time.",
+      hint: "Write {{name}} once for each pin.",
+    },
+    levelForBrightness: {
+      message: "For analogWrite, HIGH means 1 out of 255, which is almost off.",
+      hint: "Write 255 for full power, or use digitalWrite.",
+    },
+    brightnessForLevel: {
+      message: "digitalWrite only switches on and off. Every number above 0 means fully on.",
+      hint: "To dim, use analogWrite on a pin with a ~ sign.",
+    },
+    readingIsNotLevel: {
+      message: "analogRead gives 0 to 1023, and HIGH is just the number 1.",
+      hint: "Use digitalRead, or compare like this: > 500",
+    },
+    delayInHandler: {
+      message: "delay does not work in a function that an interrupt runs.",
+      hint: "Only set a variable here, and do the waiting in loop().",
+    },
+    needsVolatile: {
+      message:
+        "An interrupt changes {{name}}, and on a real board the rest of the sketch may not notice.",
+      hint: "Write volatile in front of its type.",
+    },
   },
   de: {
     noSuchPin: {
@@ -123,6 +156,39 @@ export const pinTrapMessages = defineStrings("pinTraps", {
     serialNotStarted: {
       message: "Serial wird benutzt, aber nie gestartet.",
       hint: "Ergänze in setup(): Serial.begin(9600);",
+    },
+    pinNumberTested: {
+      message: "{{name}} ist nur die Nummer des Pins, nicht das, was der Pin misst.",
+      hint: "Frage den Pin mit {{reader}}({{name}}) ab.",
+    },
+    pinNumberSet: {
+      message: "Das ändert die Zahl in {{name}}. Den Pin schaltet es nicht.",
+      hint: "Schreibe digitalWrite({{name}}, {{word}});",
+    },
+    severalPins: {
+      message: "{{name}} kann immer nur einen Pin auf einmal.",
+      hint: "Schreibe {{name}} für jeden Pin einmal.",
+    },
+    levelForBrightness: {
+      message: "Für analogWrite bedeutet HIGH nur 1 von 255, also fast aus.",
+      hint: "Schreibe 255 für volle Stärke oder nimm digitalWrite.",
+    },
+    brightnessForLevel: {
+      message: "digitalWrite schaltet nur an und aus. Jede Zahl über 0 bedeutet ganz an.",
+      hint: "Zum Dimmen nimmst du analogWrite an einem Pin mit ~.",
+    },
+    readingIsNotLevel: {
+      message: "analogRead liefert 0 bis 1023, und HIGH ist nur die Zahl 1.",
+      hint: "Nimm digitalRead oder vergleiche so: > 500",
+    },
+    delayInHandler: {
+      message: "In einer Funktion, die ein Interrupt aufruft, funktioniert delay nicht.",
+      hint: "Setze hier nur eine Variable und warte dann in loop().",
+    },
+    needsVolatile: {
+      message:
+        "Ein Interrupt ändert {{name}}. Auf einem echten Board merkt der übrige Sketch das vielleicht nicht.",
+      hint: "Schreibe volatile vor den Typ.",
     },
   },
 });

@@ -76,6 +76,34 @@ export const valueTrapMessages = defineStrings("valueTraps", {
       message: "This loop reaches place {{index}}, which {{name}} does not have.",
       hint: "Its places are numbered from 0 to {{last}}. Count like this: i = 0; i < {{length}}",
     },
+    mapIsWhole: {
+      message: "map only works with whole numbers, so the decimals are lost.",
+      hint: "Work it out yourself, like this: value * 5.0 / 1023",
+    },
+    formatLacksFloats: {
+      message: "On the Uno, sprintf cannot write decimal numbers.",
+      hint: "Print the number by itself, or turn it into text with dtostrf.",
+    },
+    formatOfOtherSize: {
+      message: "{{found}} does not fit the size of its number, so the text comes out wrong.",
+      hint: "Write {{instead}} instead. The l stands for long.",
+    },
+    textOverflows: {
+      message: "This text needs at least {{needed}} places, but the array has {{length}}.",
+      hint: "Make the array longer. A text needs one place more than it has letters.",
+    },
+    textWithoutEnd: {
+      message: "{{name}} has no end mark, so printing runs on past its last letter.",
+      hint: 'Write it as a text in double quotes, with empty [ ]: char {{name}}[] = "…";',
+    },
+    returnsLocal: {
+      message: "{{name}} is gone as soon as this function ends.",
+      hint: "Write static in front of its type, or make it at the top of the sketch.",
+    },
+    sizeOfParameter: {
+      message: "Inside a function, sizeof cannot tell how long the array {{name}} is.",
+      hint: "Pass its length to the function as another value.",
+    },
   },
   de: {
     tooBigForType: {
@@ -154,6 +182,36 @@ export const valueTrapMessages = defineStrings("valueTraps", {
     loopPastArrayEnd: {
       message: "Diese Schleife kommt bis Platz {{index}}, den {{name}} nicht hat.",
       hint: "Die Plätze haben die Nummern 0 bis {{last}}. Zähle so: i = 0; i < {{length}}",
+    },
+    mapIsWhole: {
+      message: "map rechnet nur mit ganzen Zahlen. Die Kommastellen gehen verloren.",
+      hint: "Rechne es selbst aus, so: wert * 5.0 / 1023",
+    },
+    formatLacksFloats: {
+      message: "Auf dem Uno kann sprintf keine Kommazahlen schreiben.",
+      hint: "Gib die Zahl einzeln aus oder mache mit dtostrf einen Text daraus.",
+    },
+    formatOfOtherSize: {
+      message: "{{found}} passt nicht zur Größe seiner Zahl, darum wird der Text falsch.",
+      hint: "Schreibe stattdessen {{instead}}. Das l steht für long.",
+    },
+    textOverflows: {
+      message:
+        "Dieser Text braucht mindestens {{needed}} Plätze, das Array hat aber nur {{length}}.",
+      hint: "Mache das Array länger. Ein Text braucht einen Platz mehr, als er Buchstaben hat.",
+    },
+    textWithoutEnd: {
+      message:
+        "{{name}} hat keine Endmarke, darum läuft die Ausgabe über den letzten Buchstaben hinaus.",
+      hint: 'Schreibe es als Text in Anführungszeichen, mit leeren [ ]: char {{name}}[] = "…";',
+    },
+    returnsLocal: {
+      message: "{{name}} ist weg, sobald diese Funktion endet.",
+      hint: "Schreibe static vor den Typ oder lege es oben im Sketch an.",
+    },
+    sizeOfParameter: {
+      message: "In einer Funktion weiß sizeof nicht, wie lang das Array {{name}} ist.",
+      hint: "Übergib der Funktion die Länge als weiteren Wert.",
     },
   },
 });

@@ -1,3 +1,4 @@
+import { fallsApart } from "@uno/sketch/syntax/bare-sums";
 import { LIMITS, Mistake, mistake, pastLimit } from "@uno/sketch/syntax/mistake";
 import { type Expansion, isWord, type Token, tokenAt } from "@uno/sketch/syntax/token";
 import { tokenise } from "@uno/sketch/syntax/tokenise";
@@ -57,7 +58,7 @@ export class MacroExpander {
       } else if (this.active.has(macro) || this.spent.has(token)) {
         this.spent.add(token);
         output.push(token);
-      } else if (!this.replace(macro, token, input)) {
+      } else if (!this.replace(macro, token, input, output[output.length - 1])) {
         output.push(token);
       }
     }
@@ -78,7 +79,7 @@ export class MacroExpander {
     if (this.work > LIMITS.tokens) throw pastLimit(line, "macrosTooBig", LIMITS.tokens);
   }
 
-  private replace(macro: Macro, use: Token, input: (Token | Macro)[]): boolean {
+  private replace(macro: Macro, use: Token, input: (Token | Macro)[], before?: Token): boolean {
     let args: Token[][] = [];
     if (macro.parameters) {
       const next = this.take(input);
@@ -88,9 +89,12 @@ export class MacroExpander {
       }
       args = this.readArguments(macro, macro.parameters.length, use, input);
     }
-    const replacement = this.substitute(macro, use, args);
-    const next = input[input.length - 1];
-    if (replacement.length === 0 && next && "kind" in next && next.text === ";") {
+    const expansion = use.expansion ?? { name: macro.name };
+    const replacement = this.substitute(macro, use, args, expansion);
+    const top = input[input.length - 1];
+    const next = top && "kind" in top ? top : undefined;
+    if (fallsApart(before, replacement, next)) expansion.lacksBrackets ??= macro.name;
+    if (replacement.length === 0 && next?.text === ";") {
       // What is left of a switched-off `DEBUG(…);` is not a stray semicolon.
       input[input.length - 1] = { ...next, expansion: { name: macro.name } };
     }
@@ -135,8 +139,8 @@ export class MacroExpander {
     { name, parameters, variadic, body }: Macro,
     use: Token,
     args: Token[][],
+    expansion: Expansion,
   ): Token[] {
-    const expansion: Expansion = use.expansion ?? { name };
     const expanded: Token[][] = [];
     const result: Token[] = [];
     const place = (token: Token): Token => ({
@@ -169,6 +173,7 @@ export class MacroExpander {
       } else {
         expanded[slot] ??= this.expand(args[slot]);
         piece = expanded[slot];
+        if (fallsApart(body[index - 1], piece, body[index + 1])) expansion.lacksBrackets ??= name;
       }
       this.spend(piece.length + 1, use.line);
 

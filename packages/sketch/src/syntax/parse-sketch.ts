@@ -16,6 +16,7 @@ export interface ParsedSketch {
   errors: Diagnostic[];
   /** After macros. Some traps show only in the layout. */
   tokens: Token[];
+  fallThroughNotes: number[];
   /** The names of all macros, to suggest one for a misspelt name. */
   macroNames(): string[];
 }
@@ -32,6 +33,7 @@ export function parseSketch(source: string, table: HeaderTable): ParsedSketch {
     declarations: [],
     errors: [],
     tokens: [],
+    fallThroughNotes: [],
     macroNames: () => [...macros.keys()],
   };
   if (source.length > LIMITS.sourceLength) {
@@ -41,7 +43,7 @@ export function parseSketch(source: string, table: HeaderTable): ParsedSketch {
     };
   }
 
-  const { tokens: written, runawayComment } = tokenise(source);
+  const { tokens: written, runawayComment, fallThroughNotes } = tokenise(source);
   const tokens = preprocessor.run(written);
   // Text that cannot be cut into tokens makes nonsense of whatever follows, so it is reported alone.
   const unreadable = findUnreadable(tokens);
@@ -62,7 +64,7 @@ export function parseSketch(source: string, table: HeaderTable): ParsedSketch {
   } else if (cursor.unclosedBraces !== 0) {
     errors = withBraceMistake(errors, tokens);
   }
-  return { ...parsed, declarations, errors, tokens };
+  return { ...parsed, declarations, errors, tokens, fallThroughNotes };
 }
 
 /** One error a line, and one for each wrongly spelled name however often it is used. */

@@ -6,6 +6,8 @@ export type TokenKind =
 /** One use of a macro. Every token that it expands to shares this object. */
 export interface Expansion {
   name: string;
+  /** The macro, this one or one inside it, that pastes a sum beside a stronger operator. */
+  lacksBrackets?: string;
 }
 
 export interface Token {

@@ -3,6 +3,8 @@ import { Lexer, tidySource } from "@uno/sketch/syntax/lexer";
 import { KEYWORDS, type Token, type TokenKind } from "@uno/sketch/syntax/token";
 
 const TAB_WIDTH = 2;
+const FALL_THROUGH_NOTE =
+  /thr(?:ough|u)|durch|\bbreak\b[^;]|\bbreak$|absicht|bewusst|purpose|intent|deliberat/i;
 
 const WORD_OPERATORS = new Map(
   Object.entries({
@@ -37,6 +39,8 @@ export interface Tokenised {
   tokens: Token[];
   /** The line of a block comment that runs on into the next one, and so hides code. */
   runawayComment: number | null;
+  /** The lines of comments which say that a case has no `break` on purpose. */
+  fallThroughNotes: number[];
 }
 
 /** Tokens without comments. What cannot be read becomes an invalid token, since `#if` may skip it. */
@@ -44,6 +48,7 @@ export function tokenise(source: string): Tokenised {
   const lexer = new Lexer(tidySource(source));
   const tokens: Token[] = [];
   let runawayComment: number | null = null;
+  const fallThroughNotes: number[] = [];
   let line = 1;
   let indent = 0;
   let startsLine = true;
@@ -71,6 +76,7 @@ export function tokenise(source: string): Tokenised {
     if (lexeme === "continuation" || (lexeme === "comment" && !lexer.unclosed)) {
       if (text[1] === "*" && /[;{}][\s\S]*\/\*/.test(text.slice(0, 2000)))
         runawayComment ??= firstLine;
+      if (FALL_THROUGH_NOTE.test(text)) fallThroughNotes.push(line);
       spaced = true;
       continue;
     }
@@ -96,7 +102,7 @@ export function tokenise(source: string): Tokenised {
         expansion: null,
         flaw,
       });
-      return { tokens, runawayComment };
+      return { tokens, runawayComment, fallThroughNotes };
     }
     tokens.push({ kind, text, line: firstLine, indent, startsLine, spaced, expansion: null, flaw });
     startsLine = spaced = false;

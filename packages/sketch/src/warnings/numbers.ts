@@ -40,6 +40,11 @@ export function checkNumbers(survey: Survey, values: Values): void {
 }
 
 function checkArguments(survey: Survey, values: Values, call: NodeOf<"call">): void {
+  if (
+    survey.coreFunctionOf(call) === "map" &&
+    call.args.slice(3).some(({ kind }) => kind === "float")
+  )
+    survey.warn(call.line, "mapIsWhole");
   for (const argument of call.args) {
     const value = survey.facts.constantOf(argument);
     // The core's functions take what they are given, such as the low byte in Serial.write.

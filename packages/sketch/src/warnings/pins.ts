@@ -1,5 +1,5 @@
 import { type Expression, HEADER_LINE } from "@uno/sketch/syntax/tree";
-import { isComparison, type NodeOf } from "@uno/sketch/warnings/nodes";
+import { firstValueOf, isComparison } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 import { ANALOG_MAX, type Values } from "@uno/sketch/warnings/values";
 
@@ -33,7 +33,6 @@ export function checkPins(survey: Survey, values: Values): void {
   for (const call of survey.all("call")) {
     const { args, line } = call;
     const name = survey.coreFunctionOf(call);
-    if (name === "attachInterrupt") checkInterrupt(survey, values, call);
     const parameter = args.length > 0 ? survey.parameterFor(call, args[0]) : undefined;
     if (parameter?.line === HEADER_LINE && parameter.name === "pin")
       calls.push({ name: name ?? "", line, args, pins: values.of(args[0]) });
@@ -42,7 +41,48 @@ export function checkPins(survey: Survey, values: Values): void {
   const usesSerial = checkSerial(survey);
   for (const call of calls) checkCall(survey, values, call, usesSerial);
   checkOutputs(survey, values, calls);
+  checkNumberForLevel(survey, values, calls);
 }
+
+/** `if (button == HIGH)` and `led = HIGH;` work on the pin's number, and never reach the pin. */
+function checkNumberForLevel(survey: Survey, values: Values, calls: PinCall[]): void {
+  const identify = (node: Expression) => survey.variableOf(node) ?? node.macro;
+  const nameOf = (node: Expression) => node.macro ?? survey.variableOf(node)?.name ?? "";
+  const pins = new Set(calls.map(({ args }) => identify(args[0])));
+  pins.delete(undefined);
+
+  for (const test of survey.all("binary")) {
+    if (!isComparison(test) || !pins.has(identify(test.left))) continue;
+    const isLevel = LEVEL.test(test.right.macro ?? "");
+    const isReading =
+      test.right.kind === "integer" && test.right.value > 99 && test.right.value !== BigInt(NO_PIN);
+    if ((isLevel || isReading) && values.only(test.left) !== undefined) {
+      const reader = isLevel ? "digitalRead" : "analogRead";
+      survey.warn(
+        test.line,
+        "pinNumberTested",
+        { name: nameOf(test.left), reader },
+        nameOf(test.left),
+      );
+    }
+  }
+  for (const { target, value, line } of survey.all("assign")) {
+    const variable = survey.variableOf(target);
+    const first = variable && pins.has(variable) && firstValueOf(variable);
+    if (first && (values.only(first) ?? 0) > HIGH && LEVEL.test(value.macro ?? ""))
+      survey.warn(
+        line,
+        "pinNumberSet",
+        { name: variable.name, word: value.macro ?? "" },
+        variable.name,
+      );
+  }
+}
+
+const isBrightness = (survey: Survey, level: Expression) =>
+  level.kind === "integer"
+    ? level.value > HIGH && level.value !== BigInt(PWM_MAX)
+    : survey.coreFunctionOf(level) === "analogRead";
 
 function checkCall(
   survey: Survey,
@@ -57,9 +97,14 @@ function checkCall(
     survey.warn(line, "levelForMode", { word: second });
   else if (name === "digitalWrite" && MODE.test(second))
     survey.warn(line, "modeForLevel", { word: second });
+  else if (name === "analogWrite" && second === "HIGH") survey.warn(line, "levelForBrightness");
+  else if (name === "digitalWrite" && isBrightness(survey, args[1]))
+    survey.warn(line, "brightnessForLevel");
 
   const [given] = args;
   if (isComparison(given)) survey.warn(line, "comparisonAsPin", { name });
+  else if (given.kind === "binary" && /^(?:,|&&|\|\|)$/.test(given.operator))
+    survey.warn(line, "severalPins", { name });
   else if (given.kind === "unary" && given.operator === "~") survey.warn(line, "tildeBeforePin");
   else if (given.kind === "name" && survey.facts.typeOf(given)?.kind === "array")
     survey.warn(line, "arrayAsPin", { name: given.name });
@@ -139,18 +184,6 @@ function checkOutputs(survey: Survey, values: Values, calls: PinCall[]): void {
     if (pin !== undefined)
       survey.warn(line, "notAnOutput", { pin: pinName(pin), name: name ?? pinName(pin) }, pin);
   }
-}
-
-function checkInterrupt(
-  survey: Survey,
-  values: Values,
-  { args: [number], line }: NodeOf<"call">,
-): void {
-  const isConverted =
-    number.kind === "call" && survey.coreFunctionOf(number) === "digitalPinToInterrupt";
-  const value = isConverted ? values.only(number.args[0]) : values.only(number);
-  const allowed = isConverted ? [2, 3] : [0, 1];
-  if (value !== undefined && !allowed.includes(value)) survey.warn(line, "notInterruptPin");
 }
 
 /** Returns whether the port is opened. */

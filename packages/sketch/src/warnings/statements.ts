@@ -2,6 +2,9 @@ import type { Expression, Statement } from "@uno/sketch/syntax/tree";
 import { childrenOf, type Node, type NodeOf } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 
+const ONLY_COMPUTES = /^(?:map|digitalRead|millis|sqrt|pow|toupper|tolower)$/;
+const REPEATING_MACROS = /^(?:min|max|abs|constrain|sq|round)$/;
+
 /** Statements that do nothing, or that do not belong where their layout puts them. */
 export function checkStatements(survey: Survey): void {
   for (const statement of survey.all("expression")) {
@@ -16,8 +19,12 @@ export function checkStatements(survey: Survey): void {
   for (const name of survey.all("name")) checkUncalled(survey, name);
   checkLayout(survey);
   checkTokens(survey);
-  for (const declared of survey.all("function")) checkFunction(survey, declared);
-  for (const { body } of survey.all("switch")) checkFallThrough(survey, body.statements);
+  for (const update of survey.all("update")) checkRepeated(survey, update);
+  for (const call of survey.all("call")) {
+    const { callee } = call;
+    const takesByte = callee.kind === "member" && /^(?:parseInt|parseFloat)$/.test(callee.name);
+    if (takesByte || survey.coreFunctionOf(call) === "random") checkRepeated(survey, call);
+  }
 }
 
 const isFunction = (survey: Survey, node: Expression) =>
@@ -44,10 +51,18 @@ function checkEffect(survey: Survey, node: Expression): void {
     survey.warn(line, "comparisonAsStatement");
   } else if (
     node.kind === "call"
-      ? survey.coreFunctionOf(node) === "map"
+      ? ONLY_COMPUTES.test(survey.coreFunctionOf(node) ?? "")
       : node.kind !== "cast" && !hasEffect(survey, node)
   ) {
     survey.warn(line, "resultUnused");
+  } else if (node.kind === "assign" && !node.operator && node.value.kind === "name") {
+    const { target, value } = node;
+    if (
+      target.kind === "name" &&
+      target.name === value.name &&
+      target.scope.length === value.scope.length
+    )
+      survey.warn(line, "assignedToItself", { name: value.name });
   } else if (
     node.kind === "assign" &&
     !node.operator &&
@@ -71,6 +86,13 @@ function hasEffect(survey: Survey, node: Node): boolean {
     node.kind === "binary" ? node.left : node.kind === "unary" ? node.operand : undefined;
   if (operand && survey.facts.typeOf(operand)?.kind === "record") return true;
   return childrenOf(node).some((child) => child !== null && hasEffect(survey, child));
+}
+
+/** `max(n++, 5)` counts twice, because the core's `max` is a macro. */
+function checkRepeated(survey: Survey, node: Expression): void {
+  const macroOf = (outer: Node) => ("macro" in outer && outer.macro) || "";
+  const use = survey.around(node, (outer) => REPEATING_MACROS.test(macroOf(outer)));
+  if (use) survey.warn(node.line, "workedOutTwice", { name: macroOf(use) });
 }
 
 /** `if (millis > 1000)`: a function's name where a number belongs. */
@@ -150,102 +172,16 @@ function checkLayout(survey: Survey): void {
   }
 }
 
-/** `x =+ 1` for `x += 1`. Only the spacing tells it from a sign. */
+/** Macros that fall apart, and `x =+ 1` for `x += 1`, which only the spacing tells from a sign. */
 function checkTokens(survey: Survey): void {
   const { tokens } = survey.sketch;
   for (let index = 1; index < tokens.length - 1; index++) {
     const { text, spaced, line, expansion } = tokens[index];
+    const name = expansion?.lacksBrackets;
+    if (name) survey.warn(line, "macroLacksBrackets", { name }, name);
     if ((text !== "+" && text !== "-") || spaced || expansion || tokens[index - 1].text !== "=")
       continue;
     if (text === "+" || tokens[index + 1].spaced)
       survey.warn(line, "signAfterEquals", { sign: text });
   }
-}
-
-function checkFunction(survey: Survey, declared: NodeOf<"function">): void {
-  const { body, name, line } = declared;
-  if (!body) {
-    if (
-      survey.parentOf(declared)?.kind === "declarations" &&
-      survey.mentionsOf(declared).length === 0 &&
-      declared.type.parameters.length === 0
-    ) {
-      survey.warn(line, "declaredNotCalled", { name });
-    }
-    return;
-  }
-  const returns = survey.facts.declaredType(declared);
-  if (returns && returns.kind !== "void" && name !== "main" && completes(survey, body))
-    survey.warn(line, "missingReturn", { name });
-}
-
-/** The statement can end in the ordinary way, so that the next one runs. */
-function completes(survey: Survey, statement: Statement): boolean {
-  switch (statement.kind) {
-    case "return":
-    case "goto":
-    case "break":
-    case "continue":
-      return false;
-    case "block":
-      return statement.statements.reduce(
-        (reached, each) =>
-          /^(?:label|case|default)$/.test(each.kind) || (reached && completes(survey, each)),
-        true,
-      );
-    case "if":
-      return (
-        !statement.whenFalse ||
-        completes(survey, statement.whenTrue) ||
-        completes(survey, statement.whenFalse)
-      );
-    case "while":
-    case "for":
-    case "do": {
-      const isEndless = !statement.test || Boolean(survey.facts.constantOf(statement.test));
-      return (
-        breaksOut(statement.body) ||
-        (!isEndless && (statement.kind !== "do" || completes(survey, statement.body)))
-      );
-    }
-    case "switch": {
-      const type = survey.facts.typeOf(statement.value);
-      const coversAll =
-        (type?.kind === "integer" && type.enumeration) ||
-        statement.body.statements.some(({ kind }) => kind === "default");
-      return !coversAll || breaksOut(statement.body) || completes(survey, statement.body);
-    }
-    default:
-      return true;
-  }
-}
-
-function breaksOut(statement: Statement | null): boolean {
-  if (statement?.kind === "if")
-    return breaksOut(statement.whenTrue) || breaksOut(statement.whenFalse);
-  if (statement?.kind !== "block") return statement?.kind === "break";
-  return statement.statements.some(
-    (each, index, all) => all[index - 1]?.kind !== "return" && breaksOut(each),
-  );
-}
-
-/** Falling through is often meant, but not when the next case at once overwrites this one's work. */
-function checkFallThrough(survey: Survey, statements: Statement[]): void {
-  const targetOf = (statement: Statement | undefined) => {
-    const node = statement?.kind === "expression" ? statement.expression : undefined;
-    if (node?.kind === "assign") {
-      return !node.operator && survey.facts.constantOf(node.value) !== undefined
-        ? survey.variableOf(node.target)
-        : undefined;
-    }
-    if (node?.kind !== "call" || !/Write$/.test(survey.coreFunctionOf(node) ?? ""))
-      return undefined;
-    return survey.facts.constantOf(node.args[0]) ?? survey.variableOf(node.args[0]);
-  };
-  statements.forEach(({ kind }, index) => {
-    const target =
-      kind === "case" || kind === "default" ? targetOf(statements[index - 1]) : undefined;
-    if (target !== undefined && target === targetOf(statements[index + 1]))
-      survey.warn(statements[index - 1].line, "missingBreak");
-  });
 }

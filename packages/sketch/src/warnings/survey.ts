@@ -21,6 +21,7 @@ export class Survey {
   private readonly changes = new Map<DeclaringNode, Expression[]>();
   private readonly calls = new Map<DeclaringNode, NodeOf<"call">[]>();
   private readonly loopsWithJump = new Set<Node | undefined>();
+  private readonly loopsWithExit = new Set<Node>();
   private readonly reported = new Set<string>();
 
   constructor(
@@ -40,10 +41,19 @@ export class Survey {
     if (callee) addTo(this.calls, callee, node);
     if (node.kind === "break" || node.kind === "continue" || node.kind === "return")
       this.loopsWithJump.add(this.around(node, isLoop));
+    if (node.kind === "break" || node.kind === "return" || node.kind === "goto")
+      this.noteExit(node);
     for (const child of childrenOf(node)) {
       if (!child) continue;
       this.parents.set(child, node);
       this.visit(child);
+    }
+  }
+
+  private noteExit(exit: Node): void {
+    for (let outer = this.parents.get(exit); outer; outer = this.parents.get(outer)) {
+      if (isLoop(outer)) this.loopsWithExit.add(outer);
+      if (exit.kind === "break" && (isLoop(outer) || outer.kind === "switch")) return;
     }
   }
 
@@ -107,6 +117,11 @@ export class Survey {
   /** Some pass of this loop may end early. */
   hasJump(loop: Node): boolean {
     return this.loopsWithJump.has(loop);
+  }
+
+  /** Something other than its test may end this loop. */
+  hasExit(loop: Node): boolean {
+    return this.loopsWithExit.has(loop);
   }
 
   callsOf(declaration: DeclaringNode): NodeOf<"call">[] {

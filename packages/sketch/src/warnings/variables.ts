@@ -6,8 +6,10 @@ import type { Values } from "@uno/sketch/warnings/values";
 
 /** Variables that do not hold what the learner expects, and places outside an array. */
 export function checkVariables(survey: Survey, values: Values): void {
-  const globals = new Set(
-    survey.sketch.declarations.flatMap((node) => (node.kind === "variable" ? [node.name] : [])),
+  const globals = new Map(
+    survey.sketch.declarations.flatMap((node) =>
+      node.kind === "variable" ? [[node.name, node] as const] : [],
+    ),
   );
   // What sizeof measures does not count as a mention, yet it is used.
   for (const { operand } of survey.all("sizeofValue"))
@@ -19,13 +21,26 @@ export function checkVariables(survey: Survey, values: Values): void {
 
     const { name, line } = variable;
     if (!variable.initialiser) checkSetBeforeRead(survey, variable);
-    else if (globals.has(name) && survey.mentionsOf(variable).length === 0)
-      survey.warn(line, "hidesGlobal", { name });
+    else if (hides(survey, variable, globals.get(name))) survey.warn(line, "hidesGlobal", { name });
     else if (isForgottenEachLoop(survey, variable))
       survey.warn(line, "forgottenEachLoop", { name });
   }
 
   for (const node of survey.all("index")) checkIndex(survey, values, node);
+}
+
+/** The local is never used, or else the global of its name is read but never gets a value. */
+function hides(survey: Survey, local: VariableDeclaration, global?: VariableDeclaration): boolean {
+  if (!global) return false;
+  const first = firstValueOf(global);
+  const staysZero =
+    (!global.initialiser || (first && survey.facts.constantOf(first) === 0)) &&
+    survey.facts.declaredType(global) === survey.facts.declaredType(local) &&
+    survey.changesOf(global).length === 0 &&
+    survey.mentionsOf(global).some((mention) => survey.facts.constantOf(mention) === undefined);
+  const owner = survey.parentOf(local);
+  const isCounter = owner && survey.parentOf(owner)?.kind === "for";
+  return survey.mentionsOf(local).length === 0 || (Boolean(staysZero) && !isCounter);
 }
 
 function checkSetBeforeRead(survey: Survey, variable: VariableDeclaration): void {
