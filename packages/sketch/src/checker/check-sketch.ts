@@ -19,7 +19,7 @@ const checkedHeaders = new WeakMap<Header, Unit>();
 
 function newUnit(headers: Header[], core: Header, isHeader: boolean): Unit {
   const outer = headers.reduce<Scope | null>(
-    (parent, header) => ({ ...checkHeader(header, core).scope, parent }),
+    (parent, header) => newScope(parent, checkHeader(header, core).scope.names),
     null,
   );
   return {
@@ -29,6 +29,7 @@ function newUnit(headers: Header[], core: Header, isHeader: boolean): Unit {
     scope: newScope(outer),
     globals: [],
     waitingBodies: [],
+    prototypes: new Map(),
     uses: new Map(),
     onlyCalls: new Map(),
     localNames: new Map(),
@@ -90,7 +91,7 @@ function addPrototypes(c: Context, functions: FunctionDeclaration[], all: Declar
   for (const node of functions) {
     if (node.type.parameters.some(({ defaultValue }) => defaultValue)) continue;
     const before = c.unit.errors.length;
-    attempt(c, node.line, () => announceFunction(c, node));
+    attempt(c, node.line, () => c.unit.prototypes.set(node, announceFunction(c, node)));
     // A prototype of the learner's own stands where its types are known.
     if (announced.has(node.name)) c.unit.errors.length = before;
   }
@@ -137,7 +138,7 @@ export function checkSketch(
   table: HeaderTable,
 ): Unit {
   const libraryOf = (name: string) => table.declaring(name);
-  const unit = { ...newUnit(headers, headers[0], false), macroNames, libraryOf };
+  const unit = Object.assign(newUnit(headers, headers[0], false), { macroNames, libraryOf });
   const c = contextOf(unit);
   for (const node of declarations) {
     if ("name" in node && !unit.globalNames.has(node.name))

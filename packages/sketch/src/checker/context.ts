@@ -4,7 +4,7 @@ import type { FunctionSymbol, Scope, Variable } from "@uno/sketch/semantics/symb
 import type { JumpTarget, SwitchCase, TypedExpression } from "@uno/sketch/semantics/typed-tree";
 import type { IntegerType, Type } from "@uno/sketch/semantics/types";
 import { LIMITS } from "@uno/sketch/syntax/mistake";
-import { type Expression, HEADER_LINE } from "@uno/sketch/syntax/tree";
+import { type Expression, type FunctionDeclaration, HEADER_LINE } from "@uno/sketch/syntax/tree";
 
 /** What is gathered while one file, a header or the sketch, is checked. */
 export interface Unit {
@@ -17,6 +17,8 @@ export interface Unit {
   globals: Variable[];
   /** Bodies that wait until the outermost class around them is complete. */
   waitingBodies: FunctionSymbol[];
+  /** The definitions for which the IDE adds a prototype. */
+  prototypes: Map<FunctionDeclaration, FunctionSymbol>;
   /** The line of each call, to blame one whose function never gets a body. */
   uses: Map<FunctionSymbol | Variable, number>;
   /** The arguments of each function that is called from one place only, and else null. */

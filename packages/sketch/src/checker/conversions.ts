@@ -91,7 +91,7 @@ function callConversion(
 }
 
 /** The address that a reference holds. */
-export function bindReference(c: Context, value: Argument, to: Declared): TypedExpression {
+function bindReference(c: Context, value: Argument, to: Declared): TypedExpression {
   if (value.kind !== "list") {
     const isInlined = value.constant !== undefined && value.kind === "variable" && to.isConst;
     const place = to.isConst ? value : asPlace(value);

@@ -61,8 +61,7 @@ function symbolFor(
   node.type.parameters.forEach((parameter, i) => {
     c.unit.declaredTypes.set(parameter, type.parameters[i].type);
   });
-  return {
-    ...newFunction(node.name, type, c.scope),
+  return Object.assign(newFunction(node.name, type, c.scope), {
     line: node.line,
     owner,
     hasThis: owner !== null && !node.isStatic,
@@ -71,7 +70,7 @@ function symbolFor(
     isPure: node.isPure,
     defaults: node.type.parameters.map(({ defaultValue }) => defaultValue),
     source: node,
-  };
+  });
 }
 
 /** Finds or adds a free function's symbol. One of the sketch's replaces its like in a header. */
@@ -101,7 +100,7 @@ export function checkFunction(c: Context, node: FunctionDeclaration): void {
   const owner = node.scope.length > 0 ? scopeOf(c, node.scope).record : null;
   const symbol = owner
     ? inScope(c, owner.members, () => findMethod(c, node, owner))
-    : announceFunction(c, node);
+    : (c.unit.prototypes.get(node) ?? announceFunction(c, node));
   if (!node.body) return;
   if (symbol.body && symbol.source?.body) {
     fail(c, "functionTwice", { name: node.name, line: symbol.source.line });
@@ -183,10 +182,9 @@ function checkBody(c: Context, symbol: FunctionSymbol, node: Definition): Functi
   const self = owner && symbol.hasThis ? selfVariable(owner, symbol.isConst) : null;
   const inside = enterFunction(symbol, self);
   c.function = inside;
-  const named = node.type.parameters.map((source, i): Variable => {
-    const variable = newVariable(source.name ?? `__${i}`, source.line, type.parameters[i]);
-    return { ...variable, source };
-  });
+  const named = node.type.parameters.map((source, i) =>
+    newVariable(source.name ?? `__${i}`, source.line, type.parameters[i], source),
+  );
   if (type.variadic) named.push(newVariable("__arguments", HEADER_LINE, plain(pointerTo(BYTE))));
   for (const variable of named) attempt(c, variable.line, () => declareLocal(c, variable));
 

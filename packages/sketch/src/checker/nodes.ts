@@ -146,6 +146,7 @@ export const callNode = (
 ): TypedExpression => ({
   kind: "call",
   type: storedType(target.type.returns),
+  constant: undefined,
   target,
   args,
   isVirtual,

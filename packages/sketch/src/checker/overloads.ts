@@ -31,6 +31,7 @@ import {
   type FunctionType,
   isScalar,
   isWide,
+  plain,
   sizeOf,
   VOID,
 } from "@uno/sketch/semantics/types";
@@ -98,6 +99,15 @@ export function resolveOverload(
   if (fitting.length === 0) failCount(c, overloads, args.length);
   // With one choice, converting the arguments names the one that is wrong.
   if (fitting.length === 1) return fitting[0];
+  // Most calls fit one overload exactly, and then the costly ways to fit the others do not matter.
+  const exact = fitting.filter(({ type }) =>
+    args.every(
+      (arg, i) =>
+        arg.kind !== "list" &&
+        rankArgument(arg, type.parameters[i] ?? plain(VOID), false) < Rank.promotion,
+    ),
+  );
+  if (exact.length === 1) return exact[0];
   const best = bestCandidate(
     c,
     fitting.map((symbol) => ({ symbol, object, args })),
@@ -145,6 +155,7 @@ function packArguments(c: Context, args: Argument[]): TypedExpression {
 function argumentsFor(c: Context, symbol: FunctionSymbol, args: Argument[]): TypedExpression[] {
   requireAccess(c, symbol);
   noteUse(c, symbol);
+  if (args.length >= symbol.defaults.length) return passArguments(c, symbol.type, args);
   const defaults = symbol.defaults
     .slice(args.length)
     .flatMap((node) => (node ? [inScope(c, symbol.scope, () => checkArgument(c, node))] : []));
@@ -172,7 +183,8 @@ export function callFunction(
   const passed = argumentsFor(c, symbol, args);
   if (!symbol.hasThis) {
     c.unit.onlyCalls.set(symbol, c.unit.onlyCalls.has(symbol) ? null : passed);
-    const call = { ...simplifiedCall(symbol, passed), constant: foldCall(symbol, passed) };
+    const call = simplifiedCall(symbol, passed);
+    call.constant ??= foldCall(symbol, passed);
     return follow(call, symbol.type.returns);
   }
   if (!object) fail(c, "objectNeeded", { name: symbol.name, owner: symbol.owner?.name ?? "" });

@@ -56,7 +56,7 @@ export function checkRangeLoop(c: Context, node: StatementOf<"forEach">): TypedS
 
   const element = dereference(cursor);
   const declared = deduce(c, resolveType(c, source.type), element);
-  const variable = { ...newVariable(source.name, source.line, declared), source };
+  const variable = newVariable(source.name, source.line, declared, source);
   declareLocal(c, variable);
   const value = convertFor(c, element, declared);
   const body = block([

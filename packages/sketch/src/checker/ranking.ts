@@ -54,7 +54,7 @@ export const isNull = ({ type, constant }: TypedExpression): boolean =>
   constant === 0 && type.kind !== "float" && (type.kind !== "pointer" || type.to.kind === "void");
 
 export const requiredCount = ({ defaults }: FunctionSymbol): number =>
-  defaults.filter((value) => value === null).length;
+  defaults.lastIndexOf(null) + 1;
 
 function rankPointer(from: PointerType, to: PointerType, isLiteral: boolean): number {
   const distance = distanceToBase(from.to, to.to);

@@ -45,13 +45,9 @@ export function checkStatements(c: Context, nodes: Statement[]): TypedStatement[
   return statements;
 }
 
-function checkScoped(
-  c: Context,
-  node: Statement,
-  names: Scope["names"] = new Map(),
-): TypedStatement {
+function checkScoped(c: Context, node: Statement, names?: Scope["names"]): TypedStatement {
   const nodes = node.kind === "block" ? node.statements : [node];
-  return inScope(c, { ...newScope(c.scope), names }, () => block(checkStatements(c, nodes)));
+  return inScope(c, newScope(c.scope, names), () => block(checkStatements(c, nodes)));
 }
 
 /** The body cannot declare again the `names` of the loop's own head. */

@@ -48,7 +48,7 @@ function describe(c: Context, node: VariableDeclaration, declared: Declared) {
   const deduced =
     declared.type === AUTO ? checkExpression(c, given ?? fail(c, "autoNeedsValue")) : null;
   const settled = deduced ? deduce(c, declared, deduced) : declared;
-  const variable: Variable = { ...newVariable(node.name, node.line, settled), source: node };
+  const variable = newVariable(node.name, node.line, settled, node);
   variable.isVolatile = "isVolatile" in node.type && node.type.isVolatile;
   if (node.inFlash && !settled.isConst) fail(c, "flashNeedsConst", { name: node.name });
   const isSizedLater =

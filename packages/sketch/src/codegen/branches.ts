@@ -1,7 +1,7 @@
 import { type Label, newLabel } from "@uno/sketch/codegen/assembler";
 import { CYCLES, significantBytes } from "@uno/sketch/codegen/costs";
 import type { Frame } from "@uno/sketch/codegen/frame";
-import { emitBefore, emitValue, emitWide } from "@uno/sketch/codegen/values";
+import { emitValue, emitWide } from "@uno/sketch/codegen/values";
 import { ZERO } from "@uno/sketch/machine/layout";
 import { Op, WideOp } from "@uno/sketch/machine/opcodes";
 import type { TypedExpression } from "@uno/sketch/semantics/typed-tree";
@@ -53,7 +53,7 @@ function emitSimpleBranch(f: Frame, test: TypedExpression, when: boolean, target
   const count = f.cleanups.length;
   f.scoped(() => {
     const isCompared = test.kind === "compare";
-    const left = isCompared ? emitBefore(f, test.left, [test.right]) : emitValue(f, test);
+    const left = emitValue(f, isCompared ? test.left : test);
     const { type } = isCompared ? test.left : test;
     const zero = isWide(type) ? f.linker.constantRun([0, 0]) : ZERO;
     const right = isCompared ? emitValue(f, test.right) : zero;

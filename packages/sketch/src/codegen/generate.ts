@@ -239,7 +239,6 @@ export function generate<Host>(
   registers[RANDOM_SEED] = 1;
   registers[RAND_SEED] = 1;
   const program: Program<Host> = {
-    ...asm.finish((word) => linker.placeRegister(word)),
     start,
     handlerStart,
     registers,
@@ -254,6 +253,8 @@ export function generate<Host>(
     loops: linker.loops,
     variables: linker.variables,
     arrayNames: linker.arrayNames,
+    // Last, because a spread at the start gives each program a shape of its own, which a JIT trips over.
+    ...asm.finish((word) => linker.placeRegister(word)),
   };
   return fitsWorkspace(program) ? program : [{ code: "programTooBig", line: 1 }];
 }

@@ -25,7 +25,7 @@ function emitObject(f: Frame, value: TypedExpression, to: InMemory): void {
     case "aggregate":
       if (value.clear && !isCovered(value)) clear(f, to, f.linker.constant(size), size);
       for (const { offset, bits, value: part } of value.parts) {
-        emitInto(f, part, { ...at(to.base, to.offset + offset), bits });
+        emitInto(f, part, at(to.base, to.offset + offset, bits));
       }
       return;
     case "construct": {

@@ -8,7 +8,12 @@ import type { TypedExpression, TypedOf } from "@uno/sketch/semantics/typed-tree"
 import { INT, isWide, sizeOf, type Type } from "@uno/sketch/semantics/types";
 import { HEADER_LINE } from "@uno/sketch/syntax/tree";
 
-export const at = (base: number, offset = 0): InMemory => ({ kind: "memory", base, offset });
+export const at = (base: number, offset = 0, bits?: InMemory["bits"]): InMemory => ({
+  kind: "memory",
+  base,
+  offset,
+  bits,
+});
 
 export function locate(f: Frame, place: TypedExpression): Location {
   const { linker } = f;
@@ -19,7 +24,7 @@ export function locate(f: Frame, place: TypedExpression): Location {
       return f.locals.get(place.variable) ?? linker.static(place.variable);
     case "field": {
       const { base, offset } = locateInMemory(f, place.object);
-      return { ...at(base, offset + place.field.offset), bits: place.field.bits };
+      return at(base, offset + place.field.offset, place.field.bits);
     }
     case "element":
       return locateElement(f, place);

@@ -4,8 +4,11 @@ import { floatToBits } from "@uno/sketch/semantics/arithmetic";
 import type { TypedExpression } from "@uno/sketch/semantics/typed-tree";
 
 /** The register contents of a constant, low half first. Undefined for any other value. */
-export function constantBits(value: TypedExpression): number[] | undefined {
-  const { type, constant } = value;
+export function constantBits(
+  value: TypedExpression,
+  constant = value.constant,
+): number[] | undefined {
+  const { type } = value;
   if (value.kind === "wideConstant") return [lowHalf(value.value), highHalf(value.value)];
   if (type.kind === "integer" && type.size === 8) {
     if (constant !== undefined) return [constant | 0, Math.floor(constant / 2 ** 32) | 0];

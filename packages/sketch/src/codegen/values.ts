@@ -73,7 +73,7 @@ export function emitValue(f: Frame, value: TypedExpression, into?: number): numb
     value.kind === "convert"
       ? value.operand.type.kind === "float"
       : value.kind === "call" && type.kind === "float";
-  const known = constantBits(isDelicate ? { ...value, constant: steadyValue(value) } : value);
+  const known = constantBits(value, isDelicate ? steadyValue(value) : value.constant);
   if (known) {
     return move(
       f,

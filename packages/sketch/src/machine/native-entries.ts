@@ -68,7 +68,9 @@ function generalEntry<Host>(
         args[i] =
           parameters[i] === Passing.Integer ? registers[register] : registers[register] >>> 0;
     }
-    const result = +(run(core, ...args) ?? 0);
+    const result = +(
+      (args.length > 4 ? run(core, ...args) : run(core, args[0], args[1], args[2], args[3])) ?? 0
+    );
     if (returnsFloat) floats[code[pc + 1]] = result;
     else registers[code[pc + 1]] = result;
     return core.endCall(isPure);

@@ -27,13 +27,13 @@ export class SketchMemory implements Memory {
 
   /** Halts the sketch unless all of these bytes are RAM. */
   requireRam(address: number, size: number): void {
-    if (!isInRam(address, size)) throw new Fault(addressFault(address));
+    if (address < RAM_START || address + size > RAM_END) throw new Fault(addressFault(address));
   }
 
   readByte(address: number): number {
-    if (address >= FLASH_START) return this.flash[address - FLASH_START] ?? 0;
-    this.requireRam(address, 1);
-    return this.ram[address];
+    if (address >= RAM_START && address < RAM_END) return this.ram[address];
+    if (address < FLASH_START) throw new Fault(addressFault(address));
+    return this.flash[address - FLASH_START] ?? 0;
   }
 
   readInteger(address: number, size: 1 | 2 | 4): number {
@@ -67,6 +67,12 @@ export class SketchMemory implements Memory {
     return this.ram[address] | (this.ram[address + 1] << 8);
   }
 
+  setWord(address: number, value: number): void {
+    this.requireRam(address, 2);
+    this.ram[address] = value;
+    this.ram[address + 1] = value >> 8;
+  }
+
   writeByte(address: number, value: number): void {
     this.requireRam(address, 1);
     this.ram[address] = value;
@@ -78,13 +84,30 @@ export class SketchMemory implements Memory {
   }
 
   writeBytes(address: number, bytes: string): void {
+    const { ram } = this;
     this.requireRam(address, bytes.length);
-    for (let i = 0; i < bytes.length; i++) this.ram[address + i] = bytes.charCodeAt(i);
+    for (let i = 0; i < bytes.length; i++) ram[address + i] = bytes.charCodeAt(i);
   }
 
   writeText(address: number, text: string): void {
     this.writeBytes(address, text);
     this.writeByte(address + text.length, 0);
+  }
+
+  /** Adds bytes from RAM to a `String` object, without making a text of them. They may be its own. */
+  appendToString(address: number, from: number, count: number): boolean {
+    const { ram } = this;
+    const old = this.word(address + STRING_BUFFER);
+    const length = this.word(address + STRING_LENGTH);
+    if (count > 0) this.requireRam(from, count);
+    if (!this.reserveString(address, length + count)) return false;
+    const buffer = this.word(address + STRING_BUFFER);
+    const source = from === old ? buffer : from;
+    this.requireRam(buffer, length + count + 1);
+    for (let i = 0; i < count; i++) ram[buffer + length + i] = ram[source + i];
+    ram[buffer + length + count] = 0;
+    this.setWord(address + STRING_LENGTH, length + count);
+    return true;
   }
 
   /** Makes room in a `String` object, and keeps its text. */
@@ -94,8 +117,8 @@ export class SketchMemory implements Memory {
     const buffer = this.heap.resize(old, capacity + 1);
     if (buffer === 0) return false;
     if (old === 0) this.ram[buffer] = 0;
-    this.writeInteger(address + STRING_BUFFER, 2, buffer);
-    this.writeInteger(address + STRING_CAPACITY, 2, capacity);
+    this.setWord(address + STRING_BUFFER, buffer);
+    this.setWord(address + STRING_CAPACITY, capacity);
     return true;
   }
 
@@ -103,7 +126,7 @@ export class SketchMemory implements Memory {
   writeString(address: number, text: string, from = 0): boolean {
     if (!this.reserveString(address, from + text.length)) return false;
     this.writeText(this.word(address + STRING_BUFFER) + from, text);
-    this.writeInteger(address + STRING_LENGTH, 2, from + text.length);
+    this.setWord(address + STRING_LENGTH, from + text.length);
     return true;
   }
 }

@@ -1,7 +1,7 @@
 import { WIDE_UNSIGNED, WideOp } from "@uno/sketch/machine/opcodes";
 
 /** 64-bit arithmetic, not yet wrapped. Undefined for a division by zero. */
-export function computeWide(op: WideOp, left: bigint, right: bigint): bigint | undefined {
+function computeWide(op: WideOp, left: bigint, right: bigint): bigint | undefined {
   switch (op) {
     case WideOp.Add:
       return left + right;

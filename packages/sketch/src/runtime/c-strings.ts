@@ -13,7 +13,7 @@ import {
 export const CYCLES_PER_CHARACTER = 6;
 export const CYCLES_PER_DIGIT = { 16: 178, 32: 335 };
 export const FIXED_TEXT_CYCLES = 1300;
-export const PARSE_FLOAT_CYCLES = 700;
+const PARSE_FLOAT_CYCLES = 700;
 
 function requireFlash(call: RuntimeCall, address: number): number {
   return address < FLASH_START ? call.fault({ code: "ramAsFlash" }) : address;

@@ -31,11 +31,11 @@ export function printedFloat(value: number, digits: number): string {
   for (let i = 0; i < digits; i++) rounding = fround(rounding / 10);
   const rounded = fround(Math.abs(value) + rounding);
   let rest = fround(rounded - Math.trunc(rounded));
-  let text = `${value < 0 ? "-" : ""}${Math.trunc(rounded)}${digits > 0 ? "." : ""}`;
+  let text = `${value < 0 ? "-" : ""}${rounded >>> 0}${digits > 0 ? "." : ""}`;
   for (let i = 0; i < digits; i++) {
     rest = fround(rest * 10);
-    text += Math.trunc(rest);
-    rest -= Math.trunc(rest);
+    text += rest | 0;
+    rest -= rest | 0;
   }
   return text;
 }

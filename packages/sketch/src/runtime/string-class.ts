@@ -12,7 +12,6 @@ import { lowerCase, upperCase } from "@uno/sketch/runtime/characters";
 import type { RuntimeCall, RuntimeModule, RuntimeNative } from "@uno/sketch/runtime/module";
 import { fixedText, integerText } from "@uno/sketch/runtime/number-text";
 
-const STRING_BYTES = 6;
 const CALL_CYCLES = 50;
 
 function read(call: RuntimeCall, self: number): string {
@@ -74,7 +73,7 @@ const TEXTS = [
 ];
 
 const NUMBERS = [
-  source("char", (_, code) => (code === 0 ? "" : String.fromCharCode(code & 0xff))),
+  source("char", (_, code) => String.fromCharCode(code & 0xff)),
   integerSource("unsigned char", 16),
   integerSource("int", 16),
   integerSource("unsigned int", 16),
@@ -89,18 +88,42 @@ const SOURCES = [...TEXTS, ...NUMBERS];
 const each = (sources: Source[], line: (source: Source) => string): string =>
   sources.map(line).join("\n");
 
-function nativesFor({ name, option, text }: Source): [string, RuntimeNative][] {
+function appendBytes(call: RuntimeCall, self: number, from: number, count: number): number {
+  call.cycles += 2 * CALL_CYCLES + ALLOCATE_CYCLES + 2 * CYCLES_PER_CHARACTER * count;
+  return call.memory.appendToString(self, from, count) ? self : call.fault(OUT_OF_MEMORY);
+}
+
+/** The commonest sources are in RAM already, and need not become a text first. */
+function joinerFor({
+  name,
+  text,
+}: Source): (call: RuntimeCall, self: number, value: number, option?: number) => number {
+  if (name === "String") {
+    return (call, self, other) =>
+      appendBytes(
+        call,
+        self,
+        call.memory.word(other + STRING_BUFFER),
+        call.memory.word(other + STRING_LENGTH),
+      );
+  }
+  if (name === "const char*") {
+    return (call, self, from) =>
+      appendBytes(call, self, from, from && call.memory.textLength(from));
+  }
+  return (call, self, value, option) => append(call, self, text(call, value, option));
+}
+
+function nativesFor(source: Source): [string, RuntimeNative][] {
+  const { name, option, text } = source;
+  const join = joinerFor(source);
   const create: RuntimeNative = (call, self, value, choice) => {
-    const made = text(call, value, choice);
-    call.memory.requireRam(self, STRING_BYTES);
-    call.ram.fill(0, self, self + STRING_BYTES);
-    call.cycles += ALLOCATE_CYCLES;
-    write(call, self, made);
-  };
-  const join: RuntimeNative = (call, self, value) => {
-    const joined = append(call, self, text(call, value));
-    // The core counts a zero character, though it ends the text for everything but length().
-    return name === "char" && value === 0 ? append(call, self, "\0") : joined;
+    call.cycles += ALLOCATE_CYCLES / 2;
+    call.memory.writeInteger(self + STRING_BUFFER, 4, 0);
+    call.memory.setWord(self + STRING_LENGTH, 0);
+    // The core counts a zero character that is added, but not one that a String is made from.
+    if (name === "char" && value === 0) write(call, self, "");
+    else join(call, self, value, choice);
   };
   return [
     [`String::String(${name}${option ? ",unsigned char" : ""})`, create],

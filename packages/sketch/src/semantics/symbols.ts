@@ -73,8 +73,8 @@ export interface Scope {
   record: RecordType | null;
 }
 
-export const newScope = (parent: Scope | null): Scope => ({
-  names: new Map(),
+export const newScope = (parent: Scope | null, names: Scope["names"] = new Map()): Scope => ({
+  names,
   parent,
   record: null,
 });
@@ -83,6 +83,7 @@ export const newVariable = (
   name: string,
   line: number,
   { type, isConst, isReference }: Declared,
+  source: Variable["source"] = null,
 ): Variable => ({
   kind: "variable",
   name,
@@ -98,7 +99,7 @@ export const newVariable = (
   isAssigned: false,
   isVolatile: false,
   byteCount: null,
-  source: null,
+  source,
 });
 
 export const qualifiedName = ({ owner, name }: FunctionSymbol): string =>

@@ -133,7 +133,11 @@ function startsParameters(cursor: Cursor, { type }: Declarator): boolean {
   if (type.kind === "builtin" && type.name === "void") return true;
   if (first.kind === "name" && cursor.peek(2).kind === "name" && !cursor.valueNames.has(first.text))
     return true;
-  return cursor.peek(afterBrackets(cursor, 0)).text === "{";
+  // A brace inside the brackets starts a list or a lambda, and one after them a body.
+  const end = afterBrackets(cursor, 0);
+  const texts = Array.from({ length: end }, (_, offset) => cursor.peek(offset).text);
+  const count = (bracket: string) => texts.filter((text) => text === bracket).length;
+  return cursor.peek(end).text === "{" && count("(") === count(")");
 }
 
 /** `(int a, int b = 2)` */

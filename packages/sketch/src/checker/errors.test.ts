@@ -1,0 +1,139 @@
+import { compile } from "@uno/sketch/compile";
+import { environment, errorsOf, sketchOf } from "@uno/sketch/testing/desk";
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
+
+/** The code, what goes into `setup()` on line 2, and what goes above it on line 1. */
+const REFUSED: [string, string, string?][] = [
+  ["unknownVariable", "dice = 4;"],
+  ["misspeltName", "int speed; sped = 1;"],
+  ["misspeltFunction", "dealy(5);"],
+  ["misspeltFunction", 'Serial.printn("a");'],
+  ["unknownFunction", "sleepDeeply();"],
+  ["unknownFunction", "unwritten();"],
+  ["unsupportedMember", "Serial.swap();"],
+  ["unsupportedFeature", "PORTB = 1;"],
+  ["onlyOneSerial", "Serial1.print(1);"],
+  ["outOfScope", "{ int inner; } inner = 1;"],
+  ["declaredTwice", "int a; long a;"],
+  ["declaredTwice", "for (int i = 0; i < 3; i++) { int i; }"],
+  ["nameTaken", "int PIN1;"],
+  ["neverDefined", "later();", "void later();"],
+  ["tooFewArguments", "delay();"],
+  ["tooManyArguments", "delay(1, 5);"],
+  ["noMatchingCall", 'int n; Serial.print("n = ", n);'],
+  ["ambiguousCall", "f(1.5);", "void f(int) {} void f(long) {}"],
+  ["notAFunction", "int delay = 5; delay(delay);"],
+  ["noResult", "int n = delay(1);"],
+  ["breakOutsideLoop", "break;"],
+  ["caseTwice", "switch (1) { case 1: case 2 - 1: ; }"],
+  ["caseNotConstant", "int n; switch (n) { case n: ; }"],
+  ["switchNotWhole", 'switch (String("a")) {}'],
+  ["unknownLabel", "goto end;"],
+  ["wrongType", "long n; int *p = &n;"],
+  ["wrongType", "int n = Gear::Park;", "enum class Gear { Park };"],
+  ["textAsNumber", 'float f = "5";'],
+  ["numberAsText", "String text = 5;"],
+  ["stringAsChars", "String text; atoi(text);"],
+  ["addingTexts", 'Serial.print("a" + "b");'],
+  ["wrongOperands", 'String text; if ("a" == text) {}'],
+  ["floatRemainder", "float f; f %= 2;"],
+  ["assigningConstant", "const int n = 1; n++;"],
+  ["notAssignable", "digitalRead(2) = 1;"],
+  ["assigningArray", 'char text[4]; text = "abc";'],
+  ["countingEnum", "Mode mode; mode++;", "enum Mode { A };"],
+  ["tooManyValues", "int list[2] = {1, 2, 3};"],
+  ["notAnArray", "delay[5];"],
+  ["indexNotWhole", "int list[2]; list[0.5] = 1;"],
+  ["referenceNeedsVariable", "f(5);", "void f(int &) {}"],
+  ["methodNotCalled", "String text; if (text.length > 1) {}"],
+  ["privateMember", "Box box; box.size = 1;", "class Box { int size; };"],
+  ["privateMember", "B b; b.size = 1;", "struct A { int size; }; class B : A {};"],
+  ["unknownMember", "Box box; box.colour = 1;", "struct Box { int size; };"],
+  ["abstractClass", "Shape shape;", "struct Shape { virtual int area() = 0; };"],
+  ["arrayTooBig", "long list[20000];"],
+];
+
+/** With -fpermissive, avr-gcc only warns about these. */
+const ALLOWED: [string, string?][] = [
+  ["Mode mode = 1; mode = mode + 1;", "enum Mode { A, B };"],
+  ['char *text = "a"; byte *bytes = text; int place = text; char letter = "a";'],
+  ['byte list[] = {300, 2.5}; char cut[2] = "long";'],
+  ["f();", "void f() { return 5; } int g() { return; }"],
+  ["Led Led; Led.pin = 1;", "struct Led { int pin; };"],
+  ["long n = map(1, 2, 3, 4, 5);", "long map(long a, long, long, long, long) { return a; }"],
+];
+
+const firstOf = (code: string) => errorsOf(code).map(({ code, line }) => `${line} ${code}`);
+
+test.each(REFUSED)("%s: %s", (code, body, top) => {
+  expect(firstOf(sketchOf(body, top))).toEqual([`2 ${code}`]);
+});
+
+test.each(ALLOWED)("allows %s", (body, top) => {
+  expect(errorsOf(sketchOf(body, top))).toEqual([]);
+});
+
+describe("the order of a sketch, as the IDE's prototypes leave it", () => {
+  test("a function may come after its use, but not one with a default argument", () => {
+    expect(firstOf(`${sketchOf("f(1);")}\nvoid f(int) {}`)).toEqual([]);
+    expect(firstOf(`${sketchOf("f(1);")}\nvoid f(int n = 1) {}`)).toEqual(["2 declaredLater"]);
+  });
+
+  test("a parameter's type must come before the first function", () => {
+    const late = `${sketchOf("")}\nstruct Point {};\nvoid draw(Point) {}`;
+    expect(firstOf(late)).toEqual(["6 typeDeclaredLater"]);
+  });
+
+  test("setup and loop must both be there", () => {
+    expect(firstOf("void setup() {}")).toEqual(["1 missingMain"]);
+    expect(firstOf("void setup() {}\nvoid Loop() {}")).toEqual(["2 misnamedMain"]);
+  });
+});
+
+test("one mistake gives one error", () => {
+  expect(
+    firstOf(sketchOf("int n = missing;\nn++;\nmissing++;\nint list[] = 5;\nlist[0] = n;")),
+  ).toEqual(["2 unknownVariable", "5 arrayNeedsList"]);
+});
+
+test("globals must fit into RAM, but an unused array takes none", () => {
+  expect(firstOf(sketchOf("big[0] = 1;", "int big[1100];"))).toEqual(["1 ramFull"]);
+  expect(firstOf(sketchOf("", "int big[1100];"))).toEqual([]);
+});
+
+test("pin calls name their pin where it never changes", () => {
+  const body = "digitalRead(2); digitalRead(steady + 1); digitalRead(moving); moving++;";
+  const { pinCalls } = compile(sketchOf(body, "int steady = 4, moving = 7;"), environment);
+  expect(pinCalls.map(({ pin }) => pin)).toEqual([2, 5, null]);
+});
+
+test("any mix of values and operators compiles or is refused", () => {
+  const top = `struct Box { int n; String text; void f() {} } box, *link; enum Mode { A } mode;
+    int list[2], n; long long wide; float f; String text; void act() {}`;
+  const values = 'box link mode A list n wide f text act act() box.n box.f Serial 0 1.5 "a" Box';
+  const operators = "+ - % << < == && = += , ?n:";
+  const { expression } = fc.letrec<{ expression: string }>((tie) => ({
+    expression: fc.oneof(
+      { maxDepth: 3 },
+      fc.constantFrom(...values.split(" ")),
+      fc
+        .tuple(tie("expression"), fc.constantFrom(...operators.split(" ")), tie("expression"))
+        .map((parts) => `(${parts.join(" ")})`),
+      fc
+        .tuple(
+          fc.constantFrom(..."* & - ! ++ (int) (String) sizeof show".split(" ")),
+          tie("expression"),
+        )
+        .map(([operator, operand]) => `${operator}(${operand})`),
+      fc
+        .tuple(tie("expression"), tie("expression"))
+        .map(([array, index]) => `(${array})[${index}]`),
+    ),
+  }));
+  const compilesOrIsRefused = fc.property(expression, (text) => {
+    const { errors, program } = compile(sketchOf(`${text};`, top), environment);
+    expect(errors.length > 0).toBe(program === null);
+  });
+  fc.assert(compilesOrIsRefused, { seed: 1, numRuns: 1000 });
+});

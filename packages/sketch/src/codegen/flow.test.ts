@@ -1,0 +1,124 @@
+import { type Case, outputOf } from "@uno/sketch/testing/desk";
+import { expect, test } from "vitest";
+
+const CASES: Case[] = [
+  {
+    name: "arguments are worked out from right to left",
+    top: `
+      int count;
+      int next() { return ++count; }
+      int join(int tens, int ones) { return 10 * tens + ones; }`,
+    body: "show(join(next(), next())); show(join(next(), count)); show(count - next()); show(count + next());",
+    shows: "21 32 -1 10",
+  },
+  {
+    name: "an element is chosen before its value is worked out",
+    top: `
+      int list[2], at;
+      int advance() { at++; return 7; }`,
+    body: `
+      list[at] = advance();
+      show(list[0]); show(list[1]);`,
+    shows: "7 0",
+  },
+  {
+    name: "recursion keeps each call's variables",
+    top: `
+      long ackermann(long m, long n) {
+        return m == 0 ? n + 1 : n == 0 ? ackermann(m - 1, 1) : ackermann(m - 1, ackermann(m, n - 1));
+      }
+      int swapped(int a, int b, int turns) { return turns ? swapped(b, a, turns - 1) : 10 * a + b; }`,
+    body: "show(ackermann(2, 3)); show(swapped(1, 2, 3));",
+    shows: "9 21",
+  },
+  {
+    name: "switch falls through, and has ranges",
+    body: `
+      for (int i = 0; i < 8; i += 2) {
+        switch (i) {
+          case 1 ... 2: show("low");
+          default: show("other"); break;
+          case 6: continue;
+          case 4: show("four");
+        }
+      }`,
+    shows: "other low other four",
+  },
+  {
+    name: "the cases below a variable's first value are skipped",
+    body: `
+      volatile int choice = 2;
+      switch (choice) {
+        case 1: int one = 1; show(one); break;
+        case 2: show("two");
+      }
+      show("end");`,
+    shows: "end",
+  },
+  {
+    name: "goto, do and short circuits",
+    top: "int loud(int value) { show(value); return value; }",
+    body: `
+      int i = 0;
+      again: if (++i < 3) goto again;
+      do show(i); while (loud(0) && loud(1));
+      show(loud(2) || loud(3));`,
+    shows: "3 0 2 1",
+  },
+  {
+    name: "a static local gets its value once",
+    top: `
+      int first() { show("first"); return 5; }
+      int count() { static int n = first(); return n++; }`,
+    body: "show(count()); show(count());",
+    shows: "first 5 6",
+  },
+  {
+    name: "overloads go by promotion, and float is not double",
+    top: `
+      void kind(int) { show("int"); }
+      void kind(long) { show("long"); }
+      void kind(float) { show("float"); }
+      void kind(char) { show("char"); }
+      void kind(const char *, int times = 2) { show(times); }`,
+    body: "kind((byte)1); kind(1L); kind(1.5f); kind('a'); kind(+'a'); kind(\"text\");",
+    shows: "int long float char int 2",
+  },
+  {
+    name: "function pointers and lambdas",
+    top: `
+      int twice(int n) { return 2 * n; }
+      struct Key { int (*action)(int); Key(int, int (*given)(int)) : action(given) {} };
+      Key key(1, [](int n) { return n + 1; });`,
+    body: `
+      int (*table[])(int) = {twice, key.action};
+      double (*root)(double) = sqrt;
+      show(table[0](4)); show((*table[1])(4)); show(root(16));`,
+    shows: "8 5 4.00",
+  },
+  {
+    name: "any number of arguments",
+    top: `
+      long sum(int count, ...) {
+        va_list values;
+        va_start(values, count);
+        long total = va_arg(values, long);
+        while (--count) total += va_arg(values, int);
+        return total;
+      }`,
+    body: "show(sum(3, 70000L, 'a', (byte)3));",
+    shows: "70100",
+  },
+  {
+    name: "constexpr sizes an array",
+    top: `
+      constexpr int factorial(int n) { return n < 2 ? 1 : n * factorial(n - 1); }
+      int cells[factorial(4)];`,
+    body: "show(sizeof cells);",
+    shows: "48",
+  },
+];
+
+test.each(CASES)("$name", ({ top, body, shows }) => {
+  expect(outputOf(body, top)).toBe(shows);
+});
