@@ -4,6 +4,7 @@ import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync 
 import { createRequire } from "node:module";
 import { join, resolve } from "node:path";
 import { build } from "esbuild";
+import { licenceTexts } from "./licences";
 
 export const WEB_FOLDER = "dist/web";
 const STAMP = "dist/sources.sha256";
@@ -58,5 +59,6 @@ export async function buildApp(): Promise<void> {
     external: ["open"],
     banner: { js: "#!/usr/bin/env node" },
   });
+  writeFileSync("dist/licences.txt", licenceTexts());
   writeFileSync(STAMP, sources);
 }
