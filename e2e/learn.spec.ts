@@ -45,7 +45,7 @@ test("from the first screen, through the tour, to a blinking LED", async ({ app,
   await expect(page.getByTestId("guide-text")).toHaveText("Tap Step.");
   await app.openTab("Learn");
   await page.reload();
-  await expect(app.button(/, done$/)).toHaveCount(2);
+  await expect(page.getByRole("img", { name: "Done" })).toHaveCount(2);
   await expect(page.getByText("Up next: setup() and loop()")).toBeVisible();
 });
 
@@ -58,7 +58,9 @@ for (const { id, title } of EXERCISES.filter(
     await learner.open(title.en);
     await learner.followUntil();
     await app.openTab("Learn");
-    await expect(app.button(`${title.en}, done`)).toBeVisible();
+    await expect(
+      app.page.getByTestId(`exercise:${id}`).getByRole("img", { name: "Done" }),
+    ).toBeVisible();
   });
 }
 

@@ -24,7 +24,7 @@ export class Learner {
 
   async open(title: string) {
     await this.app.page.goto("/learn");
-    await this.app.pressButton(title);
+    await this.app.press(this.app.page.getByText(title, { exact: true }));
     await expect(this.guide).toBeVisible();
   }
 

@@ -126,6 +126,8 @@ describe.each(EXERCISES)("$id", (exercise) => {
   });
 
   test("has words that fit the guide on a phone", () => {
+    for (const lesson of Object.values(exercise.lesson))
+      expect.soft(linesOf(lesson, 21), lesson).toBeLessThan(4);
     for (const { text, reason, part } of exercise.steps) {
       // A button stands beside the words of a step that adds a part.
       const [wide, narrow] = part ? [32, 37] : [40, 46];

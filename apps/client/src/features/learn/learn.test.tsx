@@ -2,7 +2,7 @@ import { fireEvent, renderRouter, screen } from "expo-router/testing-library";
 
 test("an exercise opens from the list, and its guide follows the circuit", async () => {
   renderRouter("./apps/client/src/app", { initialUrl: "/learn" });
-  fireEvent.press(await screen.findByRole("button", { name: "Your first LED" }));
+  fireEvent.press(await screen.findByText("Your first LED"));
   fireEvent.press(await screen.findByRole("button", { name: "Add LED" }));
   fireEvent.press(await screen.findByRole("button", { name: "Add Resistor" }));
   expect(await screen.findByText("Make a wire: tap Pin 13, then Resistor 1.")).toBeTruthy();

@@ -230,8 +230,8 @@ export const secondLed = defineExercise({
     de: "Bau eine zweite LED und schreib ihren Code.",
   },
   lesson: {
-    en: "You built it, and you wrote it. You are ready for the tasks!",
-    de: "Selbst gebaut, selbst geschrieben. Du bist bereit für die Aufgaben!",
+    en: "You built it, and you wrote its code!",
+    de: "Selbst gebaut und selbst geschrieben!",
   },
   start: LED_ON_13,
   code: bilingualSketch(`

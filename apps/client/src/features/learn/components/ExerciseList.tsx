@@ -18,7 +18,13 @@ import { learnStrings } from "@/features/learn/strings";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
 function Badge({ number, isDone }: { number: number; isDone: boolean }): ReactNode {
-  if (isDone) return <Icon glyph={CheckCircleIcon} tone="success" weight="fill" size={32} />;
+  const t = useStrings(learnStrings);
+  if (isDone)
+    return (
+      <View role="img" aria-label={t("finished")}>
+        <Icon glyph={CheckCircleIcon} tone="success" weight="fill" size={32} />
+      </View>
+    );
   return (
     <View className="bg-gray-4 min-h-8 min-w-8 items-center justify-center rounded-full">
       <Text variant="strong">{number}</Text>
@@ -47,7 +53,6 @@ export function ExerciseList(): ReactNode {
         <View key={id} className="flex-row gap-2">
           <Row
             testID={`exercise:${id}`}
-            aria-label={isDone(id) ? t("finished", { title }) : title}
             title={title}
             detail={goal[language]}
             leading={<Badge number={index + 1} isDone={isDone(id)} />}

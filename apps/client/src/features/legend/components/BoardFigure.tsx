@@ -29,6 +29,7 @@ import { useWidth } from "@/lib/useWidth";
 const { source, credit } = PHOTOS.board;
 
 function Backdrop({ kind, view, width }: Figure): ReactNode {
+  const t = useStrings(legendStrings);
   if (kind === "drawing") {
     return (
       <Picture width={width} height={width / FRAME_RATIO} bounds={view} margin={0}>
@@ -41,7 +42,7 @@ function Backdrop({ kind, view, width }: Figure): ReactNode {
     <Image
       testID="board-photo"
       source={source}
-      alt=""
+      alt={t("picture.photo")}
       contentFit="fill"
       style={{
         position: "absolute",
