@@ -17,10 +17,10 @@ export const checkingMessages = defineStrings("checking", {
     },
     unknownVariable: {
       message: "The board does not know the name {{name}}.",
-      hint: "Check the spelling, or make the variable first, like this: int {{name}} = 0;",
+      hint: "Check the spelling, or make the variable first, like this: int {{name}} = 0; If it is meant as text, put it in quotes.",
     },
     unknownFunction: {
-      message: "The function {{name}} is not supported in the simulator.",
+      message: "The function {{name}} is not known, or not supported in the simulator.",
       hint: "Check the spelling. If it is your own function, you still have to write it.",
     },
     unsupportedMember: {
@@ -155,10 +155,10 @@ export const checkingMessages = defineStrings("checking", {
     },
     unknownVariable: {
       message: "Das Board kennt den Namen {{name}} nicht.",
-      hint: "Prüfe die Schreibweise oder lege die Variable zuerst an, zum Beispiel so: int {{name}} = 0;",
+      hint: "Prüfe die Schreibweise oder lege die Variable zuerst an, zum Beispiel so: int {{name}} = 0; Soll es Text sein, setze es in Anführungszeichen.",
     },
     unknownFunction: {
-      message: "Die Funktion {{name}} wird im Simulator nicht unterstützt.",
+      message: "Die Funktion {{name}} ist unbekannt oder wird im Simulator nicht unterstützt.",
       hint: "Prüfe die Schreibweise. Wenn es deine eigene Funktion ist, musst du sie noch schreiben.",
     },
     unsupportedMember: {

@@ -106,6 +106,10 @@ export const blockMessages = defineStrings("blocks", {
       message: "A {{symbol}} cuts the function {{name}} off from its { }.",
       hint: "Take away the {{symbol}} after the round brackets.",
     },
+    wrongClosingBrace: {
+      message: "A block ends with a curly bracket, not with {{found}}",
+      hint: "Write } instead.",
+    },
   },
   de: {
     missingClosingBrace: {
@@ -211,6 +215,10 @@ export const blockMessages = defineStrings("blocks", {
     symbolBeforeBody: {
       message: "Ein {{symbol}} trennt die Funktion {{name}} von ihren { }.",
       hint: "Lösche das {{symbol}} hinter den runden Klammern.",
+    },
+    wrongClosingBrace: {
+      message: "Ein Block endet mit einer geschweiften Klammer, nicht mit {{found}}",
+      hint: "Schreibe stattdessen }",
     },
   },
 });

@@ -98,6 +98,22 @@ export const symbolMessages = defineStrings("symbols", {
       message: "{{name}} needs round brackets.",
       hint: "Put its values in brackets, like this: {{name}}(…);",
     },
+    letterForZero: {
+      message: "{{name}} has the letter O where the digit 0 belongs.",
+      hint: "Write {{instead}} with a zero.",
+    },
+    quotesInText: {
+      message: "A quote mark in the middle ends this text too early.",
+      hint: 'Inside a text, write \\" for a quote mark.',
+    },
+    textWithoutQuotes: {
+      message: "This text has no quote marks.",
+      hint: 'Put it in double quotes, like this: "Hello world"',
+    },
+    pastedLineNumbers: {
+      message: "The line numbers were copied along with the code.",
+      hint: "Take away the number at the start of each line.",
+    },
   },
   de: {
     missingSemicolon: {
@@ -195,6 +211,22 @@ export const symbolMessages = defineStrings("symbols", {
     callWithoutBrackets: {
       message: "{{name}} braucht runde Klammern.",
       hint: "Setze die Werte in Klammern, so: {{name}}(…);",
+    },
+    letterForZero: {
+      message: "In {{name}} steht der Buchstabe O statt der Ziffer 0.",
+      hint: "Schreibe {{instead}} mit einer Null.",
+    },
+    quotesInText: {
+      message: "Ein Anführungszeichen in der Mitte beendet diesen Text zu früh.",
+      hint: 'Schreibe Anführungszeichen im Text so: \\"',
+    },
+    textWithoutQuotes: {
+      message: "Diesem Text fehlen die Anführungszeichen.",
+      hint: 'Setze ihn in doppelte Anführungszeichen, so: "Hallo Welt"',
+    },
+    pastedLineNumbers: {
+      message: "Die Zeilennummern wurden mitkopiert.",
+      hint: "Lösche die Zahl am Anfang jeder Zeile.",
     },
   },
 });

@@ -131,6 +131,10 @@ export const valueMessages = defineStrings("values", {
       message: "{{name}} is in PROGMEM, so it must be const.",
       hint: "Write const in front of it. A table of texts is const char *const.",
     },
+    arrayHasNoLength: {
+      message: "An array has no .{{name}} on the Arduino.",
+      hint: "Count its places like this: sizeof(list) / sizeof(list[0]). For a text, use strlen(text).",
+    },
   },
   de: {
     wrongType: {
@@ -260,6 +264,10 @@ export const valueMessages = defineStrings("values", {
     flashNeedsConst: {
       message: "{{name}} liegt in PROGMEM und muss deshalb const sein.",
       hint: "Schreibe const davor. Eine Tabelle mit Texten ist const char *const.",
+    },
+    arrayHasNoLength: {
+      message: "Ein Array hat beim Arduino kein .{{name}}.",
+      hint: "Zähle seine Plätze so: sizeof(liste) / sizeof(liste[0]). Bei einem Text nimmst du strlen(text).",
     },
   },
 });

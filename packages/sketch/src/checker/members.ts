@@ -49,6 +49,8 @@ export function resolveMember(c: Context, node: ExpressionOf<"member">): Named {
   const { type } = object;
   requireValue(c, object);
   if (type.kind === "pointer" && type.to.kind === "record") fail(c, "arrowNeeded", { name });
+  if (type.kind === "array" && /^(?:length|size|len|count)$/i.test(name))
+    fail(c, "arrayHasNoLength", { name });
   if (type.kind !== "record") fail(c, "notAnObject", { name, type: describeType(type) });
   const entity = findIn(type.members, name) ?? failUnknownMember(c, type, name);
   if (entity.kind === "broken") throw new CheckError(null);

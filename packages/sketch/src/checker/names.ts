@@ -6,6 +6,7 @@ import {
   type RecordType,
   sameType,
 } from "@uno/sketch/semantics/types";
+import { explainBoardWord } from "@uno/sketch/syntax/board-words";
 import { closestName } from "@uno/sketch/syntax/spelling";
 import { type Access, HEADER_LINE, type Path } from "@uno/sketch/syntax/tree";
 
@@ -94,6 +95,8 @@ function failUnknownName(c: Context, name: string, isCalled: boolean): never {
 
   const library = c.unit.libraryOf(name);
   if (library) fail(c, "missingInclude", { name, library });
+  const slip = isCalled ? undefined : explainBoardWord(name);
+  if (slip) fail(c, slip.code, slip.values);
 
   const known = ["break", "continue", "return", "true", "false", "sizeof"];
   for (let scope: Scope | null = c.scope; scope; scope = scope.parent)

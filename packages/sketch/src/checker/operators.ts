@@ -109,6 +109,9 @@ function balance(
 }
 
 function failOperands(c: Context, operator: string, ...operands: TypedExpression[]): never {
+  for (const operand of operands) {
+    if (operand.kind === "function") fail(c, "functionNotCalled", { name: operand.target.name });
+  }
   const types = operands.map(({ type }) => describeType(type)).join(", ");
   return fail(c, "wrongOperands", { operator, types });
 }

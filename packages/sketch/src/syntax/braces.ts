@@ -147,6 +147,8 @@ function spareClose(tokens: Token[], file: Pair, stray: number): Diagnostic {
       pair.head.text !== "}",
   );
   const outer = functions[functions.length - 1];
+  const doubled = findDoubledClose(tokens, outer?.open ?? 0, stray);
+  if (doubled) return { line: doubled.line, code: "extraClosingBrace" };
   let suspect = stray;
   for (
     let pair: Pair | undefined = outer;
@@ -168,6 +170,15 @@ function spareClose(tokens: Token[], file: Pair, stray: number): Diagnostic {
   };
 }
 
+/** `}}` in a function whose braces otherwise close one to a line. */
+function findDoubledClose(tokens: Token[], from: number, to: number): Token | undefined {
+  const doubled = tokens.slice(from, to).filter(({ text, startsLine }, offset) => {
+    const next = tokens[from + offset + 1];
+    return text === "}" && startsLine && next.text === "}" && !next.startsLine;
+  });
+  return doubled.length === 1 ? doubled[0] : undefined;
+}
+
 /** The `if` or loop that lines up with this `}`, but has no `{`. */
 function findHeaderWithoutBrace(
   tokens: Token[],
@@ -178,13 +189,18 @@ function findHeaderWithoutBrace(
   const { indent } = tokens[closer];
 
   let hasBrace = false;
+  let lineEnd = tokens[closer - 1];
   for (let index = closer - 1; index > from; index--) {
     const token = tokens[index];
     if (token.text === "{") hasBrace = true;
+    if (tokens[index + 1].startsLine) lineEnd = token;
     if (!token.startsLine || (token.text === "{" && token.indent >= indent)) continue;
     if (token.indent < indent) return null;
     const keyword = token.text === "}" ? tokens[index + 1] : token;
-    const isHeader = CONTROL.test(keyword.text) && keyword.line === token.line;
+    const isHeader =
+      CONTROL.test(keyword.text) &&
+      keyword.line === token.line &&
+      !(isFlat && lineEnd.text === ";");
     if (token.indent === indent && isHeader && !hasBrace) return keyword;
     if (token.indent === indent && !isFlat && !LABEL.test(token.text)) return null;
     hasBrace = false;

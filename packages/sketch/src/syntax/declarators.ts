@@ -7,6 +7,7 @@ import {
   parseAttributes,
   parsePlainType,
   parseScope,
+  startsBracketedName,
   startsGroupedDeclarator,
   startsTypeId,
 } from "@uno/sketch/syntax/specifiers";
@@ -52,7 +53,10 @@ function parseLayers(cursor: Cursor, declarator: Declarator, naming: Naming): La
   cursor.enter();
   const prefixes = parsePointers(cursor, declarator);
   let grouped: Layer[] = [];
-  if (startsGroupedDeclarator(cursor, 0)) {
+  if (
+    startsGroupedDeclarator(cursor, 0) ||
+    (naming === "required" && startsBracketedName(cursor, 0))
+  ) {
     cursor.advance();
     grouped = parseLayers(cursor, declarator, naming);
     expect(cursor, ")");

@@ -34,6 +34,8 @@ export function unexpected(cursor: Cursor): Mistake {
   if (token.kind === "end")
     return mistake(token.line, "unfinishedLine", { after: spellBack(previous) });
   const opening = OPENING[token.text];
+  if (opening && token.startsLine && cursor.unclosedBraces > 0)
+    return mistake(token.line, "wrongClosingBrace", { found: token.text });
   if (opening) return mistake(token.line, "extraClosing", { symbol: token.text, opening });
   return mistake(token.line, "unexpectedToken", { found: spellBack(token) });
 }
@@ -68,14 +70,31 @@ function missingSymbol(cursor: Cursor, symbol: string, inList: boolean): Mistake
   if (closesLater) {
     if (inList && /^[;.:]$/.test(token.text) && cursor.peek(1).text !== symbol) return wrong(",");
     if (token.text === ";") return mistake(token.line, "semicolonInBrackets", { opening, symbol });
-    if (startsValue(token))
-      return mistake(previous.line, inList ? "missingComma" : "missingOperator", between(cursor));
+    if (startsValue(token)) return missingJoin(cursor, inList);
     return unexpected(cursor);
   }
   if (OPENING[token.text] && !token.startsLine && token.text !== "}" && symbol !== "]")
     return wrong(symbol);
   const line = symbol === "]" ? Math.min(previous.line, lineOfOpening(cursor)) : previous.line;
   return mistake(line, "missingClosing", { symbol, opening });
+}
+
+/** Two values stand side by side inside brackets. */
+function missingJoin(cursor: Cursor, inList: boolean): Mistake {
+  const { token, previous } = cursor;
+  const { line } = previous;
+  const { before, after } = between(cursor);
+  const isUnknown = ({ kind, text }: Token) => kind === "name" && !cursor.valueNames.has(text);
+  if (inList && /^\d+\.$/.test(previous.text))
+    return mistake(line, "wrongSymbol", { found: ".", instead: "," });
+  if (before === "INPUT" && /^PULL_?UP$/i.test(after))
+    return mistake(line, "spaceInName", { name: `${before} ${after}`, instead: "INPUT_PULLUP" });
+  const isQuoted = previous.kind === "string" && !token.spaced && cursor.peek(1).kind === "string";
+  if (isQuoted && isUnknown(token)) return mistake(line, "quotesInText");
+  const isPrinted = /^print(?:ln)?$/.test(cursor.peek(-3).text);
+  if (isPrinted && isUnknown(previous) && isUnknown(token))
+    return mistake(line, "textWithoutQuotes");
+  return mistake(line, inList ? "missingComma" : "missingOperator", { before, after });
 }
 
 function lineOfOpening(cursor: Cursor): number {
@@ -173,6 +192,13 @@ function misplacedEnd(cursor: Cursor, first: Token): Mistake {
     return mistake(line, "callWithoutBrackets", { name: previous.text });
   }
   return mistake(line, "missingOperator", between(cursor));
+}
+
+/** `2(x + 1)`, as in a maths book. */
+export function numberBeforeBracket({ token, previous }: Cursor): Mistake {
+  if (token.startsLine) return mistake(previous.line, "missingSemicolon");
+  if (previous.expansion) return mistake(token.line, "notAFunction", { name: spellBack(previous) });
+  return mistake(token.line, "missingSymbol", { symbol: "*", after: previous.text });
 }
 
 export function missingValue(cursor: Cursor): Mistake {

@@ -1,6 +1,11 @@
 import type { Cursor } from "@uno/sketch/syntax/cursor";
 import { parseAbstractType, parseParameters } from "@uno/sketch/syntax/declarators";
-import { expect, expectMemberName, missingValue } from "@uno/sketch/syntax/expectations";
+import {
+  expect,
+  expectMemberName,
+  missingValue,
+  numberBeforeBracket,
+} from "@uno/sketch/syntax/expectations";
 import { readNumber, readQuoted } from "@uno/sketch/syntax/literals";
 import { mistake, unsupported } from "@uno/sketch/syntax/mistake";
 import {
@@ -46,7 +51,9 @@ export function parseAssignment(cursor: Cursor): Expression {
   let node = parseBinary(cursor, 1);
   const { line } = node;
   if (cursor.accept("?")) {
-    const whenTrue = parseExpression(cursor);
+    // GCC's `a ?: b` works `a` out once, which for a plain name is the same as twice.
+    if (cursor.at(":") && node.kind !== "name") throw unsupported(line, "?:");
+    const whenTrue = cursor.at(":") ? { ...node } : parseExpression(cursor);
     expect(cursor, ":");
     node = { kind: "conditional", line, test: node, whenTrue, whenFalse: parseAssignment(cursor) };
   } else if (ASSIGNMENTS.has(cursor.token.text)) {
@@ -199,6 +206,7 @@ function parsePostfix(cursor: Cursor, start: Expression): Expression {
   for (let node = start; ; cursor.link()) {
     const { text, startsLine } = cursor.token;
     if (text === "(") {
+      if (cursor.previous.kind === "number") throw numberBeforeBracket(cursor);
       node = { kind: "call", line, callee: node, args: parseArguments(cursor) };
     } else if (text === "[") {
       node = { kind: "index", line, target: node, index: parseSubscript(cursor) };

@@ -52,10 +52,12 @@ export class HeaderTable {
     return preprocessor;
   }
 
-  /** The header that a sketch must include to use this type. */
-  declaring(typeName: string): string | undefined {
-    const declaration = new RegExp(`\\b(?:class|struct)\\s+${typeName.replace(/\$/g, "\\$")}\\b`);
-    return this.names.find((name) => declaration.test(this.sources[name]));
+  /** The header that a sketch must include to use this type, or an object such as EEPROM. */
+  declaring(wanted: string): string | undefined {
+    const name = wanted.replace(/\$/g, "\\$");
+    const object = /^[A-Z]/.test(name) ? `|\\b[A-Z]\\w+ ${name};` : "";
+    const declaration = new RegExp(`\\b(?:class|struct)\\s+${name}\\b${object}`);
+    return this.names.find((header) => declaration.test(this.sources[header]));
   }
 
   private parse(name: string): Header {

@@ -18,6 +18,8 @@ export function readNumber({ text, line }: Token): Expression {
       return { kind: "float", line, value: Number(float[1]), hasSuffixF };
     }
     if (/^0x[\da-f.]+p/i.test(text)) throw unsupported(line, text);
+    if (/^\d[\d.oO]*$/.test(text) && /o/i.test(text))
+      throw mistake(line, "letterForZero", { name: text, instead: text.replace(/o/gi, "0") });
     const [, number, unit] = /^([\d.]+)(ms|s|us|sec|min|hz|v|cm|mm|m|k)$/i.exec(text) ?? [];
     throw unit
       ? mistake(line, "numberWithUnit", { number, unit })

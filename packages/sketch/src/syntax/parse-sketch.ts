@@ -54,7 +54,9 @@ export function parseSketch(source: string, table: HeaderTable): ParsedSketch {
   cursor.unclosedBraces = countUnclosedBraces(tokens);
   const declarations = parseFile(cursor);
   let errors = cursor.errors.map((error) => withLibraryAdvice(error, table));
-  if (
+  if (errors.length > 0 && hasLineNumbers(written)) {
+    errors = [{ line: written[0].line, code: "pastedLineNumbers" }];
+  } else if (
     errors.length > 0 &&
     runawayComment !== null &&
     runawayComment <= errors[0].line &&
@@ -65,6 +67,12 @@ export function parseSketch(source: string, table: HeaderTable): ParsedSketch {
     errors = withBraceMistake(errors, tokens);
   }
   return { ...parsed, declarations, errors, tokens, fallThroughNotes };
+}
+
+/** A listing that was copied from a book or a site together with its numbers. */
+function hasLineNumbers(tokens: Token[]): boolean {
+  const starts = tokens.filter(({ startsLine, kind }) => startsLine && kind !== "end").slice(0, 3);
+  return starts.length === 3 && starts.every(({ kind }) => kind === "number");
 }
 
 /** One error a line, and one for each wrongly spelled name however often it is used. */
@@ -90,7 +98,8 @@ function withBraceMistake(errors: Diagnostic[], tokens: Token[]): Diagnostic[] {
     ({ code }) => code === "missingOpeningBrace" || code === "listWithoutBraces",
   );
   const isPastLimit = errors.some(({ values }) => values?.limit);
-  if (!brace || isPastLimit || (lacksOpening && brace.code !== "missingClosingBrace"))
+  const isMistyped = errors.some(({ code }) => code === "wrongClosingBrace");
+  if (!brace || isPastLimit || isMistyped || (lacksOpening && brace.code !== "missingClosingBrace"))
     return errors;
   const earlier = errors.filter(
     (error) =>

@@ -65,9 +65,20 @@ export function startsTypeId(cursor: Cursor, offset: number): boolean {
   const length = typeLength(cursor, offset);
   if (length === 0) return false;
   const follower = cursor.peek(offset + length).text;
-  if (follower === "(") return startsGroupedDeclarator(cursor, offset + length);
+  if (follower === "(") {
+    const after =
+      startsBracketedName(cursor, offset + length) && cursor.peek(offset + length + 3).text;
+    const isWholeStatement = after === ";" && cursor.position + offset === cursor.statementStart;
+    return after === "=" || isWholeStatement || startsGroupedDeclarator(cursor, offset + length);
+  }
   return follower !== "{" && follower !== ".";
 }
+
+/** `(name)`, as in `int (led) = 13;`. */
+export const startsBracketedName = (cursor: Cursor, offset: number): boolean =>
+  cursor.peek(offset).text === "(" &&
+  cursor.peek(offset + 1).kind === "name" &&
+  cursor.peek(offset + 2).text === ")";
 
 /** `(*name)(…)` or `(&name)[…]`, as against the value `(*pointer)`. */
 export function startsGroupedDeclarator(cursor: Cursor, offset: number): boolean {

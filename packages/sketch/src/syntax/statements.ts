@@ -98,6 +98,7 @@ function parseKeywordStatement(cursor: Cursor): Statement | null {
       cursor.advance();
       const body = parseBody(cursor);
       if (!cursor.at("while")) {
+        if (body.kind !== "block") throw mistake(line, "missingOpeningBrace");
         const { text: name, line: at } = cursor.token;
         const instead = closestName(name, ["while"]);
         throw instead

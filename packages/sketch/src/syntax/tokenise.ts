@@ -90,6 +90,15 @@ export function tokenise(source: string): Tokenised {
       if (operator) [kind, text] = ["symbol", operator];
       else if (KEYWORDS.has(text)) kind = "keyword";
     }
+    const prefix =
+      !spaced && /^(?:string|character)$/.test(kind) ? tokens[tokens.length - 1] : null;
+    if (prefix?.text === "u8" && kind === "string") {
+      // Every text is UTF-8 already.
+      Object.assign(prefix, { kind, text });
+      continue;
+    }
+    if (prefix && /^[LuU]$/.test(prefix.text))
+      prefix.flaw = { line, code: "unsupportedFeature", values: { what: `${prefix.text}"…"` } };
     if (kind === "end") {
       const last = tokens[tokens.length - 1]?.line ?? 1;
       tokens.push({

@@ -1,4 +1,5 @@
 import type { Expression } from "@uno/sketch/syntax/tree";
+import { MOST_VALUES } from "@uno/sketch/warnings/counting";
 import { COMPARISONS, isComparison, type NodeOf } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 import { ANALOG_MAX, rangeOf, type Values } from "@uno/sketch/warnings/values";
@@ -167,11 +168,13 @@ function checkExactHit(survey: Survey, { left, right, line }: NodeOf<"binary">):
       ? /^[-+]$/.test(node.operator) && (isRounded(node.left) || isRounded(node.right))
       : node.kind === "float" && Math.fround(node.value) !== node.value;
   const variable = survey.variableOf(left);
-  const addsUp = (variable ? survey.changesOf(variable) : []).some((change) => {
-    const step = survey.parentOf(change);
-    if (step?.kind !== "assign") return false;
-    return (step.operator !== null || step.value.kind === "binary") && isRounded(step.value);
-  });
+  const addsUp = (variable ? survey.changesOf(variable).slice(0, MOST_VALUES) : []).some(
+    (change) => {
+      const step = survey.parentOf(change);
+      if (step?.kind !== "assign") return false;
+      return (step.operator !== null || step.value.kind === "binary") && isRounded(step.value);
+    },
+  );
   if (addsUp && survey.facts.typeOf(left)?.kind === "float") survey.warn(line, "floatsRarelyEqual");
 }
 

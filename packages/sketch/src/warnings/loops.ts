@@ -1,14 +1,13 @@
 import type { Expression, Statement, VariableDeclaration } from "@uno/sketch/syntax/tree";
+import { MOST_VALUES } from "@uno/sketch/warnings/counting";
 import { isComparison, type Node, type NodeOf } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 import type { Values } from "@uno/sketch/warnings/values";
 
-const MOST_CHANGES = 64;
-
 /** Loops that never end, or that come round sooner than the learner thinks. */
 export function checkLoops(survey: Survey, values: Values): void {
   for (const kind of ["while", "do", "for"] as const)
-    for (const loop of survey.all(kind)) checkProgress(survey, loop);
+    for (const loop of survey.all(kind)) checkProgress(survey, values, loop);
   for (const declared of survey.all("function")) {
     if (declared.name !== "loop" || !declared.body || survey.parentOf(declared)) continue;
     checkLastWrite(survey, values, declared.body.statements);
@@ -19,9 +18,11 @@ export function checkLoops(survey: Survey, values: Values): void {
 }
 
 /** `while (state == LOW) { … }` with nothing inside that reads the state again. */
-function checkProgress(survey: Survey, loop: NodeOf<"while" | "do" | "for">): void {
+function checkProgress(survey: Survey, values: Values, loop: NodeOf<"while" | "do" | "for">): void {
   const { test } = loop;
   if (!test || !isComparison(test) || survey.hasExit(loop)) return;
+  const [left, right] = [values.only(test.left), values.only(test.right)];
+  if (left !== undefined && right !== undefined && loop.kind === "do") return;
   const varying = [test.left, test.right].filter(
     (side) => survey.facts.constantOf(side) === undefined,
   );
@@ -40,7 +41,7 @@ function staysDuring(
   const changes = survey.changesOf(variable);
   if (type.kind === "reference" || ("isVolatile" in type && type.isVolatile)) return false;
   const isObject = survey.facts.declaredType(variable)?.kind === "record";
-  if (isObject || changes.length > MOST_CHANGES) return false;
+  if (isObject || changes.length > MOST_VALUES) return false;
   const owner = survey.functionAround(loop);
   const start: Node | null = loop.kind === "for" ? loop.start : null;
   return changes.every(

@@ -3,7 +3,7 @@ import { childrenOf, type Node, type NodeOf } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 
 const ONLY_COMPUTES = /^(?:map|digitalRead|millis|sqrt|pow|toupper|tolower)$/;
-const REPEATING_MACROS = /^(?:min|max|abs|constrain|sq|round)$/;
+const REPEATING_MACROS = /^(?:min|max|abs|constrain|sq)$/;
 
 /** Statements that do nothing, or that do not belong where their layout puts them. */
 export function checkStatements(survey: Survey): void {
