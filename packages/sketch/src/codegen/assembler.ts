@@ -20,6 +20,12 @@ export interface Instruction {
 
 const ENDS_STRAIGHT_RUN = new Set([Op.Jump, Op.Call, Op.CallPointer, Op.Return, Op.EndHandler]);
 
+const STEP_MASKS = new Map([
+  [Op.AddInt, null],
+  [Op.AddUnsigned, 0xffff],
+  [Op.AddLong, -1],
+]);
+
 type Code = Pick<
   Program<unknown>,
   "code" | "cyclesAhead" | "statementsAhead" | "boundaries" | "stops" | "lines"
@@ -80,20 +86,33 @@ export class Assembler {
   }
 
   jumpIf(op: Op, cycles: number, left: number, right: number, target: Label): void {
-    if ((op === Op.JumpLess || op === Op.JumpAtMost) && this.hasJustStepped(left)) {
-      const { last } = this;
-      const step = this.words[last.at + 3];
-      this.words.length = last.at;
-      const fused = op === Op.JumpLess ? Op.StepJumpLess : Op.StepJumpAtMost;
-      this.words.push(fused, left, right, 0, 0, 0, step);
-      last.cycles += cycles + this.pendingCycles + this.pendingMovable;
-      last.movable += this.pendingMovable;
-      this.pendingMovable = 0;
-      last.target = target;
-      this.pendingCycles = 0;
-    } else {
+    const step = op === Op.JumpLess || op === Op.JumpAtMost ? this.stepBefore(left) : null;
+    if (!step || (step.mask !== null && op === Op.JumpAtMost)) {
       this.emit(op, cycles, left, right, 0, 0, 0).target = target;
+      return;
     }
+    // The step and the test become one instruction, which begins where the step did.
+    const [first, ...others] = this.instructions.splice(-step.count);
+    this.words.length = first.at;
+    this.boundary = first.boundary;
+    this.pendingCycles += others.reduce(
+      (sum, other) => sum + other.cycles,
+      first.cycles - first.movable,
+    );
+    this.pendingMovable += first.movable;
+    const forInt = op === Op.JumpLess ? Op.StepJumpLess : Op.StepJumpAtMost;
+    this.emit(
+      step.mask === null ? forInt : Op.MaskedStepJumpLess,
+      cycles,
+      left,
+      right,
+      0,
+      0,
+      0,
+      step.by,
+    );
+    if (step.mask !== null) this.words.push(step.mask);
+    this.last.target = target;
   }
 
   /** Takes the movable cycles off the instructions from that place on. */
@@ -146,10 +165,18 @@ export class Assembler {
     return { code, cyclesAhead, statementsAhead, boundaries, stops, lines };
   }
 
-  private hasJustStepped(register: number): boolean {
-    if (this.lastLabelAt === this.here || this.boundary !== Boundary.None) return false;
-    const { at } = this.last;
-    const { words } = this;
-    return words[at] === Op.AddInt && words[at + 1] === register && words[at + 2] === register;
+  /** How the last one or two instructions add to a register, if nothing else leads between them. */
+  private stepBefore(register: number): { by: number; mask: number | null; count: number } | null {
+    const { words, instructions, last } = this;
+    const isCut = words[last.at] === Op.ToByte && last.boundary === Boundary.None;
+    const { at } = isCut ? instructions[instructions.length - 2] : last;
+    const isStep =
+      this.lastLabelAt <= at &&
+      this.boundary === Boundary.None &&
+      words[last.at + 1] === register &&
+      words[at + 2] === register &&
+      (!isCut || (words[at] === Op.AddInt && words[last.at + 2] === words[at + 1]));
+    const mask = isCut ? 0xff : STEP_MASKS.get(words[at]);
+    return isStep && mask !== undefined ? { by: words[at + 3], mask, count: isCut ? 2 : 1 } : null;
   }
 }

@@ -4,7 +4,7 @@ import type { Frame } from "@uno/sketch/codegen/frame";
 import { emitValue, emitWide } from "@uno/sketch/codegen/values";
 import { ZERO } from "@uno/sketch/machine/layout";
 import { Op, WideOp } from "@uno/sketch/machine/opcodes";
-import type { TypedExpression } from "@uno/sketch/semantics/typed-tree";
+import type { TypedExpression, TypedOf } from "@uno/sketch/semantics/typed-tree";
 import { BOOL, isWide, sizeOf, type Type } from "@uno/sketch/semantics/types";
 import type { ComparisonOperator } from "@uno/sketch/syntax/tree";
 
@@ -47,11 +47,22 @@ export function emitBranch(f: Frame, test: TypedExpression, when: boolean, targe
   }
 }
 
+function isPlainBitTest({ type, left, right }: TypedOf<"arithmetic">): boolean {
+  const tested = left.kind === "convert" ? left.operand : left;
+  const isAtHand = right.constant !== undefined || right.kind === "variable";
+  return !isWide(type) && tested.kind === "variable" && isAtHand;
+}
+
 /** The test's temporaries are cleared up on both ways out. */
 function emitSimpleBranch(f: Frame, test: TypedExpression, when: boolean, target: Label): void {
   const { asm } = f;
   const count = f.cleanups.length;
   f.scoped(() => {
+    if (test.kind === "arithmetic" && test.operator === "&" && isPlainBitTest(test)) {
+      const [left, right] = [emitValue(f, test.left), emitValue(f, test.right)];
+      asm.jumpIf(when ? Op.JumpAnyBit : Op.JumpNoBit, 2, left, right, target);
+      return;
+    }
     const isCompared = test.kind === "compare";
     const left = emitValue(f, isCompared ? test.left : test);
     const { type } = isCompared ? test.left : test;

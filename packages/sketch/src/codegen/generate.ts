@@ -157,7 +157,8 @@ function writeMain(linker: Linker, roots: Roots, initialisers: LinkedFunction[])
   callWithRegisters(f, roots.setup, [], DISCARD);
   const top = asm.bind(newLabel());
   callWithRegisters(f, roots.loop, [], DISCARD);
-  callWithRegisters(f, roots.endOfLoop, [], DISCARD);
+  asm.emit(Op.EndPass, CYCLES.call);
+  asm.emit(Op.CallNative, 0, DISCARD, linker.native(roots.endOfLoop), 0);
   if (roots.serialEvent) {
     const isDue = f.register();
     callWithRegisters(f, roots.serialEvent.isDue, [], isDue);

@@ -65,7 +65,8 @@ export class Linker {
   readonly methods: number[] = [0];
   /** What `bind` gave, by number. */
   readonly natives: object[] = [];
-  readonly loops: LoopInfo[] = [];
+  /** The first stands for `loop()`. */
+  readonly loops: LoopInfo[] = [{ line: HEADER_LINE, from: 0, to: 0 }];
   readonly variables: VariableInfo[] = [];
   readonly arrayNames = new Map<number, string>();
   /** Static variables whose first value must be computed by code. */

@@ -100,9 +100,9 @@ export function emitValue(f: Frame, value: TypedExpression, into?: number): numb
     case "logical":
       return emitTruth(f, value, into);
     case "conditional": {
-      const result = f.register(type);
+      const result = into ?? f.register(type);
       emitChoice(f, value, (arm) => emitValue(f, arm, result));
-      return move(f, result, into, type);
+      return result;
     }
     case "sequence":
       emitEffect(f, value.first);

@@ -47,7 +47,7 @@ export abstract class Core<Host> implements NativeCall<Host> {
   interruptsEnabled = true;
   /** Where the current run ends. */
   statementLimit = Number.POSITIVE_INFINITY;
-  protected until = Number.NaN;
+  until = Number.NaN;
   /** The hot loop goes on while it cannot pass these. */
   lastCycle = Number.NaN;
   lastStatement = Number.NaN;
@@ -153,7 +153,7 @@ export abstract class Core<Host> implements NativeCall<Host> {
     if (conduct === Conduct.HasEffect && !isPure) idle.validUntil = 0;
     if (cycles > this.lastCycle || (this.queue.length > 0 && this.isHandlerDue())) return false;
     if (conduct === Conduct.Observed) idle.poll();
-    return true;
+    return this.cycles <= this.lastCycle;
   }
 
   protected isHandlerDue(): boolean {

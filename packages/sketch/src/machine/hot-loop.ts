@@ -20,6 +20,8 @@ export const cursor = {
   /** Cycles and statements that are left once the straight run from `pc` is paid for. */
   fuel: 0,
   allowance: 0,
+  /** Passes of `loop()` that may end without a look at whether the sketch is idle. */
+  unwatchedPasses: 0,
 };
 
 /**
@@ -358,54 +360,68 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             if (r[a] <= r[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 61 satisfies Op.JumpLessUnsigned:
+          case 61 satisfies Op.JumpAnyBit:
+            if ((r[a] & r[b]) !== 0) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 62 satisfies Op.JumpNoBit:
+            if ((r[a] & r[b]) === 0) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 63 satisfies Op.JumpLessUnsigned:
             if (r[a] >>> 0 < r[b] >>> 0) break;
             pc = (pc + 6) | 0;
             continue;
-          case 62 satisfies Op.JumpAtMostUnsigned:
+          case 64 satisfies Op.JumpAtMostUnsigned:
             if (r[a] >>> 0 <= r[b] >>> 0) break;
             pc = (pc + 6) | 0;
             continue;
-          case 63 satisfies Op.JumpEqualFloat:
+          case 65 satisfies Op.JumpEqualFloat:
             if (f[a] === f[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 64 satisfies Op.JumpNotEqualFloat:
+          case 66 satisfies Op.JumpNotEqualFloat:
             if (f[a] !== f[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 65 satisfies Op.JumpLessFloat:
+          case 67 satisfies Op.JumpLessFloat:
             if (f[a] < f[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 66 satisfies Op.JumpAtMostFloat:
+          case 68 satisfies Op.JumpAtMostFloat:
             if (f[a] <= f[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 67 satisfies Op.JumpNotLessFloat:
+          case 69 satisfies Op.JumpNotLessFloat:
             if (!(f[a] < f[b])) break;
             pc = (pc + 6) | 0;
             continue;
-          case 68 satisfies Op.JumpNotAtMostFloat:
+          case 70 satisfies Op.JumpNotAtMostFloat:
             if (!(f[a] <= f[b])) break;
             pc = (pc + 6) | 0;
             continue;
-          case 69 satisfies Op.StepJumpLess:
+          case 71 satisfies Op.StepJumpLess:
             x = ((r[a] + r[code[pc + 6]]) << 16) >> 16;
             r[a] = x;
             if (x < r[b]) break;
             pc = (pc + 7) | 0;
             continue;
-          case 70 satisfies Op.StepJumpAtMost:
+          case 72 satisfies Op.StepJumpAtMost:
             x = ((r[a] + r[code[pc + 6]]) << 16) >> 16;
             r[a] = x;
             if (x <= r[b]) break;
             pc = (pc + 7) | 0;
             continue;
-          case 71 satisfies Op.Call:
-          case 72 satisfies Op.CallPointer: {
+          case 73 satisfies Op.MaskedStepJumpLess:
+            x = (r[a] + r[code[pc + 6]]) & code[pc + 7];
+            r[a] = x;
+            if (x < r[b]) break;
+            pc = (pc + 8) | 0;
+            continue;
+          case 74 satisfies Op.Call:
+          case 75 satisfies Op.CallPointer: {
             const entry =
-              op === (71 satisfies Op.Call) ? b : r[b] < entries.length ? entries[r[b]] : 0;
+              op === (74 satisfies Op.Call) ? b : r[b] < entries.length ? entries[r[b]] : 0;
             if (entry === 0) break failing;
             const first = code[entry - 3];
             const count = code[pc + 3];
@@ -436,12 +452,12 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             if ((fuel | allowance) < 0) break running;
             continue;
           }
-          case 74 satisfies Op.FindMethod:
+          case 77 satisfies Op.FindMethod:
             x = r[b] + code[pc + 3];
             r[a] = x < methods.length ? methods[x] : 0;
             pc = (pc + 4) | 0;
             continue;
-          case 75 satisfies Op.Return: {
+          case 78 satisfies Op.Return: {
             const first = code[b - 3];
             x = r[a];
             r[stackPointer] = r[first] + code[b - 1];
@@ -458,9 +474,14 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             if ((fuel | allowance) < 0) break running;
             continue;
           }
-          case 76 satisfies Op.EnterLoop:
+          case 79 satisfies Op.EnterLoop:
             loopStarts[a] = lastStatement - allowance;
             pc = (pc + 2) | 0;
+            continue;
+          case 80 satisfies Op.EndPass:
+            loopStarts[0] = lastStatement - allowance;
+            pc = (pc + (at.unwatchedPasses > 0 ? 5 : 1)) | 0;
+            if (at.unwatchedPasses > 0) at.unwatchedPasses--;
             continue;
           default:
             exit = op > 0xff ? Exit.Paused : Exit.Handover;

@@ -1,9 +1,11 @@
 import type { Core } from "@uno/sketch/machine/core";
+import { cursor } from "@uno/sketch/machine/hot-loop";
 import { HEAP_END, RAM_END, RAM_START, STACK_POINTER } from "@uno/sketch/machine/layout";
 
 const FIRST_PATIENCE = 4;
 const LONGEST_PATIENCE = 128;
 const LONGEST_REST = 63;
+const UNWATCHED_PASSES = 15;
 
 /**
  * Finds a machine that is going round in circles, and moves its clock on by whole rounds.
@@ -41,6 +43,9 @@ export class IdleSkipper<Host> {
     const { core } = this;
     if (this.resting > 0) {
       this.resting--;
+      // Most ends of a pass go unseen meanwhile, which spares a busy `loop()` a native call.
+      if (cursor.unwatchedPasses === 0)
+        cursor.unwatchedPasses = Math.min(this.resting, UNWATCHED_PASSES);
       if (this.resting === 0) this.mark();
     } else if (core.cycles >= this.validUntil) {
       this.resting = this.nextRest;
@@ -50,7 +55,7 @@ export class IdleSkipper<Host> {
       this.skip();
     } else if (++this.polls >= this.patience) {
       // A sketch that keeps on counting is left alone for a while.
-      if (this.patience >= LONGEST_PATIENCE) this.resting = 8 * LONGEST_PATIENCE;
+      if (this.patience >= LONGEST_PATIENCE) this.resting = 16 * LONGEST_PATIENCE;
       this.patience = this.resting > 0 ? FIRST_PATIENCE : this.patience * 2;
       this.mark();
     }
@@ -74,10 +79,13 @@ export class IdleSkipper<Host> {
     const { core } = this;
     const cycles = core.cycles - this.cycles;
     const statements = core.statements - this.statements;
+    const until = Number.isFinite(core.until) ? core.until : core.lastCycle;
     const rounds = Math.floor(
       Math.min(
-        (Math.min(this.validUntil - 1, core.lastCycle) - core.cycles) / cycles,
-        statements > 0 ? (core.statementLimit - core.statements) / statements : 1e9,
+        (Math.min(this.validUntil, until) - 1 - core.cycles) / cycles,
+        statements > 0
+          ? (core.statementLimit - core.statements) / statements
+          : Number.POSITIVE_INFINITY,
       ),
     );
     if (rounds > 0) {

@@ -1,7 +1,7 @@
 import type { Diagnostic, Message } from "@uno/sketch/diagnostic";
 import { Core, GUARD_STATEMENTS, type QueuedHandler, Wait } from "@uno/sketch/machine/core";
 import { execute } from "@uno/sketch/machine/execute";
-import { Exit } from "@uno/sketch/machine/hot-loop";
+import { cursor, Exit } from "@uno/sketch/machine/hot-loop";
 import { HANDLER } from "@uno/sketch/machine/layout";
 import { Boundary } from "@uno/sketch/machine/program";
 import { explainFailure, Fault } from "@uno/sketch/machine/run-faults";
@@ -85,6 +85,7 @@ export class Machine<Host> extends Core<Host> {
     this.statementLimit = statements;
     this.idle.validUntil = 0;
     this.idle.quietUntil = 0;
+    cursor.unwatchedPasses = 0;
     try {
       while (!this.failure) {
         const stop = this.advance();
@@ -180,6 +181,7 @@ export class Machine<Host> extends Core<Host> {
   private advance(): Stop | null {
     const { boundaries, cyclesAhead, statementsAhead } = this.program;
     const boundary = boundaries[this.pc];
+    this.guardAt = Math.max(this.guardAt, workspace.loopStarts[0] + GUARD_STATEMENTS);
     this.lastCycle = Math.max(
       this.cycles - LONGEST_STRETCH,
       Math.min(this.until - 1, this.cycles + LONGEST_STRETCH),

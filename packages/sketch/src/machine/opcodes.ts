@@ -75,6 +75,9 @@ export enum Op {
   JumpNotEqual,
   JumpLess,
   JumpAtMost,
+  /** By whether the two have a bit in common. */
+  JumpAnyBit,
+  JumpNoBit,
   JumpLessUnsigned,
   JumpAtMostUnsigned,
   JumpEqualFloat,
@@ -86,6 +89,8 @@ export enum Op {
   /** These first add a sixth operand to `left`, an int: the end of most `for` loops. */
   StepJumpLess,
   StepJumpAtMost,
+  /** The same for a byte, an unsigned int or a long, whose literal mask is the seventh operand. */
+  MaskedStepJumpLess,
   /** result, a literal entry, a literal argument count, the arguments */
   Call,
   /** The same with a function pointer as the entry. */
@@ -98,6 +103,8 @@ export enum Op {
   Return,
   /** the loop's literal number */
   EnterLoop,
+  /** Notes that a pass of `loop()` has ended, and may pass over the native call that follows. */
+  EndPass,
   EndHandler,
 }
 

@@ -32,7 +32,7 @@ export const workspace = {
   arrayEnds: new Uint16Array(RAM_END),
   /** For each call: the callee's registers if it was running already, their count, the place to return to, and the register for the result. */
   stack: new Int32Array(STACK_WORDS),
-  /** By loop: the statement count when it was last entered. */
+  /** By loop: the statement count when it was last entered. Loop 0 is `loop()` itself. */
   loopStarts: new Float64Array(MOST_LOOPS),
 };
 

@@ -20,6 +20,9 @@ typedef unsigned int uintptr_t;
 typedef uint8_t byte;
 typedef unsigned int word;
 typedef bool boolean;
+typedef uint8_t u8;
+typedef unsigned short u16;
+typedef uint32_t u32;
 typedef uint8_t *va_list;
 typedef unsigned long __object;
 
