@@ -155,3 +155,33 @@ void loop() {
   await app.pressButton("Send");
   await expect.poll(lines).toEqual(["got 65", "got 13"]);
 });
+
+test("slow motion rests on each line, and a breakpoint pauses", async ({ app, page }) => {
+  await app.openProject({ ...LED_ON_13, code: blink(100) });
+  await app.showPanel("Code");
+  await app.press(page.getByTestId("gutter:9"));
+  await app.press(page.getByRole("switch", { name: "Slow motion" }));
+  await app.pressButton("Run");
+  await expect(page.getByTestId("next-line")).toBeVisible();
+  await expect(app.button("Run")).toBeEnabled();
+  await expect(page.getByTestId("next-line")).toContainText("line 9 ");
+  await expect(page.getByTestId("board-time")).toHaveText("0.100 s");
+});
+
+test("scrolled back, the serial log holds still in a flood", async ({ app, page }) => {
+  const code = "long n; void setup() { Serial.begin(9600); } void loop() { Serial.println(n++); }";
+  await app.openProject({ code });
+  await app.showPanel("Serial");
+  await app.pressButton("Run");
+  const log = page.getByTestId("serial-log");
+  await expect(log).toContainText("100");
+  await expect(async () => {
+    await log.press("PageUp");
+    await expect(app.button("Show newest")).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  const held = await log.innerText();
+  await expect(page.getByTestId("board-time")).toHaveText(/^([3-9]|\d\d) s$/);
+  expect(await log.innerText()).toBe(held);
+  await app.pressButton("Show newest");
+  await expect.poll(() => log.innerText()).not.toBe(held);
+});

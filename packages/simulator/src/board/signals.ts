@@ -17,12 +17,6 @@ function dutyOf(signal: number): number {
   return signal & Wave.Tone ? 128 : Math.round(((signal & AMOUNT) * 255) / SERVO_PERIOD_MICROS);
 }
 
-/** Makes the current run return when a part acts by itself, or at once if one is in danger. */
-export function attendToElectronics(call: Call): void {
-  const { electronics } = call.host;
-  call.stopAt(electronics.fault ? call.cycles : cyclesAt(electronics.nextEventAt));
-}
-
 /** Brings the electronics level with a pin's registers. True if the pin's signal changed. */
 export function updatePin(call: Call, pin: number, line: number): boolean {
   const { chip, electronics, log } = call.host;
@@ -46,7 +40,8 @@ export function updatePin(call: Call, pin: number, line: number): boolean {
     chip.watchAt = call.cycles;
     call.stopAt(call.cycles);
   }
-  attendToElectronics(call);
+  // The run returns when a part next acts by itself, or at once if one is in danger.
+  call.stopAt(electronics.fault ? call.cycles : cyclesAt(electronics.nextEventAt));
   return true;
 }
 

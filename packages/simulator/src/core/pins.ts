@@ -6,7 +6,7 @@ import { notePinUse, updatePin, Wave } from "@uno/simulator/board/signals";
 import type { CoreSection } from "@uno/simulator/core/section";
 import { raiseHint } from "@uno/simulator/libraries/library";
 
-export const enum Mode {
+const enum Mode {
   Input,
   Output,
   InputPullup,
@@ -52,7 +52,7 @@ function commit(call: Call, pin: number): boolean {
 }
 
 /** Each of these three is true if the pin changed. A pin that the Uno lacks is ignored. */
-export function pinMode(call: Call, pin: number, mode: Mode): boolean {
+function pinMode(call: Call, pin: number, mode: Mode): boolean {
   call.cycles += Cost.PinMode;
   if (pin >= PIN_COUNT) return false;
   const { chip } = call.host;

@@ -1,6 +1,5 @@
 import { type Board, type Call, microsOf } from "@uno/simulator/board/board";
 import { PIN_COUNT } from "@uno/simulator/board/chip-state";
-import { attendToElectronics } from "@uno/simulator/board/signals";
 import type { Part, PartDefinition } from "@uno/simulator/parts/definition";
 import type { Hint } from "@uno/simulator/snapshot";
 import { CYCLES_PER_MICROSECOND, type Natives } from "@uno/sketch/machine/native";
@@ -16,7 +15,7 @@ export interface Library {
 
 /**
  * The powered parts of a kind whose pins are really wired to these board pins, such as
- * { RS: 12, E: 11 }. Change their `state`, and use `changePart` where their pins depend on it.
+ * { RS: 12, E: 11 }. Change their `state` to change what they show.
  */
 export function wiredParts<State>(
   call: Call,
@@ -25,12 +24,6 @@ export function wiredParts<State>(
 ): Part<State>[] {
   for (const pin in wiring) if (!(wiring[pin] >= 0 && wiring[pin] < PIN_COUNT)) return [];
   return call.host.electronics.partsOn(definition, wiring, microsOf(call));
-}
-
-/** Call it after a change of state or a `schedule` that alters what a part does to its pins. */
-export function changePart(call: Call, part: Part): void {
-  part.changed();
-  attendToElectronics(call);
 }
 
 /** The call returns after so long. Like a delay, it costs no CPU and resets the loop guard. */
