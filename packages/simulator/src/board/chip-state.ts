@@ -5,8 +5,9 @@ export const PIN_COUNT = IO_PINS.length;
 export const NEVER = Number.POSITIVE_INFINITY;
 export const NO_PIN = -1;
 
-/** The C runtime clears the variables before the first timer starts. */
-const STARTUP_CYCLES = 1200;
+/** After a reset the C runtime clears the variables, then makes the objects, then starts the timer. */
+export const OBJECTS_START = 1100;
+const TIMER_START = 1210;
 
 export interface SerialState {
   /** Null before Serial.begin. */
@@ -47,6 +48,7 @@ export interface ChipState {
   tonePin: number;
   toneEndsAt: number;
   analogReference: number;
+  hasConverted: boolean;
   /** For the two external interrupts. A handler of 0 is none. */
   handlers: number[];
   triggers: number[];
@@ -64,7 +66,7 @@ export interface ChipState {
 
 export const freshChip = (now: number): ChipState => ({
   resetAt: now,
-  timerStart: now + STARTUP_CYCLES,
+  timerStart: now + TIMER_START,
   timerHeldAt: NEVER,
   outputs: 0,
   port: 0,
@@ -75,6 +77,7 @@ export const freshChip = (now: number): ChipState => ({
   tonePin: NO_PIN,
   toneEndsAt: NEVER,
   analogReference: 1,
+  hasConverted: false,
   handlers: [0, 0],
   triggers: [0, 0],
   waveLevels: [0, 0],

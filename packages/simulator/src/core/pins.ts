@@ -29,7 +29,9 @@ const enum Cost {
   /** What reading or writing costs more on a pin with a timer. */
   EndPwm = 14,
   StartPwm = 36,
-  AnalogRead = 1692,
+  AnalogRead = 1682,
+  /** The converter sets itself up in its first reading. */
+  FirstAnalogRead = 1536,
 }
 
 const withBit = (bits: number, pin: number, isSet: boolean): number =>
@@ -122,7 +124,8 @@ function observePin(call: Call, pin: number): void {
 function analogRead(call: Call, channel: number): number {
   const pin = analogPin(channel);
   const { chip, electronics } = call.host;
-  call.cycles += Cost.AnalogRead;
+  call.cycles += Cost.AnalogRead + (chip.hasConverted ? 0 : Cost.FirstAnalogRead);
+  chip.hasConverted = true;
   if (pin >= PIN_COUNT) {
     call.resetGuard();
     return 0;

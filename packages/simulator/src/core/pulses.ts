@@ -10,7 +10,8 @@ const LSB_FIRST = 0;
 const TONE_TIMER_PINS = [3, 11];
 
 const enum Cost {
-  Tone = 1000,
+  Tone = 900,
+  ToneLength = 1300,
   PulseIn = 90,
   ShiftedBit = 21,
 }
@@ -18,7 +19,7 @@ const enum Cost {
 /** There is one timer for tones: while a pin has it, tones for other pins are ignored. */
 function tone(call: Call, pin: number, hertz: number, millis: number): void {
   const { chip } = call.host;
-  call.cycles += Cost.Tone;
+  call.cycles += Cost.Tone + (millis > 0 ? Cost.ToneLength : 0);
   if (pin >= PIN_COUNT || (chip.tonePin !== NO_PIN && chip.tonePin !== pin)) return;
   if (chip.tonePin === NO_PIN) stopPwm(call, TONE_TIMER_PINS);
   const endsAt = millis > 0 ? call.cycles + millis * CYCLES_PER_MILLISECOND : NEVER;

@@ -10,10 +10,10 @@ import {
 import { CYCLES_PER_MILLISECOND } from "@uno/sketch/machine/native";
 
 const enum Cost {
-  Begin = 60,
+  Begin = 20,
   Look = 30,
   /** With its share of the interrupt that sends it. */
-  Byte = 110,
+  Byte = 105,
   /** Until that interrupt has put the next byte on the wire. */
   Reload = 67,
 }

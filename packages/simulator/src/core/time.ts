@@ -13,13 +13,15 @@ export const TICK_OVERHEAD = 1.006;
 const enum Cost {
   Millis = 8,
   Micros = 46,
-  Delay = 110,
+  Delay = 58,
   DelayPass = 100,
 }
 
-function ticksAt(call: Call, cycles: number): number {
-  return Math.floor((cycles - call.host.chip.timerStart) / TICK_CYCLES);
-}
+const timerAt = (call: Call, cycles: number): number =>
+  Math.max(0, cycles - call.host.chip.timerStart);
+
+const ticksAt = (call: Call, cycles: number): number =>
+  Math.floor(timerAt(call, cycles) / TICK_CYCLES);
 
 /** With interrupts off, one tick is remembered and the rest are lost. */
 export function releaseTimer(call: Call): void {
@@ -60,7 +62,7 @@ void exit(int code) {
     micros(call) {
       call.cycles += Cost.Micros;
       call.resetGuard();
-      return Math.floor((call.cycles - call.host.chip.timerStart) / STEP_CYCLES) * 4;
+      return Math.floor(timerAt(call, call.cycles) / STEP_CYCLES) * 4;
     },
     delay(call, millis) {
       let cycles = millis * CYCLES_PER_MILLISECOND;

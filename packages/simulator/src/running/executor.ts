@@ -1,7 +1,7 @@
 import { BOARD_UID, type Circuit, pinRef } from "@uno/circuit/model";
 import { HIGH_VOLTS, SUPPLY_VOLTS } from "@uno/circuit/uno";
 import { type Board, cyclesAt, type LinePinCalls, microsOf } from "@uno/simulator/board/board";
-import { freshChip, NEVER } from "@uno/simulator/board/chip-state";
+import { freshChip, NEVER, OBJECTS_START } from "@uno/simulator/board/chip-state";
 import { awaitsInterrupt, onPinEdge, watchInterruptPins } from "@uno/simulator/core/interrupts";
 import { endTone } from "@uno/simulator/core/pulses";
 import { Drive } from "@uno/simulator/electronics/electronics";
@@ -38,6 +38,12 @@ export class Executor {
     this.machine = this.startMachine();
     board.electronics.onEdge = (pin, level) => onPinEdge(this.machine, pin, level);
     this.followReset();
+  }
+
+  /** Nothing has run since the last reset. */
+  get isAtStart(): boolean {
+    const { statements, cycles } = this.machine;
+    return !this.isHeld && statements === 0 && cycles === this.board.chip.resetAt + OBJECTS_START;
   }
 
   /** When something outside the sketch next needs attention. */
@@ -133,7 +139,7 @@ export class Executor {
 
   private startMachine(): Machine<Board> {
     const machine = new Machine(this.program, this.board);
-    machine.cycles = this.board.chip.timerStart;
+    machine.cycles = this.board.chip.resetAt + OBJECTS_START;
     if (this.breakpoints.length > 0) machine.setBreakpoints(this.breakpoints);
     return machine;
   }

@@ -32,8 +32,8 @@ export class LiveSimulation implements Simulation {
   private present: Surroundings;
   /** Lags behind the present after Step back. */
   private applied: Surroundings;
-  /** In slow motion: the statement to reach next, and the time on the clock to set out for it. */
-  private slow = { statements: 0, restsUntil: 0 };
+  /** In slow motion: the statement to reach next, and when to set out, on both clocks. */
+  private slow = { statements: 0, setOutAt: 0, restsUntil: 0 };
   private restarts: number;
   /** Something came from outside since the last slice, so the machine's forecast is void. */
   private isStirred = true;
@@ -96,7 +96,9 @@ export class LiveSimulation implements Simulation {
       reason = this.proceed(Math.min(target, this.quietUntil() + CHUNK_CYCLES), statements);
     } while (reason === "time" && machine.cycles < target && pacer.hasTimeLeft());
     pacer.endSlice(machine.cycles >= target);
-    if (reason === "statement") this.restInSlowMotion();
+    if (reason !== "statement") return;
+    if (machine.isAtBreakpoint && machine.cycles > slow.setOutAt) this.isRunning = false;
+    else this.restInSlowMotion();
   }
 
   idleFor(): number {
@@ -234,10 +236,7 @@ export class LiveSimulation implements Simulation {
 
   /** Global objects are made before any statement, and only once somebody looks or steps. */
   private reachFirstStatement(): void {
-    const { machine, board, isHeld } = this.executor;
-    if (!isHeld && machine.statements === 0 && machine.cycles === board.chip.timerStart) {
-      this.passTo(0);
-    }
+    if (this.executor.isAtStart) this.passTo(0);
   }
 
   /** False where a fault keeps the sketch from going on. */
@@ -258,13 +257,14 @@ export class LiveSimulation implements Simulation {
     const { cycles, statements } = this.executor.machine;
     this.isStepping = this.isSlow;
     this.isStirred = true;
-    this.slow = { statements, restsUntil: 0 };
+    this.slow = { statements, setOutAt: cycles, restsUntil: 0 };
     this.pacer.start(cycles);
   }
 
   private restInSlowMotion(): void {
     const { cycles, statements } = this.executor.machine;
-    this.slow = { statements: statements + 1, restsUntil: this.clock.now() + SLOW_MOTION_MS };
+    const restsUntil = this.clock.now() + SLOW_MOTION_MS;
+    this.slow = { statements: statements + 1, setOutAt: cycles, restsUntil };
     this.pacer.start(cycles, SLOW_MOTION_MS);
   }
 

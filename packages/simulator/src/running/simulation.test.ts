@@ -72,11 +72,12 @@ describe("running in real time", () => {
     expect(lines.filter((line) => line === 6).length).toBeGreaterThanOrEqual(4);
   });
 
-  it("pauses at a breakpoint each time round", () => {
+  it.each([false, true])("pauses at a breakpoint each time round (slow motion: %s)", (isSlow) => {
     const bench = blinking();
+    bench.simulation.setSlowMotion(isSlow);
     bench.simulation.setBreakpoints([7]);
     for (const millis of [500, 1500]) {
-      expect(bench.runFor(2000).snapshot).toMatchObject({
+      expect(bench.runFor(5000).snapshot).toMatchObject({
         status: "paused",
         currentLine: 7,
         millis,

@@ -25,7 +25,7 @@ export const simulationStrings = defineStrings("simulation", {
     run: { label: "Start", caption: "Start" },
     pause: { label: "Pause", caption: "Pause" },
     stop: { label: "Stopp", caption: "Stopp" },
-    stepBack: { label: "Schritt zurück", caption: "Zurück" },
+    stepBack: { label: "Vorher (Schritt zurück)", caption: "Vorher" },
     step: { label: "Schritt", caption: "Schritt" },
     slow: { label: "Langsam (Zeitlupe)", caption: "Langsam" },
     time: "Zeit auf dem Board: {{time}}",

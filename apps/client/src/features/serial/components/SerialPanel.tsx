@@ -82,7 +82,7 @@ export function SerialPanel(): ReactNode {
       <View className="flex-1 flex-row">
         <SerialLog wraps={!plotting} />
         {plotting && (
-          <View className="border-gray-6 flex-[2] border-l">
+          <View className="border-gray-6 flex-[2] overflow-hidden border-l">
             <Plotter />
           </View>
         )}

@@ -37,7 +37,7 @@ const COMMANDS = {
 function Command({ name }: { name: keyof typeof COMMANDS }): ReactNode {
   const t = useStrings(simulationStrings);
   const { icon, isPossible } = COMMANDS[name];
-  const isRoomy = useFormFactor() !== "phone";
+  const isRoomy = useFormFactor() === "desktop";
   const enabled = useSnapshot(isPossible);
   return (
     <Button
@@ -98,7 +98,7 @@ function whileInView(): () => void {
 export function RunBar(): ReactNode {
   useFocusEffect(whileInView);
   return (
-    <View className="flex-row flex-wrap items-center justify-center md:gap-1.5">
+    <View className="flex-row flex-wrap items-center justify-center lg:gap-1.5">
       <Command name="run" />
       <Command name="pause" />
       <Command name="stop" />

@@ -43,7 +43,7 @@ function Chip({ variable, onLayout }: ChipProps): ReactNode {
 export function Variables(): ReactNode {
   const t = useStrings(simulationStrings);
   const variables = useSnapshot((snapshot) => snapshot.variables);
-  const isOneRow = useFormFactor() === "phone";
+  const isOneRow = useFormFactor() !== "desktop";
   const scroller = useRef<ScrollView>(null);
   const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
     scroller.current?.scrollTo(isOneRow ? { x: layout.x - PEEK } : { y: layout.y - PEEK / 2 });
