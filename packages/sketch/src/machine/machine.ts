@@ -62,6 +62,11 @@ export class Machine<Host> extends Core<Host> {
     return this.wait !== Wait.None;
   }
 
+  /** Also where a run has ended for another reason. */
+  get isAtBreakpoint(): boolean {
+    return !this.isWaiting && this.breakpoints.has(this.pc);
+  }
+
   /** Left alone, the sketch does nothing new before this time: it waits, or polls in vain. */
   get quietUntil(): number {
     return Math.max(this.cycles, this.isWaiting ? this.wakeAt : this.idle.quietUntil);
