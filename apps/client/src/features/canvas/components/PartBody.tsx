@@ -1,6 +1,6 @@
 import { BOARD_UID, type PlacedComponent } from "@uno/circuit/model";
 import { describePart } from "@uno/content/components/catalogue";
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { G } from "react-native-svg";
 import { accessProps } from "@/features/canvas/access";
@@ -28,34 +28,47 @@ function choose({ uid }: PlacedComponent): void {
   revealSelection();
 }
 
-export function PartBody({ item }: { item: ScenePart }): ReactNode {
-  const { part, definition, box } = item;
-  const language = useLanguage();
-  const view = useSnapshot(({ parts }) => parts[part.uid]);
+function LiveDrawing({ part: { uid, defId, props } }: { part: PlacedComponent }): ReactNode {
+  const view = useSnapshot(({ parts }) => parts[uid]);
   // A stopped board has no views, so there the drawing follows the control itself.
-  const worked = useControls(({ values }) => (view ? undefined : values[part.uid]));
-  const props = useMemo(
-    () => (worked ? { ...part.props, ...worked } : part.props),
-    [part.props, worked],
-  );
-  const frame = grow(box, -INSET);
-  const inFrame = { ...part, x: -INSET, y: -INSET };
+  const worked = useControls(({ values }) => (view ? undefined : values[uid]));
+  return <PartDrawing defId={defId} props={worked ? { ...props, ...worked } : props} view={view} />;
+}
 
+/** Only the name follows the view here: its children are not drawn again with it. */
+function Named({
+  item: { part, box },
+  children,
+}: {
+  item: ScenePart;
+  children: ReactNode;
+}): ReactNode {
+  const view = useSnapshot(({ parts }) => parts[part.uid]);
   return (
     <View
       testID={`part:${part.defId}:${part.uid}`}
       role="img"
       tabIndex={0}
-      aria-label={describePart(part.defId, view, language)}
-      style={[frameStyle({ ...frame, x: INSET, y: INSET }), CANVAS_CURSOR]}
+      aria-label={describePart(part.defId, view, useLanguage())}
+      style={[frameStyle(grow({ ...box, x: 0, y: 0 }, -INSET)), CANVAS_CURSOR]}
       {...accessProps({ activate: () => choose(part), enter: () => choose(part) })}
     >
-      <Surface region={grow(box, DRAWING_BLEED)} origin={frame}>
+      {children}
+    </View>
+  );
+}
+
+export function PartBody({ item }: { item: ScenePart }): ReactNode {
+  const { part, definition, box } = item;
+  const inFrame = { ...part, x: -INSET, y: -INSET };
+  return (
+    <Named item={item}>
+      <Surface region={grow(box, DRAWING_BLEED)} origin={grow(box, -INSET)}>
         <G transform={placementOf(inFrame, definition.shape)}>
-          <PartDrawing defId={part.defId} props={props} view={view} />
+          <LiveDrawing part={part} />
         </G>
         <ResistanceLabel part={inFrame} />
       </Surface>
-    </View>
+    </Named>
   );
 }

@@ -1,15 +1,17 @@
 import type { ReactNode } from "react";
 import { Tag } from "@/features/canvas/components/Tag";
 import { formatValue, withDecimalMark } from "@/features/controls/formatValue";
-import { useControlValue } from "@/features/controls/stores/controlStore";
+import { currentValue, useControls } from "@/features/controls/stores/controlStore";
 import { type Turning, useTurning } from "@/features/controls/stores/turningStore";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useLanguage } from "@/lib/useStrings";
 
 function Readout({ handle, area }: Turning): ReactNode {
   const language = useLanguage();
-  const value = formatValue(handle.control, useControlValue(handle), language);
   const view = useSnapshot(({ parts }) => parts[handle.part.uid]);
+  // While the board is on, its view sets the pace, so that value and voltage change together.
+  useControls((state) => (view ? undefined : state.values));
+  const value = formatValue(handle.control, currentValue(handle), language);
   const volts = view && "volts" in view && typeof view.volts === "number" ? view.volts : null;
   const text =
     volts === null ? value : `${value} = ${withDecimalMark(volts.toFixed(2), language)} V`;

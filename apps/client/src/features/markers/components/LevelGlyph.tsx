@@ -1,5 +1,5 @@
 import type { PinView } from "@uno/simulator/snapshot";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
 import { palettes } from "@/lib/theme/palettes";
 
@@ -30,8 +30,19 @@ function Pulse({ colour }: { colour: string }): ReactNode {
   return <Circle cx={3} cy={-4} r={2.2} fill={colour} {...RIM} />;
 }
 
-/** A level in a box of 10 units around the origin. Each has its own shape as well as its colour. */
-export function LevelGlyph({ view }: { view?: Level }): ReactNode {
+/** So small a glyph shows no finer share, and a turning knob need not redraw it for less. */
+const SHARE_STEPS = 32;
+
+interface Props {
+  view?: Level;
+  size?: number;
+}
+
+const lookOf = ({ view, size }: Props): string =>
+  `${size} ${view?.level} ${view?.pulsed} ${Math.round((view?.share ?? 0) * SHARE_STEPS)}`;
+const lookAlike = (a: Props, b: Props): boolean => lookOf(a) === lookOf(b);
+
+function Glyph({ view }: Props): ReactNode {
   switch (view?.level) {
     case "high":
       return (
@@ -81,11 +92,14 @@ export function LevelGlyph({ view }: { view?: Level }): ReactNode {
   }
 }
 
+/** A level in a box of 10 units around the origin. Each has its own shape as well as its colour. */
+export const LevelGlyph = memo(Glyph, lookAlike);
+
 /** The same glyph for use among text. */
-export function LevelIcon({ view, size = 16 }: { view?: Level; size?: number }): ReactNode {
+export const LevelIcon = memo(function LevelIcon({ view, size = 16 }: Props): ReactNode {
   return (
     <Svg width={size} height={size} viewBox="-5.5 -6.5 11.5 12" aria-hidden>
       <LevelGlyph view={view} />
     </Svg>
   );
-}
+}, lookAlike);

@@ -20,7 +20,7 @@ test("a pin change redraws only that pin's marker", async () => {
   act(() => projectActions.create({ code, circuit: ledCircuit(220) }));
   render(
     <Svg>
-      <MarkerLayer />
+      <MarkerLayer shows={() => true} />
     </Svg>,
   );
   act(simulationActions.step);

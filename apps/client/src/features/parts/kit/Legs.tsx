@@ -5,7 +5,7 @@ import { MATERIAL } from "@/features/parts/kit/materials";
 import { behindPin } from "@/features/parts/kit/paths";
 
 /** Bare wire along any path, outlined so that it shows on a breadboard too. */
-export function Lead({ d, width = 1.8 }: { d: string; width?: number }) {
+export const Lead = memo(function Lead({ d, width = 1.8 }: { d: string; width?: number }) {
   const line = { d, fill: "none", strokeLinecap: "round", strokeLinejoin: "round" } as const;
   return (
     <>
@@ -13,7 +13,7 @@ export function Lead({ d, width = 1.8 }: { d: string; width?: number }) {
       <Path {...line} stroke={MATERIAL.metalLight} strokeWidth={width - 0.5} />
     </>
   );
-}
+});
 
 interface LegsProps {
   pins: PinDef[];
