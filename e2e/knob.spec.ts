@@ -115,7 +115,7 @@ test("a button is held while running, latches while paused, and is never deleted
   await canvas.longPress(cap);
   await expectPin(app, "D2", "HIGH");
   await app.pressButton("Pause");
-  await app.press(cap);
+  await app.press(canvas.part("button"));
   await app.pressButton("Step");
   await expectPin(app, "D2", "LOW");
   await app.pressButton("Run");

@@ -10,7 +10,7 @@ import { Pointers } from "@/features/canvas/components/Pointers";
 import { Surface } from "@/features/canvas/components/Surface";
 import { hasSockets, type ScenePart, sceneOf } from "@/features/canvas/geometry/scene";
 import { useCanvas, useShownCircuit } from "@/features/canvas/stores/canvasStore";
-import { ControlSpots } from "@/features/controls/components/ControlSpots";
+
 import { MarkerLayer } from "@/features/markers/components/MarkerLayer";
 import { useProject } from "@/features/projects/stores/projectStore";
 import { wireColours } from "@/features/wires/colours";
@@ -26,7 +26,6 @@ const Part = memo(function Part({ item }: { item: ScenePart }): ReactNode {
     <>
       <Carried uid={uid} box={box} layer={isBase ? LAYER.bases : LAYER.parts}>
         <PartBody item={item} />
-        <ControlSpots item={item} />
       </Carried>
       <Carried uid={uid} box={box} layer={hasSockets(item) ? LAYER.holes : LAYER.pins}>
         <PinSpots uid={uid} definition={definition} rotation={rotation} />

@@ -1,7 +1,7 @@
 import { BOARD_UID, type PlacedComponent } from "@uno/circuit/model";
 import { describePart } from "@uno/content/components/catalogue";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { G } from "react-native-svg";
 import { accessProps } from "@/features/canvas/access";
 import { revealSelection } from "@/features/canvas/actions";
@@ -10,6 +10,7 @@ import { Surface } from "@/features/canvas/components/Surface";
 import { grow } from "@/features/canvas/geometry/rect";
 import type { ScenePart } from "@/features/canvas/geometry/scene";
 import { select, useCanvas } from "@/features/canvas/stores/canvasStore";
+import { ControlSpots } from "@/features/controls/components/ControlSpots";
 import { useControls } from "@/features/controls/stores/controlStore";
 import { PartDrawing } from "@/features/parts/components/PartDrawing";
 import { ResistanceLabel } from "@/features/parts/components/ResistanceLabel";
@@ -20,6 +21,8 @@ import { useLanguage } from "@/lib/useStrings";
 
 /** Leaves the holes along a part's edge free to be touched. */
 const INSET = 2;
+/** To a browser, a click on a control is a click on its part. VoiceOver would skip nested ones. */
+const NESTS_CONTROLS = Platform.OS === "web";
 
 function choose({ uid }: PlacedComponent): void {
   // On the way from one pin to the next, the keyboard passes other parts.
@@ -47,7 +50,7 @@ function Named({
   return (
     <View
       testID={`part:${part.defId}:${part.uid}`}
-      role="img"
+      role="group"
       tabIndex={0}
       aria-label={describePart(part.defId, view, useLanguage())}
       style={[frameStyle(grow({ ...box, x: 0, y: 0 }, -INSET)), CANVAS_CURSOR]}
@@ -61,14 +64,19 @@ function Named({
 export function PartBody({ item }: { item: ScenePart }): ReactNode {
   const { part, definition, box } = item;
   const inFrame = { ...part, x: -INSET, y: -INSET };
+  const controls = <ControlSpots item={item} inset={NESTS_CONTROLS ? INSET : 0} />;
   return (
-    <Named item={item}>
-      <Surface region={grow(box, DRAWING_BLEED)} origin={grow(box, -INSET)}>
-        <G transform={placementOf(inFrame, definition.shape)}>
-          <LiveDrawing part={part} />
-        </G>
-        <ResistanceLabel part={inFrame} />
-      </Surface>
-    </Named>
+    <>
+      <Named item={item}>
+        <Surface region={grow(box, DRAWING_BLEED)} origin={grow(box, -INSET)}>
+          <G transform={placementOf(inFrame, definition.shape)}>
+            <LiveDrawing part={part} />
+          </G>
+          <ResistanceLabel part={inFrame} />
+        </Surface>
+        {NESTS_CONTROLS && controls}
+      </Named>
+      {!NESTS_CONTROLS && controls}
+    </>
   );
 }

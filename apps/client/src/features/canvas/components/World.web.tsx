@@ -7,7 +7,7 @@ const LISTENER_ID = 1;
 /** Its children are laid out in canvas units, and the camera moves them. */
 export function World({ children }: { children: ReactNode }): ReactNode {
   const world = useRef<HTMLDivElement>(null);
-  const restedScale = useView(({ rested }) => rested.scale);
+  const rested = useView((view) => view.rested);
   useLayoutEffect(() => {
     const follow = (): void => {
       const { x, y, scale } = camera.get();
@@ -15,13 +15,14 @@ export function World({ children }: { children: ReactNode }): ReactNode {
         "transform",
         `translate3d(${x}px, ${y}px, 0) scale(${scale})`,
       );
-      // With this hint the browser stretches its last picture: quick during a zoom, but blurred after.
-      world.current?.style.setProperty("will-change", scale === restedScale ? "auto" : "transform");
+      const rests = x === rested.x && y === rested.y && scale === rested.scale;
+      // With this hint the browser reuses its last picture: quick on the move, but blurred after a zoom.
+      world.current?.style.setProperty("will-change", rests ? "auto" : "transform");
     };
     follow();
     camera.addListener(LISTENER_ID, follow);
     return () => camera.removeListener(LISTENER_ID);
-  }, [restedScale]);
+  }, [rested]);
   return (
     <div ref={world} style={CORNER}>
       {children}

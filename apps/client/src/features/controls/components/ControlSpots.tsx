@@ -23,10 +23,13 @@ import { useLanguage } from "@/lib/useStrings";
 
 interface Props<H extends Handle = Handle> {
   handle: H;
+  /** On the canvas. */
   frame: Rect;
+  /** How far inside the part's box the parent begins. */
+  inset: number;
 }
 
-function useSpot({ handle: { part, control }, frame }: Props): ViewProps {
+function useSpot({ handle: { part, control }, frame, inset }: Props): ViewProps {
   const language = useLanguage();
   const { accent } = useTheme();
   const isOn = useSnapshot(({ status }) => status !== "stopped");
@@ -38,7 +41,7 @@ function useSpot({ handle: { part, control }, frame }: Props): ViewProps {
     "aria-label": `${controlLabel(part.defId, control.id, language)} (${partName(part.defId, language)})`,
     tabIndex: 0,
     style: [
-      frameStyle({ ...frame, x: frame.x - part.x, y: frame.y - part.y }),
+      frameStyle({ ...frame, x: frame.x - part.x - inset, y: frame.y - part.y - inset }),
       CANVAS_CURSOR,
       {
         borderRadius: isDial ? frame.width : 6,
@@ -99,15 +102,15 @@ function ButtonSpot(props: Props): ReactNode {
 }
 
 /** One element on each control of a drawing: for keys and screen readers, and outlined while it works. */
-export function ControlSpots({ item }: { item: ScenePart }): ReactNode {
+export function ControlSpots({ item, inset }: { item: ScenePart; inset: number }): ReactNode {
   return item.definition.controls?.map((control) => {
     if (!control.area) return null;
     const handle = { part: item.part, control };
     const frame = placedArea(item, control.area);
     return hasRange(handle) ? (
-      <RangeSpot key={control.id} handle={handle} frame={frame} />
+      <RangeSpot key={control.id} handle={handle} frame={frame} inset={inset} />
     ) : (
-      <ButtonSpot key={control.id} handle={handle} frame={frame} />
+      <ButtonSpot key={control.id} handle={handle} frame={frame} inset={inset} />
     );
   });
 }
