@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import { expect, type Page } from "@playwright/test";
 
 /** The build bundles the photo where it finds the pack. */
-export const buildHasPhoto = (): boolean => existsSync("dist/web/assets/photos");
+export const buildHasPhoto = (): boolean => existsSync("dist/web/assets/assets/photos");
 
 /** The real photo with its credit, or in a build without it the drawing, called a drawing. */
 export async function expectBoardPicture(page: Page) {

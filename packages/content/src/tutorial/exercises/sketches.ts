@@ -99,7 +99,7 @@ export const serial = defineExercise({
   },
   lesson: {
     en: "Serial.println sends a line to the serial monitor.",
-    de: "Serial.println schickt eine Zeile an den seriellen Monitor.",
+    de: "Serial.println schickt eine Zeile an den Monitor.",
   },
   start: BARE_BOARD,
   code: bilingualSketch(`
