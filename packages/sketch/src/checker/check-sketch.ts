@@ -94,6 +94,8 @@ function addPrototypes(c: Context, functions: FunctionDeclaration[], all: Declar
     attempt(c, node.line, () => c.unit.prototypes.set(node, announceFunction(c, node)));
     // A prototype of the learner's own stands where its types are known.
     if (announced.has(node.name)) c.unit.errors.length = before;
+    const isKnown = c.scope.names.get(node.name)?.kind === "functions";
+    if (c.unit.errors.length > before && !isKnown) c.scope.names.set(node.name, { kind: "broken" });
   }
 }
 
@@ -107,12 +109,14 @@ export function findFunction(scope: Scope, name: string): FunctionSymbol | undef
 function missingParts(unit: Unit, functions: FunctionDeclaration[]): Diagnostic[] {
   const errors: Diagnostic[] = [];
   for (const name of ["setup", "loop"]) {
-    if (findFunction(unit.scope, name)?.body) continue;
-    const nearest =
-      closestName(
-        name,
-        functions.map((node) => node.name),
-      ) ?? name;
+    const found = findFunction(unit.scope, name);
+    if (found?.body && found.type.returns.type.kind === "void") continue;
+    const nearest = found?.body
+      ? name
+      : (closestName(
+          name,
+          functions.map((node) => node.name),
+        ) ?? name);
     const near = functions.find((node) => node.name === nearest);
     const line = (near ?? functions[0])?.line ?? 1;
     errors.push({ code: near ? "misnamedMain" : "missingMain", line, values: { name } });

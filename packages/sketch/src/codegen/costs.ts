@@ -20,8 +20,8 @@ export const CYCLES = {
 
 const FLOAT: Record<string, number> = { "+": 112, "-": 114, "*": 131, "/": 479 };
 const MULTIPLY: Record<number, number> = { 1: 3, 2: 9, 4: 76, 8: 350 };
-const DIVIDE: Record<number, number> = { 1: 82, 2: 202, 4: 598, 8: 1270 };
-const SIGNED_DIVIDE_EXTRA: Record<number, number> = { 2: 13, 4: 28, 8: 30 };
+const DIVIDE: Record<number, number> = { 1: 82, 2: 202, 4: 586, 8: 1270 };
+const SIGNED_DIVIDE_EXTRA: Record<number, number> = { 2: 13, 4: 22, 8: 30 };
 const WIDENING_MULTIPLY = 52;
 
 /** How many bytes of a value matter: a byte that was promoted to an int still has one. */

@@ -323,6 +323,8 @@ function emitAssignment(f: Frame, node: TypedOf<"assign">, isUsed: boolean): num
   );
   f.previous = outer;
   store(f, location, type, value);
+  if (target.kind === "variable" && target.variable.isVolatile && mode !== "plain")
+    f.asm.last.cycles++;
   if (mode === "postfix") return previous;
   return isUsed && location.kind === "memory" && location.bits ? load(f, location, type) : value;
 }

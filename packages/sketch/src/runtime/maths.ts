@@ -12,7 +12,12 @@ import {
   sin,
   tan,
 } from "@uno/sketch/runtime/float-functions";
-import { type RuntimeCall, type RuntimeModule, timed } from "@uno/sketch/runtime/module";
+import {
+  type RuntimeCall,
+  type RuntimeModule,
+  type RuntimeNative,
+  timed,
+} from "@uno/sketch/runtime/module";
 
 const roundAway = (x: number): number => Math.sign(x) * Math.round(Math.abs(x));
 
@@ -27,7 +32,7 @@ const OF_ONE: Record<string, [number, (x: number) => number]> = {
   sinh: [3460, Math.sinh],
   cosh: [3450, Math.cosh],
   tanh: [3170, Math.tanh],
-  exp: [2785, exp],
+  exp: [2300, exp],
   log: [2350, log],
   log10: [2485, log10],
   sqrt: [470, Math.sqrt],
@@ -40,7 +45,7 @@ const OF_ONE: Record<string, [number, (x: number) => number]> = {
 };
 
 const OF_TWO: Record<string, [number, (x: number, y: number) => number]> = {
-  pow: [5325, pow],
+  pow: [4900, pow],
   atan2: [2810, atan2],
   hypot: [900, Math.hypot],
   fmod: [160, (x, y) => x % y],
@@ -49,6 +54,17 @@ const OF_TWO: Record<string, [number, (x: number, y: number) => number]> = {
   fdim: [110, (x, y) => Math.max(x - y, 0)],
   copysign: [2, (x, y) => (y < 0 || Object.is(y, -0) ? -Math.abs(x) : Math.abs(x))],
 };
+
+const INVERSE_CYCLES = 485;
+
+/** The board finds a result above 1 as the inverse of one below, which takes a division more. */
+const withInverse =
+  ([cycles, compute]: [number, (x: number, y: number) => number]): RuntimeNative =>
+  (call, x, y) => {
+    const result = compute(x, y);
+    call.cycles += cycles + (Math.abs(result) >= 1 ? INVERSE_CYCLES : 0);
+    return result;
+  };
 
 const declarations = (table: object, parameters: string): string =>
   Object.keys(table)
@@ -138,6 +154,8 @@ void srand(unsigned int seed);
         timed(cycles, (x, y) => compute(x, y)),
       ]),
     ),
+    exp: withInverse(OF_ONE.exp),
+    pow: withInverse(OF_TWO.pow),
     roundf: timed(100, roundAway),
     lround: timed(90, roundAway),
     lrint: timed(90, (x) => (Math.abs(x % 1) === 0.5 ? 2 * roundAway(x / 2) : roundAway(x))),
