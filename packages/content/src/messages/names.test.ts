@@ -7,6 +7,8 @@ it.each([
   ["pinMode(D13, OUTPUT);", "Write 13 instead."],
   ["digitalWrite(13, AUS);", "Write LOW instead."],
   ["pinMode(2, INPUT PULLUP);", "INPUT_PULLUP"],
+  ['println("a");', "Serial.println"],
+  ["for (int i = 0; i < 3; i++);\n{ delay(i); }", "Take the ; away."],
   ["EEPROM.read(0);", "#include <EEPROM.h>"],
   ["int pins[2]; delay(pins.length);", "sizeof(list) / sizeof(list[0])"],
   ["delay(1000 / millis);", "Write millis()"],

@@ -74,6 +74,14 @@ export const directiveMessages = defineStrings("directives", {
       message: "The #define lines grow into too much code here.",
       hint: "The simulator takes up to {{limit}} pieces. Use a loop or a function instead.",
     },
+    defineWithType: {
+      message: "A #define has no type such as {{type}}.",
+      hint: "Write only the name and the value: #define LED 13",
+    },
+    defineWithSpace: {
+      message: "A space cuts {{name}} off from its round brackets.",
+      hint: "Write the bracket straight after the name: #define {{name}}(…)",
+    },
   },
   de: {
     defineWithEquals: {
@@ -148,6 +156,14 @@ export const directiveMessages = defineStrings("directives", {
     macrosTooBig: {
       message: "Aus den #define-Zeilen wird hier zu viel Code.",
       hint: "Der Simulator schafft bis zu {{limit}} Teile. Nimm lieber eine Schleife oder eine Funktion.",
+    },
+    defineWithType: {
+      message: "Ein #define hat keinen Typ wie {{type}}.",
+      hint: "Schreibe nur den Namen und den Wert: #define LED 13",
+    },
+    defineWithSpace: {
+      message: "Ein Leerzeichen trennt {{name}} von seinen runden Klammern.",
+      hint: "Schreibe die Klammer direkt hinter den Namen: #define {{name}}(…)",
     },
   },
 });

@@ -114,6 +114,10 @@ export const symbolMessages = defineStrings("symbols", {
       message: "The line numbers were copied along with the code.",
       hint: "Take away the number at the start of each line.",
     },
+    pastedFence: {
+      message: "This line with ``` was copied along with the code.",
+      hint: "Delete the whole line.",
+    },
   },
   de: {
     missingSemicolon: {
@@ -227,6 +231,10 @@ export const symbolMessages = defineStrings("symbols", {
     pastedLineNumbers: {
       message: "Die Zeilennummern wurden mitkopiert.",
       hint: "Lösche die Zahl am Anfang jeder Zeile.",
+    },
+    pastedFence: {
+      message: "Diese Zeile mit ``` wurde mitkopiert.",
+      hint: "Lösche die ganze Zeile.",
     },
   },
 });

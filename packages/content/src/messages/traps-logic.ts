@@ -147,6 +147,30 @@ export const logicTrapMessages = defineStrings("logicTraps", {
       message: "Only the number after the comma counts in these [ ].",
       hint: "Give row and column their own brackets: table[1][2]",
     },
+    notBindsFirst: {
+      message: "The ! turns only the first value round, not the whole comparison.",
+      hint: 'For "is not", write !=',
+    },
+    tildeForNot: {
+      message: "~ does not turn true into false.",
+      hint: "Write ! instead.",
+    },
+    labelIsNoCase: {
+      message: "{{name}}: is not a case, so the switch never jumps here.",
+      hint: "Write case, a space and the value, like case 1: or write default:",
+    },
+    elseOfInnerIf: {
+      message: "This else belongs to the nearest if, the one on line {{line}}.",
+      hint: "Put { and } around the inner if.",
+    },
+    endlessRecursion: {
+      message: "{{name}} calls itself for ever, which fills up the memory.",
+      hint: "To repeat it, call {{name}} from loop().",
+    },
+    voidGivesNothing: {
+      message: "{{name}} is a void function, so this result is thrown away.",
+      hint: "Write a type such as int instead of void, or just return;",
+    },
   },
   de: {
     assignmentInCondition: {
@@ -297,6 +321,30 @@ export const logicTrapMessages = defineStrings("logicTraps", {
     commaInIndex: {
       message: "In diesen [ ] zählt nur die Zahl hinter dem Komma.",
       hint: "Gib Zeile und Spalte eigene Klammern: tabelle[1][2]",
+    },
+    notBindsFirst: {
+      message: "Das ! dreht nur den ersten Wert um, nicht den ganzen Vergleich.",
+      hint: "Für „ist nicht“ schreibst du !=",
+    },
+    tildeForNot: {
+      message: "~ macht aus true kein false.",
+      hint: "Schreibe stattdessen !",
+    },
+    labelIsNoCase: {
+      message: "{{name}}: ist kein case, darum springt das switch nie hierher.",
+      hint: "Schreibe case, ein Leerzeichen und den Wert, etwa case 1: oder schreibe default:",
+    },
+    elseOfInnerIf: {
+      message: "Dieses else gehört zum nächsten if darüber, dem in Zeile {{line}}.",
+      hint: "Setze { und } um das innere if.",
+    },
+    endlessRecursion: {
+      message: "{{name}} ruft sich endlos selbst auf. Davon läuft der Speicher voll.",
+      hint: "Zum Wiederholen rufst du {{name}} in loop() auf.",
+    },
+    voidGivesNothing: {
+      message: "{{name}} ist eine void-Funktion, darum geht dieses Ergebnis verloren.",
+      hint: "Schreibe statt void einen Typ wie int, oder nur return;",
     },
   },
 });

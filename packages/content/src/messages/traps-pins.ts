@@ -95,6 +95,39 @@ export const pinTrapMessages = defineStrings("pinTraps", {
         "An interrupt changes {{name}}, and on a real board the rest of the sketch may not notice.",
       hint: "Write volatile in front of its type.",
     },
+    pinWithoutNumber: {
+      message: "{{name}} never gets a number, so it means pin 0.",
+      hint: "Give it its pin where it is made: {{name}} = 13",
+    },
+    pinHasTwoNames: {
+      message: "{{other}} and {{name}} are both pin {{pin}}.",
+      hint: "Give each part a pin of its own.",
+    },
+    outputOnlyRead: {
+      message: "Pin {{pin}} is made an output, but it is only read.",
+      hint: "For a button or a sensor, write INPUT or INPUT_PULLUP.",
+    },
+    readOnlyOnce: {
+      message: "Up here, {{name}} runs only once, before the board is ready.",
+      hint: "Read the pin inside loop().",
+    },
+    serialStartedLate: {
+      message: "Serial is used here before it is started.",
+      hint: "Move Serial.begin above this line.",
+    },
+    unusualBaud: {
+      message: "The serial monitor has no speed of {{value}} baud.",
+      hint: "The usual speed is 9600.",
+    },
+    digitIsCharacter: {
+      message:
+        "A typed {{digit}} arrives as the character '{{digit}}', not as the number {{digit}}.",
+      hint: "Compare with '{{digit}}' in single quotes.",
+    },
+    toneTooLow: {
+      message: "The Uno cannot play tones below {{lowest}} Hz.",
+      hint: "The pin comes first, then the pitch: tone(8, 440)",
+    },
   },
   de: {
     noSuchPin: {
@@ -189,6 +222,39 @@ export const pinTrapMessages = defineStrings("pinTraps", {
       message:
         "Ein Interrupt ändert {{name}}. Auf einem echten Board merkt der übrige Sketch das vielleicht nicht.",
       hint: "Schreibe volatile vor den Typ.",
+    },
+    pinWithoutNumber: {
+      message: "{{name}} bekommt nie eine Zahl und bedeutet darum Pin 0.",
+      hint: "Gib ihm beim Anlegen seinen Pin: {{name}} = 13",
+    },
+    pinHasTwoNames: {
+      message: "{{other}} und {{name}} sind beide Pin {{pin}}.",
+      hint: "Gib jedem Bauteil einen eigenen Pin.",
+    },
+    outputOnlyRead: {
+      message: "Pin {{pin}} wird zum Ausgang gemacht, aber nur gelesen.",
+      hint: "Für einen Taster oder Sensor schreibst du INPUT oder INPUT_PULLUP.",
+    },
+    readOnlyOnce: {
+      message: "Hier oben läuft {{name}} nur einmal, noch bevor das Board bereit ist.",
+      hint: "Lies den Pin in loop() ein.",
+    },
+    serialStartedLate: {
+      message: "Serial wird hier benutzt, bevor es gestartet ist.",
+      hint: "Verschiebe Serial.begin über diese Zeile.",
+    },
+    unusualBaud: {
+      message: "Der serielle Monitor kennt keine Geschwindigkeit von {{value}} Baud.",
+      hint: "Üblich ist 9600.",
+    },
+    digitIsCharacter: {
+      message:
+        "Eine getippte {{digit}} kommt als Zeichen '{{digit}}' an, nicht als Zahl {{digit}}.",
+      hint: "Vergleiche mit '{{digit}}' in einfachen Anführungszeichen.",
+    },
+    toneTooLow: {
+      message: "Töne unter {{lowest}} Hz kann der Uno nicht spielen.",
+      hint: "Zuerst kommt der Pin, dann die Tonhöhe: tone(8, 440)",
     },
   },
 });

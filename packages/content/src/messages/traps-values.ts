@@ -104,6 +104,22 @@ export const valueTrapMessages = defineStrings("valueTraps", {
       message: "Inside a function, sizeof cannot tell how long the array {{name}} is.",
       hint: "Pass its length to the function as another value.",
     },
+    microsecondsTooMany: {
+      message: "delayMicroseconds only works up to {{highest}}.",
+      hint: "Use delay for longer pauses: 1000 microseconds are delay(1).",
+    },
+    limitsSwapped: {
+      message: "With the bigger number first, random always gives the same result.",
+      hint: "Write the smaller number first: random(1, 7)",
+    },
+    changesCopy: {
+      message: "{{name}} is only a copy, so this change is lost when the function ends.",
+      hint: "Give the result back with return, or write &{{name}} in the function's brackets.",
+    },
+    timesSwapped: {
+      message: "This takes the later time from the earlier one, which gives a huge number.",
+      hint: "Turn it round: millis() - start",
+    },
   },
   de: {
     tooBigForType: {
@@ -212,6 +228,23 @@ export const valueTrapMessages = defineStrings("valueTraps", {
     sizeOfParameter: {
       message: "In einer Funktion weiß sizeof nicht, wie lang das Array {{name}} ist.",
       hint: "Übergib der Funktion die Länge als weiteren Wert.",
+    },
+    microsecondsTooMany: {
+      message: "delayMicroseconds funktioniert nur bis {{highest}}.",
+      hint: "Nimm für längere Pausen delay: 1000 Mikrosekunden sind delay(1).",
+    },
+    limitsSwapped: {
+      message: "Steht die größere Zahl vorn, liefert random immer dasselbe.",
+      hint: "Schreibe die kleinere Zahl zuerst: random(1, 7)",
+    },
+    changesCopy: {
+      message: "{{name}} ist nur eine Kopie. Am Ende der Funktion geht diese Änderung verloren.",
+      hint: "Gib das Ergebnis mit return zurück oder schreibe &{{name}} in die Klammern der Funktion.",
+    },
+    timesSwapped: {
+      message:
+        "Hier wird die spätere Zeit von der früheren abgezogen. Das ergibt eine riesige Zahl.",
+      hint: "Drehe es um: millis() - start",
     },
   },
 });

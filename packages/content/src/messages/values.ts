@@ -77,7 +77,7 @@ export const valueMessages = defineStrings("values", {
     },
     lengthMissing: {
       message: "This array has no length.",
-      hint: "Write its length in the [ ], or give it values: = {1, 2, 3}",
+      hint: "Write its length in the [ ], or give it values: = {1, 2, 3}. A second [ ] always needs its length.",
     },
     negativeLength: {
       message: "An array cannot have a negative length.",
@@ -211,7 +211,7 @@ export const valueMessages = defineStrings("values", {
     },
     lengthMissing: {
       message: "Dieses Array hat keine Länge.",
-      hint: "Schreibe die Länge in die [ ] oder gib ihm Werte: = {1, 2, 3}",
+      hint: "Schreibe die Länge in die [ ] oder gib ihm Werte: = {1, 2, 3}. Ein zweites [ ] braucht immer seine Länge.",
     },
     negativeLength: {
       message: "Ein Array kann keine negative Länge haben.",

@@ -34,6 +34,7 @@ function newUnit(headers: Header[], core: Header, isHeader: boolean): Unit {
     onlyCalls: new Map(),
     localNames: new Map(),
     globalNames: new Map(),
+    emptyLoops: new Set(),
     unknownNames: new Set(),
     macroNames: () => [],
     libraryOf: () => undefined,

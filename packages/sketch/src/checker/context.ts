@@ -26,6 +26,8 @@ export interface Unit {
   /** Where names are declared that may be out of sight, to explain why. */
   localNames: Map<string, number>;
   globalNames: Map<string, number>;
+  /** The lines of each `for (…);`, whose counter is gone by the next line. */
+  emptyLoops: Set<number>;
   /** An unknown name is reported once. */
   unknownNames: Set<string>;
   macroNames(): string[];

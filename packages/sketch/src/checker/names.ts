@@ -91,11 +91,15 @@ function failUnknownName(c: Context, name: string, isCalled: boolean): never {
   const later = globalNames.get(name);
   if (later && later >= c.line) fail(c, "declaredLater", { name, line: later });
   const elsewhere = localNames.get(name);
+  if (elsewhere && c.unit.emptyLoops.has(elsewhere)) {
+    c.line = elsewhere;
+    fail(c, "semicolonEndsBlock", { keyword: "for" });
+  }
   if (elsewhere && !isCalled) fail(c, "outOfScope", { name, line: elsewhere });
 
   const library = c.unit.libraryOf(name);
   if (library) fail(c, "missingInclude", { name, library });
-  const slip = isCalled ? undefined : explainBoardWord(name);
+  const slip = explainBoardWord(name, isCalled);
   if (slip) fail(c, slip.code, slip.values);
 
   const known = ["break", "continue", "return", "true", "false", "sizeof"];

@@ -115,6 +115,7 @@ function checkStatement(
 
 function checkFor(c: Context, node: StatementOf<"for">): TypedStatement {
   const { line, step: stepNode } = node;
+  if (node.body.kind === "empty") c.unit.emptyLoops.add(line);
   const start = checkStatements(c, node.start ? [node.start] : []);
   const test = node.test && checkTest(c, node.test);
   const step = stepNode && attempt(c, stepNode.line, () => checkExpression(c, stepNode));

@@ -15,8 +15,21 @@ const EVERYDAY_WORDS = new Map(
   }),
 );
 
-/** An unknown name that is a learner's own word for a pin, a level or a mode. */
-export function explainBoardWord(name: string): Message | undefined {
+const EVERYDAY_FUNCTIONS = new Map(
+  Object.entries({
+    print: "Serial.print",
+    println: "Serial.println",
+    sleep: "delay",
+    wait: "delay",
+  }),
+);
+
+/** An unknown name that is a learner's own word for a pin, a level, a mode or a function. */
+export function explainBoardWord(name: string, isCalled: boolean): Message | undefined {
+  if (isCalled) {
+    const instead = EVERYDAY_FUNCTIONS.get(name);
+    return instead ? { code: "wrongSymbol", values: { found: name, instead } } : undefined;
+  }
   if (/^A[Oo]$/.test(name)) return { code: "letterForZero", values: { name, instead: "A0" } };
   const instead = /^D(1[0-3]|\d)$/.exec(name)?.[1] ?? EVERYDAY_WORDS.get(name);
   return instead ? { code: "wrongSymbol", values: { found: name, instead } } : undefined;

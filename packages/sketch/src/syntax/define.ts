@@ -1,5 +1,6 @@
+import { readNumber } from "@uno/sketch/syntax/literals";
 import type { Macro } from "@uno/sketch/syntax/macros";
-import { mistake } from "@uno/sketch/syntax/mistake";
+import { asMistake, mistake } from "@uno/sketch/syntax/mistake";
 import { isWord, type Token } from "@uno/sketch/syntax/token";
 
 /** Reads what follows `#define`. */
@@ -8,7 +9,16 @@ export function readDefinition(tokens: Token[], line: number): Macro {
   if (nameToken?.flaw) throw mistake(line, nameToken.flaw.code, nameToken.flaw.values);
   if (!nameToken || !isWord(nameToken)) throw mistake(line, "defineWithoutName");
   const name = nameToken.text;
+  const third = tokens[2];
+  if (
+    (nameToken.kind === "keyword" || name === "byte") &&
+    opening &&
+    isWord(opening) &&
+    (third?.kind === "number" || third?.text === "=")
+  )
+    throw mistake(line, "defineWithType", { type: name });
   if (opening?.text !== "(" || opening.spaced) {
+    if (startsWithParameters(tokens.slice(1))) throw mistake(line, "defineWithSpace", { name });
     return {
       name,
       parameters: null,
@@ -33,6 +43,20 @@ export function readDefinition(tokens: Token[], line: number): Macro {
   return { name, parameters, variadic, body: withFlaws(name, tokens.slice(closing + 1), line) };
 }
 
+/** `(x) ((x) * 2)`: a name in brackets, and straight after them a formula that uses it. */
+function startsWithParameters(body: Token[]): boolean {
+  const closing = body.findIndex(({ text }) => text === ")");
+  const [first, ...formula] = body.slice(closing + 1);
+  const isList = body
+    .slice(1, closing)
+    .every(({ kind, text }, index) => (index % 2 ? text === "," : kind === "name"));
+  if (body[0]?.text !== "(" || closing < 2 || !isList || !first) return false;
+  return (
+    (first.text === "(" || first.kind === "name") &&
+    [first, ...formula].some(({ text }) => text === body[1].text && !/_t$|^byte$|^word$/.test(text))
+  );
+}
+
 /** `#define LED = 13;` is legal and only fails where it is used, but this line is the one to mend. */
 function withFlaws(name: string, body: Token[], line: number): Token[] {
   const [first, second] = body;
@@ -45,6 +69,13 @@ function withFlaws(name: string, body: Token[], line: number): Token[] {
       code: "spaceInName",
       values: { name: `${name} ${first.text}`, instead: `${name}_${first.text}` },
     };
+  }
+  if (first?.kind === "number" && body.length === 1) {
+    try {
+      readNumber(first);
+    } catch (thrown) {
+      first.flaw = asMistake(thrown).diagnostic;
+    }
   }
   if (last?.text === ";") last.flaw = { line, code: "defineWithSemicolon", values: { name } };
   return body;

@@ -160,7 +160,11 @@ export function expectSemicolon(cursor: Cursor): void {
 function misplacedEnd(cursor: Cursor, first: Token): Mistake {
   const { token, previous } = cursor;
   const { line } = token;
-  if (token.text === ":") return mistake(line, "wrongSymbol", { found: ":", instead: ";" });
+  if (token.text === ":")
+    return mistake(line, "wrongSymbol", {
+      found: ":",
+      instead: cursor.peek(1).startsLine || cursor.peek(1).text === "}" ? ";" : "/",
+    });
   const next = cursor.peek(1);
   if (token.text === "-" && previous.kind === "name" && !token.spaced) {
     return mistake(line, "dashInName", {
@@ -182,7 +186,8 @@ function misplacedEnd(cursor: Cursor, first: Token): Mistake {
     /^[=;,([]$/.test(next.text) &&
     !cursor.valueNames.has(token.text)
   ) {
-    const instead = previous.text + token.text[0].toUpperCase() + token.text.slice(1);
+    const joined = previous.text + token.text[0].toUpperCase() + token.text.slice(1);
+    const instead = joined.replace(/^setUp$/, "setup");
     return mistake(line, "spaceInName", { name: `${previous.text} ${token.text}`, instead });
   }
   if (isDeclared) return mistake(line, "missingSymbol", { symbol: "=", after: previous.text });
@@ -223,6 +228,8 @@ export function missingValue(cursor: Cursor): Mistake {
   if (typeLength(cursor, 0) > 0)
     return mistake(token.line, "typeInsteadOfValue", { name: token.text });
   if (token.kind === "keyword") return mistake(token.line, "keywordAsName", { name: token.text });
+  if (previous.text === "[" && token.text === "]" && cursor.peek(1).text === "=")
+    return mistake(token.line, "assigningArray");
   if (previous.text === "[" && token.text === "=")
     return mistake(token.line, "missingClosing", { symbol: "]", opening: "[" });
   if (token.text === ";" && CLOSING[previous.text]) {

@@ -124,6 +124,8 @@ function checkPrototypeEnd(cursor: Cursor, { name, line }: FunctionDeclaration):
   if ((text === ";" || text === ":") && cursor.peek(1).text === "{") {
     throw mistake(cursor.token.line, "symbolBeforeBody", { name, symbol: text });
   }
+  if (text === "(")
+    throw mistake(cursor.token.line, "wrongSymbol", { found: "( )", instead: "{ }" });
   const bodyFollows =
     cursor.unclosedBraces < 0 ||
     indent > cursor.previous.indent ||

@@ -1,4 +1,4 @@
-import { mistake, unsupported } from "@uno/sketch/syntax/mistake";
+import { Mistake, mistake, unsupported } from "@uno/sketch/syntax/mistake";
 import type { Token } from "@uno/sketch/syntax/token";
 import type { Expression } from "@uno/sketch/syntax/tree";
 
@@ -8,7 +8,8 @@ const RADIX_BY_PREFIX: Partial<Record<string, 2 | 16>> = { "0x": 16, "0X": 16, "
 const LONGEST_NUMBER = 100;
 const LARGEST_INTEGER = BigInt("0xffffffffffffffff");
 
-export function readNumber({ text, line }: Token): Expression {
+export function readNumber({ text, line, flaw }: Token): Expression {
+  if (flaw) throw new Mistake(flaw);
   if (text.length > LONGEST_NUMBER) throw mistake(line, "hugeNumber");
   const integer = INTEGER.exec(text);
   if (!integer || (integer[2] && integer[4])) {

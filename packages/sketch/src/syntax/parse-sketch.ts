@@ -82,6 +82,8 @@ function findUnreadable(tokens: Token[]): Diagnostic[] {
   for (const { kind, flaw } of tokens) {
     if (kind !== "invalid" || !flaw || byLine.size >= LIMITS.errors) continue;
     const name = flaw.values?.name;
+    // The quote on the next line is this one's partner.
+    if (flaw.code === "unclosedQuote" && byLine.get(flaw.line - 1)?.code === flaw.code) continue;
     // What looks stray before a lone quote is most likely meant to be inside the text.
     if (flaw.code === "unclosedQuote" || !(byLine.has(flaw.line) || (name && names.has(name))))
       byLine.set(flaw.line, flaw);

@@ -92,6 +92,7 @@ function parseKeywordStatement(cursor: Cursor): Statement | null {
     }
     case "switch": {
       const { test, variable } = parseCondition(cursor);
+      if (cursor.at(";")) throw mistake(cursor.token.line, "semicolonEndsBlock", { keyword: text });
       return declaring(variable, { kind: "switch", line, value: test, body: parseBlock(cursor) });
     }
     case "do": {
@@ -111,6 +112,7 @@ function parseKeywordStatement(cursor: Cursor): Statement | null {
     }
     case "case": {
       cursor.advance();
+      if (/^[<>=]=?$/.test(cursor.token.text)) throw mistake(line, "caseNotConstant");
       const value = parseAssignment(cursor);
       const upTo = cursor.accept("...") ? parseAssignment(cursor) : null;
       expect(cursor, ":");
@@ -249,6 +251,7 @@ function parseFor(cursor: Cursor): Statement {
     const test = cursor.at(";") ? null : parseExpression(cursor);
     expect(cursor, ";");
     const step = cursor.at(")") ? null : parseExpression(cursor);
+    if (cursor.at(";") && cursor.peek(1).text === ")") throw mistake(line, "forNeedsThreeParts");
     expect(cursor, ")");
     loop = { kind: "for", line, start, test, step, body: parseBody(cursor) };
   }

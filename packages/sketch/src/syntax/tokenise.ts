@@ -45,7 +45,8 @@ export interface Tokenised {
 
 /** Tokens without comments. What cannot be read becomes an invalid token, since `#if` may skip it. */
 export function tokenise(source: string): Tokenised {
-  const lexer = new Lexer(tidySource(source));
+  const tidy = tidySource(source);
+  const lexer = new Lexer(tidy);
   const tokens: Token[] = [];
   let runawayComment: number | null = null;
   const fallThroughNotes: number[] = [];
@@ -83,7 +84,9 @@ export function tokenise(source: string): Tokenised {
 
     // A comment without an end is wrong wherever it starts, also in a directive's line.
     if (lexeme === "comment") startsLine = true;
-    const flaw = findFlaw(lexeme, text, lexer.unclosed, firstLine);
+    const flaw =
+      (lexeme === "invalid" || text === "&" ? findPasteFlaw(tidy, lexer.start, firstLine) : null) ??
+      findFlaw(lexeme, text, lexer.unclosed, firstLine);
     let kind: TokenKind = flaw ? "invalid" : lexeme;
     if (kind === "name") {
       const operator = WORD_OPERATORS.get(text);
@@ -116,6 +119,16 @@ export function tokenise(source: string): Tokenised {
     tokens.push({ kind, text, line: firstLine, indent, startsLine, spaced, expansion: null, flaw });
     startsLine = spaced = false;
   }
+}
+
+const ENTITIES: Record<string, string> = { "&lt;": "<", "&gt;": ">", "&amp;": "&", "&quot;": '"' };
+
+/** What a web page or a chat leaves in copied code, and a comment's slashes the wrong way round. */
+function findPasteFlaw(source: string, start: number, line: number): Diagnostic | null {
+  const [found] = /^(?:&(?:lt|gt|amp|quot);|```|\\\\)/.exec(source.slice(start, start + 6)) ?? [];
+  if (!found) return null;
+  if (found === "```") return { line, code: "pastedFence" };
+  return { line, code: "wrongSymbol", values: { found, instead: ENTITIES[found] ?? "//" } };
 }
 
 function findFlaw(

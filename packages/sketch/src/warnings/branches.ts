@@ -10,6 +10,7 @@ const LONGEST_LADDER = 24;
 export function checkBranches(survey: Survey): void {
   for (const node of survey.all("binary")) checkJoinedTests(survey, node);
   for (const node of survey.all("if")) checkLadder(survey, node);
+  checkLabels(survey);
   for (const node of survey.all("switch")) checkFallThrough(survey, node);
 }
 
@@ -71,6 +72,24 @@ function checkLadder(survey: Survey, rung: NodeOf<"if">): void {
 
 const isLabel = ({ kind }: Statement) => kind === "case" || kind === "default";
 
+/** `case1:` and `defualt:` are places for a goto, and `case 1 || 2:` is just `case 1:`. */
+function checkLabels(survey: Survey): void {
+  const targets = new Set(survey.all("goto").map(({ label }) => label));
+  for (const label of survey.all("label")) {
+    if (!targets.has(label.name) && survey.around(label, ({ kind }) => kind === "switch"))
+      survey.warn(label.line, "labelIsNoCase", { name: label.name });
+  }
+  for (const { value, line } of survey.all("case")) {
+    if (value.kind === "binary" && /^(?:&&|\|\|)$/.test(value.operator))
+      survey.warn(line, "caseWithCommas");
+  }
+  for (const { body } of survey.all("switch")) {
+    const [first] = body.statements;
+    if (first?.kind === "expression")
+      survey.warn(first.line, "neverReached", { keyword: "switch" });
+  }
+}
+
 /** Falling through is meant where a comment says so, or where cases count down and add up. */
 function checkFallThrough(survey: Survey, { line, body }: NodeOf<"switch">): void {
   const { statements, endLine } = body;
@@ -83,7 +102,7 @@ function checkFallThrough(survey: Survey, { line, body }: NodeOf<"switch">): voi
     .map((each) => !isLabel(each) && each.kind !== "break")
     .lastIndexOf(true);
 
-  let start = 0;
+  let start = statements.findIndex(isLabel);
   statements.forEach((statement, index) => {
     if (!isLabel(statement)) return;
     const section = statements.slice(start, index);

@@ -2,11 +2,14 @@ import type { Diagnostic } from "@uno/sketch/diagnostic";
 import type { Facts } from "@uno/sketch/semantics/facts";
 import { LIMITS } from "@uno/sketch/syntax/mistake";
 import type { ParsedSketch } from "@uno/sketch/syntax/parse-sketch";
+import { checkCoreArguments } from "@uno/sketch/warnings/arguments";
 import { checkBranches } from "@uno/sketch/warnings/branches";
 import { checkConditions } from "@uno/sketch/warnings/conditions";
+import { checkIndexes } from "@uno/sketch/warnings/indexes";
 import { checkInterrupts } from "@uno/sketch/warnings/interrupts";
 import { checkLoops } from "@uno/sketch/warnings/loops";
 import { checkNumbers } from "@uno/sketch/warnings/numbers";
+import { checkOperators } from "@uno/sketch/warnings/operators";
 import { checkPins } from "@uno/sketch/warnings/pins";
 import { checkReachability } from "@uno/sketch/warnings/reachability";
 import { checkStatements } from "@uno/sketch/warnings/statements";
@@ -18,13 +21,16 @@ import { checkVariables } from "@uno/sketch/warnings/variables";
 /** Where two rules warn about one line, the earlier one here is nearer to the cause. */
 const RULES = [
   checkConditions,
+  checkOperators,
   checkStatements,
   checkReachability,
   checkPins,
   checkInterrupts,
   checkNumbers,
+  checkCoreArguments,
   checkTexts,
   checkVariables,
+  checkIndexes,
   checkBranches,
   checkLoops,
 ];

@@ -1,8 +1,8 @@
 import type { Type } from "@uno/sketch/semantics/types";
 import { type Expression, HEADER_LINE } from "@uno/sketch/syntax/tree";
-import { firstValueOf, type NodeOf } from "@uno/sketch/warnings/nodes";
+import { firstValueOf, isLoop, type NodeOf } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
-import { rangeOf, type Values } from "@uno/sketch/warnings/values";
+import { ANALOG_MAX, rangeOf, type Values } from "@uno/sketch/warnings/values";
 
 /** Numbers that do not survive the board's small types, and text that is taken for a number. */
 export function checkNumbers(survey: Survey, values: Values): void {
@@ -29,6 +29,7 @@ export function checkNumbers(survey: Survey, values: Values): void {
   for (const { operator, target, value } of survey.all("assign")) {
     if (!operator || facts.typeOf(target)?.kind === "float") store(value, facts.typeOf(target));
   }
+  for (const node of survey.all("assign")) checkSum(survey, values, node);
   for (const statement of survey.all("return")) {
     const owner = survey.functionAround(statement);
     if (owner?.kind === "function") store(statement.value ?? undefined, facts.declaredType(owner));
@@ -39,12 +40,29 @@ export function checkNumbers(survey: Survey, values: Values): void {
   for (const call of survey.all("call")) checkArguments(survey, values, call);
 }
 
+/** Readings that are added up in a loop, as for an average. */
+function checkSum(survey: Survey, values: Values, node: NodeOf<"assign">): void {
+  const { operator, target, value, line } = node;
+  const variable = survey.variableOf(target);
+  const isSpelledOut =
+    !operator &&
+    value.kind === "binary" &&
+    value.operator === "+" &&
+    survey.variableOf(value.left) === variable;
+  const added = operator === "+" ? value : isSpelledOut ? value.right : undefined;
+  const type = survey.facts.typeOf(target);
+  if (!variable || !added || type?.kind !== "integer") return;
+  if (survey.coreFunctionOf(survey.sourceOf(added)) !== "analogRead") return;
+  const loop = survey.around(node, isLoop);
+  const counting = loop?.kind === "for" && values.countingOf(loop);
+  if (!counting) return;
+  const [lowest, highest] = rangeOf(type);
+  const sum = Math.floor((counting.limit - counting.start) / counting.step) * ANALOG_MAX;
+  if (sum > highest)
+    survey.warn(line, "tooBigForType", { value: sum, type: type.name, lowest, highest });
+}
+
 function checkArguments(survey: Survey, values: Values, call: NodeOf<"call">): void {
-  if (
-    survey.coreFunctionOf(call) === "map" &&
-    call.args.slice(3).some(({ kind }) => kind === "float")
-  )
-    survey.warn(call.line, "mapIsWhole");
   for (const argument of call.args) {
     const value = survey.facts.constantOf(argument);
     // The core's functions take what they are given, such as the low byte in Serial.write.
@@ -93,11 +111,12 @@ function checkStored(survey: Survey, values: Values, value: Expression, type: Ty
     );
   } else if (constant !== undefined) {
     // Bit patterns, and -1 for "all ones", are meant to fill the type whatever its sign.
-    const isPattern = type.name === "char" || !isDecimal(value) || constant < 0;
+    const isPattern =
+      type.name === "char" || !isDecimal(value) || constant === -1 || (constant < 0 && type.signed);
     const count = highest - lowest + 1;
     const fits = isPattern
       ? constant >= -count / (type.signed ? 2 : 1) && constant < count
-      : constant <= highest;
+      : constant >= lowest && constant <= highest;
     if (
       !fits &&
       value.kind !== "character" &&
@@ -170,7 +189,7 @@ function checkArithmetic(survey: Survey, values: Values, node: NodeOf<"binary">)
     else if (
       operator === "/" &&
       isFactor &&
-      facts.constantOf(node) === 0 &&
+      values.of(node)?.every((share) => share === 0 || (share === 1 && !values.only(node))) &&
       facts.constantOf(left) !== 0
     )
       survey.warn(line, "wholeDivision");

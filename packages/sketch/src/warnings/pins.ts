@@ -1,31 +1,28 @@
 import { type Expression, HEADER_LINE } from "@uno/sketch/syntax/tree";
-import { firstValueOf, isComparison } from "@uno/sketch/warnings/nodes";
+import { checkSerialStart } from "@uno/sketch/warnings/arguments";
+import { isComparison } from "@uno/sketch/warnings/nodes";
+import {
+  ANALOG_COUNT,
+  FIRST_ANALOG,
+  HIGH,
+  LEVEL,
+  PIN_COUNT,
+  type PinCall,
+  pinName,
+} from "@uno/sketch/warnings/pin-calls";
+import { checkPinRoles } from "@uno/sketch/warnings/pin-roles";
 import type { Survey } from "@uno/sketch/warnings/survey";
 import { ANALOG_MAX, type Values } from "@uno/sketch/warnings/values";
 
-const FIRST_ANALOG = 14;
-const ANALOG_COUNT = 6;
-const PIN_COUNT = FIRST_ANALOG + ANALOG_COUNT;
 const PWM_PINS = [3, 5, 6, 9, 10, 11];
 const SPI_OUTPUTS = [10, 11, 13];
 const PWM_MAX = 255;
 /** Libraries take 255 and negative numbers for "no pin". */
 const NO_PIN = 255;
-const HIGH = 1;
 const OUTPUT = 1;
-const LEVEL = /^(?:HIGH|LOW)$/;
 const MODE = /^(?:INPUT|OUTPUT|INPUT_PULLUP)$/;
 
-interface PinCall {
-  name: string;
-  line: number;
-  args: Expression[];
-  /** Undefined where they cannot be worked out. */
-  pins: number[] | undefined;
-}
-
-const pinName = (pin: number) =>
-  pin >= FIRST_ANALOG && pin < PIN_COUNT ? `A${pin - FIRST_ANALOG}` : pin;
+const pinsOf = (some: PinCall[]) => new Set(some.flatMap(({ pins = [] }) => pins));
 
 /** Calls that ask of a pin, or of the serial port, what it cannot do. */
 export function checkPins(survey: Survey, values: Values): void {
@@ -38,45 +35,11 @@ export function checkPins(survey: Survey, values: Values): void {
       calls.push({ name: name ?? "", line, args, pins: values.of(args[0]) });
   }
 
-  const usesSerial = checkSerial(survey);
+  const usesSerial = checkSerialStart(survey);
+  checkPinRoles(survey, values, calls);
   for (const call of calls) checkCall(survey, values, call, usesSerial);
   checkOutputs(survey, values, calls);
-  checkNumberForLevel(survey, values, calls);
-}
-
-/** `if (button == HIGH)` and `led = HIGH;` work on the pin's number, and never reach the pin. */
-function checkNumberForLevel(survey: Survey, values: Values, calls: PinCall[]): void {
-  const identify = (node: Expression) => survey.variableOf(node) ?? node.macro;
-  const nameOf = (node: Expression) => node.macro ?? survey.variableOf(node)?.name ?? "";
-  const pins = new Set(calls.map(({ args }) => identify(args[0])));
-  pins.delete(undefined);
-
-  for (const test of survey.all("binary")) {
-    if (!isComparison(test) || !pins.has(identify(test.left))) continue;
-    const isLevel = LEVEL.test(test.right.macro ?? "");
-    const isReading =
-      test.right.kind === "integer" && test.right.value > 99 && test.right.value !== BigInt(NO_PIN);
-    if ((isLevel || isReading) && values.only(test.left) !== undefined) {
-      const reader = isLevel ? "digitalRead" : "analogRead";
-      survey.warn(
-        test.line,
-        "pinNumberTested",
-        { name: nameOf(test.left), reader },
-        nameOf(test.left),
-      );
-    }
-  }
-  for (const { target, value, line } of survey.all("assign")) {
-    const variable = survey.variableOf(target);
-    const first = variable && pins.has(variable) && firstValueOf(variable);
-    if (first && (values.only(first) ?? 0) > HIGH && LEVEL.test(value.macro ?? ""))
-      survey.warn(
-        line,
-        "pinNumberSet",
-        { name: variable.name, word: value.macro ?? "" },
-        variable.name,
-      );
-  }
+  checkReadOutputs(survey, values, calls);
 }
 
 const isBrightness = (survey: Survey, level: Expression) =>
@@ -162,7 +125,6 @@ function checkOutputs(survey: Survey, values: Values, calls: PinCall[]): void {
     for (const pin of call.pins) outputs.add(pin);
   }
 
-  const pinsOf = (some: PinCall[]) => new Set(some.flatMap(({ pins = [] }) => pins));
   const writes = calls.filter(({ name }) => name === "digitalWrite");
   const inputs = pinsOf(calls.filter(isInputMode));
   const lowered = pinsOf(writes.filter(({ args }) => values.only(args[1]) !== HIGH));
@@ -186,24 +148,15 @@ function checkOutputs(survey: Survey, values: Values, calls: PinCall[]): void {
   }
 }
 
-/** Returns whether the port is opened. */
-function checkSerial(survey: Survey): boolean {
-  let firstUse: number | undefined;
-  let isHandedOn = false;
-  for (const name of survey.all("name")) {
-    if (name.name !== "Serial") continue;
-    const parent = survey.parentOf(name);
-    if (parent?.kind === "member") {
-      if (parent.name === "begin") return true;
-      firstUse ??= name.line;
-    } else if (
-      parent?.kind === "unary"
-        ? parent.operator === "&"
-        : parent?.kind !== "while" && parent?.kind !== "if"
-    ) {
-      isHandedOn = true;
-    }
+/** A button's pin that is made an output, and then only ever read. */
+function checkReadOutputs(survey: Survey, values: Values, calls: PinCall[]): void {
+  if (calls.some(({ pins }) => !pins)) return;
+  const makesOutput = ({ name, args }: PinCall) =>
+    name === "pinMode" && values.only(args[1]) === OUTPUT;
+  const read = pinsOf(calls.filter(({ name }) => name === "digitalRead"));
+  const used = pinsOf(calls.filter((call) => call.name !== "digitalRead" && !makesOutput(call)));
+  for (const { line, pins = [] } of calls.filter(makesOutput)) {
+    const pin = pins.find((each) => read.has(each) && !used.has(each));
+    if (pin !== undefined) survey.warn(line, "outputOnlyRead", { pin: pinName(pin) }, pin);
   }
-  if (firstUse !== undefined && !isHandedOn) survey.warn(firstUse, "serialNotStarted");
-  return false;
 }

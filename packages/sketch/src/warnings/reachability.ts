@@ -5,6 +5,12 @@ import type { Survey } from "@uno/sketch/warnings/survey";
 /** Functions that end without their result, and statements that are never reached. */
 export function checkReachability(survey: Survey): void {
   for (const declared of survey.all("function")) checkFunction(survey, declared);
+  for (const statement of survey.all("return")) {
+    const owner = survey.functionAround(statement);
+    const isVoid = owner?.kind === "function" && survey.facts.declaredType(owner)?.kind === "void";
+    if (isVoid && statement.value && survey.facts.typeOf(statement.value)?.kind !== "void")
+      survey.warn(statement.line, "voidGivesNothing", { name: owner.name }, owner.line);
+  }
   for (const [{ kind }, next] of survey.neighbours()) {
     const leaves = kind === "return" || kind === "break" || kind === "continue";
     if (leaves && /^(?:expression|if|for|while)$/.test(next.kind))
@@ -25,8 +31,40 @@ function checkFunction(survey: Survey, declared: NodeOf<"function">): void {
     return;
   }
   const returns = survey.facts.declaredType(declared);
+  checkRecursion(survey, declared, body.statements);
+  checkLastChange(survey, declared, body.statements[body.statements.length - 1]);
   if (returns && returns.kind !== "void" && name !== "main" && completes(survey, body))
     survey.warn(line, "missingReturn", { name });
+}
+
+/** A function that calls itself before anything could stop it. */
+function checkRecursion(
+  survey: Survey,
+  declared: NodeOf<"function">,
+  statements: Statement[],
+): void {
+  for (const statement of statements) {
+    if (statement.kind === "declarations") continue;
+    if (statement.kind !== "expression") return;
+    const { expression, line } = statement;
+    const callsItself =
+      expression.kind === "call" &&
+      expression.callee.kind === "name" &&
+      survey.facts.declarationOf(expression) === declared;
+    if (callsItself && declared.name !== "loop")
+      survey.warn(line, "endlessRecursion", { name: declared.name });
+  }
+}
+
+/** The last thing that a function does is to change its own copy of a value. */
+function checkLastChange(survey: Survey, { type }: NodeOf<"function">, last?: Statement): void {
+  const node = last?.kind === "expression" ? last.expression : undefined;
+  const target =
+    node?.kind === "assign" ? node.target : node?.kind === "update" ? node.operand : null;
+  if (target?.kind !== "name") return;
+  const parameter = type.parameters.find((each) => each === survey.facts.declarationOf(target));
+  if (parameter?.type.kind === "builtin")
+    survey.warn(target.line, "changesCopy", { name: target.name });
 }
 
 /** The statement can end in the ordinary way, so that the next one runs. */

@@ -3,6 +3,7 @@ import { childrenOf, type Node, type NodeOf } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 
 const ONLY_COMPUTES = /^(?:map|digitalRead|millis|sqrt|pow|toupper|tolower)$/;
+const ONLY_ASKS = /^(?:substring|toInt|toFloat|charAt|indexOf|length|equals)$/;
 const REPEATING_MACROS = /^(?:min|max|abs|constrain|sq)$/;
 
 /** Statements that do nothing, or that do not belong where their layout puts them. */
@@ -31,6 +32,11 @@ const isFunction = (survey: Survey, node: Expression) =>
   (node.kind === "name" || node.kind === "member") &&
   survey.facts.typeOf(node)?.kind === "function";
 
+function isString(survey: Survey, node: Expression): boolean {
+  const type = survey.facts.typeOf(node);
+  return type?.kind === "record" && type.name === "String";
+}
+
 function checkEffect(survey: Survey, node: Expression): void {
   const { line } = node;
   if (node.macro && node.kind !== "conditional") return;
@@ -51,8 +57,12 @@ function checkEffect(survey: Survey, node: Expression): void {
     survey.warn(line, "comparisonAsStatement");
   } else if (
     node.kind === "call"
-      ? ONLY_COMPUTES.test(survey.coreFunctionOf(node) ?? "")
-      : node.kind !== "cast" && !hasEffect(survey, node)
+      ? ONLY_COMPUTES.test(survey.coreFunctionOf(node) ?? "") ||
+        (node.callee.kind === "member" &&
+          isString(survey, node.callee.target) &&
+          ONLY_ASKS.test(node.callee.name))
+      : (node.kind === "binary" && node.operator === "+" && isString(survey, node.left)) ||
+        (node.kind !== "cast" && !hasEffect(survey, node))
   ) {
     survey.warn(line, "resultUnused");
   } else if (node.kind === "assign" && !node.operator && node.value.kind === "name") {
@@ -134,15 +144,22 @@ function waitsForSerial(statement: Statement): boolean {
 
 function checkLayout(survey: Survey): void {
   const indents = new Map<number, number>();
+  const elseLines = new Set<number>();
   const deliberate = new Set<number>();
   for (const { line, indent, text, startsLine, expansion } of survey.sketch.tokens) {
     if (!indents.has(line)) indents.set(line, indent);
+    if (text === "else" && startsLine) elseLines.add(line);
     if (text === ";" && (startsLine || expansion)) deliberate.add(line);
   }
   const isStray = (body: Statement) => body.kind === "empty" && !deliberate.has(body.line);
   const indentOf = ({ line }: Statement) => indents.get(line) ?? 0;
 
-  for (const { whenTrue, whenFalse } of survey.all("if")) {
+  for (const outer of survey.all("if")) {
+    const { whenTrue, whenFalse } = outer;
+    const stolen = !whenFalse && whenTrue.kind === "if" && whenTrue.whenFalse;
+    const line = stolen && [stolen.line, stolen.line - 1].find((each) => elseLines.has(each));
+    if (line && indents.get(line) === indentOf(outer) && indentOf(whenTrue) > indentOf(outer))
+      survey.warn(line, "elseOfInnerIf", { line: whenTrue.line });
     if (isStray(whenTrue) && !whenFalse)
       survey.warn(whenTrue.line, "semicolonEndsBlock", { keyword: "if" });
   }

@@ -7,7 +7,13 @@ import {
   type Statement,
   type VariableDeclaration,
 } from "@uno/sketch/syntax/tree";
-import { childrenOf, isLoop, type Node, type NodeOf } from "@uno/sketch/warnings/nodes";
+import {
+  childrenOf,
+  firstValueOf,
+  isLoop,
+  type Node,
+  type NodeOf,
+} from "@uno/sketch/warnings/nodes";
 
 /** What one mention of a variable does. After "escapes", anything may happen to it. */
 export type Access = "reads" | "sets" | "changes" | "escapes";
@@ -104,6 +110,19 @@ export class Survey {
     return declaration && "kind" in declaration && declaration.kind === "variable"
       ? declaration
       : undefined;
+  }
+
+  /** The one expression that gives this variable its values, or else the expression itself. */
+  sourceOf(expression: Expression): Expression {
+    const variable = this.variableOf(expression);
+    if (!variable) return expression;
+    const first = firstValueOf(variable);
+    const changes = this.changesOf(variable);
+    if (changes.length === 0) return first ?? expression;
+    const change = this.parentOf(changes[0]);
+    const startsEmpty = !variable.initialiser || (first && this.facts.constantOf(first) === 0);
+    const isOnly = changes.length === 1 && startsEmpty && this.accessOf(changes[0]) === "sets";
+    return isOnly && change?.kind === "assign" ? change.value : expression;
   }
 
   /** The name of the core's plain function that this expression calls, such as "millis". */

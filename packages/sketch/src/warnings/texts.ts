@@ -15,6 +15,20 @@ export function checkTexts(survey: Survey): void {
       checkEnd(survey, call.args[0]);
   }
   for (const { value, line } of survey.all("return")) if (value) checkReturned(survey, value, line);
+  for (const variable of survey.all("variable")) {
+    const text = firstValueOf(variable);
+    const type = survey.facts.declaredType(variable);
+    if (
+      text?.kind === "string" &&
+      type?.kind === "array" &&
+      type.length &&
+      text.bytes.length >= type.length
+    )
+      survey.warn(variable.line, "textOverflows", {
+        needed: text.bytes.length + 1,
+        length: type.length,
+      });
+  }
   for (const node of survey.all("sizeofValue")) checkMeasured(survey, node);
 }
 

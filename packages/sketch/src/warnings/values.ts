@@ -93,11 +93,20 @@ export class Values {
     const name = this.survey.coreFunctionOf(expression);
     if (name === "analogRead") return [0, ANALOG_MAX];
     if (name === "digitalRead") return [0, 1];
+    if (name === "map") return this.ofMap(expression.args);
     if (name !== "random" || expression.args.length === 0) return undefined;
     const [high, low = 0] = expression.args
       .map((argument) => this.only(argument) ?? Number.NaN)
       .reverse();
     return high > low ? [low, high - 1] : undefined;
+  }
+
+  /** What lies outside the range that `map` is told of is taken not to occur. */
+  private ofMap([value, ...limits]: Expression[]): number[] | undefined {
+    const [from, to, low, high] = limits.map((limit) => this.only(limit) ?? Number.NaN);
+    return this.of(value)
+      ?.map((each) => Math.max(Math.min(from, to), Math.min(each, Math.max(from, to))))
+      .map((each) => Math.trunc(((each - from) * (high - low)) / (to - from)) + low);
   }
 
   private ofTable(table: Expression, index?: Expression): number[] | undefined {
@@ -115,28 +124,24 @@ export class Values {
     const declaration = survey.facts.declarationOf(mention);
     if (!declaration) return undefined;
     const variable = survey.variableOf(mention);
-    const values = variable ? this.ofSettled(variable) : this.ofParameter(declaration, mention);
+    const values = variable
+      ? this.ofSettled(variable, mention)
+      : this.ofParameter(declaration, mention);
     if (!values) return variable && this.ofCounter(variable, mention);
     const isCertain = variable && values.length === 1;
     return isCertain || this.testsOf(declaration).length === 0 ? values : undefined;
   }
 
   /** A variable that gets its value in one place only. */
-  private ofSettled(variable: VariableDeclaration): number[] | undefined {
+  private ofSettled(variable: VariableDeclaration, mention: Expression): number[] | undefined {
     const { survey } = this;
     const owner = survey.parentOf(variable);
-    const changes = survey.changesOf(variable);
-    const first = firstValueOf(variable);
-    if (owner?.kind === "record" || changes.length > 1) return undefined;
-    if (changes.length === 0)
-      return owner?.kind === "forEach" ? this.ofTable(owner.range) : first && this.of(first);
-
-    const change = survey.parentOf(changes[0]);
-    if (change?.kind !== "assign" || survey.accessOf(changes[0]) !== "sets") return undefined;
-    const values = this.of(change.value);
-    return !variable.initialiser || (first && this.only(first) === 0 && values?.[0] === 0)
-      ? values
-      : undefined;
+    const isUnchanged = survey.changesOf(variable).length === 0;
+    if (owner?.kind === "forEach") return isUnchanged ? this.ofTable(owner.range) : undefined;
+    const source = survey.sourceOf(mention);
+    if (owner?.kind === "record" || source === mention) return undefined;
+    const values = this.of(source);
+    return isUnchanged || !variable.initialiser || values?.[0] === 0 ? values : undefined;
   }
 
   /** What the calls of its function pass to it. */

@@ -1,11 +1,10 @@
 import { isNumber } from "@uno/sketch/semantics/types";
 import type { Expression, VariableDeclaration } from "@uno/sketch/syntax/tree";
-import { firstValueOf, isLoop, type Node, type NodeOf } from "@uno/sketch/warnings/nodes";
+import { firstValueOf, isLoop, type Node } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
-import type { Values } from "@uno/sketch/warnings/values";
 
-/** Variables that do not hold what the learner expects, and places outside an array. */
-export function checkVariables(survey: Survey, values: Values): void {
+/** Variables that do not hold what the learner expects. */
+export function checkVariables(survey: Survey): void {
   const globals = new Map(
     survey.sketch.declarations.flatMap((node) =>
       node.kind === "variable" ? [[node.name, node] as const] : [],
@@ -25,8 +24,6 @@ export function checkVariables(survey: Survey, values: Values): void {
     else if (isForgottenEachLoop(survey, variable))
       survey.warn(line, "forgottenEachLoop", { name });
   }
-
-  for (const node of survey.all("index")) checkIndex(survey, values, node);
 }
 
 /** The local is never used, or else the global of its name is read but never gets a value. */
@@ -131,30 +128,4 @@ function isForgottenEachLoop(survey: Survey, variable: VariableDeclaration): boo
       value.operator === "+" && isSelf(value.left) && survey.facts.constantOf(value.right) === 1
     );
   return operator === "+" && survey.facts.constantOf(value) === 1;
-}
-
-function checkIndex(survey: Survey, values: Values, node: NodeOf<"index">): void {
-  const type = survey.facts.typeOf(node.target);
-  if (type?.kind !== "array" || !type.length) return;
-  const { length } = type;
-  const parent = survey.parentOf(node);
-  // The address just past the end is a proper way to mark it.
-  const last = parent?.kind === "unary" && parent.operator === "&" ? length : length - 1;
-  const indexes = values.of(node.index) ?? [];
-  const outside = indexes.filter((index) => index < 0 || index > last);
-  const isGuarded =
-    indexes.length === 1 &&
-    survey.facts.constantOf(node.index) === undefined &&
-    values.isTested(node.index);
-  if (outside.length === 0 || isGuarded) return;
-
-  const loop = survey.around(node, isLoop);
-  if (outside.length > 1 && loop && survey.hasJump(loop)) return;
-  let array = node.target;
-  while (array.kind === "index") array = array.target;
-  const name = "name" in array ? array.name : "[…]";
-  const shown = { name, index: outside[0], length, last: length - 1 };
-  if (indexes.length > 1 && loop?.kind === "for" && values.countingOf(loop))
-    survey.warn(node.line, "loopPastArrayEnd", shown, loop.line);
-  else survey.warn(node.line, "pastArrayEnd", shown);
 }
