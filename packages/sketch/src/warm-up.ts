@@ -32,6 +32,7 @@ void loop() {
     float x = ((l + 0.5) * big - 1.5) / (i - 0.25) * (k ? 1e-9 : 1e9);
     l = (long)x + (unsigned long)x + compare(x, n) + compare(n, n);
     l += (big < seed) + (big <= seed) + (i == n) + (i != n) + (i < n) + (i <= n);
+    for (int j = 0; j < 2; j++) words[j] = u;
     Mixed local[2] = {};
     byte sized[k + 1];
     copy(local, table[k]);

@@ -113,6 +113,26 @@ export class Assembler {
     );
     if (step.mask !== null) this.words.push(step.mask);
     this.last.target = target;
+    if (op === Op.JumpLess && step.mask === null) this.noteFill(left, right, step.by, target);
+  }
+
+  /** A loop that only stores one value along an array gets an instruction that does many passes. */
+  private noteFill(counter: number, limit: number, step: number, top: Label): void {
+    const { words } = this;
+    const { at } = this.instructions[this.instructions.length - 2];
+    const isStore = at === top.at && words[at] >= Op.Store8At && words[at] <= Op.Store32At;
+    const others = [words[at + 1], words[at + 2], limit, step];
+    if (isStore && words[at + 3] === counter && !others.includes(counter)) {
+      words[at] += Op.Fill8At - Op.Store8At;
+    }
+  }
+
+  /** Takes back a last jump to what comes next, unless it is a statement or a label's place. */
+  dropJumpTo(label: Label): void {
+    const { at, target, boundary } = this.last;
+    if (target !== label || boundary !== Boundary.None || this.lastLabelAt >= at) return;
+    this.instructions.pop();
+    this.words.length = at;
   }
 
   /** Takes the movable cycles off the instructions from that place on. */

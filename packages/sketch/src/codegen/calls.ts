@@ -1,5 +1,6 @@
 import { CYCLES } from "@uno/sketch/codegen/costs";
 import type { Frame } from "@uno/sketch/codegen/frame";
+import { bodyToInline, emitInline } from "@uno/sketch/codegen/inlining";
 import type { InMemory } from "@uno/sketch/codegen/linker";
 import { addressIn, move } from "@uno/sketch/codegen/places";
 import { emitBefore, emitValue, narrow } from "@uno/sketch/codegen/values";
@@ -47,6 +48,9 @@ export function emitCall(
   into: number | undefined,
   resultPlace?: InMemory,
 ): number {
+  const body = call.kind === "call" && bodyToInline(f, call);
+  if (body)
+    return move(f, emitInline(f, call, body), into === DISCARD ? undefined : into, call.type);
   const { next } = f;
   const args = emitArguments(f, call.args);
   const pointer = call.kind === "call" ? findMethod(f, call, args[0]) : emitValue(f, call.pointer);

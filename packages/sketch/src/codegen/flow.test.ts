@@ -117,6 +117,42 @@ const CASES: Case[] = [
     body: "show(sizeof cells);",
     shows: "48",
   },
+  {
+    name: "small functions that a loop calls",
+    top: `
+      int total;
+      void swap(int &a, int &b) { int kept = a; a = b; b = kept; }
+      int clamp(int value, int top) { if (value > top) return top; value++; return value; }
+      void add(int value) { if (!value) return; total += value; }`,
+    body: `
+      int list[] = {1, 5, 0};
+      for (int i = 0; i < 2; i++) {
+        swap(list[i], list[i + 1]);
+        int value = list[i];
+        value = clamp(clamp(value, 3), value + 2) * 10 + clamp(value, 9);
+        add(list[i]);
+        show(value);
+      }
+      show(list[2]); show(total);`,
+    shows: "46 21 1 5",
+  },
+  {
+    name: "loops that fill an array, or count with small and large types",
+    top: `
+      long longs[9];
+      byte bytes[9];`,
+    body: `
+      int i;
+      for (i = 1; i < 8; i += 3) longs[i + 1] = -70000;
+      show(i); show(longs[8]); show(longs[7]);
+      for (i = 0; i < 9; i++) bytes[i] = i;
+      show(bytes[8]);
+      byte passes = 0;
+      for (byte b = 250; b < 255; b += 3) passes++;
+      for (long l = 65534; l < 65538; l++) passes += l & 1 ? 2 : 0;
+      show(passes);`,
+    shows: "10 -70000 0 8 91",
+  },
 ];
 
 test.each(CASES)("$name", ({ top, body, shows }) => {

@@ -28,6 +28,8 @@ export class Frame {
   readonly labels = new Map<JumpTarget, Exit>();
   breakTo: Exit | null = null;
   continueTo: Exit | null = null;
+  /** Where `return` goes while a function is written into this one. */
+  inlined: { result: number; exit: Exit } | null = null;
   /** Within a `switch`, a jump may pass over a declaration. */
   switches = 0;
   /** What "previous" stands for in the assignment being written. */

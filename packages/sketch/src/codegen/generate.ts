@@ -243,6 +243,7 @@ export function generate<Host>(
     start,
     handlerStart,
     registers,
+    firstGlobal: linker.nextRegister,
     firstConstant,
     ram: data.ram,
     arrayEnds: data.arrayEnds,

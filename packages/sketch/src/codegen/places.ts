@@ -41,15 +41,16 @@ export function locate(f: Frame, place: TypedExpression): Location {
   }
 }
 
-export function locateInMemory(f: Frame, place: TypedExpression): InMemory {
-  return inMemory(f, locate(f, place), sizeOf(place.type));
+/** An element's address, if it has to be worked out, goes to `into` where that is given. */
+export function locateInMemory(f: Frame, place: TypedExpression, into?: number): InMemory {
+  return inMemory(f, locate(f, place), sizeOf(place.type), into);
 }
 
-function inMemory(f: Frame, location: Location, size: number): InMemory {
+function inMemory(f: Frame, location: Location, size: number, into?: number): InMemory {
   if (location.kind === "memory") return location;
   if (location.kind === "register") throw new Error("a variable in a register has no address");
   const { base, index, bias, length, name } = location;
-  const address = f.register();
+  const address = into ?? f.register();
   f.linker.arrayNames.set(f.asm.here, name);
   f.asm.emit(Op.Element, 1, address, base, index, length, bias, size);
   return at(address);

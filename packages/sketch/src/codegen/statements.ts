@@ -60,7 +60,8 @@ export function emitStatement(f: Frame, node: TypedStatement, continuesLine = fa
       leave(f, f.continueTo);
       break;
     case "return":
-      emitReturn(f, node.value);
+      if (f.inlined) leaveInlined(f, node.value, f.inlined);
+      else emitReturn(f, node.value);
   }
   // A statement that needs no code is none.
   asm.boundary = Boundary.None;
@@ -100,7 +101,7 @@ function leave(f: Frame, exit: Exit | null): void {
 }
 
 /** Ends a statement's own part, before the statements within it begin. */
-function endHead({ asm }: Frame): void {
+export function endHead({ asm }: Frame): void {
   if (asm.boundary !== Boundary.None) asm.emit(Op.Move, 0, ZERO, ZERO);
 }
 
@@ -169,6 +170,16 @@ function emitSwitch(f: Frame, node: TypedStatementOf<"switch">): void {
   f.switches--;
   f.breakTo = breakTo;
   asm.bind(done.label);
+}
+
+function leaveInlined(
+  f: Frame,
+  value: TypedExpression | null,
+  { result, exit }: { result: number; exit: Exit },
+): void {
+  if (value)
+    f.scoped(() => (isScalar(value.type) ? emitValue(f, value, result) : emitEffect(f, value)));
+  leave(f, exit);
 }
 
 export function emitReturn(f: Frame, value: TypedExpression | null): void {

@@ -84,7 +84,7 @@ export function emitValue(f: Frame, value: TypedExpression, into?: number): numb
   }
   switch (value.kind) {
     case "address":
-      return addressIn(f, locateInMemory(f, value.place), into);
+      return addressIn(f, locateInMemory(f, value.place, into), into);
     case "function":
       return move(f, linker.constant(linker.functionPointer(value.target)), into);
     case "methodTable":

@@ -20,6 +20,7 @@ enum Conduct {
   HasEffect,
   Unchanged,
   Observed,
+  EndedPass,
 }
 
 export interface QueuedHandler {
@@ -109,6 +110,12 @@ export abstract class Core<Host> implements NativeCall<Host> {
     this.resetGuard();
   }
 
+  /** The runtime says this after a pass of `loop()`. */
+  endPass(): void {
+    this.conduct = Conduct.EndedPass;
+    this.resetGuard();
+  }
+
   unchanged(): void {
     if (this.conduct === Conduct.HasEffect) this.conduct = Conduct.Unchanged;
   }
@@ -153,6 +160,7 @@ export abstract class Core<Host> implements NativeCall<Host> {
     if (conduct === Conduct.HasEffect && !isPure) idle.validUntil = 0;
     if (cycles > this.lastCycle || (this.queue.length > 0 && this.isHandlerDue())) return false;
     if (conduct === Conduct.Observed) idle.poll();
+    else if (conduct === Conduct.EndedPass) idle.endPass();
     return this.cycles <= this.lastCycle;
   }
 

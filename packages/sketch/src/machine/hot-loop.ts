@@ -322,106 +322,137 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             ram[x + 3] = y >> 24;
             pc = (pc + 6) | 0;
             continue;
-          case 50 satisfies Op.Element:
+          case 50 satisfies Op.Fill8At:
+          case 51 satisfies Op.Fill16At:
+          case 52 satisfies Op.Fill32At: {
+            const size = 1 << (op - (50 satisfies Op.Fill8At));
+            const index = code[pc + 3];
+            const length = code[pc + 4];
+            const bias = code[pc + 5];
+            const start = r[b];
+            const step = r[code[pc + 12]];
+            const cycles = code[pc + 10];
+            const statements = code[pc + 11];
+            const mayStop = ((code[pc] | code[pc + 6]) & mask) > 0xff;
+            const limit = mayStop || step <= 0 ? -0x20000 : r[code[pc + 8]];
+            let i = r[index];
+            y = r[a];
+            // Each pass but the last also does the work of the jump.
+            for (x = i + bias; x >= 0 && x < length; x = i + bias) {
+              ram[start + x * size] = y;
+              for (let byte = 1; byte < size; byte++)
+                ram[start + x * size + byte] = y >> (8 * byte);
+              if (i + step >= limit || i + step > 0x7fff || fuel < cycles || allowance < statements)
+                break;
+              i += step;
+              fuel = (fuel - cycles) | 0;
+              allowance = (allowance - statements) | 0;
+            }
+            r[index] = i;
+            if (x < 0 || x >= length) break failing;
+            pc = (pc + 6) | 0;
+            continue;
+          }
+          case 53 satisfies Op.Element:
             x = r[code[pc + 3]] + code[pc + 5];
             if (x < 0 || x >= code[pc + 4]) break failing;
             r[a] = r[b] + x * code[pc + 6];
             pc = (pc + 7) | 0;
             continue;
-          case 51 satisfies Op.PointerElement:
+          case 54 satisfies Op.PointerElement:
             y = r[b];
             x = (y + Math.imul(r[code[pc + 3]], code[pc + 4])) & 0xffff;
             if (x > y && y < 0x900 && arrayEnds[y] !== 0 && x >= arrayEnds[y]) break failing;
             r[a] = x;
             pc = (pc + 5) | 0;
             continue;
-          case 55 satisfies Op.Reserve:
+          case 58 satisfies Op.Reserve:
             x = r[stackPointer] - r[b];
             if (x < r[heapEnd]) break failing;
             r[stackPointer] = x;
             r[a] = x;
             pc = (pc + 3) | 0;
             continue;
-          case 56 satisfies Op.Jump:
+          case 59 satisfies Op.Jump:
             break;
-          case 57 satisfies Op.JumpEqual:
+          case 60 satisfies Op.JumpEqual:
             if (r[a] === r[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 58 satisfies Op.JumpNotEqual:
+          case 61 satisfies Op.JumpNotEqual:
             if (r[a] !== r[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 59 satisfies Op.JumpLess:
+          case 62 satisfies Op.JumpLess:
             if (r[a] < r[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 60 satisfies Op.JumpAtMost:
+          case 63 satisfies Op.JumpAtMost:
             if (r[a] <= r[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 61 satisfies Op.JumpAnyBit:
+          case 64 satisfies Op.JumpAnyBit:
             if ((r[a] & r[b]) !== 0) break;
             pc = (pc + 6) | 0;
             continue;
-          case 62 satisfies Op.JumpNoBit:
+          case 65 satisfies Op.JumpNoBit:
             if ((r[a] & r[b]) === 0) break;
             pc = (pc + 6) | 0;
             continue;
-          case 63 satisfies Op.JumpLessUnsigned:
+          case 66 satisfies Op.JumpLessUnsigned:
             if (r[a] >>> 0 < r[b] >>> 0) break;
             pc = (pc + 6) | 0;
             continue;
-          case 64 satisfies Op.JumpAtMostUnsigned:
+          case 67 satisfies Op.JumpAtMostUnsigned:
             if (r[a] >>> 0 <= r[b] >>> 0) break;
             pc = (pc + 6) | 0;
             continue;
-          case 65 satisfies Op.JumpEqualFloat:
+          case 68 satisfies Op.JumpEqualFloat:
             if (f[a] === f[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 66 satisfies Op.JumpNotEqualFloat:
+          case 69 satisfies Op.JumpNotEqualFloat:
             if (f[a] !== f[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 67 satisfies Op.JumpLessFloat:
+          case 70 satisfies Op.JumpLessFloat:
             if (f[a] < f[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 68 satisfies Op.JumpAtMostFloat:
+          case 71 satisfies Op.JumpAtMostFloat:
             if (f[a] <= f[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 69 satisfies Op.JumpNotLessFloat:
+          case 72 satisfies Op.JumpNotLessFloat:
             if (!(f[a] < f[b])) break;
             pc = (pc + 6) | 0;
             continue;
-          case 70 satisfies Op.JumpNotAtMostFloat:
+          case 73 satisfies Op.JumpNotAtMostFloat:
             if (!(f[a] <= f[b])) break;
             pc = (pc + 6) | 0;
             continue;
-          case 71 satisfies Op.StepJumpLess:
+          case 74 satisfies Op.StepJumpLess:
             x = ((r[a] + r[code[pc + 6]]) << 16) >> 16;
             r[a] = x;
             if (x < r[b]) break;
             pc = (pc + 7) | 0;
             continue;
-          case 72 satisfies Op.StepJumpAtMost:
+          case 75 satisfies Op.StepJumpAtMost:
             x = ((r[a] + r[code[pc + 6]]) << 16) >> 16;
             r[a] = x;
             if (x <= r[b]) break;
             pc = (pc + 7) | 0;
             continue;
-          case 73 satisfies Op.MaskedStepJumpLess:
+          case 76 satisfies Op.MaskedStepJumpLess:
             x = (r[a] + r[code[pc + 6]]) & code[pc + 7];
             r[a] = x;
             if (x < r[b]) break;
             pc = (pc + 8) | 0;
             continue;
-          case 74 satisfies Op.Call:
-          case 75 satisfies Op.CallPointer: {
+          case 77 satisfies Op.Call:
+          case 78 satisfies Op.CallPointer: {
             const entry =
-              op === (74 satisfies Op.Call) ? b : r[b] < entries.length ? entries[r[b]] : 0;
+              op === (77 satisfies Op.Call) ? b : r[b] < entries.length ? entries[r[b]] : 0;
             if (entry === 0) break failing;
             const first = code[entry - 3];
             const count = code[pc + 3];
@@ -452,12 +483,12 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             if ((fuel | allowance) < 0) break running;
             continue;
           }
-          case 77 satisfies Op.FindMethod:
+          case 80 satisfies Op.FindMethod:
             x = r[b] + code[pc + 3];
             r[a] = x < methods.length ? methods[x] : 0;
             pc = (pc + 4) | 0;
             continue;
-          case 78 satisfies Op.Return: {
+          case 81 satisfies Op.Return: {
             const first = code[b - 3];
             x = r[a];
             r[stackPointer] = r[first] + code[b - 1];
@@ -474,11 +505,11 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             if ((fuel | allowance) < 0) break running;
             continue;
           }
-          case 79 satisfies Op.EnterLoop:
+          case 82 satisfies Op.EnterLoop:
             loopStarts[a] = lastStatement - allowance;
             pc = (pc + 2) | 0;
             continue;
-          case 80 satisfies Op.EndPass:
+          case 83 satisfies Op.EndPass:
             loopStarts[0] = lastStatement - allowance;
             pc = (pc + (at.unwatchedPasses > 0 ? 5 : 1)) | 0;
             if (at.unwatchedPasses > 0) at.unwatchedPasses--;

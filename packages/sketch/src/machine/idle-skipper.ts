@@ -1,78 +1,105 @@
 import type { Core } from "@uno/sketch/machine/core";
 import { cursor } from "@uno/sketch/machine/hot-loop";
-import { HEAP_END, RAM_END, RAM_START, STACK_POINTER } from "@uno/sketch/machine/layout";
+import {
+  FIXED_REGISTERS,
+  HEAP_END,
+  RAM_END,
+  RAM_START,
+  STACK_POINTER,
+} from "@uno/sketch/machine/layout";
 
+/** Polls within one pass of `loop()`, after which it counts as waiting in a loop of its own. */
+const POLLS_OF_A_PASS = 48;
 const FIRST_PATIENCE = 4;
-const LONGEST_PATIENCE = 128;
+const LONGEST_PATIENCE = 256;
 const LONGEST_REST = 63;
-const UNWATCHED_PASSES = 15;
+const END_OF_PASS = -1;
 
 /**
  * Finds a machine that is going round in circles, and moves its clock on by whole rounds.
- * It marks the state at one poll and compares later polls with it. A mark that is not met again
- * is moved, ever more rarely (Brent's way of finding a cycle).
+ * It marks the state at one place, and compares when the sketch is there again.
  */
 export class IdleSkipper<Host> {
   /** The outside world's answers since the mark hold before this time. Zero after any effect. */
   validUntil = Number.NEGATIVE_INFINITY;
   /** Nothing new happens before this time, as far as the last round has shown. */
   quietUntil = Number.NEGATIVE_INFINITY;
-  private readonly registers: Int32Array;
   private readonly variables: Int32Array;
   private readonly ram: Int32Array;
+  private readonly markedVariables: Int32Array;
   private readonly markedRam = new Int32Array(RAM_END / 4);
-  private place = -1;
+  private place = 0;
   private cycles = Number.NaN;
   private statements = Number.NaN;
-  private polls = 0;
   /** The register that last spoilt a comparison, such as a counter. It is looked at first. */
   private restless = 0;
+  private polls = 0;
   private patience = FIRST_PATIENCE;
   /** Polls to ignore, so that a busy sketch does not pay for marks that lead nowhere. */
-  private resting = 0;
+  private resting = POLLS_OF_A_PASS;
   private nextRest = 0;
 
   constructor(private readonly core: Core<Host>) {
     this.variables = core.registers.subarray(0, core.program.firstConstant);
-    this.registers = new Int32Array(this.variables.length);
+    this.markedVariables = new Int32Array(this.variables.length);
     this.ram = new Int32Array(core.ram.buffer);
   }
 
-  /** Call after each native that observed the outside world. */
-  poll(): void {
+  /** Between passes no function is running, so only the globals count. */
+  endPass(): void {
     const { core } = this;
+    const isMarked = this.place === END_OF_PASS;
+    this.resting = POLLS_OF_A_PASS;
+    if (isMarked && core.cycles < this.validUntil && this.isAsMarked(core.program.firstGlobal)) {
+      this.skip();
+      return;
+    }
+    // The first pass that differs may only have noted the new time.
+    cursor.unwatchedPasses = isMarked ? this.lengthenRest() : 0;
+    if (cursor.unwatchedPasses > 0) this.place = 0;
+    else this.mark(END_OF_PASS);
+  }
+
+  /**
+   * Call after each native that observed the outside world. A mark that is not met again is
+   * moved, ever more rarely (Brent's way of finding a cycle).
+   */
+  poll(): void {
     if (this.resting > 0) {
-      this.resting--;
-      // Most ends of a pass go unseen meanwhile, which spares a busy `loop()` a native call.
-      if (cursor.unwatchedPasses === 0)
-        cursor.unwatchedPasses = Math.min(this.resting, UNWATCHED_PASSES);
-      if (this.resting === 0) this.mark();
-    } else if (core.cycles >= this.validUntil) {
-      this.resting = this.nextRest;
-      this.nextRest = Math.min(this.nextRest * 2 + 1, LONGEST_REST);
-      if (this.resting === 0) this.mark();
-    } else if (this.placeOfCall() === this.place && this.isAsMarked()) {
+      // Passes that end unseen are not one long wait.
+      if (cursor.unwatchedPasses === 0 && --this.resting === 0) this.mark(this.placeOfCall());
+    } else if (this.core.cycles >= this.validUntil) {
+      this.resting = this.lengthenRest();
+      if (this.resting === 0) this.mark(this.placeOfCall());
+    } else if (this.placeOfCall() === this.place && this.isAsMarked(0)) {
+      this.patience = this.polls + 1;
       this.skip();
     } else if (++this.polls >= this.patience) {
       // A sketch that keeps on counting is left alone for a while.
-      if (this.patience >= LONGEST_PATIENCE) this.resting = 16 * LONGEST_PATIENCE;
+      if (this.patience >= LONGEST_PATIENCE) this.resting = 8 * LONGEST_PATIENCE;
       this.patience = this.resting > 0 ? FIRST_PATIENCE : this.patience * 2;
-      this.mark();
+      this.mark(this.placeOfCall());
     }
   }
 
-  private mark(): void {
-    this.registers.set(this.variables);
-    this.markedRam.set(this.ram);
-    this.place = this.placeOfCall();
-    this.restart(Number.POSITIVE_INFINITY);
+  private lengthenRest(): number {
+    const rest = this.nextRest >> 1;
+    this.nextRest = Math.min(this.nextRest * 2 + 1, 2 * LONGEST_REST);
+    return rest;
   }
 
-  private restart(validUntil: number): void {
+  private mark(place: number): void {
+    this.markedVariables.set(this.variables);
+    this.markedRam.set(this.ram);
+    this.place = place;
+    this.restart();
+  }
+
+  private restart(): void {
     this.cycles = this.core.cycles;
     this.statements = this.core.statements;
     this.polls = 0;
-    this.validUntil = validUntil;
+    this.validUntil = Number.POSITIVE_INFINITY;
   }
 
   private skip(): void {
@@ -94,9 +121,8 @@ export class IdleSkipper<Host> {
       core.resetGuard();
     }
     this.quietUntil = this.validUntil;
-    this.patience = this.polls + 1;
     this.nextRest = 0;
-    this.restart(Number.POSITIVE_INFINITY);
+    this.restart();
   }
 
   /** Sums up where the call is made and all that its callers wait to go on with. */
@@ -107,13 +133,15 @@ export class IdleSkipper<Host> {
     return hash;
   }
 
-  private isAsMarked(): boolean {
-    const { registers, variables, ram, markedRam } = this;
-    if (variables[this.restless] !== registers[this.restless]) return false;
-    const differing = firstDifference(variables, registers, 0, registers.length);
+  private isAsMarked(firstRegister: number): boolean {
+    const { markedVariables, variables, ram, markedRam, restless } = this;
+    if (restless >= firstRegister && variables[restless] !== markedVariables[restless])
+      return false;
+    const differing = firstDifference(variables, markedVariables, firstRegister, variables.length);
     if (differing >= 0) this.restless = differing;
     return (
       differing < 0 &&
+      firstDifference(variables, markedVariables, STACK_POINTER, FIXED_REGISTERS) < 0 &&
       firstDifference(ram, markedRam, variables[STACK_POINTER] >> 2, ram.length) < 0 &&
       firstDifference(ram, markedRam, RAM_START >> 2, (variables[HEAP_END] + 3) >> 2) < 0
     );

@@ -57,6 +57,10 @@ export enum Op {
   Store8At,
   Store16At,
   Store32At,
+  /** The same, where a StepJumpLess follows that leads straight back. */
+  Fill8At,
+  Fill16At,
+  Fill32At,
   /** The same with an address as the result, and then an element's literal size. */
   Element,
   /** address, pointer, index, an element's literal size */

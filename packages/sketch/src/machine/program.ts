@@ -19,6 +19,7 @@ export interface LoopInfo extends CodeRange {
 }
 
 export interface VariableInfo {
+  /** Empty for the start of an inlined function, which hides the locals before it. */
   name: string;
   type: Type;
   /** Null for a global. */
@@ -46,6 +47,7 @@ export interface Program<Host> {
   /** Calls the function in the HANDLER register. */
   handlerStart: number;
   registers: Int32Array;
+  firstGlobal: number;
   firstConstant: number;
   ram: Uint8Array;
   /** By address: where the variable that holds it ends, or 0. */

@@ -29,7 +29,8 @@ const ESCAPES: Record<string, string> = { "\n": "\\n", "\r": "\\r", "\t": "\\t",
 export function viewVariables<Host>(core: Core<Host>): VariableView[] {
   const pc = core.sketchPc();
   const { variables } = core.program;
-  const locals = variables.filter(({ scope }) => scope && scope.from <= pc && pc < scope.to);
+  const around = variables.filter(({ scope }) => scope && scope.from <= pc && pc < scope.to);
+  const locals = around.slice(around.findIndex(({ name }) => name === "") + 1);
   const globals = variables.filter(({ scope }) => !scope);
   // Of two with one name, the one that is declared last hides the other.
   const visible = new Map([...globals, ...locals].map((variable) => [variable.name, variable]));

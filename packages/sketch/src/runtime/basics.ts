@@ -94,6 +94,6 @@ uint16_t makeWord(byte high, byte low) { return high << 8 | low; }
 void __endOfLoop();
 `,
   natives: {
-    __endOfLoop: (call) => call.observed(Number.POSITIVE_INFINITY),
+    __endOfLoop: (call) => call.endPass(),
   },
 };
