@@ -22,7 +22,13 @@ const IDENTITY = `
 `;
 
 /** Files of the core that sketches sometimes name, though Arduino.h has included them. */
-const ALREADY_INCLUDED = ["HardwareSerial.h", "Stream.h", "pins_arduino.h", "avr/interrupt.h"];
+const ALREADY_INCLUDED = [
+  "HardwareSerial.h",
+  "Stream.h",
+  "pins_arduino.h",
+  "avr/interrupt.h",
+  "avr/io.h",
+];
 
 export const arduino: Library = {
   headers: {

@@ -1,7 +1,7 @@
-import { type Context, fail, inScope, unsupported } from "@uno/sketch/checker/context";
+import { attempt, type Context, fail, inScope, unsupported } from "@uno/sketch/checker/context";
 import { checkCondition } from "@uno/sketch/checker/expressions";
 import { checkFunction } from "@uno/sketch/checker/functions";
-import { declare } from "@uno/sketch/checker/names";
+import { declare, find, findClash, lookUp, scopeOf } from "@uno/sketch/checker/names";
 import { checkRecord } from "@uno/sketch/checker/records";
 import { constantInteger, resolveType } from "@uno/sketch/checker/type-nodes";
 import { checkVariable } from "@uno/sketch/checker/variables";
@@ -17,7 +17,7 @@ import {
   UNSIGNED,
   UNSIGNED_LONG,
 } from "@uno/sketch/semantics/types";
-import type { Declaration, EnumDeclaration } from "@uno/sketch/syntax/tree";
+import type { Declaration, EnumDeclaration, Path } from "@uno/sketch/syntax/tree";
 
 /** Returns what a local declaration does when it is reached. */
 export function checkDeclaration(c: Context, node: Declaration): TypedStatement[] {
@@ -26,7 +26,7 @@ export function checkDeclaration(c: Context, node: Declaration): TypedStatement[
       return checkVariable(c, node);
     case "function":
       // A prototype within a function announces a function of the file.
-      inScope(c, c.unit.scope, () => checkFunction(c, node));
+      inScope(c, c.function ? c.unit.scope : c.scope, () => checkFunction(c, node));
       break;
     case "record":
       if (node.isInline) unsupported(c, `${node.keyword} {…};`);
@@ -41,6 +41,12 @@ export function checkDeclaration(c: Context, node: Declaration): TypedStatement[
       declare(c, node.name, { kind: "type", declared });
       break;
     }
+    case "namespace":
+      checkNamespace(c, node.name, node.declarations);
+      break;
+    case "using":
+      bringIntoScope(c, node.scope, node.member);
+      break;
     case "staticAssert": {
       const { constant } = checkCondition(c, node.test);
       if (!constant)
@@ -48,6 +54,29 @@ export function checkDeclaration(c: Context, node: Declaration): TypedStatement[
     }
   }
   return [];
+}
+
+function checkNamespace(c: Context, name: string, declarations: Declaration[]): void {
+  const earlier = c.scope.names.get(name);
+  const members = earlier?.kind === "namespace" ? earlier.members : newScope(c.scope);
+  if (earlier?.kind !== "namespace") declare(c, name, { kind: "namespace", members });
+  inScope(c, members, () => {
+    for (const node of declarations) attempt(c, node.line, () => checkDeclaration(c, node));
+  });
+}
+
+/** One member of a namespace, or all that it has so far. */
+function bringIntoScope(c: Context, path: Path, member: string | null): void {
+  const names = member ? [member] : [...scopeOf(c, path).names.keys()];
+  for (const name of names) {
+    const entity = lookUp(c, name, path, false);
+    const seen = find(c.scope, name);
+    if (!member && seen?.kind === "variable" && seen.storage === "local") continue;
+    const clash = findClash(c, name);
+    // C++ allows the clash until the name is used.
+    if (clash && clash !== entity) unsupported(c, `using ${[...path, name].join("::")}`);
+    c.scope.names.set(name, entity);
+  }
 }
 
 function checkEnum(c: Context, node: EnumDeclaration): void {

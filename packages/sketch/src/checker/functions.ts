@@ -97,16 +97,17 @@ function merge(earlier: FunctionSymbol, later: FunctionSymbol): FunctionSymbol {
 }
 
 export function checkFunction(c: Context, node: FunctionDeclaration): void {
-  const owner = node.scope.length > 0 ? scopeOf(c, node.scope).record : null;
+  const home = node.scope.length > 0 ? scopeOf(c, node.scope) : c.scope;
+  const owner = node.scope.length > 0 ? home.record : null;
   const symbol = owner
     ? inScope(c, owner.members, () => findMethod(c, node, owner))
-    : (c.unit.prototypes.get(node) ?? announceFunction(c, node));
+    : (c.unit.prototypes.get(node) ?? inScope(c, home, () => announceFunction(c, node)));
   if (!node.body) return;
   if (symbol.body && symbol.source?.body) {
     fail(c, "functionTwice", { name: node.name, line: symbol.source.line });
   }
   symbol.source = node;
-  defineBody(c, symbol, node);
+  inScope(c, home, () => defineBody(c, symbol, node));
   if (!c.unit.isHeader) symbol.body?.();
 }
 

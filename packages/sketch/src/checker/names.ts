@@ -57,9 +57,12 @@ export function findType(c: Context, path: Path): Declared {
   return line ? fail(c, "typeDeclaredLater", { name, line }) : failUnknownName(c, name, false);
 }
 
-/** The members of the class or enum that a path names. */
+/** The members of the namespace, class or enum that a path names. */
 export function scopeOf(c: Context, path: Path): Scope {
   if (path.length === 1 && path[0] === "") return c.unit.scope;
+  const outer = path.length > 1 ? scopeOf(c, path.slice(0, -1)) : c.scope;
+  const named = find(outer, path[path.length - 1]);
+  if (named?.kind === "namespace") return named.members;
   const { type } = findType(c, path);
   if (type.kind === "record") return type.members;
   if (type.kind === "integer" && type.enumeration) return type.enumeration.members;

@@ -3,6 +3,21 @@ import { expect, test } from "vitest";
 
 const CASES: Case[] = [
   {
+    name: "namespaces keep their names apart",
+    top: `
+      namespace Game { int score = 1; struct Dot { int x; }; int bonus(int); }
+      namespace Game { const int lives = 3; }
+      namespace { int score = 50; }
+      int Game::bonus(int n) { return score + n; }`,
+    body: `
+      Game::Dot dot = {7};
+      show(Game::bonus(dot.x));
+      show(score);
+      using Game::lives;
+      show(lives);`,
+    shows: "8 50 3",
+  },
+  {
     name: "objects are made, copied and destroyed in order",
     top: `
       struct Loud {

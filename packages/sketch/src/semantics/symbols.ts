@@ -62,6 +62,7 @@ export type Entity =
   | Field
   | { kind: "functions"; overloads: FunctionSymbol[] }
   | { kind: "type"; declared: Declared }
+  | { kind: "namespace"; members: Scope }
   | { kind: "enumerator"; type: Type; value: number }
   /** Its declaration had an error, so its uses stay quiet. */
   | { kind: "broken" };

@@ -6,6 +6,7 @@ import {
 } from "@uno/sketch/syntax/declarators";
 import {
   expect,
+  expectMemberName,
   expectNewName,
   expectSemicolon,
   missingType,
@@ -17,7 +18,13 @@ import {
 } from "@uno/sketch/syntax/expressions";
 import { parseFunction, parseSpecialMethod } from "@uno/sketch/syntax/functions";
 import { mistake, unsupported } from "@uno/sketch/syntax/mistake";
-import { parseSpecifiers, type Specifiers, startsTypeId } from "@uno/sketch/syntax/specifiers";
+import { parseUntilClosed } from "@uno/sketch/syntax/recovery";
+import {
+  parseScope,
+  parseSpecifiers,
+  type Specifiers,
+  startsTypeId,
+} from "@uno/sketch/syntax/specifiers";
 import type { Declaration, TypeNode, VariableDeclaration } from "@uno/sketch/syntax/tree";
 
 /** Where a declaration stands: in the file, in a function, or among the members of a class. */
@@ -30,6 +37,7 @@ export function startsDeclaration(cursor: Cursor): boolean {
 /** One declaration up to its semicolon or the end of its body. It may declare several things. */
 export function parseDeclaration(cursor: Cursor, place: Place): Declaration[] {
   if (cursor.at("using")) return parseUsing(cursor, place);
+  if (cursor.at("namespace") && place === "file") return parseNamespace(cursor);
   if (cursor.at("static_assert")) return [parseStaticAssert(cursor)];
 
   const className = typeof place === "object" ? place.className : undefined;
@@ -140,6 +148,21 @@ function parseVariable(
   return variable;
 }
 
+function parseNamespace(cursor: Cursor): Declaration[] {
+  const { line } = cursor.advance();
+  const name = cursor.at("{") ? null : expectNewName(cursor);
+  if (cursor.at("=")) throw unsupported(line, `namespace ${name} =`);
+  // It can stand before `::` as a class can.
+  if (name) cursor.typeNames.add(name);
+  const declarations: Declaration[] = [];
+  cursor.enter();
+  parseUntilClosed(cursor, () => {
+    if (!cursor.accept(";")) declarations.push(...parseDeclaration(cursor, "file"));
+  });
+  cursor.leave();
+  return name ? [{ kind: "namespace", line, name, declarations }] : declarations;
+}
+
 function parseUsing(cursor: Cursor, place: Place): Declaration[] {
   const { line } = cursor.advance();
   // Neither changes anything here: `std` is empty on the Uno, and a base's overloads stay visible.
@@ -153,7 +176,20 @@ function parseUsing(cursor: Cursor, place: Place): Declaration[] {
     expectSemicolon(cursor);
     return [];
   }
-  if (cursor.peek(1).text !== "=") throw unsupported(line, `using ${cursor.token.text}`);
+  if (cursor.peek(1).text !== "=") {
+    if (typeof place === "object") throw unsupported(line, `using ${cursor.token.text}`);
+    const isWhole = cursor.accept("namespace");
+    const scope = parseScope(cursor);
+    const member = expectMemberName(cursor);
+    expectSemicolon(cursor);
+    return [
+      {
+        kind: "using",
+        line,
+        ...(isWhole ? { scope: [...scope, member], member: null } : { scope, member }),
+      },
+    ];
+  }
   const name = expectNewName(cursor);
   cursor.advance();
   const type = parseAbstractType(cursor);

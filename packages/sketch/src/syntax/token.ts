@@ -35,7 +35,7 @@ export const TYPE_KEYWORDS = wordsOf(
 export const SPECIFIERS = wordsOf(`const volatile static extern constexpr inline register mutable
   typedef virtual explicit friend struct class union enum decltype typeof __typeof__ __attribute__`);
 
-export const UNSUPPORTED_KEYWORDS = wordsOf(`template typename namespace asm __asm __asm__ try catch
+export const UNSUPPORTED_KEYWORDS = wordsOf(`template typename asm __asm __asm__ try catch
   throw typeid dynamic_cast alignas alignof thread_local wchar_t char16_t char32_t`);
 
 export const STATEMENT_KEYWORDS = wordsOf(
@@ -51,7 +51,7 @@ export const KEYWORDS = new Set([
   ...STATEMENT_KEYWORDS,
   ...CAST_KEYWORDS,
   ...wordsOf(`true false nullptr this sizeof new delete operator public private protected using
-    static_assert noexcept`),
+    namespace static_assert noexcept`),
 ]);
 
 export const isWord = (token: Token): boolean => token.kind === "name" || token.kind === "keyword";

@@ -199,6 +199,9 @@ export type Declaration =
   | EnumDeclaration
   /** `typedef` and `using`. In `typedef struct P {…} P;` only the record is given. */
   | (Node & { kind: "alias"; name: string; type: TypeNode })
+  | (Node & { kind: "namespace"; name: string; declarations: Declaration[] })
+  /** `using Pins::led;`, or with a null member `using namespace Pins;`. */
+  | (Node & { kind: "using"; scope: Path; member: string | null })
   | (Node & { kind: "staticAssert"; test: Expression; text: string });
 
 // Statements

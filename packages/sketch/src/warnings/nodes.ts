@@ -77,6 +77,7 @@ export function childrenOf(node: Node): readonly (Node | null)[] {
     case "expression":
       return [node.expression];
     case "declarations":
+    case "namespace":
       return node.declarations;
     case "while":
       return [node.test, node.body];

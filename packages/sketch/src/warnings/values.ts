@@ -35,6 +35,7 @@ export class Values {
   private readonly known = new Map<Expression, number[] | undefined>();
   private readonly tested = new Map<DeclaringNode, Expression[]>();
   private readonly countings = new Map<NodeOf<"for">, Counting | undefined>();
+  private readonly users = new Map<Node, Node | undefined>();
   private depth = 0;
 
   constructor(private readonly survey: Survey) {}
@@ -181,13 +182,21 @@ export class Values {
       : countedValues(counting);
   }
 
+  /** What takes the result of the sum or product that this is a part of. */
+  private userOf(part: Node): Node | undefined {
+    const parent = this.survey.parentOf(part);
+    if (parent?.kind !== "binary" || isComparison(parent)) return parent;
+    if (!this.users.has(parent)) this.users.set(parent, this.userOf(parent));
+    return this.users.get(parent);
+  }
+
   /** The mentions whose value decides a branch, as in `if (i + 1 < count)`. */
   private testsOf(declaration: DeclaringNode): Expression[] {
     const { survey } = this;
     const tests =
       this.tested.get(declaration) ??
       survey.mentionsOf(declaration).filter((mention) => {
-        const user = survey.around(mention, (node) => node.kind !== "binary" || isComparison(node));
+        const user = this.userOf(mention);
         return (
           user !== undefined &&
           (isComparison(user) || /^(?:if|switch|conditional|unary)$/.test(user.kind))
