@@ -25,17 +25,20 @@ interface Props {
   tall?: boolean;
   /** Keeps to the bottom edge, or to the right corner of a wide screen, so that the canvas stays in view. */
   low?: boolean;
+  /** Has room for two columns on a large screen. */
+  wide?: boolean;
   children: ReactNode;
 }
 
 /** A modal panel: at the bottom of a phone, in the middle of larger screens. Mount it to open it. */
-export function Sheet({ title, onClose, footer, tall, low, children }: Props): ReactNode {
+export function Sheet({ title, onClose, footer, tall, low, wide, children }: Props): ReactNode {
   const t = useStrings(commonStrings);
   const insets = useSafeAreaInsets();
   const phone = useFormFactor() === "phone";
   const { width, height } = useWindowDimensions();
   const cornered = low && !phone && width > height;
-  const shape = phone ? "rounded-t-xl" : `m-4 rounded-xl ${cornered ? "max-w-[40%]" : "max-w-2xl"}`;
+  const maxWidth = wide ? "max-w-4xl" : "max-w-2xl";
+  const shape = phone ? "rounded-t-xl" : `m-4 rounded-xl ${cornered ? "max-w-[40%]" : maxWidth}`;
   return (
     <Modal
       transparent

@@ -11,6 +11,7 @@ import {
 import { describeCue } from "@uno/content/tasks/words/cues";
 import { checkStrings } from "@uno/content/tasks/words/strings";
 import type { Sighting } from "@uno/simulator/checking/judge";
+import { matchWiring, type WiringMatch } from "@uno/simulator/checking/match-wiring";
 import type { BehaviourRule, TaskCheck } from "@uno/simulator/checking/rules";
 import type { Verdict } from "@uno/simulator/checking/verify";
 import type { Message } from "@uno/sketch/diagnostic";
@@ -30,6 +31,8 @@ export interface CheckItem {
   saw?: Sighting;
   /** The placed pins that a failed wiring rule wants joined. */
   pins?: PinRef[];
+  /** It failed because the sketch does not compile. */
+  isCodeError?: boolean;
 }
 
 export type Checklist = Record<"parts" | "wiring" | "behaviour", CheckItem[]>;
@@ -37,6 +40,12 @@ export type Checklist = Record<"parts" | "wiring" | "behaviour", CheckItem[]>;
 export interface Attempt {
   circuit: Circuit;
   verdict: Verdict;
+}
+
+/** All that it takes to judge the parts and the wires. */
+interface Build {
+  circuit: Circuit;
+  wiring: WiringMatch;
 }
 
 /** A message with its advice, and its line if it has one. */
@@ -56,29 +65,29 @@ const outcome = (passed: boolean, why: () => string) => ({
 const unless = (trouble: Message | null, language: Language) =>
   trouble ? { passed: false, happened: tell(trouble, language) } : { passed: true };
 
-function partItems({ roles }: TaskCheck, language: Language, attempt?: Attempt): CheckItem[] {
+function partItems({ roles }: TaskCheck, language: Language, build?: Build): CheckItem[] {
   return Object.keys(roles).map((role) => {
     const item = { id: `part ${role}`, text: describeRole(roles, role, language) };
-    if (!attempt) return item;
-    const { uid, fits } = attempt.verdict.wiring.parts[role];
-    return { ...item, ...outcome(fits, () => whyPartFails(attempt.circuit, uid, language)) };
+    if (!build) return item;
+    const { uid, fits } = build.wiring.parts[role];
+    return { ...item, ...outcome(fits, () => whyPartFails(build.circuit, uid, language)) };
   });
 }
 
 function wireItems(
   { roles, wiringRules }: TaskCheck,
   language: Language,
-  attempt?: Attempt,
+  build?: Build,
 ): CheckItem[] {
   return wiringRules.map((rule, at) => {
     const id = `wire ${rule.from} ${rule.to}`;
-    if (!attempt) return { id, text: describeWire(roles, rule, language) };
-    const match = attempt.verdict.wiring.rules[at];
+    if (!build) return { id, text: describeWire(roles, rule, language) };
+    const match = build.wiring.rules[at];
     const { holds, from, to } = match;
     return {
       id,
       text: describeWire(roles, match.rule, language),
-      ...outcome(holds, () => whyWireFails(roles, attempt.circuit, match, language)),
+      ...outcome(holds, () => whyWireFails(roles, build.circuit, match, language)),
       pins: !holds && from && to ? [from, to] : undefined,
     };
   });
@@ -102,6 +111,7 @@ function behaviourItems(task: TaskCheck, language: Language, attempt?: Attempt):
 /** All that is checked, put into words from the rules themselves: for the brief, and for a result. */
 export function checklist(task: TaskCheck, language: Language, attempt?: Attempt): Checklist {
   const t = checkStrings(language);
+  const build = attempt && { circuit: attempt.circuit, wiring: attempt.verdict.wiring };
   const safe = {
     id: "safe",
     text: t("safe"),
@@ -110,13 +120,20 @@ export function checklist(task: TaskCheck, language: Language, attempt?: Attempt
   const runs = {
     id: "runs",
     text: t("runs"),
+    isCodeError: attempt && !attempt.verdict.compiles,
     ...(attempt && unless(attempt.verdict.error, language)),
   };
   return {
-    parts: partItems(task, language, attempt),
-    wiring: [...wireItems(task, language, attempt), safe],
+    parts: partItems(task, language, build),
+    wiring: [...wireItems(task, language, build), safe],
     behaviour: [runs, ...behaviourItems(task, language, attempt)],
   };
+}
+
+/** The parts and wires as they stand, without a run. */
+export function buildingItems(task: TaskCheck, circuit: Circuit, language: Language): CheckItem[] {
+  const build = { circuit, wiring: matchWiring(circuit, task.roles, task.wiringRules) };
+  return [...partItems(task, language, build), ...wireItems(task, language, build)];
 }
 
 export const itemsOf = ({ parts, wiring, behaviour }: Checklist): CheckItem[] => [

@@ -17,6 +17,7 @@ export interface Verdict {
   passed: boolean;
   wiring: WiringMatch;
   fault: Fault | null;
+  compiles: boolean;
   /** Why the sketch did not compile, or what halted it. */
   error: Diagnostic | null;
   /** In the order of the rules. */
@@ -74,8 +75,9 @@ export function* verifyInSteps(task: TaskCheck, circuit: Circuit, code: string):
   const recording = new Recording();
   const simulation = run(code, circuit, STILL_CLOCK, { log: recording.log });
   yield;
+  const compiles = simulation.errors.length === 0;
   let trial: Trial = { reachedMs: 0, fault: findFault(circuit, pinUseOf(code)), hints: [] };
-  if (!trial.fault && simulation.errors.length === 0) {
+  if (!trial.fault && compiles) {
     trial = yield* play(task, wiring, simulation, recording);
   }
   const { fault, hints, reachedMs } = trial;
@@ -85,7 +87,16 @@ export function* verifyInSteps(task: TaskCheck, circuit: Circuit, code: string):
       rule.atMs <= reachedMs ? judge(rule, recording) : { passed: false, saw: { kind: "untried" } },
   );
   const passed = wiring.complete && !fault && !error && behaviour.every((it) => it.passed);
-  return { passed, wiring, fault, error, behaviour, hints, warnings: simulation.warnings };
+  return {
+    passed,
+    wiring,
+    fault,
+    compiles,
+    error,
+    behaviour,
+    hints,
+    warnings: simulation.warnings,
+  };
 }
 
 export function verify(task: TaskCheck, circuit: Circuit, code: string): Verdict {

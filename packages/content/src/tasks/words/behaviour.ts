@@ -13,8 +13,8 @@ import {
   type TextRule,
 } from "@uno/simulator/checking/rules";
 
-/** Of what a sketch did, so many phases or numbers are told. */
-const TOLD = 12;
+/** Of what a sketch did, so many phases are told. */
+const TOLD = 8;
 const FLICKER_MS = 30;
 
 const pinNumbers = (pins: string): string[] => pins.replace(/D/g, "").split(/[ +]/);
@@ -44,12 +44,17 @@ function valueText(rule: BehaviourRule, value: string, language: Language): stri
   }
 }
 
+const cutShort = (items: string[]): string =>
+  items.length > TOLD ? `${items.slice(0, TOLD).join(", ")}, …` : items.join(", ");
+
 /** A pair that repeats is told once: "3 × (HIGH 200 ms, LOW 200 ms)". */
 function phasesText(rule: BehaviourRule, phases: Phase[], language: Language): string {
-  const joiner = readingOf(rule) === "pinLevel" && !hasManyPins(rule) ? "\u00a0" : ":\u00a0";
-  const beats = phases.map(
-    ({ value, ms }) => valueText(rule, value, language) + joiner + formatDuration(ms, language),
-  );
+  const isOnePin = readingOf(rule) === "pinLevel" && !hasManyPins(rule);
+  const beats = phases.map(({ value, ms }) => {
+    const beat = { value: valueText(rule, value, language), time: formatDuration(ms, language) };
+    return isOnePin ? `${beat.value}\u00a0${beat.time}` : checkStrings(language)("rule.beat", beat);
+  });
+  if (!isOnePin) return cutShort(beats);
   const told: string[] = [];
   for (let at = 0; at < beats.length; ) {
     const pair = (from: number) => beats.slice(from, from + 2).join(", ");
@@ -58,7 +63,7 @@ function phasesText(rule: BehaviourRule, phases: Phase[], language: Language): s
     told.push(times > 1 ? `${times}\u00a0×\u00a0(${pair(at)})` : beats[at]);
     at += times > 1 ? 2 * times : 1;
   }
-  return told.length > TOLD ? `${told.slice(0, TOLD).join(", ")}, …` : told.join(", ");
+  return cutShort(told);
 }
 
 function describeText(rule: TextRule, language: Language): string {
@@ -155,8 +160,9 @@ function describePhases(rule: BehaviourRule, phases: Phase[], language: Language
   if (phases.length === 1)
     return t("saw.always", { value: valueText(rule, first.value, language) });
   if (phases.every(({ ms }) => ms < FLICKER_MS)) return t("saw.flicker");
-  // The end of the run cut the last phase short.
-  const whole = phases.length > 4 ? phases.slice(0, -1) : phases;
+  // Of a rhythm, one round and a little more is enough. The run's end cut its last phase short.
+  const repeats = rule.type === "pattern" && rule.repeats && phases.length > 3;
+  const whole = repeats ? phases.slice(0, -1).slice(0, rule.durationsMs.length + 2) : phases;
   return t("saw.phases", { phases: phasesText(rule, whole, language) });
 }
 

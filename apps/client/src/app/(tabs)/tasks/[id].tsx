@@ -1,0 +1,3 @@
+import { TaskOrLevelScreen } from "@/features/tasks/components/TaskOrLevelScreen";
+
+export default TaskOrLevelScreen;
