@@ -48,7 +48,7 @@ export const useView = create<ViewState>(() => ({
 
 /** Until the learner pans or zooms, the camera keeps the whole circuit in view. */
 let following = true;
-/** Where a glide is heading. */
+/** Where the camera was last sent, which the UI thread may not have reached yet. */
 let goal: Camera | null = null;
 /** Where to go back to after a crowded tap has zoomed in. */
 let wayBack: { camera: Camera; following: boolean } | null = null;
@@ -72,8 +72,8 @@ function restAfter(ms: number): void {
 
 function jumpTo(next: Camera): void {
   if (useView.getState().size.width === 0) return;
-  goal = null;
   const rested = onPixels(next);
+  goal = rested;
   camera.set(rested);
   useView.setState({ rested });
 }
