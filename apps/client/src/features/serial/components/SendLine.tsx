@@ -26,7 +26,7 @@ function EndingChoice(): ReactNode {
     <Choice
       button={{
         label: t("ending.label", { ending: t(`ending.${ending}`) }),
-        caption: JSON.stringify(LINE_ENDINGS[ending]),
+        caption: t("ending.title"),
         icon: KeyReturnIcon,
         layout: "stacked",
         look: "quiet",
