@@ -38,7 +38,7 @@ function slidesOf(entry: ComponentEntry, size: PictureSize): Slide[] {
       <Image
         source={photo.source}
         contentFit="contain"
-        alt=""
+        accessibilityLabel=""
         style={{ ...size, backgroundColor: "white" }}
       />
     );

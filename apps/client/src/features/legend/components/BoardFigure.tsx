@@ -40,9 +40,8 @@ function Backdrop({ kind, view, width }: Figure): ReactNode {
   const size = width / view.width;
   return (
     <Image
-      testID="board-photo"
       source={source}
-      alt={t("picture.photo")}
+      accessibilityLabel={t("picture.photo")}
       contentFit="fill"
       style={{
         position: "absolute",
