@@ -5,6 +5,7 @@ import { test } from "./support/app";
 const SCREENS = [
   "/learn",
   "/tasks",
+  "/tasks/1",
   "/tasks/1.3",
   "/catalogue",
   "/catalogue/breadboard",

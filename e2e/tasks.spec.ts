@@ -77,7 +77,7 @@ test("the first task, from an empty workbench through a failure to the next task
   page,
 }) => {
   await openTask(app, "1.1");
-  await expect(page.getByTestId("task-to-do")).toHaveText("To do: LED");
+  await expect(page.getByTestId("task-to-do")).toHaveText("You need: LED");
   await wireLamp(app, "D13");
   await app.pressButton("Verify");
   const failed = page
@@ -89,9 +89,9 @@ test("the first task, from an empty workbench through a failure to the next task
     .toMatchObject({ state: "inProgress", attempts: 1 });
 
   await app.pressButton("Get a hint");
-  await expect(page.getByTestId("task-hint")).toHaveCount(1);
+  await expect(sheet(app, "1.1 First light").getByTestId("task-hint")).toHaveCount(1);
   await app.pressButton("Show hint 2 of 3");
-  await expect(page.getByTestId("task-hint")).toHaveCount(2);
+  await expect(sheet(app, "1.1 First light").getByTestId("task-hint")).toHaveCount(2);
   await app.pressButton("Close");
 
   await app.setCode("void setup() { pinMode(13, OUTPUT) }\nvoid loop() {}");

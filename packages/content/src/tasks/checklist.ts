@@ -4,6 +4,7 @@ import { explain } from "@uno/content/messages/explain";
 import { describeRule, describeSighting } from "@uno/content/tasks/words/behaviour";
 import {
   describeRole,
+  describeStray,
   describeWire,
   whyPartFails,
   whyWireFails,
@@ -112,6 +113,13 @@ function behaviourItems(task: TaskCheck, language: Language, attempt?: Attempt):
 export function checklist(task: TaskCheck, language: Language, attempt?: Attempt): Checklist {
   const t = checkStrings(language);
   const build = attempt && { circuit: attempt.circuit, wiring: attempt.verdict.wiring };
+  const stray = attempt?.verdict.stray;
+  const tidy = {
+    id: "tidy",
+    text: t("tidy"),
+    passed: attempt && !stray,
+    happened: stray ? describeStray(task.roles, stray, language) : undefined,
+  };
   const safe = {
     id: "safe",
     text: t("safe"),
@@ -125,7 +133,7 @@ export function checklist(task: TaskCheck, language: Language, attempt?: Attempt
   };
   return {
     parts: partItems(task, language, build),
-    wiring: [...wireItems(task, language, build), safe],
+    wiring: [...wireItems(task, language, build), tidy, safe],
     behaviour: [runs, ...behaviourItems(task, language, attempt)],
   };
 }

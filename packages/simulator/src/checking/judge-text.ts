@@ -28,16 +28,29 @@ function shows(
   return numbers.length <= NUMBERS_IN_A_LINE && numbers.some(isNear);
 }
 
+/** Text that holds every answer which the task asks for at other moments is no answer. */
+function answers(text: string, rule: TextRule, all: BehaviourRule[]): boolean {
+  const rivals = all.filter(
+    (other): other is TextRule =>
+      other.type === rule.type &&
+      other.line === rule.line &&
+      !other.negated &&
+      other.expected !== rule.expected,
+  );
+  const hedges = !rule.negated && rivals.length > 0 && rivals.every((rival) => shows(text, rival));
+  return shows(text, rule) && !hedges;
+}
+
 const linesFor = ({ fromMs, atMs }: BehaviourRule, recording: Recording): PrintedLine[] =>
   recording.lines(fromMs, atMs, QUIET_MS);
 
-export function judgeSerial(rule: TextRule, recording: Recording): Judgement {
+export function judgeSerial(rule: TextRule, recording: Recording, all: BehaviourRule[]): Judgement {
   const lines = linesFor(rule, recording).map(({ text }) => text);
   // Only the newest reading counts, so that printing every number does not pass.
   const newest = lines.filter((line) => numbersIn(line).length > 0).slice(-1);
   const isFound = isNumber(rule.expected)
-    ? newest.some((line) => shows(line, rule))
-    : shows(lines.join(""), rule);
+    ? newest.some((line) => answers(line, rule, all))
+    : answers(lines.join(""), rule, all);
   const culprit = rule.negated ? lines.find((line) => shows(line, rule)) : newest[0];
   return {
     passed: isFound !== Boolean(rule.negated),
@@ -46,12 +59,12 @@ export function judgeSerial(rule: TextRule, recording: Recording): Judgement {
 }
 
 /** It is enough that the text shows at some moment, since many sketches clear and redraw. */
-export function judgeLcd(rule: TextRule, recording: Recording): Judgement {
+export function judgeLcd(rule: TextRule, recording: Recording, all: BehaviourRule[]): Judgement {
   const texts = recording
     .phases("lcdText", rule.target, rule.fromMs, rule.atMs, () => 0)
     .sort((a, b) => b.ms - a.ms)
     .map(({ value }) => (rule.line === undefined ? value : (value.split("\n")[rule.line] ?? "")));
-  const found = texts.find((text) => shows(text, rule));
+  const found = texts.find((text) => answers(text, rule, all));
   const text = (found ?? texts[0] ?? "").trim().replace(/\s*\n\s*/, " / ");
   return { passed: (found !== undefined) !== Boolean(rule.negated), saw: { kind: "text", text } };
 }

@@ -22,12 +22,13 @@ export interface Judgement {
   saw: Sighting;
 }
 
-export function judge(rule: BehaviourRule, recording: Recording): Judgement {
+/** `all` are the task's rules, this one among them. */
+export function judge(rule: BehaviourRule, recording: Recording, all: BehaviourRule[]): Judgement {
   switch (rule.type) {
     case "serialContains":
-      return judgeSerial(rule, recording);
+      return judgeSerial(rule, recording, all);
     case "lcdText":
-      return judgeLcd(rule, recording);
+      return judgeLcd(rule, recording, all);
     case "serialCount":
       return judgeCount(rule, recording);
     case "serialDice":

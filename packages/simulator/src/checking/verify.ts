@@ -2,8 +2,10 @@ import type { Circuit } from "@uno/circuit/model";
 import { type Judgement, judge } from "@uno/simulator/checking/judge";
 import { matchWiring, type WiringMatch } from "@uno/simulator/checking/match-wiring";
 import { Recording } from "@uno/simulator/checking/recording";
+import type { WiringRule } from "@uno/simulator/checking/roles";
 import { MAX_RUN_MS, readingOf, type TaskCheck } from "@uno/simulator/checking/rules";
 import { inputsOf } from "@uno/simulator/checking/script";
+import { findStrayJoin } from "@uno/simulator/checking/stray-join";
 import { findFault } from "@uno/simulator/electronics/check";
 import { pinUseOf } from "@uno/simulator/running/pin-use";
 import { run, STILL_CLOCK } from "@uno/simulator/running/run";
@@ -16,6 +18,8 @@ const SAMPLE_MS = 10;
 export interface Verdict {
   passed: boolean;
   wiring: WiringMatch;
+  /** Two role pins that are joined and should not be. */
+  stray: WiringRule | null;
   fault: Fault | null;
   compiles: boolean;
   /** Why the sketch did not compile, or what halted it. */
@@ -72,6 +76,7 @@ function* play(
 export function* verifyInSteps(task: TaskCheck, circuit: Circuit, code: string): Verification {
   const wiring = matchWiring(circuit, task.roles, task.wiringRules);
   yield;
+  const stray = findStrayJoin(circuit, wiring);
   const recording = new Recording();
   const simulation = run(code, circuit, STILL_CLOCK, { log: recording.log });
   yield;
@@ -84,12 +89,16 @@ export function* verifyInSteps(task: TaskCheck, circuit: Circuit, code: string):
   const error = simulation.errors[0] ?? simulation.halted;
   const behaviour = task.behaviourRules.map(
     (rule): Judgement =>
-      rule.atMs <= reachedMs ? judge(rule, recording) : { passed: false, saw: { kind: "untried" } },
+      rule.atMs <= reachedMs
+        ? judge(rule, recording, task.behaviourRules)
+        : { passed: false, saw: { kind: "untried" } },
   );
-  const passed = wiring.complete && !fault && !error && behaviour.every((it) => it.passed);
+  const passed =
+    wiring.complete && !stray && !fault && !error && behaviour.every((it) => it.passed);
   return {
     passed,
     wiring,
+    stray,
     fault,
     compiles,
     error,

@@ -62,7 +62,7 @@ export const PROJECTS: Solution[] = [
     reference: sketch(
       "",
       TALKS,
-      "if (digitalRead(2) == LOW) { unsigned long start = millis(); while (digitalRead(2) == LOW) { delay(1); } Serial.println(millis() - start); }",
+      "if (digitalRead(2) == LOW) { unsigned long start = millis(); while (digitalRead(2) == LOW) { delay(10); } Serial.println(millis() - start); }",
     ),
     other: sketch(
       "",

@@ -57,6 +57,11 @@ function endName(roles: Roles, ref: PinRef, language: Language): string {
 export const describeWire = (roles: Roles, { from, to }: WiringRule, language: Language): string =>
   capitalised(`${endName(roles, from, language)} → ${endName(roles, to, language)}`);
 
+export function describeStray(roles: Roles, { from, to }: WiringRule, language: Language): string {
+  const ends = { from: endName(roles, from, language), to: endName(roles, to, language) };
+  return capitalised(checkStrings(language)("stray", ends));
+}
+
 function placedName(circuit: Circuit, ref: PinRef, language: Language): string {
   const defId = circuit.components.find(({ uid }) => uid === splitPinRef(ref).uid)?.defId ?? "";
   if (defId === "board") return boardPinName(ref, language);

@@ -24,12 +24,28 @@ export interface TaskDraft {
   starter: Starter;
 }
 
+/** What fits into the editor on a phone. */
+const COMMENT_WIDTH = 38;
+
 const localised = ([en, de]: Words): Localised => ({ en, de });
 
 export function sketchFrom({ top, setup = "", loop = "" }: Starter): string {
   const body = (lines: string) => lines.replace(/^/gm, "  ");
   const functions = `void setup() {\n${body(setup)}\n}\n\nvoid loop() {\n${body(loop)}\n}\n`;
   return top ? `${top}\n\n${functions}` : functions;
+}
+
+/** Breaks a long comment at a space, since the editor does not wrap lines. */
+function wrapComment(line: string): string {
+  const marker = /^ *\/\/ /.exec(line)?.[0];
+  const cut = line.lastIndexOf(" ", COMMENT_WIDTH);
+  if (!marker || line.length <= COMMENT_WIDTH || cut < marker.length) return line;
+  return `${line.slice(0, cut)}\n${wrapComment(marker + line.slice(cut + 1))}`;
+}
+
+function starterCodeOf(starter: Starter): Localised {
+  const { en, de } = bilingualSketch(sketchFrom(starter));
+  return { en: en.replace(/.+/g, wrapComment), de: de.replace(/.+/g, wrapComment) };
 }
 
 function defineTask(draft: TaskDraft, level: number, index: number): TaskDef {
@@ -49,7 +65,7 @@ function defineTask(draft: TaskDraft, level: number, index: number): TaskDef {
       text: { en, de },
       code: code ? bilingualSketch(code) : undefined,
     })),
-    starterCode: bilingualSketch(sketchFrom(draft.starter)),
+    starterCode: starterCodeOf(draft.starter),
   };
 }
 

@@ -85,8 +85,8 @@ function Solved({ task, attempt, onClose, onCompare }: Props): ReactNode {
         </>
       }
     >
-      <View className="items-center gap-2 pt-6 pb-2">
-        <View className="scale-150 pb-2">
+      <View className="items-center gap-2 pb-2">
+        <View className="h-28 scale-125 justify-center">
           <Cheer />
         </View>
         <Text variant="heading" className="text-center">

@@ -65,7 +65,7 @@ function Bar({ task }: { task: TaskDef }): ReactNode {
             testID="task-to-do"
             aria-live="polite"
           >
-            {toDo ? t("toDo", { what: toDo.text }) : t("wired")}
+            {toDo ? t(toDo.pins ? "toDo.wire" : "toDo.part", { what: toDo.text }) : t("wired")}
           </Text>
         )}
       </View>
