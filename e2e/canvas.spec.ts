@@ -272,3 +272,11 @@ test("the tap that opens the inspector presses none of its buttons", async ({ ap
   expect(led.y + led.height).toBeLessThan((await canvas.boxOf(page.getByTestId("inspector"))).y);
   await expect(canvas.parts).toHaveCount(3);
 });
+
+test("a pin that the browser scrolls into view is the one that is taken", async ({ app, page }) => {
+  await app.openProject(LAMP);
+  for (let step = 0; step < 3; step++) await app.pressButton("Zoom in");
+  await pinWidth(app);
+  await app.press(app.canvas.pin("board.A5"));
+  await expect(page.getByText("Wire from Pin A5")).toBeVisible();
+});

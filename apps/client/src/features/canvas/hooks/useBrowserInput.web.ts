@@ -110,7 +110,12 @@ export function useBrowserInput(viewport: RefObject<View | null>): void {
         () => useCanvas.setState({ hovered: null }),
         options,
       );
-      element.addEventListener("scroll", () => takeOverScroll(element), options);
+      // A pointer can arrive before the scroll's own event does.
+      for (const type of ["scroll", "pointermove", "pointerdown"])
+        element.addEventListener(type, () => takeOverScroll(element), {
+          ...options,
+          capture: true,
+        });
       element.addEventListener("contextmenu", (event) => event.preventDefault(), options);
       // A browser's own click would land on whatever a tap has just opened, and its unseen fling
       // after a pan would swallow the next tap.
