@@ -1,6 +1,9 @@
 // Reads one JSON request a line and answers each with one line: what the sketch does on a bare board.
 import { createInterface } from "node:readline";
 import { answerLine } from "./answer";
+import { warmUp } from "./warm-up";
+
+warmUp();
 
 createInterface({ input: process.stdin, crlfDelay: Number.POSITIVE_INFINITY }).on(
   "line",

@@ -40,21 +40,21 @@ export abstract class Core<Host> implements NativeCall<Host> {
   readonly memory: SketchMemory;
   pc: number;
   top = 0;
-  cycles = Number.NaN;
+  cycles: number;
   /** How many of the sketch's own statements have begun. */
-  statements = Number.NaN;
-  startedAt = Number.NaN;
-  progress = Number.NaN;
+  statements: number;
+  startedAt: number;
+  progress: number;
   interruptsEnabled = true;
   /** Where the current run ends. */
-  statementLimit = Number.POSITIVE_INFINITY;
-  until = Number.NaN;
+  statementLimit: number;
+  until: number;
   /** The hot loop goes on while it cannot pass these. */
-  lastCycle = Number.NaN;
-  lastStatement = Number.NaN;
-  protected guardAt = Number.NaN;
+  lastCycle: number;
+  lastStatement: number;
+  protected guardAt: number;
   protected wait = Wait.None;
-  protected wakeAt = Number.NaN;
+  protected wakeAt: number;
   /** The native call that runs or waits, or -1. */
   protected callPc = -1;
   protected isRetrying = false;
@@ -66,8 +66,11 @@ export abstract class Core<Host> implements NativeCall<Host> {
     readonly program: Program<Host>,
     readonly host: Host,
   ) {
-    // Each count and time starts as NaN, so that an engine lays it out as a float from the start.
-    this.cycles = this.statements = this.startedAt = this.progress = this.wakeAt = 0;
+    // Set here and not where they are declared, an engine lets these hold small and large numbers
+    // alike, without boxing the small ones or changing the object's shape for the large.
+    this.cycles = this.startedAt = this.wakeAt = this.until = this.lastCycle = 0;
+    this.statements = this.lastStatement = this.progress = 0;
+    this.statementLimit = Number.POSITIVE_INFINITY;
     this.guardAt = GUARD_STATEMENTS;
     this.memory = new SketchMemory(this.ram, this.registers, program);
     this.pc = program.start;

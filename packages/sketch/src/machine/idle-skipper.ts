@@ -21,16 +21,16 @@ const END_OF_PASS = -1;
  */
 export class IdleSkipper<Host> {
   /** The outside world's answers since the mark hold before this time. Zero after any effect. */
-  validUntil = Number.NEGATIVE_INFINITY;
+  validUntil: number;
   /** Nothing new happens before this time, as far as the last round has shown. */
-  quietUntil = Number.NEGATIVE_INFINITY;
+  quietUntil: number;
   private readonly variables: Int32Array;
   private readonly ram: Int32Array;
   private readonly markedVariables: Int32Array;
   private readonly markedRam = new Int32Array(RAM_END / 4);
   private place = 0;
-  private cycles = Number.NaN;
-  private statements = Number.NaN;
+  private cycles: number;
+  private statements: number;
   /** The register that last spoilt a comparison, such as a counter. It is looked at first. */
   private restless = 0;
   private polls = 0;
@@ -40,6 +40,7 @@ export class IdleSkipper<Host> {
   private nextRest = 0;
 
   constructor(private readonly core: Core<Host>) {
+    this.validUntil = this.quietUntil = this.cycles = this.statements = 0;
     this.variables = core.registers.subarray(0, core.program.firstConstant);
     this.markedVariables = new Int32Array(this.variables.length);
     this.ram = new Int32Array(core.ram.buffer);
