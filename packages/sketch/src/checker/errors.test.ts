@@ -91,6 +91,10 @@ describe("the order of a sketch, as the IDE's prototypes leave it", () => {
   });
 });
 
+test("a sketch may begin with a comparison", () => {
+  expect(firstOf(sketchOf("if (y < 0) x++;", "int x, y;"))).toEqual([]);
+});
+
 test("one mistake gives one error", () => {
   expect(
     firstOf(sketchOf("int n = missing;\nn++;\nmissing++;\nint list[] = {n, none};\nlist[0] = n;")),

@@ -189,8 +189,9 @@ function checkAssignment(c: Context, node: ExpressionOf<"assign">): TypedExpress
 }
 
 function checkIndex(c: Context, node: ExpressionOf<"index">): TypedExpression {
-  const target = checkExpression(c, node.target);
-  const position = checkExpression(c, node.index);
+  const operands = [checkExpression(c, node.target), checkExpression(c, node.index)];
+  const isReversed = operands[0].type.kind === "integer" && operands[1].type.kind === "array";
+  const [target, position] = isReversed ? operands.reverse() : operands;
   const called = target.type.kind === "record" && callOperator(c, "[]", target, position);
   if (called) return called;
   const array = target.type.kind === "array" ? materialise(target) : asOperand(c, target);

@@ -44,6 +44,11 @@ export class Assembler {
   private readonly references: [number, Label][] = [];
   private lastLabelAt = -1;
 
+  constructor() {
+    // So that there is always a last instruction, and no function starts at 0.
+    this.emit(Op.EndHandler, 0);
+  }
+
   get here(): number {
     return this.words.length;
   }
