@@ -55,7 +55,7 @@ export function Button({
       className={`items-center justify-center rounded-lg border ${LAYOUTS[layout]} ${box} ${dimmed} ${className}`}
       {...props}
     >
-      {icon && <Icon glyph={icon} tone={tone} weight={look === "primary" ? "fill" : "regular"} />}
+      {icon && <Icon glyph={icon} tone={tone} weight={look === "primary" ? "bold" : "regular"} />}
       {layout !== "icon" && (
         <Text
           variant={layout === "row" ? "strong" : "label"}

@@ -1,5 +1,5 @@
 import { CrashScreen } from "@/features/navigation/components/DeadEnds";
-import { WorkbenchScreen } from "@/features/workbench/components/WorkbenchScreen";
+import { laterScreen } from "@/features/navigation/laterScreen";
 
 export const ErrorBoundary = CrashScreen;
-export default WorkbenchScreen;
+export default laterScreen("WorkbenchScreen");

@@ -15,7 +15,7 @@ export const workbenchStrings = defineStrings("workbench", {
     serial: "Serial",
   },
   de: {
-    undo: { label: "Zurück (rückgängig machen)", caption: "Zurück" },
+    undo: { label: "Rückgängig", caption: "Rückgängig" },
     redo: { label: "Vor (wiederherstellen)", caption: "Vor" },
     reset: {
       label: "Schaltung leeren",

@@ -1,3 +1,3 @@
-import { PartInfoScreen } from "@/features/catalogue/components/PartInfoScreen";
+import { laterScreen } from "@/features/navigation/laterScreen";
 
-export default PartInfoScreen;
+export default laterScreen("PartInfoScreen");

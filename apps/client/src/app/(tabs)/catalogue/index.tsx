@@ -1,3 +1,3 @@
-import { CatalogueScreen } from "@/features/catalogue/components/CatalogueScreen";
+import { laterScreen } from "@/features/navigation/laterScreen";
 
-export default CatalogueScreen;
+export default laterScreen("CatalogueScreen");

@@ -1,3 +1,3 @@
-import { TasksScreen } from "@/features/tasks/components/TasksScreen";
+import { laterScreen } from "@/features/navigation/laterScreen";
 
-export default TasksScreen;
+export default laterScreen("TasksScreen");

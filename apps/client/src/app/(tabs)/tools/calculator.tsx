@@ -1,3 +1,3 @@
-import { CalculatorScreen } from "@/features/calculator/components/CalculatorScreen";
+import { laterScreen } from "@/features/navigation/laterScreen";
 
-export default CalculatorScreen;
+export default laterScreen("CalculatorScreen");

@@ -1,3 +1,3 @@
-import { LegendScreen } from "@/features/legend/components/LegendScreen";
+import { laterScreen } from "@/features/navigation/laterScreen";
 
-export default LegendScreen;
+export default laterScreen("LegendScreen");

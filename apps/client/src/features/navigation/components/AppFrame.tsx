@@ -1,9 +1,9 @@
 import { JetBrainsMono_400Regular } from "@expo-google-fonts/jetbrains-mono/400Regular";
 import { JetBrainsMono_700Bold } from "@expo-google-fonts/jetbrains-mono/700Bold";
 import { FontDisplay, useFonts } from "expo-font";
-import { Slot } from "expo-router";
+import { DefaultTheme, Slot, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useMemo } from "react";
 import { Platform, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
@@ -12,6 +12,7 @@ import { NoticeHost } from "@/components/NoticeHost";
 import { useOfflineCopy } from "@/features/navigation/hooks/useOfflineCopy";
 import { useSavedWork } from "@/features/navigation/hooks/useSavedWork";
 import { FONT_NAMES } from "@/lib/theme/fonts";
+import { useTheme } from "@/lib/theme/useTheme";
 import { useLanguage } from "@/lib/useStrings";
 
 const FONT_FILES = {
@@ -25,6 +26,12 @@ export function AppFrame(): ReactNode {
   const ready = useSavedWork() && (WEB || fontsLoaded || fontError !== null);
   const { top, left, right } = useSafeAreaInsets();
   const language = useLanguage();
+  // The navigators' own light grey would flash in the dark.
+  const background = useTheme().gray[2];
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
   useOfflineCopy();
 
   useEffect(() => {
@@ -39,7 +46,7 @@ export function AppFrame(): ReactNode {
           className="bg-gray-2 flex-1"
           style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
         >
-          {ready && <Slot />}
+          <ThemeProvider value={theme}>{ready && <Slot />}</ThemeProvider>
         </View>
         <NoticeHost />
         <StatusBar style="auto" />
