@@ -1,5 +1,8 @@
+import type { ReactNode } from "react";
 import { CrashScreen } from "@/features/navigation/components/DeadEnds";
-import { laterScreen } from "@/features/navigation/laterScreen";
+import { LaterScreen } from "@/features/navigation/components/LaterScreen";
 
 export const ErrorBoundary = CrashScreen;
-export default laterScreen("WorkbenchScreen");
+export default function Route(): ReactNode {
+  return <LaterScreen name="WorkbenchScreen" />;
+}

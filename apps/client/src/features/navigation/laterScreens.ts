@@ -2,6 +2,7 @@ import { CalculatorScreen } from "@/features/calculator/components/CalculatorScr
 import { CatalogueScreen } from "@/features/catalogue/components/CatalogueScreen";
 import { PartInfoScreen } from "@/features/catalogue/components/PartInfoScreen";
 import { LegendScreen } from "@/features/legend/components/LegendScreen";
+import { TaskOrLevelScreen } from "@/features/tasks/components/TaskOrLevelScreen";
 import { TasksScreen } from "@/features/tasks/components/TasksScreen";
 import { WorkbenchScreen } from "@/features/workbench/components/WorkbenchScreen";
 
@@ -12,6 +13,7 @@ export const LATER_SCREENS = {
   LegendScreen,
   PartInfoScreen,
   TasksScreen,
+  TaskOrLevelScreen,
   WorkbenchScreen,
 };
 

@@ -1,3 +1,6 @@
-import { laterScreen } from "@/features/navigation/laterScreen";
+import type { ReactNode } from "react";
+import { LaterScreen } from "@/features/navigation/components/LaterScreen";
 
-export default laterScreen("PartInfoScreen");
+export default function Route(): ReactNode {
+  return <LaterScreen name="PartInfoScreen" />;
+}

@@ -1,3 +1,6 @@
-import { TaskOrLevelScreen } from "@/features/tasks/components/TaskOrLevelScreen";
+import type { ReactNode } from "react";
+import { LaterScreen } from "@/features/navigation/components/LaterScreen";
 
-export default TaskOrLevelScreen;
+export default function Route(): ReactNode {
+  return <LaterScreen name="TaskOrLevelScreen" />;
+}
