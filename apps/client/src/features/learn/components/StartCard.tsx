@@ -1,4 +1,5 @@
 import { COURSE, nextInCourse } from "@uno/content/tutorial/course";
+import { led } from "@uno/simulator/parts/light/led";
 import { router } from "expo-router";
 import { PlayIcon } from "phosphor-react-native/src/icons/Play";
 import type { ReactNode } from "react";
@@ -7,11 +8,19 @@ import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
 import { openExercise, useIsDone } from "@/features/learn/stores/courseStore";
 import { learnStrings } from "@/features/learn/strings";
-import { PartPicture } from "@/features/parts/components/PartPicture";
+import { Picture } from "@/features/parts/components/Picture";
+import { Led } from "@/features/parts/drawings/light/Led";
 import { useSettings } from "@/features/settings/stores/settingsStore";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
-const SHINING = { brightness: 1 };
+/** Drawn directly, so that the first screen need not load the drawings of all parts. */
+function ShiningLed(): ReactNode {
+  return (
+    <Picture width={68} height={68} bounds={{ x: 0, y: 0, ...led.shape }} margin={12}>
+      <Led shape={led.shape} props={{ colour: "red" }} view={{ brightness: 1 }} />
+    </Picture>
+  );
+}
 
 function useInvitation(): { title: string; text: string; action: string; go(): void } {
   const t = useStrings(learnStrings);
@@ -38,7 +47,7 @@ export function StartCard(): ReactNode {
   return (
     <View className="border-accent-6 bg-accent-2 gap-3 rounded-xl border p-4 md:flex-row md:items-center">
       <View className="flex-row items-center gap-3 md:flex-1">
-        <PartPicture defId="led" view={SHINING} width={68} height={68} />
+        <ShiningLed />
         <View className="flex-1">
           <Text variant="title" role="heading" aria-level={2}>
             {title}
