@@ -9,7 +9,7 @@ import { Text } from "@/components/Text";
 import { openExercise, useIsDone } from "@/features/learn/stores/courseStore";
 import { learnStrings } from "@/features/learn/strings";
 import { Picture } from "@/features/parts/components/Picture";
-import { Led } from "@/features/parts/drawings/light/Led";
+import { Led } from "@/features/parts/drawings/light/Leds";
 import { useSettings } from "@/features/settings/stores/settingsStore";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
