@@ -96,7 +96,7 @@ test("the first task, from an empty workbench through a failure to the next task
 
   await app.setCode("void setup() { pinMode(13, OUTPUT) }\nvoid loop() {}");
   await app.pressButton("Verify");
-  await expect(page.getByTestId("rule:runs")).toContainText("Line 1:");
+  await expect(sheet(app, /^Not yet/).getByTestId("rule:runs")).toContainText("Line 1:");
   await app.pressButton("Show me");
   await expect(page.getByTestId("error-line:1")).toBeVisible();
 

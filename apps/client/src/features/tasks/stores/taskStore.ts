@@ -51,7 +51,8 @@ export function repeatTask(task: TaskDef): void {
   taskProgress.update(task.id, repeated);
   projectActions.create(draftOf(task), lessonOf(task));
   favourCircuit();
-  notify({ text: stringsNow(taskStrings)("startedAgain") });
+  const isKept = taskProgress.getState().records[task.id]?.earlier !== undefined;
+  if (!isKept) notify({ text: stringsNow(taskStrings)("startedAgain") });
   router.navigate("/workbench");
 }
 
