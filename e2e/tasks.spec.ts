@@ -50,7 +50,7 @@ test("a fresh install has five levels of ten tasks, none started", async ({ app,
   for (let level = 1; level <= 5; level++) {
     await expect(page.getByTestId(`level:${level}`)).toContainText("0/10 solved");
     await app.press(page.getByTestId(`level:${level}`));
-    await expect(app.button(new RegExp(`^${level}\\.\\d+ .*: not started$`))).toHaveCount(10);
+    await expect(app.button(new RegExp(`^${level}\\.\\d+ .* not started$`))).toHaveCount(10);
     await app.pressButton("Back");
   }
 });
@@ -64,7 +64,7 @@ test("a partly wired task comes back with its wires and code", async ({ app, pag
   await expect(app.canvas.wires).toHaveCount(0);
 
   await page.goto("/tasks/1");
-  await app.pressButton("1.3 Lighthouse: in progress");
+  await app.pressButton(/^1\.3 Lighthouse .* in progress$/);
   await app.pressButton("Open on workbench");
   await expect(app.canvas.wires).toHaveCount(1);
   await expect(app.canvas.part("resistor1")).toBeVisible();
@@ -108,7 +108,7 @@ test("the first task, from an empty workbench through a failure to the next task
   await app.pressButton("Next task");
   await expect(page.getByRole("heading", { name: "Firefly" })).toBeVisible();
   await app.pressButton("Back");
-  await expect(app.button("1.1 First light: solved")).toBeVisible();
+  await expect(app.button(/^1\.1 First light .* solved$/)).toBeVisible();
   await app.pressButton("Back");
   await expect(page.getByTestId("level:1")).toContainText("1/10 solved");
 });

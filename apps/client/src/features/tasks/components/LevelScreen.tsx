@@ -24,11 +24,14 @@ export function LevelScreen({ level, title, tasks }: Level): ReactNode {
             <View key={task.id} className="w-full p-1 md:w-1/2">
               <Row
                 testID={`task:${task.id}`}
-                aria-label={`${name}: ${t(`state.${state}`)}`}
                 title={name}
                 detail={task.idea[language]}
                 leading={<Emblem defId={task.requiredParts[0]} size={52} />}
-                trailing={<StateIcon state={state} size={28} />}
+                trailing={
+                  <View role="img" aria-label={t(`state.${state}`)}>
+                    <StateIcon state={state} size={28} />
+                  </View>
+                }
                 className="grow"
                 onPress={() => showBrief(task)}
               />

@@ -51,7 +51,6 @@ function LevelCard({ level, title, summary, emblem, tasks }: Level): ReactNode {
     <Pressable
       role="button"
       testID={`level:${level}`}
-      aria-label={`${t("level", { level })}: ${title[language]}, ${count}`}
       onPress={() => router.navigate(`/tasks/${level}`)}
       className="border-gray-6 bg-gray-1 hover:bg-gray-3 active:bg-gray-4 gap-3 rounded-xl border p-4 md:flex-row md:items-center md:gap-6 md:py-3"
     >
