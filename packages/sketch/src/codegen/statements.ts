@@ -73,10 +73,12 @@ function emitBlock(f: Frame, statements: TypedStatement[]): void {
   f.scoped(() => {
     // Known beforehand, so that a `goto` from further in can tell which scopes it leaves.
     for (const node of statements) if (node.kind === "label") exitFor(f, node.target);
+    let countBeforeLine = 0;
     statements.forEach((node, i) => {
       if (node.kind === "label") exitFor(f, node.target).cleanups = f.cleanups.length;
-      const previous = statements[i - 1];
-      const followsStart = node.kind === "loop" && previous?.line === node.line;
+      if (statements[i - 1]?.line !== node.line) countBeforeLine = f.asm.statementCount;
+      // A start that needs no code is no place to stop, so then the loop must be one.
+      const followsStart = node.kind === "loop" && f.asm.statementCount > countBeforeLine;
       emitStatement(f, node, followsStart && f.asm.line === node.line);
     });
   });

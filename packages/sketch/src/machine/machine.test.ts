@@ -30,6 +30,14 @@ describe("stepping", () => {
     expect(linesStepped(start(code), 10)).toEqual([5, 6, 2, 5, 6, 2, 5, 7, 9, 9]);
   });
 
+  test("stops at a loop whose line starts with something that needs no code", () => {
+    const machine = start(
+      "void setup() {}\nvoid loop() {\nfor (static int i = 1; i < 0; i++) {}\n}",
+    );
+    expect(machine.run(MS)).toBe("time");
+    expect(machine.line).toBe(3);
+  });
+
   test("shows only a function's own locals, also where it is written into a loop", () => {
     const machine = start(code);
     machine.run(FOR_EVER, 5);
