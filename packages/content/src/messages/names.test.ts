@@ -9,6 +9,7 @@ it.each([
   ["pinMode(2, INPUT PULLUP);", "INPUT_PULLUP"],
   ['println("a");', "Serial.println"],
   ["for (int i = 0; i < 3; i++);\n{ delay(i); }", "Take the ; away."],
+  ["int pins = {2, 3};\ndelay(pins[0]);", "make it an array"],
   ["EEPROM.read(0);", "#include <EEPROM.h>"],
   ["int pins[2]; delay(pins.length);", "sizeof(list) / sizeof(list[0])"],
   ["delay(1000 / millis);", "Write millis()"],

@@ -128,6 +128,14 @@ export const pinTrapMessages = defineStrings("pinTraps", {
       message: "The Uno cannot play tones below {{lowest}} Hz.",
       hint: "The pin comes first, then the pitch: tone(8, 440)",
     },
+    printsOneValue: {
+      message: "Serial prints only the first value. The second says how to write it, such as HEX.",
+      hint: "Print each value with a Serial.print of its own.",
+    },
+    readTwice: {
+      message: "The first Serial.read() has already taken the character away.",
+      hint: "Store it once, like this: char c = Serial.read(); Then compare c.",
+    },
   },
   de: {
     noSuchPin: {
@@ -255,6 +263,15 @@ export const pinTrapMessages = defineStrings("pinTraps", {
     toneTooLow: {
       message: "Töne unter {{lowest}} Hz kann der Uno nicht spielen.",
       hint: "Zuerst kommt der Pin, dann die Tonhöhe: tone(8, 440)",
+    },
+    printsOneValue: {
+      message:
+        "Serial gibt nur den ersten Wert aus. Der zweite sagt, wie er geschrieben wird, etwa HEX.",
+      hint: "Gib jeden Wert mit einem eigenen Serial.print aus.",
+    },
+    readTwice: {
+      message: "Das erste Serial.read() hat das Zeichen schon weggenommen.",
+      hint: "Speichere es einmal, so: char c = Serial.read(); Vergleiche dann c.",
     },
   },
 });

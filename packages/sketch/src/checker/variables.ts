@@ -27,7 +27,11 @@ export function checkVariable(c: Context, node: VariableDeclaration): TypedState
     const isLocal = c.function && !c.scope.record && node.storage !== "extern";
     return isLocal ? checkLocal(c, node) : checkGlobal(c, node);
   } catch (error) {
-    if (isUnclaimed && !c.scope.names.get(node.name))
+    // A list for a plain variable lacks its [ ], which would be an error again at each use.
+    const { initialiser, type } = node;
+    const isMeantAsArray =
+      type.kind !== "array" && initialiser?.kind === "value" && initialiser.value.kind === "list";
+    if (isUnclaimed && (isMeantAsArray || !c.scope.names.get(node.name)))
       c.scope.names.set(node.name, { kind: "broken" });
     throw error;
   }

@@ -90,17 +90,24 @@ function definesFunction(tokens: Token[], bracket: number): boolean {
   );
 }
 
-const closerIndent = (tokens: Token[], { close, head }: Pair) =>
-  close === null ? head.indent : tokens[close].indent;
+/** Where the `}` should stand. Some writers indent both braces as far as the lines between them. */
+function ownIndent(tokens: Token[], { open, head }: Pair): number {
+  const [brace, first] = [tokens[open], tokens[open + 1]];
+  const isIndented = brace?.startsLine && first.startsLine && first.indent === brace.indent;
+  return isIndented ? Math.max(brace.indent, head.indent) : head.indent;
+}
+
+const closerIndent = (tokens: Token[], pair: Pair) =>
+  pair.close === null ? ownIndent(tokens, pair) : tokens[pair.close].indent;
 
 /** `unclosed` is still open at the token `end`, perhaps because a block inside it took its `}`. */
 function missingClose(tokens: Token[], unclosed: Pair, end: number): Diagnostic {
   let pair = unclosed;
   for (;;) {
     const thief: Pair | undefined = pair.children
-      .filter((child) => closerIndent(tokens, child) < child.head.indent)
+      .filter((child) => closerIndent(tokens, child) < ownIndent(tokens, child))
       .pop();
-    if (!thief || closerIndent(tokens, thief) > pair.head.indent) break;
+    if (!thief || closerIndent(tokens, thief) > ownIndent(tokens, pair)) break;
     pair = thief;
   }
 
@@ -138,7 +145,7 @@ function missingClose(tokens: Token[], unclosed: Pair, end: number): Diagnostic 
 /** The `}` at `stray` closes nothing, perhaps because an earlier one closed its block too soon. */
 function spareClose(tokens: Token[], file: Pair, stray: number): Diagnostic {
   const closesEarly = (pair: Pair) =>
-    closerIndent(tokens, pair) > pair.head.indent &&
+    closerIndent(tokens, pair) > ownIndent(tokens, pair) &&
     tokens[pair.open].line < tokens[pair.close ?? 0].line;
   const functions = file.children.filter(
     (pair) =>

@@ -112,7 +112,7 @@ function findTypeSlip(cursor: Cursor): Mistake | null {
     const instead = closestName(name, TYPE_WORDS);
     const isRearranged =
       instead && [...instead].sort().join("") === [...name.toLowerCase()].sort().join("");
-    if (instead && (isRearranged || name.length > 5))
+    if (instead && (isRearranged || name.length > 5 || cursor.peek(offset - 1).text === "unsigned"))
       return mistake(line, "misspeltKeyword", { name, instead });
   }
   return null;

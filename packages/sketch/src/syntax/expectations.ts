@@ -160,6 +160,8 @@ export function expectSemicolon(cursor: Cursor): void {
 function misplacedEnd(cursor: Cursor, first: Token): Mistake {
   const { token, previous } = cursor;
   const { line } = token;
+  if (token.text === ":" && cursor.typeNames.has(previous.text))
+    return mistake(line, "wrongSymbol", { found: ":", instead: "::" });
   if (token.text === ":")
     return mistake(line, "wrongSymbol", {
       found: ":",

@@ -7,7 +7,7 @@ import {
 } from "@uno/sketch/syntax/declarators";
 import { expectMemberName, expectSemicolon, unexpected } from "@uno/sketch/syntax/expectations";
 import { parseDirectInitialiser } from "@uno/sketch/syntax/expressions";
-import { mistake, unsupported } from "@uno/sketch/syntax/mistake";
+import { Mistake, mistake, unsupported } from "@uno/sketch/syntax/mistake";
 import { parseAttributes, parsePlainType, parseScope } from "@uno/sketch/syntax/specifiers";
 import { parseBlock } from "@uno/sketch/syntax/statements";
 import type {
@@ -124,8 +124,10 @@ function checkPrototypeEnd(cursor: Cursor, { name, line }: FunctionDeclaration):
   if ((text === ";" || text === ":") && cursor.peek(1).text === "{") {
     throw mistake(cursor.token.line, "symbolBeforeBody", { name, symbol: text });
   }
-  if (text === "(")
-    throw mistake(cursor.token.line, "wrongSymbol", { found: "( )", instead: "{ }" });
+  if (text === "(") {
+    const values = { found: "( )", instead: "{ }" };
+    throw new Mistake({ line: cursor.token.line, code: "wrongSymbol", values }, true);
+  }
   const bodyFollows =
     cursor.unclosedBraces < 0 ||
     indent > cursor.previous.indent ||

@@ -149,6 +149,8 @@ describe("a mistake outside functions is reported once, on its line", () => {
     "#define A 1; »defineWithSemicolon\nvoid f() { delay(A); }",
     "#define A 1; »defineWithSemicolon\nvoid f() { x = A * 2; }",
     "#ifdef A »missingEndif",
+    "unsigned lomg t; »misspeltKeyword",
+    "void f()\n  {\n  if (x)\n    {\n    g(); »missingClosingBrace\n  g();\n  }",
     "#define int LED 13 »defineWithType",
     "#define SQ (x) ((x) * (x)) »defineWithSpace",
     "#define WAIT 5ms »numberWithUnit\nint a = WAIT;",

@@ -1,5 +1,5 @@
 import type { Expression } from "@uno/sketch/syntax/tree";
-import { firstValueOf, type NodeOf } from "@uno/sketch/warnings/nodes";
+import { firstValueOf, isComparison, type NodeOf } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 import type { Values } from "@uno/sketch/warnings/values";
 
@@ -21,8 +21,17 @@ export function checkCoreArguments(survey: Survey, values: Values): void {
     if (name === "random" && given(0) > given(1)) survey.warn(line, "limitsSwapped");
     if (name === "map" && args.slice(3).some(({ kind }) => kind === "float"))
       survey.warn(line, "mapIsWhole");
+    const isPrint = /^print/.test(serialMethodOf(call) ?? "") && args.length === 2;
+    if (isPrint && /Read$|^millis$/.test(survey.coreFunctionOf(survey.sourceOf(args[1])) ?? ""))
+      survey.warn(line, "printsOneValue");
     if (serialMethodOf(call) === "begin" && BAUD_FACTORS.every((factor) => given(0) % factor > 0))
       survey.warn(line, "unusualBaud", { value: given(0) });
+  }
+  const readsSerial = (test: Expression) =>
+    isComparison(test) && serialMethodOf(test.left) === "read";
+  for (const { test, whenFalse } of survey.all("if")) {
+    if (whenFalse?.kind === "if" && readsSerial(test) && readsSerial(whenFalse.test))
+      survey.warn(whenFalse.line, "readTwice", {}, "serial");
   }
   for (const variable of survey.sketch.declarations) {
     const first = variable.kind === "variable" && firstValueOf(variable);

@@ -163,6 +163,14 @@ function checkWholeDivision(survey: Survey, values: Values, node: Expression): v
   }
 }
 
+/** `5 / 9`, or `reading / 1023`, which is 0 for every reading but the highest. */
+function isBelowOne(values: Values, { left, right }: NodeOf<"binary">): boolean {
+  const divisor = values.only(right) ?? 0;
+  const dividends = values.of(left) ?? [];
+  const sizes = dividends.map(Math.abs);
+  return Math.max(...sizes) <= divisor && Math.min(...sizes) < divisor;
+}
+
 function checkArithmetic(survey: Survey, values: Values, node: NodeOf<"binary">): void {
   const { facts } = survey;
   const { operator, left, right, line } = node;
@@ -189,7 +197,7 @@ function checkArithmetic(survey: Survey, values: Values, node: NodeOf<"binary">)
     else if (
       operator === "/" &&
       isFactor &&
-      values.of(node)?.every((share) => share === 0 || (share === 1 && !values.only(node))) &&
+      isBelowOne(values, node) &&
       facts.constantOf(left) !== 0
     )
       survey.warn(line, "wholeDivision");

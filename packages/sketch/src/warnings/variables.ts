@@ -108,14 +108,30 @@ function setsAfresh(survey: Survey, change: Expression, variable: VariableDeclar
   );
 }
 
+/** It is read first and changed last, so only the next pass could use the new value. */
+function isKeptForNextPass(survey: Survey, variable: VariableDeclaration, start: number): boolean {
+  const mentions = survey.mentionsOf(variable);
+  const last = mentions[mentions.length - 1];
+  const change = last && survey.parentOf(last);
+  if (!change || survey.accessOf(mentions[0]) !== "reads" || survey.around(last, isLoop))
+    return false;
+  if (survey.parentOf(change)?.kind !== "expression" || survey.all("goto").length > 0) return false;
+  if (change.kind !== "assign") return change.kind === "update";
+  return (
+    change.target === last &&
+    (change.operator !== null || survey.facts.constantOf(change.value) !== start)
+  );
+}
+
 /** A counter or toggle made inside loop(), which starts again on every pass. */
 function isForgottenEachLoop(survey: Survey, variable: VariableDeclaration): boolean {
   const owner = survey.functionAround(variable);
   const first = firstValueOf(variable);
   const changes = survey.changesOf(variable);
-  if (owner?.kind !== "function" || owner.name !== "loop" || changes.length !== 1) return false;
-  if (!first || survey.facts.constantOf(first) !== 0 || survey.around(changes[0], isLoop))
-    return false;
+  const start = first && survey.facts.constantOf(first);
+  if (owner?.kind !== "function" || owner.name !== "loop" || start === undefined) return false;
+  if (isKeptForNextPass(survey, variable, start)) return true;
+  if (changes.length !== 1 || start !== 0 || survey.around(changes[0], isLoop)) return false;
 
   const change = survey.parentOf(changes[0]);
   if (change?.kind === "update") return survey.parentOf(change)?.kind === "expression";
