@@ -1,6 +1,7 @@
 import type { Point } from "@uno/circuit/model";
 import { impactAsync } from "expo-haptics";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { DeviceEventEmitter, Platform } from "react-native";
 import type { ManualGesture } from "react-native-gesture-handler";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { toScreen } from "@/features/canvas/geometry/camera";
@@ -86,3 +87,15 @@ test("a knob is placed, wired, run and turned", async () => {
   expect(screen.getByTestId("pin:board.A0")).toHaveAccessibleName("Pin A0: 1023");
   fireEvent.press(screen.getByRole("button", { name: "Stop" }));
 });
+
+(Platform.OS === "android" ? test : test.skip)(
+  "the back button closes the picker first",
+  async () => {
+    await openWorkbench({});
+    fireEvent.press(screen.getByRole("button", { name: "Add component" }));
+    expect(screen.UNSAFE_queryByType(PartList)).not.toBeNull();
+    act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+    expect(screen.UNSAFE_queryByType(PartList)).toBeNull();
+    expect(screen.getByTestId("canvas")).toBeTruthy();
+  },
+);

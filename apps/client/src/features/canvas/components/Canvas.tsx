@@ -12,6 +12,7 @@ import { TappedPinCard } from "@/features/canvas/components/TappedPinCard";
 import { World } from "@/features/canvas/components/World";
 import { createCanvasGesture } from "@/features/canvas/gestures/canvasGesture";
 import { fingers } from "@/features/canvas/gestures/hands";
+import { useBackButton } from "@/features/canvas/hooks/useBackButton";
 import { useBrowserInput } from "@/features/canvas/hooks/useBrowserInput";
 import { resizeView } from "@/features/canvas/stores/cameraStore";
 import { canvasStrings } from "@/features/canvas/strings";
@@ -23,6 +24,7 @@ export function Canvas(): ReactNode {
   const viewport = useRef<View>(null);
   const gesture = useMemo(createCanvasGesture, []);
   useBrowserInput(viewport);
+  useBackButton();
   useEffect(() => () => fingers.cancelAll(), []);
   return (
     <View className="flex-1">
