@@ -34,13 +34,22 @@ export function linePinsOf(
 export const checkSketch = (code: string): CheckedSketch =>
   latest?.code === code ? latest.checked : compileSketch(code);
 
-/** Compiles a sketch against the core and every library. */
-export function compileSketch(code: string): CheckedSketch {
+function unoEnvironment(): Environment<Board> {
   environment ??= new Environment(
     Object.assign({}, ...LIBRARIES.map(({ headers }) => headers)),
     Object.assign({}, ...LIBRARIES.map(({ natives }) => natives)),
   );
-  const { errors, warnings, program, ...found } = compile(code, environment);
+  return environment;
+}
+
+/** Does ahead of time what the first compile would begin with. */
+export function readCoreHeader(): void {
+  unoEnvironment().headers.startFile();
+}
+
+/** Compiles a sketch against the core and every library. */
+export function compileSketch(code: string): CheckedSketch {
+  const { errors, warnings, program, ...found } = compile(code, unoEnvironment());
   const pinCalls = groupPinCalls(found.pinCalls);
   const checked = { errors, warnings, program, pinCalls, linePins: linePinsOf(pinCalls, {}) };
   latest = { code, checked };

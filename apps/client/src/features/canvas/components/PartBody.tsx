@@ -16,7 +16,7 @@ import { PartDrawing } from "@/features/parts/components/PartDrawing";
 import { ResistanceLabel } from "@/features/parts/components/ResistanceLabel";
 import { DRAWING_BLEED } from "@/features/parts/drawing";
 import { placementOf } from "@/features/parts/placement";
-import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useReadableSnapshot, useSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useLanguage } from "@/lib/useStrings";
 
 /** Leaves the holes along a part's edge free to be touched. */
@@ -46,7 +46,7 @@ function Named({
   item: ScenePart;
   children: ReactNode;
 }): ReactNode {
-  const view = useSnapshot(({ parts }) => parts[part.uid]);
+  const view = useReadableSnapshot(({ parts }) => parts[part.uid]);
   return (
     <View
       testID={`part:${part.defId}:${part.uid}`}

@@ -5,13 +5,13 @@ import { memo, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { accessProps, focusOn } from "@/features/canvas/access";
 import { revealPins, takePin } from "@/features/canvas/actions";
-import { CANVAS_CURSOR, frameStyle } from "@/features/canvas/components/layers";
+import { CANVAS_CURSOR, spotStyle } from "@/features/canvas/components/layers";
 import { pinToward } from "@/features/canvas/geometry/scene";
 import { ARROWS } from "@/features/canvas/gestures/keys";
 import { currentCircuit, useCanvas } from "@/features/canvas/stores/canvasStore";
 import { describeLevel } from "@/features/markers/describeLevel";
 import { pinTitle } from "@/features/markers/pinTitle";
-import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useLanguage } from "@/lib/useStrings";
 
 interface Owner {
@@ -57,7 +57,7 @@ const Spot = memo(function Spot(props: SpotProps & { level?: string }): ReactNod
       role="button"
       aria-label={level ? `${name}: ${level}` : name}
       tabIndex={isTabStop ? 0 : -1}
-      style={[frameStyle(frame), CANVAS_CURSOR]}
+      style={[spotStyle(frame), CANVAS_CURSOR]}
       {...accessProps({
         activate: () => takePin(ref),
         keyDown: (key) => stepFrom(ref, key),
@@ -73,7 +73,8 @@ const Spot = memo(function Spot(props: SpotProps & { level?: string }): ReactNod
 
 function LevelSpot(props: SpotProps): ReactNode {
   const language = useLanguage();
-  const view = useSnapshot(({ pins }) => pins[pinRef(props.uid, props.pin.id)]);
+  const ref = pinRef(props.uid, props.pin.id);
+  const view = useReadableSnapshot(({ pins }) => pins[ref]);
   return <Spot {...props} level={describeLevel(view, language)} />;
 }
 

@@ -16,6 +16,23 @@ export const frameStyle = ({ x, y, width, height }: Rect, zIndex?: number): View
   zIndex,
 });
 
+/**
+ * The same frame for one of many unseen siblings. A browser would sort each positioned one into
+ * its layers in every frame, so there margins place it.
+ */
+export const spotStyle = (frame: Rect): object =>
+  Platform.OS === "web"
+    ? {
+        position: "static",
+        zIndex: "auto",
+        marginLeft: frame.x,
+        marginTop: frame.y,
+        marginBottom: -frame.y - frame.height,
+        width: frame.width,
+        height: frame.height,
+      }
+    : frameStyle(frame);
+
 /** A browser's buttons would otherwise ignore the cursor that the canvas chooses. */
 export const CANVAS_CURSOR: object = Platform.OS === "web" ? { cursor: "inherit" } : {};
 

@@ -18,6 +18,9 @@ import {
 } from "@/features/canvas/stores/canvasStore";
 import { projectActions } from "@/features/projects/stores/projectStore";
 
+/** A part that lies still this long is routed at once, since no movement can stutter then. */
+const REST_MS = 150;
+
 export function probeAt(pointer: Omit<Pointer, "id">): Probe {
   const now = camera.get();
   const { finger } = pointer;
@@ -67,11 +70,11 @@ export function dragPart(circuit: Circuit, moved: ScenePart, grabbed: Point): Gr
   let shift = { x: 0, y: 0 };
   let catchUp: ReturnType<typeof setTimeout> | undefined;
 
-  function show(): void {
+  function show(isResting = false): void {
     clearTimeout(catchUp);
     const shifted = shiftParts(circuit, uids, shift);
-    if (following.wait > 0) catchUp = setTimeout(show, following.wait);
-    else following.route(shifted);
+    if (isResting || following.wait === 0) following.route(shifted);
+    else catchUp = setTimeout(() => show(true), Math.min(following.wait, REST_MS));
     useCanvas.setState({ drag: { uids, still, shift, wires: following.stretched(shifted) } });
   }
 

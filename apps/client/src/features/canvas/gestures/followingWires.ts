@@ -4,8 +4,8 @@ import { hangsOn } from "@/features/canvas/edits";
 import { layoutOf } from "@/features/wires/layout";
 import { withLiveRoutes } from "@/features/wires/withRoutes";
 
-/** Routing may take one part in so many of a drag's time. A slow device stretches wires in between. */
-const ROUTING_SHARE = 12;
+/** Routing may take one part in so many of a move's time. A slow device stretches wires in between. */
+const ROUTING_SHARE = 40;
 
 /** The wires of dragged parts, from one step to the next. */
 export class FollowingWires {

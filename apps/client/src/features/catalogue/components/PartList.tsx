@@ -2,7 +2,7 @@ import type { Category } from "@uno/content/components/catalogue";
 import { searchComponents } from "@uno/content/components/search";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { type ReactNode, useDeferredValue, useMemo, useRef, useState } from "react";
-import { Platform, ScrollView, View } from "react-native";
+import { Platform, ScrollView, useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { SearchField } from "@/components/SearchField";
@@ -15,16 +15,18 @@ import { useWidth } from "@/lib/useWidth";
 const GAP = 8;
 /** Holds a word of 16 letters. */
 const MIN_TILE_WIDTH = 140;
-/** Drawn at once. The rest follow without holding up a tap. */
-const FIRST_TILES = 12;
+/** With its gap, no tile is lower. */
+const MIN_ROW_HEIGHT = 132;
+/** At least so much of the window's height lies above the grid. */
+const ABOVE_GRID = 110;
 
 /** A browser would also dismiss it when a search scrolls the list back to the top. */
 const DISMISS_KEYBOARD = Platform.OS === "web" ? "none" : "on-drag";
 
-function tileWidthIn(width: number): number {
-  const columns = Math.max(2, Math.floor((width + GAP) / (MIN_TILE_WIDTH + GAP)));
-  return Math.floor((width + GAP) / columns) - GAP;
-}
+const columnsIn = (width: number): number =>
+  Math.max(2, Math.floor((width + GAP) / (MIN_TILE_WIDTH + GAP)));
+
+const tileWidthIn = (width: number): number => Math.floor((width + GAP) / columnsIn(width)) - GAP;
 
 interface Props {
   /** Keep its identity, or every tile is drawn again. */
@@ -54,7 +56,10 @@ export function PartList({ onPick, wrap = (_, tile) => tile, without, tileTestId
     () => (category?.entries ?? searchComponents(query)).filter(({ id }) => id !== without),
     [query, category, without],
   );
-  const shown = useDeferredValue(width > 0 ? found : null) ?? found.slice(0, FIRST_TILES);
+  // The tiles in view are drawn at once. The rest follow without holding up a tap.
+  const rowsInView = Math.ceil((useWindowDimensions().height - ABOVE_GRID) / MIN_ROW_HEIGHT);
+  const shown =
+    useDeferredValue(width > 0 ? found : null) ?? found.slice(0, rowsInView * columnsIn(width));
 
   return (
     <View className="flex-1">

@@ -16,7 +16,12 @@ import {
   slideBy,
   slideByKey,
 } from "@/features/controls/operate";
-import { type Handle, letGo, useControlValue } from "@/features/controls/stores/controlStore";
+import {
+  type Handle,
+  letGo,
+  useControlValue,
+  useReadableValue,
+} from "@/features/controls/stores/controlStore";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useTheme } from "@/lib/theme/useTheme";
 import { useLanguage } from "@/lib/useStrings";
@@ -54,7 +59,7 @@ function useSpot({ handle: { part, control }, frame, inset }: Props): ViewProps 
 
 function RangeSpot(props: Props<RangeHandle>): ReactNode {
   const { handle, frame } = props;
-  const value = useControlValue(handle);
+  const value = useReadableValue(handle);
   return (
     <View
       {...useSpot(props)}

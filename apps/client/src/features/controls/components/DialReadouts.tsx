@@ -3,12 +3,12 @@ import { Tag } from "@/features/canvas/components/Tag";
 import { formatValue, withDecimalMark } from "@/features/controls/formatValue";
 import { currentValue, useControls } from "@/features/controls/stores/controlStore";
 import { type Turning, useTurning } from "@/features/controls/stores/turningStore";
-import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useLanguage } from "@/lib/useStrings";
 
 function Readout({ handle, area }: Turning): ReactNode {
   const language = useLanguage();
-  const view = useSnapshot(({ parts }) => parts[handle.part.uid]);
+  const view = useReadableSnapshot(({ parts }) => parts[handle.part.uid]);
   // While the board is on, its view sets the pace, so that value and voltage change together.
   useControls((state) => (view ? undefined : state.values));
   const value = formatValue(handle.control, currentValue(handle), language);

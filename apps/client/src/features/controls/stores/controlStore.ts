@@ -1,9 +1,11 @@
 import type { PlacedComponent } from "@uno/circuit/model";
 import { type Control, restingValue } from "@uno/simulator/parts/definition";
-import { create } from "zustand";
+import { create, useStore } from "zustand";
 import { sceneOf } from "@/features/canvas/geometry/scene";
+import { useTurning } from "@/features/controls/stores/turningStore";
 import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
 import { simulationActions, simulationStore } from "@/features/simulation/stores/simulationStore";
+import { paced } from "@/lib/paced";
 
 /** A control of one placed part. */
 export interface Handle {
@@ -32,6 +34,12 @@ export const isWorked = ({ part, control }: Handle): boolean =>
 
 export const useControlValue = (handle: Handle): number =>
   useControls(({ values }) => valueIn(values, handle));
+
+const readableControls = paced(useControls, () => useTurning.getState().dials.length === 0);
+
+/** For text: under a finger, a dial's value changes only as fast as one can read. */
+export const useReadableValue = (handle: Handle): number =>
+  useStore(readableControls, ({ values }) => valueIn(values, handle));
 
 /** Tells the board at once. `letGo` must follow. */
 export function work({ part: { uid }, control }: Handle, value: number): void {

@@ -7,7 +7,7 @@ import { Text } from "@/components/Text";
 import { LevelIcon } from "@/features/markers/components/LevelGlyph";
 import { describeLevel } from "@/features/markers/describeLevel";
 import { markerStrings } from "@/features/markers/strings";
-import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useLanguage } from "@/lib/useStrings";
 
 interface Props {
@@ -20,7 +20,7 @@ interface Props {
 
 /** A pin's live level, as high as a line of code. Only this chip redraws when the pin changes. */
 export const LevelChip = memo(function LevelChip({ pin, compact, onPress }: Props): ReactNode {
-  const view = useSnapshot(({ pins }) => pins[pin]);
+  const view = useReadableSnapshot(({ pins }) => pins[pin]);
   const language = useLanguage();
   const name = printedName(board.shape, pin);
   const level = describeLevel(view, language);

@@ -3,11 +3,13 @@ import { View } from "react-native";
 import { Text } from "@/components/Text";
 import { type Level, LevelIcon } from "@/features/markers/components/LevelGlyph";
 import { markerStrings } from "@/features/markers/strings";
-import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useStrings } from "@/lib/useStrings";
 
 const useShown = (level: Level["level"]): boolean =>
-  useSnapshot(({ pins }) => Object.values(pins).some((view) => view.mode && view.level === level));
+  useReadableSnapshot(({ pins }) =>
+    Object.values(pins).some((view) => view.mode && view.level === level),
+  );
 
 function Entry({ view, children }: { view?: Level; children: string }): ReactNode {
   return (

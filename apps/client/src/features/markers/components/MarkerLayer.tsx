@@ -1,4 +1,4 @@
-import { PITCH, splitPinRef } from "@uno/circuit/model";
+import { PITCH, type PinRef, splitPinRef } from "@uno/circuit/model";
 import { IO_REFS } from "@uno/circuit/uno";
 import type { PinView } from "@uno/simulator/snapshot";
 import { memo, type ReactNode, useMemo } from "react";
@@ -23,18 +23,11 @@ function tagText(view: PinView | undefined): string | undefined {
   return view?.level === "pwm" ? `${percentOf(view)}%` : view?.analog?.toString();
 }
 
-/** A number on the board itself, where no wire runs. */
-function ValueTag({ x, y, text }: MarkedPin & { text: string }): ReactNode {
-  const inwards = y < BOARD_MIDDLE_Y ? 1 : -1;
-  const row = (x / PITCH + 1) % TAG_ROWS;
-  const middle = inwards * (TAG_DISTANCE + row * (TAG.height + 1));
+const TagPlate = memo(function TagPlate({ middle }: { middle: number }): ReactNode {
+  const start = Math.sign(middle) * (TAG_DISTANCE - TAG.height / 2);
   return (
     <>
-      <Path
-        d={`M0 ${inwards * (TAG_DISTANCE - TAG.height / 2)}V${middle}`}
-        stroke={gray[1]}
-        strokeWidth={1}
-      />
+      <Path d={`M0 ${start}V${middle}`} stroke={gray[1]} strokeWidth={1} />
       <Rect
         x={-TAG.width / 2}
         y={middle - TAG.height / 2}
@@ -43,6 +36,20 @@ function ValueTag({ x, y, text }: MarkedPin & { text: string }): ReactNode {
         rx={3}
         fill={gray[1]}
       />
+    </>
+  );
+});
+
+/** A number on the board itself, where no wire runs. */
+function ValueTag({ pin, x, y }: MarkedPin): ReactNode {
+  const text = useSnapshot(({ pins }) => tagText(pins[pin]));
+  if (!text) return null;
+  const inwards = y < BOARD_MIDDLE_Y ? 1 : -1;
+  const row = (x / PITCH + 1) % TAG_ROWS;
+  const middle = inwards * (TAG_DISTANCE + row * (TAG.height + 1));
+  return (
+    <>
+      <TagPlate middle={middle} />
       <Label x={0} y={middle} size={TAG.size} colour={gray[12]}>
         {text}
       </Label>
@@ -50,14 +57,16 @@ function ValueTag({ x, y, text }: MarkedPin & { text: string }): ReactNode {
   );
 }
 
+function LiveGlyph({ pin }: { pin: PinRef }): ReactNode {
+  return <LevelGlyph view={useSnapshot(({ pins }) => pins[pin])} />;
+}
+
 const Marker = memo(function Marker(marked: MarkedPin): ReactNode {
   const { pin, x, y } = marked;
-  const view = useSnapshot(({ pins }) => pins[pin]);
-  const text = IO_REFS.includes(pin) ? tagText(view) : undefined;
   return (
     <G transform={`translate(${x} ${y})`} testID={`marker:${pin}`}>
-      {text && <ValueTag {...marked} text={text} />}
-      <LevelGlyph view={view} />
+      {IO_REFS.includes(pin) && <ValueTag {...marked} />}
+      <LiveGlyph pin={pin} />
     </G>
   );
 });

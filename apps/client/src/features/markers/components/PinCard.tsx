@@ -9,7 +9,7 @@ import { describeLevel, describeVolts } from "@/features/markers/describeLevel";
 import { pinTitle } from "@/features/markers/pinTitle";
 import { markerStrings } from "@/features/markers/strings";
 import { useProject } from "@/features/projects/stores/projectStore";
-import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useLanguage } from "@/lib/useStrings";
 
 /** What a tapped pin is doing, and why. A hole shows the pins that it is joined to. */
@@ -19,8 +19,8 @@ export function PinCard({ pin }: { pin: PinRef }): ReactNode {
   const circuit = useProject(({ project }) => project.circuit);
   const nets = netsOf(circuit);
   const joined = nets.legsOf(nets.netOf(pin));
-  const view = useSnapshot(({ pins }) => pins[pin] ?? pins[joined[joined.length - 1]]);
-  const linePins = useSnapshot((snapshot) => snapshot.linePins);
+  const view = useReadableSnapshot(({ pins }) => pins[pin] ?? pins[joined[joined.length - 1]]);
+  const linePins = useReadableSnapshot((snapshot) => snapshot.linePins);
 
   const lines = Object.entries(linePins).flatMap(([line, refs]) =>
     refs.some((ref) => joined.includes(ref)) ? [line] : [],

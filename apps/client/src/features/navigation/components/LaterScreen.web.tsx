@@ -3,16 +3,26 @@ import { create } from "zustand";
 import type { LaterScreens } from "@/features/navigation/laterScreens";
 
 const PRELOAD_AFTER_MS = 500;
+/** Room for a tap and its frame. */
+const STEP_GAP_MS = 30;
 
 const useLater = create<{ screens?: LaterScreens }>(() => ({}));
 
-async function load(): Promise<void> {
-  const { LATER_SCREENS } = await import("@/features/navigation/laterScreens");
-  useLater.setState({ screens: LATER_SCREENS });
+async function load() {
+  const script = await import("@/features/navigation/laterScreens");
+  useLater.setState({ screens: script.LATER_SCREENS });
+  return script;
+}
+
+async function preload(): Promise<void> {
+  for (const step of (await load()).WARM_UP_STEPS) {
+    await new Promise((resolve) => setTimeout(resolve, STEP_GAP_MS));
+    step();
+  }
 }
 
 // A screen that needs the script asks again, and shows the failure.
-setTimeout(() => load().catch(() => undefined), PRELOAD_AFTER_MS);
+setTimeout(() => preload().catch(() => undefined), PRELOAD_AFTER_MS);
 
 /** Not React.lazy or the router's async routes: each Suspense boundary stays blank for 300 ms. */
 export function LaterScreen({ name }: { name: keyof LaterScreens }): ReactNode {

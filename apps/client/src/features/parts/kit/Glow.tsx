@@ -1,4 +1,5 @@
 import type { Point } from "@uno/circuit/model";
+import { memo } from "react";
 import { Circle, G, Rect } from "react-native-svg";
 import { LIGHT_COLOUR, MATERIAL } from "@/features/parts/kit/materials";
 
@@ -13,6 +14,10 @@ interface LightProps extends Point {
   brightness: number;
 }
 
+const Rings = memo(function Rings({ x, y, radius }: Point & { radius: number }) {
+  return RINGS.map((ring) => <Circle key={ring} cx={x} cy={y} r={radius * ring} />);
+});
+
 /** A halo of light. Rings stand in for a gradient, which would need an id unique to the page. */
 export function Glow({
   x,
@@ -24,15 +29,18 @@ export function Glow({
   if (brightness <= 0) return null;
   return (
     <G fill={colour} fillOpacity={0.13 * perceived(brightness)}>
-      {RINGS.map((ring) => (
-        <Circle key={ring} cx={x} cy={y} r={radius * ring} />
-      ))}
+      <Rings x={x} y={y} radius={radius} />
     </G>
   );
 }
 
 /** The tiny flat LED that boards and modules carry. */
-export function StatusLight({ x, y, colour = LIGHT_COLOUR.green, brightness }: LightProps) {
+export const StatusLight = memo(function StatusLight({
+  x,
+  y,
+  colour = LIGHT_COLOUR.green,
+  brightness,
+}: LightProps) {
   const lens = { x: x - 3, y: y - 2, width: 6, height: 4, rx: 0.8 };
   return (
     <>
@@ -42,4 +50,4 @@ export function StatusLight({ x, y, colour = LIGHT_COLOUR.green, brightness }: L
       {brightness > 0 && <Rect {...lens} fill={colour} opacity={perceived(brightness)} />}
     </>
   );
-}
+});

@@ -4,7 +4,7 @@ import { type NativeScrollEvent, ScrollView, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
 import { serialStrings } from "@/features/serial/strings";
-import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useStrings } from "@/lib/useStrings";
 
 /** Lines are drawn in blocks, so that a flood lays out only the first and the last again. */
@@ -46,8 +46,8 @@ const Block = memo(function Block({ text }: { text: string }): ReactNode {
 /** Follows the newest line. Scrolled back, it holds still, so that it can be read in a flood. */
 export function SerialLog({ wraps }: { wraps: boolean }): ReactNode {
   const t = useStrings(serialStrings);
-  const lines = useSnapshot(({ serialLog }) => serialLog);
-  const start = useSnapshot(({ serialStart }) => serialStart);
+  const lines = useReadableSnapshot(({ serialLog }) => serialLog);
+  const start = useReadableSnapshot(({ serialStart }) => serialStart);
   const [held, setHeld] = useState<Log | null>(null);
   const scroller = useRef<ScrollView>(null);
   // New text moves the scroll position too, so only scrolling after a gesture counts.

@@ -6,6 +6,7 @@ import {
   type SimulationState,
 } from "@/features/simulation/stores/createSimulationStore";
 import { showPanel } from "@/features/workbench/stores/panelStore";
+import { paced } from "@/lib/paced";
 
 export const { store: simulationStore, actions: simulationActions } = createSimulationStore({
   projects: projectStore,
@@ -19,6 +20,23 @@ export const useSimulation = <T>(select: (state: SimulationState) => T): T =>
 /** Select the narrowest slice: whatever has not changed keeps its identity. */
 export const useSnapshot = <T>(select: (snapshot: Snapshot) => T): T =>
   useSimulation(({ snapshot }) => select(snapshot));
+
+function switchesAPin({ pins }: Snapshot, { pins: before }: Snapshot): boolean {
+  if (pins === before) return false;
+  return Object.keys(pins).some(
+    (ref) => pins[ref].level !== before[ref]?.level || pins[ref].pulsed !== before[ref].pulsed,
+  );
+}
+
+const readableStore = paced(
+  simulationStore,
+  ({ snapshot }, { snapshot: shown }) =>
+    snapshot.status !== "running" || shown.status !== "running" || switchesAPin(snapshot, shown),
+);
+
+/** For text: levels and steps arrive at once, but gliding numbers only as fast as one can read. */
+export const useReadableSnapshot = <T>(select: (snapshot: Snapshot) => T): T =>
+  useStore(readableStore, ({ snapshot }) => select(snapshot));
 
 /** The learner is watching single statements: while paused, or in slow motion. */
 export const isFollowingLines = ({ snapshot: { status }, slowMotion }: SimulationState): boolean =>

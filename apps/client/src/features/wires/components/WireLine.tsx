@@ -1,6 +1,6 @@
 import type { Point } from "@uno/circuit/model";
 import { memo, type ReactNode } from "react";
-import { G, Path } from "react-native-svg";
+import { Path } from "react-native-svg";
 import type { Insulation } from "@/features/wires/palette";
 import { dotsAt, lineThrough } from "@/features/wires/svgPaths";
 
@@ -30,11 +30,11 @@ export const WireLine = memo(function WireLine({
   const d = lineThrough(path);
   const dots = dotsAt([path[0], path[path.length - 1]], END_RADIUS) + junctions;
   return (
-    <G>
+    <>
       <Path d={d} {...STROKE} stroke={edge} strokeWidth={WIRE_WIDTH + 2 * EDGE_WIDTH} />
       <Path d={dots} fill={core} stroke={edge} strokeWidth={EDGE_WIDTH} />
       <Path d={d} {...STROKE} stroke={core} strokeWidth={WIRE_WIDTH} testID={testID} />
       {stripe && <Path d={d} fill="none" stroke={stripe} strokeWidth={1.2} strokeDasharray="3 5" />}
-    </G>
+    </>
   );
 });

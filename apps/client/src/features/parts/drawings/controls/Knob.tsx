@@ -1,5 +1,7 @@
+import type { PinDef } from "@uno/circuit/shape";
 import { ANALOG_MAX } from "@uno/circuit/uno";
 import type { KnobView } from "@uno/simulator/parts/controls/knob";
+import { memo } from "react";
 import { Path } from "react-native-svg";
 import { SWEEP } from "@/features/controls/dial";
 import type { DrawingProps } from "@/features/parts/drawing";
@@ -31,6 +33,22 @@ const TICKS = Array.from(
 ).join("");
 const TRACK = { fill: "none", strokeWidth: 4.5, strokeLinecap: "round" } as const;
 
+const Base = memo(function Base({ pins }: { pins: PinDef[] }) {
+  return (
+    <>
+      <Legs pins={pins} width={3} />
+      <ModuleBoard y={1} width={100} height={112} colour="black" />
+      <Path d={TICKS} stroke={MATERIAL.metal} strokeWidth={1} />
+      <Path d={arcTo(1)} stroke={MATERIAL.plasticLight} {...TRACK} />
+      {pins.map((pin) => (
+        <Label key={pin.id} x={pin.x} y={106} size={7.5}>
+          {pin.label}
+        </Label>
+      ))}
+    </>
+  );
+});
+
 /** The cap shows the position, and the line below it the wiper's voltage while the board runs. */
 export function Knob({ shape, props, view }: DrawingProps<KnobView>) {
   const language = useLanguage();
@@ -39,21 +57,13 @@ export function Knob({ shape, props, view }: DrawingProps<KnobView>) {
   const volts = view?.volts?.toFixed(2).replace(".", language === "de" ? "," : ".");
   return (
     <>
-      <Legs pins={shape.pins} width={3} />
-      <ModuleBoard y={1} width={100} height={112} colour="black" />
-      <Path d={TICKS} stroke={MATERIAL.metal} strokeWidth={1} />
-      <Path d={arcTo(1)} stroke={MATERIAL.plasticLight} {...TRACK} />
+      <Base pins={shape.pins} />
       <Path d={arcTo(share)} stroke={AMBER} {...TRACK} />
       <Grip x={CENTRE} y={CENTRE} radius={32} degrees={degreesAt(share)} />
       <Label x={CENTRE} y={CENTRE} size={11}>{`${value}`}</Label>
       <Label x={CENTRE} y={92} size={9} colour={volts ? AMBER : MATERIAL.metal}>
         {volts ? `${volts} V` : "10 kΩ"}
       </Label>
-      {shape.pins.map((pin) => (
-        <Label key={pin.id} x={pin.x} y={106} size={7.5}>
-          {pin.label}
-        </Label>
-      ))}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { LedView } from "@uno/simulator/parts/light/led";
 import type { LightsView } from "@uno/simulator/parts/light/led-groups";
+import { memo } from "react";
 import { Circle, G, Path } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { mixLight, UNLIT } from "@/features/parts/drawings/light/colours";
@@ -18,30 +19,50 @@ interface DomeProps {
   brightness: number;
 }
 
+// React passes over an element that it has seen before, so a fading LED redraws only its light.
+const SHINE = (
+  <>
+    <Circle cx={20} cy={15} r={7.5} fill="#fff" fillOpacity={0.35} />
+    <Circle cx={20} cy={15} r={4} fill="#fff" fillOpacity={0.75} />
+    {/* Rays say "on" where the colour cannot, as with white light on a white canvas. */}
+    <Path d={RAYS} stroke="#e2a412" strokeWidth={1.6} strokeLinecap="round" />
+  </>
+);
+const GLOSS = (
+  <>
+    <Path d="M9 26h22" stroke="#000" strokeOpacity={0.25} strokeWidth={0.8} />
+    <Path
+      d="M12.5 20v-7a7.5 7.5 0 0 1 4-6.6"
+      fill="none"
+      stroke="#fff"
+      strokeOpacity={0.5}
+      strokeWidth={1.8}
+      strokeLinecap="round"
+    />
+  </>
+);
+
+const Body = memo(function Body({ colour }: { colour: string }) {
+  return (
+    <>
+      <Path d={DOME} fill={colour} stroke={MATERIAL.metalDark} strokeWidth={0.6} />
+      <Path d="M14 26v-9h2l1 9zM26 26V15h-8l4 5v6z" fill="#000" fillOpacity={0.2} />
+    </>
+  );
+});
+
 function Dome({ unlit, colour, brightness }: DomeProps) {
   return (
     <>
       <Glow x={20} y={15} radius={26} colour={colour} brightness={brightness} />
-      <Path d={DOME} fill={unlit} stroke={MATERIAL.metalDark} strokeWidth={0.6} />
-      <Path d="M14 26v-9h2l1 9zM26 26V15h-8l4 5v6z" fill="#000" opacity={0.2} />
+      <Body colour={unlit} />
       {brightness > 0 && (
         <G opacity={perceived(brightness)}>
           <Path d={DOME} fill={colour} />
-          <Circle cx={20} cy={15} r={7.5} fill="#fff" opacity={0.35} />
-          <Circle cx={20} cy={15} r={4} fill="#fff" opacity={0.75} />
-          {/* Rays say "on" where the colour cannot, as with white light on a white canvas. */}
-          <Path d={RAYS} stroke="#e2a412" strokeWidth={1.6} strokeLinecap="round" />
+          {SHINE}
         </G>
       )}
-      <Path d="M9 26h22" stroke="#000" strokeOpacity={0.25} strokeWidth={0.8} />
-      <Path
-        d="M12.5 20v-7a7.5 7.5 0 0 1 4-6.6"
-        fill="none"
-        stroke="#fff"
-        strokeOpacity={0.5}
-        strokeWidth={1.8}
-        strokeLinecap="round"
-      />
+      {GLOSS}
     </>
   );
 }
