@@ -13,7 +13,7 @@ import { InfoCard } from "@/features/catalogue/components/InfoCard";
 import { JoinedHoles } from "@/features/catalogue/components/JoinedHoles";
 import { PartCarousel } from "@/features/catalogue/components/PartCarousel";
 import { StarterCode } from "@/features/catalogue/components/StarterCode";
-import { useStarterEdits } from "@/features/catalogue/stores/starterEdits";
+import { starterEdits } from "@/features/catalogue/stores/starterEdits";
 import { catalogueStrings } from "@/features/catalogue/strings";
 import { NotFoundScreen } from "@/features/navigation/components/DeadEnds";
 import { projectActions } from "@/features/projects/stores/projectStore";
@@ -27,7 +27,7 @@ function OpenButton({ entry }: { entry: ComponentEntry }) {
     projectActions.create({
       name: entry.name[language],
       circuit: buildCircuit(entry.example),
-      code: useStarterEdits.getState()[entry.id] ?? entry.starterCode[language],
+      code: starterEdits.getState().records[entry.id]?.code ?? entry.starterCode[language],
     });
     router.navigate("/workbench");
   };

@@ -1,8 +1,9 @@
 import type { ComponentEntry } from "@uno/content/components/entry";
+import { useStore } from "zustand";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
 import { InfoCard } from "@/features/catalogue/components/InfoCard";
-import { editStarter, useStarterEdits } from "@/features/catalogue/stores/starterEdits";
+import { editStarter, starterEdits } from "@/features/catalogue/stores/starterEdits";
 import { catalogueStrings } from "@/features/catalogue/strings";
 import { CodeEditor } from "@/features/code/components/CodeEditor";
 import { useLanguage, useStrings } from "@/lib/useStrings";
@@ -11,7 +12,7 @@ export function StarterCode({ entry }: { entry: ComponentEntry }) {
   const t = useStrings(catalogueStrings);
   const language = useLanguage();
   const original = entry.starterCode[language];
-  const code = useStarterEdits((edits) => edits[entry.id]) ?? original;
+  const code = useStore(starterEdits, ({ records }) => records[entry.id]?.code) ?? original;
   return (
     <InfoCard title={t("starterCode")}>
       <Text>
@@ -22,7 +23,7 @@ export function StarterCode({ entry }: { entry: ComponentEntry }) {
         <Button
           label={t("restoreCode")}
           className="self-start"
-          onPress={() => editStarter(entry.id, undefined)}
+          onPress={() => editStarter(entry.id, null)}
         />
       )}
     </InfoCard>

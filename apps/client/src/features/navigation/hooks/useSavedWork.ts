@@ -1,6 +1,7 @@
 import { usePathname } from "expo-router";
 import { useEffect } from "react";
 import { useStore } from "zustand";
+import { starterEdits } from "@/features/catalogue/stores/starterEdits";
 import { exerciseProgress, taskProgress } from "@/features/progress/stores/progressStore";
 import { settingsTable } from "@/features/settings/stores/settingsStore";
 import { notify } from "@/lib/notify";
@@ -10,7 +11,7 @@ import { storageStrings } from "@/lib/storage/strings";
 import { stringsNow } from "@/lib/useStrings";
 
 function loadTables(): void {
-  for (const table of [settingsTable, taskProgress, exerciseProgress]) table.load();
+  for (const table of [settingsTable, taskProgress, exerciseProgress, starterEdits]) table.load();
 }
 
 /** Loads settings and progress, saves on leaving, and tells of trouble. True once screens can show. */
