@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { revealPins } from "@/features/canvas/actions";
 import { select } from "@/features/canvas/stores/canvasStore";
+import { CHIP_WIDTH, chipSizeFor } from "@/features/code/chipSize";
 import { columnsOf, placeOf } from "@/features/code/editing";
 import type { Editing } from "@/features/code/hooks/useEditing";
 import type { Viewport } from "@/features/code/hooks/useViewport";
@@ -11,15 +12,13 @@ import { LevelChip } from "@/features/markers/components/LevelChip";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
 
 const MOST_CHIPS = 3;
-/** What a chip needs to spell its level out. */
-const WORDED_WIDTH = 118;
 
 function showPin(ref: PinRef): void {
   select({ kind: "pin", ref });
   revealPins([ref]);
 }
 
-/** Each chip follows the end of its line, or stays at the right edge while that is out of view. */
+/** Chips follow the end of their line. They may cover a comment but no code, so they shrink, and at last move into the indent. */
 export function PinChips({
   editing,
   viewport,
@@ -43,24 +42,22 @@ export function PinChips({
     // The snapshot is a moment behind the typing, so its line may no longer hold a call.
     if (!pins || !content.includes("(")) return null;
     const lineEnd = metrics.leftOf(columnsOf(content.trimEnd()) + 1) - x;
-    const codeEnd = metrics.leftOf(columnsOf(content.replace(/\s*\/\/.*/, ""))) - x;
+    const code = content.replace(/\s*\/\/.*/, "").trimEnd();
+    const size = chipSizeFor(code, pins.length, x + width - metrics.leftOf(columnsOf(code)));
+    const indent = metrics.leftOf(columnsOf(code) - columnsOf(code.trimStart()));
+    const shown = size ? pins : pins.slice(0, Math.floor(indent / CHIP_WIDTH.bare));
     // On the line being typed, the text matters more.
-    if (line === typedLine && lineEnd + WORDED_WIDTH > width) return null;
+    if (line === typedLine && lineEnd + CHIP_WIDTH.worded > width) return null;
     return (
       <View
         key={line}
         pointerEvents="box-none"
         className="absolute flex-row items-center gap-1"
-        style={{ top: metrics.topOf(line), left: x, width, height: metrics.lineHeight }}
+        style={{ top: metrics.topOf(line), left: size ? x : 0, width, height: metrics.lineHeight }}
       >
-        <View style={{ width: Math.max(0, lineEnd - 4), flexShrink: 1 }} />
-        {pins.map((pin) => (
-          <LevelChip
-            key={pin}
-            pin={pin}
-            compact={codeEnd + pins.length * WORDED_WIDTH > width}
-            onPress={showPin}
-          />
+        <View style={{ width: size ? Math.max(0, lineEnd - 4) : 0, flexShrink: 1 }} />
+        {shown.map((pin) => (
+          <LevelChip key={pin} pin={pin} size={size ?? "bare"} onPress={showPin} />
         ))}
       </View>
     );

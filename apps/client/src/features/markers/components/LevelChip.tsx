@@ -10,20 +10,23 @@ import { markerStrings } from "@/features/markers/strings";
 import { useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useLanguage } from "@/lib/useStrings";
 
+/** Compact leaves out the level's word where the glyph says it all. Bare is the glyph alone. */
+export type ChipSize = "worded" | "compact" | "bare";
+
 interface Props {
   /** One of the board's. */
   pin: PinRef;
-  /** Leaves out the level's word where the glyph says it all. */
-  compact?: boolean;
+  size: ChipSize;
   onPress?: (pin: PinRef) => void;
 }
 
 /** A pin's live level, as high as a line of code. Only this chip redraws when the pin changes. */
-export const LevelChip = memo(function LevelChip({ pin, compact, onPress }: Props): ReactNode {
+export const LevelChip = memo(function LevelChip({ pin, size, onPress }: Props): ReactNode {
   const view = useReadableSnapshot(({ pins }) => pins[pin]);
   const language = useLanguage();
   const name = printedName(board.shape, pin);
   const level = describeLevel(view, language);
+  const compact = size === "compact";
   const isNumber = view?.level === "analog" || view?.level === "pwm";
   const isWorded = isNumber || (!compact && view !== undefined);
   return (
@@ -33,12 +36,14 @@ export const LevelChip = memo(function LevelChip({ pin, compact, onPress }: Prop
       testID={`chip:${pin}`}
       hitSlop={12}
       onPress={() => onPress?.(pin)}
-      className="border-gray-6 bg-gray-2 hover:bg-gray-3 active:bg-gray-5 h-5 flex-row items-center gap-1 rounded-full border pr-1.5 pl-0.5"
+      className={`hover:bg-gray-3 active:bg-gray-5 h-5 flex-row items-center gap-1 rounded-full ${size === "bare" ? "" : "border-gray-6 bg-gray-2 border pr-1.5 pl-0.5"}`}
     >
       <LevelIcon view={view} />
-      <Text variant="label" selectable={false} numberOfLines={1}>
-        {isWorded ? `${name}: ${compact ? level.replace("PWM ", "") : level}` : name}
-      </Text>
+      {size !== "bare" && (
+        <Text variant="label" selectable={false} numberOfLines={1}>
+          {isWorded ? `${name}: ${compact ? level.replace("PWM ", "") : level}` : name}
+        </Text>
+      )}
     </Pressable>
   );
 });
