@@ -63,6 +63,8 @@ test("opens an example with changed starter code, ready to run", async ({ app, p
   await app.pressButton("Back");
   await app.press(page.getByTestId("catalogue-item:led"));
   await expect(editor).toHaveValue(changed);
+  await page.reload();
+  await expect(editor).toHaveValue(changed);
 
   await app.pressButton("Open on workbench");
   await expect(page).toHaveURL(/\/workbench$/);
@@ -70,4 +72,22 @@ test("opens an example with changed starter code, ready to run", async ({ app, p
   await expect(page.getByTestId("part:led:led")).toHaveAccessibleName("LED: on");
   await app.showPanel("Code");
   await expect(page.getByTestId("code-input")).toHaveValue(changed);
+});
+
+test("the RFID example answers its Present card button, also with the monitor closed", async ({
+  app,
+  page,
+}) => {
+  await page.goto("/catalogue/rfid");
+  await app.pressButton("Open on workbench");
+  await app.showPanel("Serial", false);
+  await app.pressButton("Run");
+  const latest = page.getByTestId("latest-line");
+  await expect(latest).toContainText("card");
+  const prompt = await latest.innerText();
+  await app.pressButton("Present card");
+  await expect(latest).not.toHaveText(prompt);
+  await app.press(latest);
+  await expect(page.getByTestId("serial-log")).toContainText("A3");
+  await expect(latest).toBeHidden();
 });

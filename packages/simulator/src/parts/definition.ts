@@ -15,6 +15,8 @@ interface ControlBase {
   saved?: boolean;
   /** Where it is touched, on the unrotated part. Without one it is worked in the inspector. */
   area?: Rect;
+  /** It also gets a labelled button, since its drawing does not look like one. */
+  labelled?: boolean;
 }
 
 /** Something that the learner works while the sketch runs. Its value is always a number. */

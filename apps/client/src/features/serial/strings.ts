@@ -4,6 +4,8 @@ export const serialStrings = defineStrings("serial", {
   en: {
     title: "Serial monitor",
     empty: "What your sketch prints with Serial.println() shows up here.",
+    nothingYet: "Nothing printed yet.",
+    showAll: "Opens the serial monitor",
     clear: "Clear",
     newest: "Show newest",
     plot: "Plot",
@@ -35,6 +37,8 @@ export const serialStrings = defineStrings("serial", {
   de: {
     title: "Monitor",
     empty: "Hier erscheint, was dein Sketch mit Serial.println() ausgibt.",
+    nothingYet: "Noch keine Ausgabe.",
+    showAll: "Öffnet den seriellen Monitor",
     clear: "Löschen",
     newest: "Neueste zeigen",
     plot: "Kurve",

@@ -50,8 +50,20 @@ export const rfid = definePart<RfidState, RfidView>({
     ["VCC", "power", "3.3V"],
   ]),
   controls: [
-    { id: "card", kind: "press", initial: 0, area: { x: 0, y: 20, width: 40, height: 70 } },
-    { id: "tag", kind: "press", initial: 0, area: { x: 150, y: 20, width: 40, height: 70 } },
+    {
+      id: "card",
+      kind: "press",
+      initial: 0,
+      labelled: true,
+      area: { x: 0, y: 20, width: 40, height: 70 },
+    },
+    {
+      id: "tag",
+      kind: "press",
+      initial: 0,
+      labelled: true,
+      area: { x: 150, y: 20, width: 40, height: 70 },
+    },
   ],
   model: {
     supply: moduleSupply(2.5, 26, 3.7),

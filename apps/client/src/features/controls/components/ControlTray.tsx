@@ -7,9 +7,9 @@ import type { ScenePart } from "@/features/canvas/geometry/scene";
 import { PanelControl } from "@/features/controls/components/PanelControl";
 import { useLanguage } from "@/lib/useStrings";
 
-/** Those that have no place on the drawing, such as the temperature around a sensor. */
+/** Those that have no place on the drawing, such as the temperature around a sensor, or need words. */
 const panelControlsOf = ({ definition }: ScenePart): Control[] =>
-  (definition.controls ?? []).filter(({ area }) => !area);
+  (definition.controls ?? []).filter(({ area, labelled }) => !area || labelled);
 
 export const needsPanel = (item: ScenePart): boolean => panelControlsOf(item).length > 0;
 

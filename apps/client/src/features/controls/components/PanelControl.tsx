@@ -89,6 +89,7 @@ function PushButton({ handle, label, value }: Props): ReactNode {
     <Button
       label={label}
       look={value === 0 ? "secondary" : "selected"}
+      className="my-1"
       aria-pressed={value !== 0}
       {...(handle.control.kind === "press" ? presses : { onPress: () => flip(handle) })}
     />

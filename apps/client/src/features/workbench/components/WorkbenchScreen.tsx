@@ -8,6 +8,7 @@ import { SheetRoom } from "@/features/faults/components/SheetRoom";
 import { ExerciseGuide } from "@/features/learn/components/ExerciseGuide";
 import { ProjectButton } from "@/features/projects/components/ProjectButton";
 import { useProject } from "@/features/projects/stores/projectStore";
+import { LatestLine } from "@/features/serial/components/LatestLine";
 import { SerialPanel } from "@/features/serial/components/SerialPanel";
 import { RunBar } from "@/features/simulation/components/RunBar";
 import { RunStatus } from "@/features/simulation/components/RunStatus";
@@ -76,6 +77,7 @@ export function WorkbenchScreen(): ReactNode {
           <View className={`flex-1 overflow-hidden ${hidesCanvas ? "hidden" : "flex"}`}>
             <Canvas />
           </View>
+          {!hidesCanvas && <LatestLine />}
           {beside && <HintBar />}
           <SheetRoom />
           {beside && <RunStatus />}
