@@ -16,9 +16,9 @@ function NoticeCard({ text, tone = "info", action }: Notice): ReactNode {
     <View
       role="alert"
       pointerEvents="box-none"
-      className="border-gray-8 bg-gray-1 mx-3 max-w-xl flex-row items-center gap-3 rounded-lg border px-3 py-2"
+      className="border-gray-8 bg-gray-1 mx-3 max-w-xl flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1 rounded-lg border px-3 py-2"
     >
-      <View pointerEvents="none" className="shrink flex-row items-center gap-3">
+      <View pointerEvents="none" className="shrink grow flex-row items-center gap-3">
         <Icon glyph={tone === "warning" ? WarningIcon : InfoIcon} tone={tone} />
         <Text className="shrink" selectable={false}>
           {text}

@@ -24,6 +24,11 @@ function showFirst(): void {
   });
 }
 
+/** Takes the notice away, unless it is a warning, from something that needs its place. */
+export function dismissNotice(): void {
+  if (waiting[0] && waiting[0].tone !== "warning") Toast.hide();
+}
+
 /** Shows a toast. A warning is never cut short by a later notice; anything else gives way. */
 export function notify(notice: Notice): void {
   if (waiting.some(({ text, tone }) => tone === "warning" && text === notice.text)) return;

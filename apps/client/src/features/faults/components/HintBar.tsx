@@ -4,7 +4,7 @@ import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { LightbulbIcon } from "phosphor-react-native/src/icons/Lightbulb";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import { type ReactNode, useEffect, useState } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
@@ -13,8 +13,10 @@ import { highlightPins } from "@/features/canvas/stores/canvasStore";
 import { useFault } from "@/features/faults/stores/faultStore";
 import { faultStrings } from "@/features/faults/strings";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
-import { useFormFactor } from "@/lib/useFormFactor";
+import { formFactorOf } from "@/lib/useFormFactor";
 import { useLanguage, useStrings } from "@/lib/useStrings";
+
+const LOW_WINDOW = 500;
 
 const keyOf = ({ code, pins }: Hint): string => `${code} ${pins.join(" ")}`;
 
@@ -23,7 +25,9 @@ function HintText({ hint }: { hint: Hint }): ReactNode {
   const language = useLanguage();
   const { message, hint: advice } = explain(hint, language);
   const t = faultStrings(language);
-  const phone = useFormFactor() === "phone";
+  const { width, height } = useWindowDimensions();
+  // A phone on its side has no more room than an upright one.
+  const phone = formFactorOf(width) === "phone" || height < LOW_WINDOW;
   const [isUnfolded, setUnfolded] = useState(false);
   const isFolded = phone && !isUnfolded && advice !== "";
   useEffect(() => {
@@ -63,7 +67,8 @@ function RunningHints(): ReactNode {
     (hint) => !hidden.includes(keyOf(hint)),
   );
   const isFaulty = useFault(({ fault }) => fault !== null);
-  if (hints.length === 0 || isFaulty) return null;
+  const isHalted = useSnapshot(({ halted }) => halted !== null);
+  if (hints.length === 0 || isFaulty || isHalted) return null;
   const index = turns % hints.length;
   const hint = hints[index];
   return (

@@ -1,6 +1,6 @@
 import { explain } from "@uno/content/messages/explain";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
@@ -15,6 +15,7 @@ import {
 } from "@/features/simulation/stores/simulationStore";
 import { simulationStrings } from "@/features/simulation/strings";
 import { showPanel } from "@/features/workbench/stores/panelStore";
+import { dismissNotice } from "@/lib/notify";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
 interface AlertProps {
@@ -25,6 +26,8 @@ interface AlertProps {
 }
 
 function Alert({ text, detail, children }: AlertProps): ReactNode {
+  // A notice would lie over this alert and its button.
+  useEffect(dismissNotice, []);
   return (
     <View className="border-accent-7 bg-accent-2 flex-row flex-wrap items-center justify-end gap-2 border-t px-3 py-2">
       <View role="alert" className="min-w-56 flex-1 flex-row gap-2">
