@@ -113,3 +113,26 @@ test("Run gives a knob its supply as one undo step, and hints at a reversed LED"
   await app.pressButton("Undo");
   await expect(app.canvas.wires).toHaveCount(4);
 });
+
+test("while the board is on, taps only look at pins, and a wire is asked for", async ({
+  app,
+  page,
+}) => {
+  await app.openProject({ parts: [LED], code: BUTTON_SKETCH });
+  await app.canvas.tap(app.canvas.pin("board.D7"));
+  await app.pressButton("Run");
+  for (const [pin, title] of [
+    ["5V", "5V"],
+    ["GND1", "GND"],
+    ["D2", "Pin 2"],
+  ]) {
+    await app.canvas.tap(app.canvas.pin(`board.${pin}`));
+    await expect(page.getByTestId("pin-card")).toContainText(title);
+  }
+  await expect(app.canvas.wires).toHaveCount(0);
+
+  await app.pressButton("Wire from here");
+  await app.canvas.tap(app.canvas.pin("board.GND2"));
+  await expect(app.canvas.wires).toHaveCount(1);
+  await expect(app.canvas.pin("board.D2")).toHaveAccessibleName(/LOW$/);
+});

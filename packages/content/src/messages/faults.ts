@@ -7,8 +7,8 @@ export const faultMessages = withPartNames(
     en: {
       selfWire: {
         message: "This wire goes from a pin back to the same pin.",
-        consequence: "Nothing: it would connect nothing at all.",
-        hint: "Tap one pin, then a different one.",
+        consequence: "No harm done, but it would connect nothing.",
+        hint: "Tap a pin just once, then tap a different one.",
       },
       duplicateWire: {
         message: "These two pins already have a wire between them.",
@@ -115,8 +115,8 @@ export const faultMessages = withPartNames(
     de: {
       selfWire: {
         message: "Dieses Kabel führt von einem Pin zurück zum selben Pin.",
-        consequence: "Nichts: Es würde gar nichts verbinden.",
-        hint: "Tippe auf einen Pin und dann auf einen anderen.",
+        consequence: "Nichts geht kaputt, aber es würde nichts verbinden.",
+        hint: "Tippe einen Pin nur einmal an und dann einen anderen.",
       },
       duplicateWire: {
         message: "Zwischen diesen beiden Pins liegt schon ein Kabel.",

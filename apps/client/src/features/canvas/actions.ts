@@ -23,7 +23,8 @@ import { currentCircuit, select, useCanvas } from "@/features/canvas/stores/canv
 import { canvasStrings } from "@/features/canvas/strings";
 import { projectActions } from "@/features/projects/stores/projectStore";
 import { currentSettings } from "@/features/settings/stores/settingsStore";
-import { notify } from "@/lib/notify";
+import { simulationStore } from "@/features/simulation/stores/simulationStore";
+import { dismissNotice, notify } from "@/lib/notify";
 import { stringsNow } from "@/lib/useStrings";
 
 /** In canvas units: what is shown around a thing that is brought into view. */
@@ -72,8 +73,11 @@ export function placePart(defId: string, wanted?: Place): void {
     makeRoomFor(grow({ ...definition.shape, ...spot }, SURROUND));
 }
 
-export const startWire = (from: PinRef): void =>
+export function startWire(from: PinRef): void {
+  // It would lie over the prompt for the second pin.
+  dismissNotice();
   useCanvas.setState({ selection: { kind: "pin", ref: from }, pending: { from } });
+}
 
 export function connect(from: PinRef, to: PinRef): void {
   select(null);
@@ -85,6 +89,18 @@ export function takePin(ref: PinRef): void {
   const { pending } = useCanvas.getState();
   if (pending) connect(pending.from, ref);
   else startWire(ref);
+}
+
+/** While the board is on, a tap only shows the pin's card: looking at two pins must not join them. */
+export function tapPin(ref: PinRef): void {
+  const { pending, selection, highlights } = useCanvas.getState();
+  const isOn = simulationStore.getState().snapshot.status !== "stopped";
+  if (!isOn || pending || highlights.assistant.includes(ref)) takePin(ref);
+  else select(selection?.kind === "pin" && selection.ref === ref ? null : { kind: "pin", ref });
+}
+
+export function dropPendingWire(): void {
+  if (useCanvas.getState().pending) select(null);
 }
 
 export function remove(target: Target): void {

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useMemo, useRef } from "react";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
-import { selectionBox } from "@/features/canvas/actions";
+import { dropPendingWire, selectionBox } from "@/features/canvas/actions";
 import { CanvasBar } from "@/features/canvas/components/CanvasBar";
 import { CircuitLayers } from "@/features/canvas/components/CircuitLayers";
 import { Dock } from "@/features/canvas/components/Dock";
@@ -17,6 +17,7 @@ import { useBrowserInput } from "@/features/canvas/hooks/useBrowserInput";
 import { resizeView } from "@/features/canvas/stores/cameraStore";
 import { canvasStrings } from "@/features/canvas/strings";
 import { DialReadouts } from "@/features/controls/components/DialReadouts";
+import { simulationActions } from "@/features/simulation/stores/simulationStore";
 import { useStrings } from "@/lib/useStrings";
 
 export function Canvas(): ReactNode {
@@ -25,6 +26,7 @@ export function Canvas(): ReactNode {
   const gesture = useMemo(createCanvasGesture, []);
   useBrowserInput(viewport);
   useBackButton();
+  useEffect(() => simulationActions.beforeStart(dropPendingWire), []);
   useEffect(() => () => fingers.cancelAll(), []);
   return (
     <View className="flex-1">

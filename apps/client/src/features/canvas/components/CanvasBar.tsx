@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
+import { startWire } from "@/features/canvas/actions";
 import { useView, zoomStep, zoomToFit } from "@/features/canvas/stores/cameraStore";
 import {
   currentCircuit,
@@ -22,7 +23,7 @@ import { commonStrings } from "@/lib/strings";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
 /** The widths from which each of these fits between the buttons as they are. */
-const ROOM_FOR = { prompt: 720, key: 560 };
+const ROOM_FOR = { prompt: 720, offer: 640, key: 560 };
 
 function WirePrompt({ from }: { from: PinRef }): ReactNode {
   const t = useStrings(canvasStrings);
@@ -66,7 +67,8 @@ export function CanvasBar(): ReactNode {
   const from = useCanvas(({ pending }) => pending?.from);
   const picking = useCanvas((state) => state.picking);
   const isOn = useSnapshot(({ status }) => status !== "stopped");
-  const guest = from ? "prompt" : isOn ? "key" : undefined;
+  const shown = useCanvas(({ selection }) => (selection?.kind === "pin" ? selection.ref : null));
+  const guest = from ? "prompt" : shown ? "offer" : isOn ? "key" : undefined;
   const isTight = useView(({ size }) => guest !== undefined && size.width < ROOM_FOR[guest]);
   return (
     <View className="border-gray-6 bg-gray-2 h-14 flex-row items-center justify-between gap-2 border-t px-2">
@@ -80,6 +82,9 @@ export function CanvasBar(): ReactNode {
         onPress={() => showPicker(!picking)}
       />
       {from && <WirePrompt from={from} />}
+      {shown && !from && (
+        <Button label={t("startWire")} className="shrink" onPress={() => startWire(shown)} />
+      )}
       {guest === "key" && (
         <View className="shrink">
           <MarkerKey />

@@ -4,7 +4,7 @@ import { useShallow } from "zustand/react/shallow";
 import { Tag } from "@/features/canvas/components/Tag";
 import { findPin, type ScenePin } from "@/features/canvas/geometry/scene";
 import { useView } from "@/features/canvas/stores/cameraStore";
-import { pointedPins, useCanvas, useShownCircuit } from "@/features/canvas/stores/canvasStore";
+import { namedPins, useCanvas, useShownCircuit } from "@/features/canvas/stores/canvasStore";
 import { pinTitle } from "@/features/markers/pinTitle";
 import { useLanguage } from "@/lib/useStrings";
 
@@ -19,7 +19,7 @@ export function PinTags(): ReactNode {
   const language = useLanguage();
   const scale = useView(({ rested }) => rested.scale);
   const aimedAt = useCanvas(({ touched, pending }) => touched ?? pending?.toPin);
-  const pins = useCanvas(useShallow(pointedPins)).flatMap((ref) => findPin(circuit, ref) ?? []);
+  const pins = useCanvas(useShallow(namedPins)).flatMap((ref) => findPin(circuit, ref) ?? []);
   const carried = useCanvas(({ drag }) => drag?.uids);
   const advised = useCanvas(({ highlights }) => highlights.assistant);
   // Above the lower end of an advised wire, a name would hide the way to the upper end.

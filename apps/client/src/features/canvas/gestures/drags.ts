@@ -1,6 +1,6 @@
 import { BOARD_UID, type Circuit, type Point } from "@uno/circuit/model";
 import { definitionOf } from "@uno/simulator/parts/registry";
-import { connect, startWire } from "@/features/canvas/actions";
+import { connect, startWire, tapPin } from "@/features/canvas/actions";
 import { hangsOn, newPart, shiftParts, withPart, withRiders } from "@/features/canvas/edits";
 import { toCanvas } from "@/features/canvas/geometry/camera";
 import { nearestPin, type Probe } from "@/features/canvas/geometry/hitTest";
@@ -53,8 +53,8 @@ export function dragWire(from: ScenePin): Grip {
       const { point, scale } = probeAt(at);
       cancel();
       if (toPin) connect(from.ref, toPin);
-      // A tap that slipped still starts a wire.
-      else if (distance(point, from) * scale < 30) startWire(from.ref);
+      // A tap that slipped is still a tap.
+      else if (distance(point, from) * scale < 30) tapPin(from.ref);
     },
     cancel,
   };

@@ -1,5 +1,5 @@
 import { Keyboard } from "react-native";
-import { remove, takePin } from "@/features/canvas/actions";
+import { remove, tapPin } from "@/features/canvas/actions";
 import { type Hit, hitTest, nearestPin, type Probe } from "@/features/canvas/geometry/hitTest";
 import { findPart } from "@/features/canvas/geometry/scene";
 import { dragPart, dragWire, probeAt } from "@/features/canvas/gestures/drags";
@@ -40,7 +40,7 @@ function tap({ tap: meaning, control }: Hit, at: Pointer): void {
     magnify(at);
     return;
   }
-  if (meaning?.kind === "pin") takePin(meaning.pin.ref);
+  if (meaning?.kind === "pin") tapPin(meaning.pin.ref);
   else if (!control || !tapControl(control)) select(meaning);
   stopMagnifying();
 }

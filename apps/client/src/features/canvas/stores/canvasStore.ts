@@ -62,12 +62,16 @@ export const showPicker = (picking: boolean): void => useCanvas.setState({ picki
 export const highlightPins = (source: HighlightSource, pins: readonly PinRef[]): void =>
   useCanvas.setState(({ highlights }) => ({ highlights: { ...highlights, [source]: pins } }));
 
-/** The pins that wear a ring and their name, the learner's own first. */
+/** The pins that wear a ring, the learner's own first. */
 export function pointedPins({ touched, hovered, selection, highlights }: CanvasState): PinRef[] {
   const selected = selection?.kind === "pin" ? selection.ref : null;
   const refs = [touched, hovered, selected, ...Object.values(highlights).flat()];
   return [...new Set(refs.filter((ref) => ref !== null))];
 }
+
+/** The pins that also wear their name. A hint stays for long, and names would hide the legs that it is about. */
+export const namedPins = (state: CanvasState): PinRef[] =>
+  pointedPins({ ...state, highlights: { ...state.highlights, hint: [] } });
 
 export const currentCircuit = (): Circuit => projectStore.getState().project.circuit;
 

@@ -5,14 +5,14 @@ import { Pressable } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { serialStrings } from "@/features/serial/strings";
-import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useReadableSnapshot, useSnapshot } from "@/features/simulation/stores/simulationStore";
 import { showPanel, usePanels } from "@/features/workbench/stores/panelStore";
 import { useStrings } from "@/lib/useStrings";
 
 function Line(): ReactNode {
   const t = useStrings(serialStrings);
   // A line that is still arriving would flicker.
-  const line = useSnapshot(({ serialLog, serialOpen }) =>
+  const line = useReadableSnapshot(({ serialLog, serialOpen }) =>
     serialLog.at(serialOpen && serialLog.length > 1 ? -2 : -1),
   );
   return (
