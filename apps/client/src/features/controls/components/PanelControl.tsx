@@ -79,11 +79,18 @@ function SliderRow({ handle, label, value }: Props<RangeHandle>): ReactNode {
 
 function PushButton({ handle, label, value }: Props): ReactNode {
   const release = useRef<() => void>(undefined);
+  const wentDown = useRef(false);
   const presses = {
     onPressIn() {
+      wentDown.current = true;
       release.current = press(handle);
     },
     onPressOut: () => release.current?.(),
+    // A very quick tap, or a screen reader's, comes without the two above.
+    onPress() {
+      if (!wentDown.current) press(handle)();
+      wentDown.current = false;
+    },
   };
   return (
     <Button
