@@ -136,3 +136,13 @@ test("while the board is on, taps only look at pins, and a wire is asked for", a
   await expect(app.canvas.wires).toHaveCount(1);
   await expect(app.canvas.pin("board.D2")).toHaveAccessibleName(/LOW$/);
 });
+
+test("a notice leaves the buttons under the circuit free", async ({ app, page }) => {
+  await app.openProject({ parts: [LED] });
+  await app.canvas.longPress(app.canvas.part("led"));
+  const notice = await app.canvas.boxOf(page.getByRole("alert").filter({ hasText: "deleted" }));
+  const canvas = await app.canvas.boxOf(app.canvas.area);
+  expect(notice.y).toBeGreaterThanOrEqual(canvas.y);
+  expect(notice.y + notice.height).toBeLessThan(canvas.y + canvas.height / 2);
+  expect(notice.x + notice.width).toBeLessThanOrEqual(canvas.x + canvas.width);
+});

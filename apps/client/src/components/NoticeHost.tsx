@@ -7,7 +7,7 @@ import Toast, { type ToastConfig } from "react-native-toast-message";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
-import type { Notice } from "@/lib/notify";
+import { type Notice, useNoticeSpot } from "@/lib/notify";
 import { useFormFactor } from "@/lib/useFormFactor";
 
 function NoticeCard({ text, tone = "info", action }: Notice): ReactNode {
@@ -37,14 +37,36 @@ function NoticeCard({ text, tone = "info", action }: Notice): ReactNode {
   );
 }
 
+function PlacedNotice(notice: Notice): ReactNode {
+  const spot = useNoticeSpot((state) => state.spot);
+  return (
+    <View
+      pointerEvents="box-none"
+      className="items-center self-start"
+      style={{ marginLeft: spot?.x ?? 0, width: spot?.width ?? "100%" }}
+    >
+      <NoticeCard {...notice} />
+    </View>
+  );
+}
+
 const config: ToastConfig = {
-  notice: ({ props, isVisible }) => isVisible && <NoticeCard {...props} />,
+  notice: ({ props, isVisible }) => isVisible && <PlacedNotice {...props} />,
 };
 
-/** The tabs, and on a phone the run buttons. A notice sits above them and leaves the circuit free. */
+/** The tabs, and on a phone the run buttons. A notice sits above them. */
 const BARS_HEIGHT = { phone: 120, tablet: 54, desktop: 54 };
 
 export function NoticeHost(): ReactNode {
   const offset = useSafeAreaInsets().bottom + BARS_HEIGHT[useFormFactor()];
-  return <Toast config={config} position="bottom" bottomOffset={offset} swipeable={false} />;
+  const spot = useNoticeSpot((state) => state.spot);
+  return (
+    <Toast
+      config={config}
+      position={spot ? "top" : "bottom"}
+      topOffset={spot?.y}
+      bottomOffset={offset}
+      swipeable={false}
+    />
+  );
 }

@@ -57,6 +57,7 @@ export function Sheet({ title, onClose, footer, tall, low, wide, children }: Pro
             aria-hidden
             tabIndex={-1}
             onPress={onClose}
+            style={{ outlineWidth: 0 }}
             className={`absolute inset-0 ${low ? "bg-black/10" : "bg-black/50"}`}
           />
           <View

@@ -1,10 +1,16 @@
 import Toast from "react-native-toast-message";
+import { create } from "zustand";
 
 export interface Notice {
   text: string;
   tone?: "info" | "warning";
   action?: { label: string; onPress: () => void };
 }
+
+/** A place in the window that the open screen prefers to the bottom edge. */
+export const useNoticeSpot = create<{ spot: { x: number; y: number; width: number } | null }>(
+  () => ({ spot: null }),
+);
 
 const waiting: Notice[] = [];
 

@@ -74,7 +74,7 @@ export function placePart(defId: string, wanted?: Place): void {
 }
 
 export function startWire(from: PinRef): void {
-  // It would lie over the prompt for the second pin.
+  // It could lie over the second pin.
   dismissNotice();
   useCanvas.setState({ selection: { kind: "pin", ref: from }, pending: { from } });
 }

@@ -26,7 +26,7 @@ interface AlertProps {
 }
 
 function Alert({ text, detail, children }: AlertProps): ReactNode {
-  // A notice would lie over this alert and its button.
+  // A notice could lie over this alert and its button.
   useEffect(dismissNotice, []);
   return (
     <View className="border-accent-7 bg-accent-2 flex-row flex-wrap items-center justify-end gap-2 border-t px-3 py-2">

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { NoticeSpot } from "@/components/NoticeSpot";
 import { Canvas } from "@/features/canvas/components/Canvas";
 import { CodePanel } from "@/features/code/components/CodePanel";
 import { FaultSheet } from "@/features/faults/components/FaultSheet";
@@ -62,6 +63,8 @@ export function WorkbenchScreen(): ReactNode {
   const hidesCanvas = codeWantsRoom && !beside;
   // Under the circuit, a few lines of the monitor are enough.
   const canvasShare = usePanels(({ code }) => (beside || code ? "flex-1" : "flex-[1.7]"));
+  // Without a panel at the bottom, a notice there would cover the hints and buttons under the circuit.
+  const endsInBars = usePanels(({ code, serial }) => beside || !(code || serial));
   if (loading) return <View className="bg-gray-2 flex-1" />;
   return (
     <View className="bg-gray-2 flex-1">
@@ -76,6 +79,7 @@ export function WorkbenchScreen(): ReactNode {
           {beside && <LessonBar />}
           <View className={`flex-1 overflow-hidden ${hidesCanvas ? "hidden" : "flex"}`}>
             <Canvas />
+            {endsInBars && <NoticeSpot />}
           </View>
           {!hidesCanvas && <LatestLine />}
           {beside && <HintBar />}

@@ -1,0 +1,34 @@
+import { useFocusEffect } from "expo-router";
+import { type ReactNode, useCallback, useRef, useState } from "react";
+import { type LayoutRectangle, View } from "react-native";
+import { useNoticeSpot } from "@/lib/notify";
+
+const MARGIN = 8;
+
+/** While its screen is open, notices show at the top of the view that holds it. */
+export function NoticeSpot(): ReactNode {
+  const area = useRef<View>(null);
+  const [layout, setLayout] = useState<LayoutRectangle>();
+  useFocusEffect(
+    useCallback(() => {
+      let isOpen = true;
+      if (layout)
+        area.current?.measureInWindow((x, y, width) => {
+          if (isOpen && width > 0) useNoticeSpot.setState({ spot: { x, y: y + MARGIN, width } });
+        });
+      return () => {
+        isOpen = false;
+        useNoticeSpot.setState({ spot: null });
+      };
+    }, [layout]),
+  );
+  return (
+    <View
+      ref={area}
+      collapsable={false}
+      pointerEvents="none"
+      className="absolute inset-0"
+      onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
+    />
+  );
+}
