@@ -26,7 +26,7 @@ export const wiringHintMessages = withPartNames(
         hint: "Use two legs at opposite corners.",
       },
       looseLeg: {
-        message: "{{part}}: the leg {{pin}} leads nowhere.",
+        message: "{{part}}: leg {{pin}} leads nowhere.",
         hint: "Current needs a whole loop, from a pin or 5V through the part to GND.",
       },
       noLoop: {
@@ -113,7 +113,7 @@ export const wiringHintMessages = withPartNames(
         hint: "Nimm zwei Beine, die sich schräg gegenüberliegen.",
       },
       looseLeg: {
-        message: "{{part}}: Das Bein {{pin}} führt nirgendwohin.",
+        message: "{{part}}: Bein {{pin}} führt nirgendwohin.",
         hint: "Strom braucht einen ganzen Kreis: von einem Pin oder 5V durch das Bauteil zu GND.",
       },
       noLoop: {

@@ -5,12 +5,14 @@ import type { Language } from "@uno/content/language";
 import { definitionOf } from "@uno/simulator/parts/registry";
 import { markerStrings } from "@/features/markers/strings";
 
-/** "Pin 13", "Hole a5" or "LED +". */
+/** "Pin 13", "Hole a5", "Plus rail" or "LED +". */
 export function pinTitle(circuit: Circuit, ref: PinRef, language: Language): string {
   const { uid } = splitPinRef(ref);
   const defId = circuit.components.find((part) => part.uid === uid)?.defId ?? "";
   const shape = definitionOf(defId)?.shape;
   const name = printedName(shape, ref);
   if (uid !== BOARD_UID && !shape?.sockets) return `${partName(defId, language)} ${name}`;
-  return markerStrings(language)(shape?.sockets ? "hole" : "pin", { name });
+  const t = markerStrings(language);
+  if (name === "+" || name === "-") return t(`rail.${name}`);
+  return t(shape?.sockets ? "hole" : "pin", { name });
 }
