@@ -13,6 +13,7 @@ export function pinTitle(circuit: Circuit, ref: PinRef, language: Language): str
   const name = printedName(shape, ref);
   if (uid !== BOARD_UID && !shape?.sockets) return `${partName(defId, language)} ${name}`;
   const t = markerStrings(language);
-  if (name === "+" || name === "-") return t(`rail.${name}`);
+  if (name === "+") return t("rail.plus");
+  if (name === "−") return t("rail.minus");
   return t(shape?.sockets ? "hole" : "pin", { name });
 }
