@@ -147,3 +147,10 @@ test("a repeat starts afresh, and compares the earlier solution with the new one
   await expect(page.getByTestId("new-solution")).toContainText("// second go");
   await expect(page.getByRole("img", { name: /: the circuit$/ })).toHaveCount(2);
 });
+
+test("the picker offers a task's own parts first", async ({ app, page }) => {
+  await page.goto("/tasks/2.3");
+  await app.pressButton("Open on workbench");
+  await app.pressButton("Add component");
+  await expect(app.canvas.tile("Passive buzzer")).toBeInViewport();
+});

@@ -1,4 +1,5 @@
 import { BOARD_UID } from "@uno/circuit/model";
+import { findTask } from "@uno/content/tasks/course";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import { type ReactNode, type RefObject, useCallback, useEffect, useMemo } from "react";
 import { View } from "react-native";
@@ -11,6 +12,7 @@ import { createDragOut } from "@/features/canvas/gestures/dragOut";
 import { showPicker, useCanvas } from "@/features/canvas/stores/canvasStore";
 import { canvasStrings } from "@/features/canvas/strings";
 import { PartList } from "@/features/catalogue/components/PartList";
+import { useProject } from "@/features/projects/stores/projectStore";
 import { commonStrings } from "@/lib/strings";
 import { useStrings } from "@/lib/useStrings";
 
@@ -45,6 +47,9 @@ function Drawer({ viewport }: Props): ReactNode {
   const t = useStrings(canvasStrings);
   const common = useStrings(commonStrings);
   const isDragging = useCanvas(({ drag }) => drag !== null);
+  const task = useProject(({ project }) =>
+    project.kind === "task" ? findTask(project.taskId) : undefined,
+  );
   const wrap = useCallback(
     (defId: string, tile: ReactNode) => (
       <DragOut defId={defId} viewport={viewport}>
@@ -76,7 +81,7 @@ function Drawer({ viewport }: Props): ReactNode {
           onPress={() => showPicker(false)}
         />
       </View>
-      <PartList onPick={pick} wrap={wrap} without={BOARD_UID} />
+      <PartList onPick={pick} wrap={wrap} without={BOARD_UID} first={task?.requiredParts} />
     </View>
   );
 }

@@ -35,11 +35,13 @@ interface Props {
   wrap?: (defId: string, tile: ReactNode) => ReactNode;
   /** The defId of a part to leave out. */
   without?: string;
+  /** The defIds of parts that head the list, except in a search. Keep its identity. */
+  first?: readonly string[];
   tileTestId?: (defId: string) => string;
 }
 
 /** The searchable grid of parts, for the Catalogue and the workbench's picker. It fills its parent. */
-export function PartList({ onPick, wrap = (_, tile) => tile, without, tileTestId }: Props) {
+export function PartList({ onPick, wrap = (_, tile) => tile, without, first, tileTestId }: Props) {
   const t = useStrings(catalogueStrings);
   const [width, onLayout] = useWidth();
   const scroller = useRef<ScrollView>(null);
@@ -52,10 +54,16 @@ export function PartList({ onPick, wrap = (_, tile) => tile, without, tileTestId
     setFilter({ query, category });
     scroller.current?.scrollTo({ y: 0, animated: false });
   };
-  const found = useMemo(
-    () => (category?.entries ?? searchComponents(query)).filter(({ id }) => id !== without),
-    [query, category, without],
-  );
+  const found = useMemo(() => {
+    const entries = (category?.entries ?? searchComponents(query)).filter(
+      ({ id }) => id !== without,
+    );
+    if (!first || query) return entries;
+    return [
+      ...entries.filter(({ id }) => first.includes(id)),
+      ...entries.filter(({ id }) => !first.includes(id)),
+    ];
+  }, [query, category, without, first]);
   // The tiles in view are drawn at once. The rest follow without holding up a tap.
   const rowsInView = Math.ceil((useWindowDimensions().height - ABOVE_GRID) / MIN_ROW_HEIGHT);
   const shown =
