@@ -14,7 +14,7 @@ test.each([
   ["/", "Tutorial"],
   ["/tasks", /0\/10/],
   ["/tasks/1.3", "Open on workbench"],
-  ["/catalogue", "Push button"],
+  ["/catalogue", /54 parts/],
   ["/catalogue/led", "Open on workbench"],
   ["/tools", "Resistor calculator"],
   ["/tools/legend", /AREF/],
