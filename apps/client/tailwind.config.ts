@@ -16,6 +16,8 @@ const variables = (palette: Palette): Record<string, string> =>
 export default {
   presets: [nativewind],
   content: ["./src/**/*.{ts,tsx}"],
+  // Otherwise every element, each shape of a drawing too, sets fifty variables whenever it is styled.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: "transparent",

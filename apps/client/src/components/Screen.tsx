@@ -2,9 +2,9 @@ import { type Href, router } from "expo-router";
 import { ArrowLeftIcon } from "phosphor-react-native/src/icons/ArrowLeft";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
+import { KeyboardScroll } from "@/lib/keyboardViews";
 import { commonStrings } from "@/lib/strings";
 import { useStrings } from "@/lib/useStrings";
 
@@ -54,9 +54,9 @@ export function Screen({ title, subtitle, back, action, fixed, children }: Props
       {fixed ? (
         <View className={`${COLUMN} flex-1`}>{children}</View>
       ) : (
-        <KeyboardAwareScrollView bottomOffset={48} keyboardShouldPersistTaps="handled" tabIndex={0}>
+        <KeyboardScroll keyboardShouldPersistTaps="handled" tabIndex={0}>
           <View className={`${COLUMN} gap-4 p-4`}>{children}</View>
-        </KeyboardAwareScrollView>
+        </KeyboardScroll>
       )}
     </View>
   );

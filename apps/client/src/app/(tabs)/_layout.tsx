@@ -1,8 +1,10 @@
 import { Tabs } from "expo-router/js-tabs";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
+import { preloadLaterScreens } from "@/features/navigation/components/LaterScreen";
 import { TabBar } from "@/features/navigation/components/TabBar";
 
 export default function TabsLayout(): ReactNode {
+  useEffect(preloadLaterScreens, []);
   return (
     <Tabs
       backBehavior="history"

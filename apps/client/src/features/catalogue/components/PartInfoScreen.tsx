@@ -5,7 +5,6 @@ import { router, useLocalSearchParams } from "expo-router";
 import { CircuitryIcon } from "phosphor-react-native/src/icons/Circuitry";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
@@ -17,6 +16,7 @@ import { starterEdits } from "@/features/catalogue/stores/starterEdits";
 import { catalogueStrings } from "@/features/catalogue/strings";
 import { NotFoundScreen } from "@/features/navigation/components/DeadEnds";
 import { projectActions } from "@/features/projects/stores/projectStore";
+import { KeyboardScroll } from "@/lib/keyboardViews";
 import { useFormFactor } from "@/lib/useFormFactor";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
@@ -79,11 +79,7 @@ function PartInfo({ entry }: { entry: ComponentEntry }) {
       action={!phone && <OpenButton entry={entry} />}
       fixed
     >
-      <KeyboardAwareScrollView
-        bottomOffset={48}
-        keyboardShouldPersistTaps="handled"
-        style={{ flex: 1 }}
-      >
+      <KeyboardScroll keyboardShouldPersistTaps="handled" style={{ flex: 1 }}>
         <View className="gap-4 p-4">
           {entry.id === "breadboard" ? (
             <>
@@ -103,7 +99,7 @@ function PartInfo({ entry }: { entry: ComponentEntry }) {
           )}
           <StarterCode entry={entry} />
         </View>
-      </KeyboardAwareScrollView>
+      </KeyboardScroll>
       {phone && (
         <View className="border-gray-6 border-t px-4 py-2">
           <OpenButton entry={entry} />

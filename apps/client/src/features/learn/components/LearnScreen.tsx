@@ -4,9 +4,9 @@ import { Screen } from "@/components/Screen";
 import { BoardCard } from "@/features/learn/components/BoardCard";
 import { ExerciseList } from "@/features/learn/components/ExerciseList";
 import { StartCard } from "@/features/learn/components/StartCard";
-import { TourSheet } from "@/features/learn/components/TourSheet";
 import { useTour } from "@/features/learn/stores/courseStore";
 import { learnStrings } from "@/features/learn/strings";
+import { LaterScreen } from "@/features/navigation/components/LaterScreen";
 import { TutorialSwitch } from "@/features/settings/components/TutorialSwitch";
 import { useFormFactor } from "@/lib/useFormFactor";
 import { useStrings } from "@/lib/useStrings";
@@ -28,7 +28,7 @@ export function LearnScreen(): ReactNode {
         </View>
       </View>
       {!wide && <TutorialSwitch />}
-      {isTouring && <TourSheet />}
+      {isTouring && <LaterScreen name="TourSheet" />}
     </Screen>
   );
 }

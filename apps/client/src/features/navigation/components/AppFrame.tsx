@@ -5,10 +5,9 @@ import { DefaultTheme, Slot, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect, useMemo } from "react";
 import { Platform, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { NoticeHost } from "@/components/NoticeHost";
+import { InputRoot } from "@/features/navigation/components/InputRoot";
 import { useOfflineCopy } from "@/features/navigation/hooks/useOfflineCopy";
 import { useSavedWork } from "@/features/navigation/hooks/useSavedWork";
 import { FONT_NAMES } from "@/lib/theme/fonts";
@@ -39,18 +38,16 @@ export function AppFrame(): ReactNode {
   }, [language]);
 
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <View
-          role="main"
-          className="bg-gray-2 flex-1"
-          style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
-        >
-          <ThemeProvider value={theme}>{ready && <Slot />}</ThemeProvider>
-        </View>
-        <NoticeHost />
-        <StatusBar style="auto" />
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <InputRoot>
+      <View
+        role="main"
+        className="bg-gray-2 flex-1"
+        style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
+      >
+        <ThemeProvider value={theme}>{ready && <Slot />}</ThemeProvider>
+      </View>
+      <NoticeHost />
+      <StatusBar style="auto" />
+    </InputRoot>
   );
 }

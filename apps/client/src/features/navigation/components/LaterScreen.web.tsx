@@ -2,36 +2,43 @@ import { type ReactNode, useEffect, useState } from "react";
 import { create } from "zustand";
 import type { LaterScreens } from "@/features/navigation/laterScreens";
 
-const PRELOAD_AFTER_MS = 500;
-/** Room for a tap and its frame. */
-const STEP_GAP_MS = 30;
+/** Lets the first screen be drawn first. */
+const PRELOAD_AFTER_MS = 60;
 
-const useLater = create<{ screens?: LaterScreens }>(() => ({}));
+type Script = typeof import("@/features/navigation/laterScript.web");
 
-async function load() {
-  const script = await import("@/features/navigation/laterScreens");
-  useLater.setState({ screens: script.LATER_SCREENS });
+const useLater = create<{ script?: Script }>(() => ({}));
+
+async function load(): Promise<Script> {
+  const script = await import("@/features/navigation/laterScript.web");
+  useLater.setState({ script });
   return script;
 }
 
+const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
+
 async function preload(): Promise<void> {
+  await pause(PRELOAD_AFTER_MS);
   for (const step of (await load()).WARM_UP_STEPS) {
-    await new Promise((resolve) => setTimeout(resolve, STEP_GAP_MS));
+    await pause(0);
     step();
   }
 }
 
-// A screen that needs the script asks again, and shows the failure.
-setTimeout(() => preload().catch(() => undefined), PRELOAD_AFTER_MS);
+/** Call it once the first screen is mounted. */
+export function preloadLaterScreens(): void {
+  // A screen that needs the script asks again, and shows the failure.
+  requestAnimationFrame(() => preload().catch(() => undefined));
+}
 
 /** Not React.lazy or the router's async routes: each Suspense boundary stays blank for 300 ms. */
 export function LaterScreen({ name }: { name: keyof LaterScreens }): ReactNode {
-  const { screens } = useLater();
+  const { script } = useLater();
   const [error, setError] = useState<unknown>();
   useEffect(() => {
     load().catch(setError);
   }, []);
   if (error) throw error;
-  const Screen = screens?.[name];
+  const Screen = script?.laterScreens()[name];
   return Screen && <Screen />;
 }

@@ -2,7 +2,6 @@ import { KeyReturnIcon } from "phosphor-react-native/src/icons/KeyReturn";
 import { PaperPlaneRightIcon } from "phosphor-react-native/src/icons/PaperPlaneRight";
 import { type ReactNode, useRef, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { Button } from "@/components/Button";
 import { Field } from "@/components/Field";
 import { Choice } from "@/features/serial/components/Choice";
@@ -13,6 +12,7 @@ import {
 } from "@/features/serial/stores/serialStore";
 import { serialStrings } from "@/features/serial/strings";
 import { simulationActions, simulationStore } from "@/features/simulation/stores/simulationStore";
+import { AboveKeyboard } from "@/lib/keyboardViews";
 import { notify } from "@/lib/notify";
 import { useStrings } from "@/lib/useStrings";
 
@@ -62,7 +62,7 @@ export function SendLine(): ReactNode {
 
   return (
     <View ref={place} collapsable={false}>
-      <KeyboardStickyView enabled={gapBelow !== null} offset={{ opened: gapBelow ?? 0 }}>
+      <AboveKeyboard gapBelow={gapBelow}>
         <View className="border-gray-6 bg-gray-1 flex-row items-center gap-1 border-t px-2 py-0.5">
           <Field
             label={t("message")}
@@ -92,7 +92,7 @@ export function SendLine(): ReactNode {
             onPress={send}
           />
         </View>
-      </KeyboardStickyView>
+      </AboveKeyboard>
     </View>
   );
 }

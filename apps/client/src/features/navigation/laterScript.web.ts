@@ -1,0 +1,19 @@
+// An import would run the whole script in one go. `require` runs each piece when it is asked for.
+import type { LaterScreens } from "@/features/navigation/laterScreens";
+import { projectStore } from "@/features/projects/stores/projectStore";
+
+const compiler = (): typeof import("@uno/simulator/running/check-sketch") =>
+  require("@uno/simulator/running/check-sketch");
+
+export const laterScreens = (): LaterScreens =>
+  require("@/features/navigation/laterScreens").LATER_SCREENS;
+
+/** What the first visit to the workbench would wait for, in steps too short to hold up a tap. */
+export const WARM_UP_STEPS: (() => unknown)[] = [
+  () => require("react-native-reanimated"),
+  () => require("react-native-gesture-handler"),
+  compiler,
+  laterScreens,
+  () => compiler().readCoreHeader(),
+  () => compiler().checkSketch(projectStore.getState().project.code),
+];
