@@ -17,8 +17,15 @@ import { wireColours } from "@/features/wires/colours";
 import { WireLayer } from "@/features/wires/components/WireLayer";
 import { WirePreview } from "@/features/wires/components/WirePreview";
 import { Wires } from "@/features/wires/components/Wires";
+import { useAfterFirstFrame } from "@/lib/useAfterFirstFrame";
 
-const Part = memo(function Part({ item }: { item: ScenePart }): ReactNode {
+const Part = memo(function Part({
+  item,
+  hasSpots,
+}: {
+  item: ScenePart;
+  hasSpots: boolean;
+}): ReactNode {
   const { part, definition, box } = item;
   const { uid, rotation } = part;
   const isBase = hasSockets(item) || uid === BOARD_UID;
@@ -28,14 +35,18 @@ const Part = memo(function Part({ item }: { item: ScenePart }): ReactNode {
         <PartBody item={item} />
       </Carried>
       <Carried uid={uid} box={box} layer={hasSockets(item) ? LAYER.holes : LAYER.pins}>
-        <PinSpots uid={uid} definition={definition} rotation={rotation} />
+        {hasSpots && <PinSpots uid={uid} definition={definition} rotation={rotation} />}
       </Carried>
     </>
   );
 });
 
 function Parts(): ReactNode {
-  return sceneOf(useShownCircuit()).map((item) => <Part key={item.part.uid} item={item} />);
+  // They are many and unseen.
+  const hasSpots = useAfterFirstFrame();
+  return sceneOf(useShownCircuit()).map((item) => (
+    <Part key={item.part.uid} item={item} hasSpots={hasSpots} />
+  ));
 }
 
 const Markers = memo(function Markers({ carried }: { carried: boolean }): ReactNode {

@@ -16,6 +16,7 @@ import { RunStatus } from "@/features/simulation/components/RunStatus";
 import { TaskBar } from "@/features/tasks/components/TaskBar";
 import { EditBar } from "@/features/workbench/components/EditBar";
 import { standsBeside, usePanels } from "@/features/workbench/stores/panelStore";
+import { useAfterFirstFrame } from "@/lib/useAfterFirstFrame";
 import { useFormFactor } from "@/lib/useFormFactor";
 
 /** An exercise says what to type, so its guide stays when the keyboard takes the room. */
@@ -34,17 +35,14 @@ function LessonBar({ isTyping }: { isTyping?: boolean }): ReactNode {
 function Panels({ beside }: { beside: boolean }): ReactNode {
   const { code, serial, isCodeEnlarged, isTyping } = usePanels();
   const width = code && isCodeEnlarged ? "w-[64%] max-w-full" : "w-[42%] max-w-2xl";
+  const isDue = useAfterFirstFrame();
   if (!code && !serial) return null;
   return (
     <View className={`border-gray-6 bg-gray-1 ${beside ? `${width} border-l` : "flex-1 border-t"}`}>
-      {code && (
-        <View className="flex-[2]">
-          <CodePanel />
-        </View>
-      )}
+      {code && <View className="flex-[2]">{isDue && <CodePanel />}</View>}
       {serial && !isTyping && (
         <View className={`border-gray-6 flex-1 ${code ? "min-h-52 border-t" : "border-t-0"}`}>
-          <SerialPanel />
+          {isDue && <SerialPanel />}
         </View>
       )}
     </View>
