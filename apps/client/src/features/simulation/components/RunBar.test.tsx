@@ -28,7 +28,7 @@ test("a sketch is stepped, sent text, run and plotted", async () => {
   expect(screen.getByTestId("next-line")).toHaveTextContent(/line 4/);
   expect(screen.getByLabelText("got = 0")).toBeOnTheScreen();
 
-  fireEvent.changeText(screen.getByLabelText("Text for the board"), "A");
+  fireEvent.changeText(await screen.findByLabelText("Text for the board"), "A");
   press("Send");
   press("Run");
   await pass(2500);
