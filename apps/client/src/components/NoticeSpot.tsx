@@ -1,7 +1,7 @@
 import { useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback, useRef, useState } from "react";
 import { type LayoutRectangle, View } from "react-native";
-import { useNoticeSpot } from "@/lib/notify";
+import { dismissNotice, useNoticeSpot } from "@/lib/notify";
 
 const MARGIN = 8;
 
@@ -22,6 +22,8 @@ export function NoticeSpot(): ReactNode {
       };
     }, [layout]),
   );
+  // On the next screen, that place holds something else.
+  useFocusEffect(useCallback(() => dismissNotice, []));
   return (
     <View
       ref={area}

@@ -18,6 +18,7 @@ export const serialStrings = defineStrings("serial", {
       about: "The speed of the cable. Choose the same number as in Serial.begin().",
       mismatch:
         "Baud rates do not match: the sketch uses {{sketch}}, the monitor {{baud}}. A real monitor would show gibberish.",
+      mismatchInShort: "Baud rates do not match.",
       use: "Use {{sketch}}",
     },
     message: "Text for the board",
@@ -51,6 +52,7 @@ export const serialStrings = defineStrings("serial", {
       about: "Das Tempo im Kabel. Wähle dieselbe Zahl wie in Serial.begin().",
       mismatch:
         "Die Baudraten passen nicht: Der Sketch nutzt {{sketch}}, der Monitor {{baud}}. Ein echter Monitor würde Zeichensalat zeigen.",
+      mismatchInShort: "Die Baudraten passen nicht.",
       use: "{{sketch}} wählen",
     },
     message: "Text für das Board",

@@ -61,7 +61,6 @@ export const rfid = definePart<RfidState, RfidView>({
       id: "tag",
       kind: "press",
       initial: 0,
-      labelled: true,
       area: { x: 150, y: 20, width: 40, height: 70 },
     },
   ],

@@ -34,7 +34,7 @@ simulationStore.subscribe(({ snapshot: { baud: sketch } }, before) => {
   if (sketch === baud) return;
   const t = stringsNow(serialStrings);
   notify({
-    text: t("baud.mismatch", { sketch, baud }),
+    text: t("baud.mismatchInShort"),
     action: { label: t("baud.use", { sketch }), onPress: () => setBaud(sketch) },
   });
 });

@@ -95,11 +95,12 @@ function NextLine(): ReactNode {
 
 export function RunStatus(): ReactNode {
   const isFollowing = useSimulation(isFollowingLines);
+  const isBare = useSnapshot(({ halted, variables }) => halted !== null && variables.length === 0);
   return (
     <>
       <Halt />
       <Trouble />
-      {isFollowing && (
+      {isFollowing && !isBare && (
         <View className="border-gray-6 bg-gray-1 gap-1.5 border-t px-3 py-2">
           <NextLine />
           <Variables />
