@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { starterSchema } from "@/features/catalogue/starterRecord";
 import { exerciseProgressSchema, taskProgressSchema } from "@/features/progress/progressRecords";
 import { toRecord } from "@/features/projects/projectRecord";
 import { startApp } from "@/features/projects/testing/appWindow";
@@ -22,6 +23,7 @@ const SCHEMAS = {
   settings: settingsSchema,
   progress: taskProgressSchema,
   exercise: exerciseProgressSchema,
+  starter: starterSchema,
 };
 
 test.each(Object.keys(format1).filter((key) => key.split(":")[0] in SCHEMAS))(

@@ -1,11 +1,11 @@
-import * as z from "zod/mini";
+import { type Starter, starterSchema } from "@/features/catalogue/starterRecord";
 import { archive } from "@/lib/storage/deviceArchive";
 import { createRecordTable } from "@/lib/storage/recordTable";
 
-/** Changed starter code by defId. Null stands for the original. */
-export const starterEdits = createRecordTable<{ code: string | null }>(archive, {
+/** Changed starter code by defId. */
+export const starterEdits = createRecordTable<Starter>(archive, {
   prefix: "starter:",
-  schema: z.object({ code: z.nullable(z.string()) }),
+  schema: starterSchema,
   initial: () => ({ code: null }),
 });
 
