@@ -2,6 +2,7 @@ import { OFF, PULLUP } from "@uno/circuit/branch";
 import type { PinUse } from "@uno/circuit/finding";
 import { Meter } from "@uno/circuit/meter";
 import { HIGH_VOLTS, IO_PINS, SUPPLY_VOLTS } from "@uno/circuit/uno";
+import { clamp } from "@uno/simulator/clamp";
 import type { Bench, Host } from "@uno/simulator/electronics/bench";
 import {
   type ChipPin,
@@ -75,7 +76,7 @@ export class ChipSide implements Host {
   }
 
   pulse(pin: number, micros: number, now: number, line: number): void {
-    const duty = Math.max(0.001, Math.min(0.999, (micros * SERVO_HERTZ) / 1e6));
+    const duty = clamp((micros * SERVO_HERTZ) / 1e6, 0.001, 0.999);
     this.set(pin, duty, "servo", SERVO_HERTZ, now, line);
   }
 

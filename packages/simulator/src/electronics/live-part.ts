@@ -1,5 +1,6 @@
 import { type Branch, OFF } from "@uno/circuit/branch";
 import { type PartProps, type PlacedComponent, pinRef } from "@uno/circuit/model";
+import { clamp } from "@uno/simulator/clamp";
 import type { Bench } from "@uno/simulator/electronics/bench";
 import { SERVO_HERTZ } from "@uno/simulator/electronics/chip-pins";
 import type { Place } from "@uno/simulator/electronics/live-island";
@@ -81,7 +82,7 @@ export class LivePart implements Part {
     if (!control) return false;
     const [min, max] = controlRange(control);
     const before = this.controls[id];
-    this.controls[id] = Number.isNaN(value) ? control.initial : Math.max(min, Math.min(max, value));
+    this.controls[id] = Number.isNaN(value) ? control.initial : clamp(value, min, max);
     return this.controls[id] !== before;
   }
 

@@ -2,6 +2,7 @@ import { type Branch, isModuleOutput, OFF, PULLUP } from "@uno/circuit/branch";
 import type { Meter } from "@uno/circuit/meter";
 import { pinName } from "@uno/circuit/pin-name";
 import { analogValue, isInBetween, OUTPUT_OHM, PULLUP_OHM, SUPPLY_VOLTS } from "@uno/circuit/uno";
+import { clamp } from "@uno/simulator/clamp";
 import type { Bench } from "@uno/simulator/electronics/bench";
 import { type ChipPin, SERVO_HERTZ } from "@uno/simulator/electronics/chip-pins";
 import { bareShare, bareVolts, type ChipSide } from "@uno/simulator/electronics/chip-side";
@@ -91,7 +92,7 @@ function levelOf(
   ) {
     const view = {
       level: "analog",
-      share: rounded(Math.min(1, Math.max(0, volts / SUPPLY_VOLTS))),
+      share: rounded(clamp(volts / SUPPLY_VOLTS, 0, 1)),
       volts: rounded(volts),
     } as const;
     return pins ? { ...view, analog: analogValue(volts) } : view;

@@ -1,3 +1,5 @@
+import { clamp } from "@uno/simulator/clamp";
+
 const HUE_STEPS = 6 * 255;
 const GAMMA = 2.6;
 
@@ -19,7 +21,7 @@ export function colourOfHsv(hue: number, saturation: number, value: number): num
   // Each channel is full around its own place on the wheel, and fades to both sides of that.
   const channel = (centre: number): number => {
     const away = Math.abs(place - centre);
-    const pure = Math.max(0, Math.min(255, 510 - Math.min(away, HUE_STEPS - away)));
+    const pure = clamp(510 - Math.min(away, HUE_STEPS - away), 0, 255);
     const paled = ((pure * (saturation + 1)) >> 8) + 255 - saturation;
     return (paled * (value + 1)) >> 8;
   };

@@ -1,3 +1,4 @@
+import { clamp } from "@uno/simulator/clamp";
 import { definePart, type Part } from "@uno/simulator/parts/definition";
 import {
   BLANK_PICTURE,
@@ -24,7 +25,7 @@ export const LCD_SIZE = { width: 260, height: 120 };
 
 function contrastOf(part: Part): number {
   const volts = part.powered ? (part.volts("V0") ?? INVISIBLE_VOLTS) : INVISIBLE_VOLTS;
-  return Math.max(0, Math.min(1, (INVISIBLE_VOLTS - volts) / (INVISIBLE_VOLTS - FADING_VOLTS)));
+  return clamp((INVISIBLE_VOLTS - volts) / (INVISIBLE_VOLTS - FADING_VOLTS), 0, 1);
 }
 
 const DATA_PINS = Array.from({ length: 8 }, (_, bit): PinSpec => [`D${bit}`, "digital"]);

@@ -1,3 +1,4 @@
+import { clamp } from "@uno/simulator/clamp";
 import { definePart } from "@uno/simulator/parts/definition";
 import { GND, moduleShape, moduleSupply, VCC } from "@uno/simulator/parts/module";
 import { type Rotor, type RotorView, turning } from "@uno/simulator/parts/motion/rotor";
@@ -14,9 +15,6 @@ const FULL_RPM = 110;
 
 const shape = moduleShape(120, 130, [GND, VCC, ["SIG", "digital"]]);
 const supply = moduleSupply(4, 100, 7.2);
-
-const clamp = (value: number, min: number, max: number): number =>
-  Math.max(min, Math.min(max, value));
 
 /** The horn left `from` at the time `since`, on its way to `target`. */
 interface Horn {
