@@ -33,6 +33,25 @@ export interface Move {
   changedSignals: number[];
 }
 
+const stateOf = ({ volts, floating, amps }: Solution, signals: Float64Array): State => ({
+  volts,
+  floating,
+  amps,
+  signals,
+  swings: new Uint8Array(volts.length),
+  highPins: 0,
+  floatingPins: 0,
+  wavingPins: 0,
+  strainedPins: 0,
+  damage: null,
+  moves: new Map(),
+});
+
+/** Adds differences, so that a number which is the same in every phase stays exact. */
+function blend(mean: Float64Array, first: Float64Array, phase: Float64Array, share: number): void {
+  for (let at = 0; at < mean.length; at++) mean[at] += (phase[at] - first[at]) * share;
+}
+
 /** Branches that affect each other, and every state in which they have been solved so far. */
 export class Island {
   /** The netlist's number of each of its nodes. The free ones come first. */
@@ -40,6 +59,7 @@ export class Island {
   readonly network: Network;
   /** Its I/O pins, one bit a pin. */
   readonly pins: number = 0;
+  private readonly pinSlots: number[] = [];
   private readonly states = new Map<string, State>();
 
   constructor(
@@ -63,7 +83,11 @@ export class Island {
         optical,
       })),
     };
-    for (const { kind, pin = 0 } of branches) if (kind === "pin") this.pins |= 1 << pin;
+    for (const [slot, { kind, pin = 0 }] of branches.entries()) {
+      if (kind !== "pin") continue;
+      this.pins |= 1 << pin;
+      this.pinSlots.push(slot);
+    }
   }
 
   /** `values` has one number for each branch. */
@@ -71,9 +95,7 @@ export class Island {
     const key = values.join();
     const known = this.states.get(key);
     if (known) return known;
-    const duties = this.branches.flatMap(({ kind }, slot) =>
-      kind === "pin" && values[slot] > 0 && values[slot] < 1 ? [values[slot]] : [],
-    );
+    const duties = this.pinSlots.map((slot) => values[slot]).filter((duty) => duty > 0 && duty < 1);
     const state = duties.length > 0 ? this.mean(values, duties) : this.steady(values);
     if (this.states.size >= MAX_STATES) this.forget();
     this.states.set(key, state);
@@ -97,78 +119,67 @@ export class Island {
   private steady(values: Float64Array): State {
     const solution = solve(this.network, values);
     const { volts, floating, amps } = solution;
-    const signals = new Float64Array(2 * volts.length + amps.length);
-    volts.forEach((level, node) => {
-      signals[node] = !floating[node] && level > HIGH_VOLTS - 1e-5 ? 1 : 0;
-      signals[volts.length + amps.length + node] = !floating[node] && isInBetween(level) ? 1 : 0;
-    });
-    let strainedPins = 0;
-    this.branches.forEach(({ kind, pin = 0 }, slot) => {
+    const state = stateOf(solution, new Float64Array(2 * volts.length + amps.length));
+    const { signals } = state;
+    for (let node = 0; node < volts.length; node++) {
+      if (floating[node]) continue;
+      signals[node] = Number(volts[node] > HIGH_VOLTS - 1e-5);
+      signals[volts.length + amps.length + node] = Number(isInBetween(volts[node]));
+    }
+    for (let slot = 0; slot < amps.length; slot++) {
+      const { kind, pin = 0 } = this.branches[slot];
       const light = kind === "led" ? amps[slot] / BRIGHT_AMPS : 0;
       signals[volts.length + slot] = light < 1e-4 ? 0 : Math.min(1, light);
-      if (kind === "pin" && Math.abs(amps[slot]) > PIN_AMPS) strainedPins |= 1 << pin;
-    });
-    const damage = findDamage(this, solution);
-    return this.finish(solution, signals, new Uint8Array(volts.length), strainedPins, damage);
+      if (kind === "pin" && Math.abs(amps[slot]) > PIN_AMPS) state.strainedPins |= 1 << pin;
+    }
+    state.damage = findDamage(this, solution);
+    return this.withPinLevels(state);
   }
 
   /** All waves start together, and each pin falls when its duty is over. */
   private mean(values: Float64Array, duties: number[]): State {
     const ends = [...new Set(duties)].sort((a, b) => a - b).concat(1);
-    const phases = ends.map((end) =>
-      this.stateAt(
-        values.map((value, slot) =>
-          this.branches[slot].kind === "pin" && value > 0 ? Number(value >= end) : value,
-        ),
-      ),
+    const first = this.phaseBefore(ends[0], values);
+    const state = stateOf(
+      { volts: first.volts.slice(), floating: first.floating.slice(), amps: first.amps.slice() },
+      first.signals.slice(),
     );
-    const average = (field: "volts" | "amps" | "signals"): Float64Array =>
-      phases[0][field].map((first, index) =>
-        phases.reduce(
-          (sum, phase, at) =>
-            sum + (phase[field][index] - first) * (ends[at] - (ends[at - 1] ?? 0)),
-          first,
-        ),
-      );
-    const [first] = phases;
-    const floating = first.floating.map((_, node) => Number(phases.every((p) => p.floating[node])));
-    const swings = first.floating.map((_, node) =>
-      Number(phases.some((p) => Math.abs(p.volts[node] - first.volts[node]) > SWING_VOLTS)),
-    );
-    return this.finish(
-      { volts: average("volts"), floating, amps: average("amps") },
-      average("signals"),
-      swings,
-      phases.reduce((pins, phase) => pins | phase.strainedPins, 0),
-      phases.find((phase) => phase.damage)?.damage ?? null,
-    );
+    state.strainedPins = first.strainedPins;
+    state.damage = first.damage;
+    for (let at = 1; at < ends.length; at++) {
+      const phase = this.phaseBefore(ends[at], values);
+      const share = ends[at] - ends[at - 1];
+      blend(state.volts, first.volts, phase.volts, share);
+      blend(state.amps, first.amps, phase.amps, share);
+      blend(state.signals, first.signals, phase.signals, share);
+      for (let node = 0; node < first.volts.length; node++) {
+        state.floating[node] &= phase.floating[node];
+        if (Math.abs(phase.volts[node] - first.volts[node]) > SWING_VOLTS) state.swings[node] = 1;
+      }
+      state.strainedPins |= phase.strainedPins;
+      state.damage ??= phase.damage;
+    }
+    return this.withPinLevels(state);
   }
 
-  private finish(
-    { volts, floating, amps }: Solution,
-    signals: Float64Array,
-    swings: Uint8Array,
-    strainedPins: number,
-    damage: Damage | null,
-  ): State {
-    const pinsWhere = (test: (node: number) => boolean): number =>
-      this.branches.reduce(
-        (pins, { kind, pin = 0 }, slot) =>
-          kind === "pin" && test(this.network.devices[slot].nodes[0]) ? pins | (1 << pin) : pins,
-        0,
-      );
-    return {
-      volts,
-      floating,
-      amps,
-      signals,
-      swings,
-      highPins: pinsWhere((node) => signals[node] >= 0.5),
-      floatingPins: pinsWhere((node) => floating[node] === 1),
-      wavingPins: pinsWhere((node) => signals[node] > 0 && signals[node] < 1),
-      strainedPins,
-      damage,
-      moves: new Map(),
-    };
+  /** The steady state just before this share of a PWM period has passed. */
+  private phaseBefore(end: number, values: Float64Array): State {
+    const levels = values.slice();
+    for (const slot of this.pinSlots) {
+      if (values[slot] > 0) levels[slot] = Number(values[slot] >= end);
+    }
+    return this.stateAt(levels);
+  }
+
+  private withPinLevels(state: State): State {
+    for (const slot of this.pinSlots) {
+      const bit = 1 << (this.branches[slot].pin ?? 0);
+      const node = this.network.devices[slot].nodes[0];
+      const share = state.signals[node];
+      if (share >= 0.5) state.highPins |= bit;
+      if (state.floating[node]) state.floatingPins |= bit;
+      if (share > 0 && share < 1) state.wavingPins |= bit;
+    }
+    return state;
   }
 }

@@ -14,7 +14,8 @@ const LONG_AGO = -1e12;
 export class Meter {
   /** How long it last stayed on. */
   width = 0;
-  private since = 0;
+  /** When it took its present value. */
+  since = 0;
   private area = 0;
   private roseAt = LONG_AGO;
   private fellAt = LONG_AGO;

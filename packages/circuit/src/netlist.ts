@@ -38,6 +38,7 @@ export class Netlist<Part = never> {
   /** The I/O pins that anything is connected to, one bit a pin. */
   readonly wiredPins: number = 0;
   private readonly innerNodes = new Map<PinRef, number>();
+  private readonly ioPinsByNode = new Map<number, number>();
   private readonly branchesByNode: Branch<Part>[][] = [];
 
   constructor(
@@ -60,6 +61,8 @@ export class Netlist<Part = never> {
     for (const [pin, ref] of IO_REFS.entries()) {
       if (!nets.isConnected(ref)) continue;
       this.wiredPins |= 1 << pin;
+      const node = this.nodeOf(ref);
+      this.ioPinsByNode.set(node, this.ioPinsAt(node) | (1 << pin));
       const board = { uid: BOARD_UID, defId: "board" };
       const pins = [IO_PINS[pin], "GND1"];
       this.add(board, { kind: "pin", pins, value: OFF, ohm: OUTPUT_OHM }, pin);
@@ -88,10 +91,7 @@ export class Netlist<Part = never> {
 
   /** The I/O pins on a node, one bit a pin. */
   ioPinsAt(node: number): number {
-    return this.branchesAt(node).reduce(
-      (pins, { pin }) => (pin === undefined ? pins : pins | (1 << pin)),
-      0,
-    );
+    return this.ioPinsByNode.get(node) ?? 0;
   }
 
   private add(

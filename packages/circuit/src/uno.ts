@@ -7,10 +7,11 @@ export const PULLUP_OHM = 35_000;
 /** What the chip's data sheet allows a pin. */
 export const PIN_AMPS = 0.04;
 export const ANALOG_MAX = 1023;
+export const FIRST_ANALOG_PIN = 14;
 
 /** The I/O pins by the number that a sketch uses: D0 to D13, then A0 (14) to A5 (19). */
 export const IO_PINS: string[] = Array.from({ length: 20 }, (_, pin) =>
-  pin < 14 ? `D${pin}` : `A${pin - 14}`,
+  pin < FIRST_ANALOG_PIN ? `D${pin}` : `A${pin - FIRST_ANALOG_PIN}`,
 );
 export const IO_REFS: PinRef[] = IO_PINS.map((id) => pinRef(BOARD_UID, id));
 

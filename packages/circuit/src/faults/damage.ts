@@ -64,8 +64,8 @@ const BY_CLARITY: FaultCode[] = [
 export function findDamage(island: Island, { volts, amps }: Solution): Damage | null {
   const { branches, netlist, network } = island;
   const harms = branches.map((branch, slot) => {
-    const [from, to] = network.devices[slot].nodes;
-    return harmTo(netlist, branch, volts[from] - volts[to], Math.abs(amps[slot]));
+    const { nodes } = network.devices[slot];
+    return harmTo(netlist, branch, volts[nodes[0]] - volts[nodes[1]], Math.abs(amps[slot]));
   });
   const code = BY_CLARITY.find((harm) => harms.includes(harm));
   if (!code) return null;

@@ -9,11 +9,11 @@ export class Equations {
 
   /** Starts afresh, with conductances from every node: `leak` to 0 V, `inertia` to where it is. */
   reset(leak: number, inertia: number, volts: Float64Array): void {
-    this.rows.forEach((row, node) => {
-      row.fill(0);
+    for (let node = 0; node < this.size; node++) {
+      const row = this.rows[node].fill(0);
       row[node] = leak + inertia;
       row[this.size] = -leak * volts[node];
-    });
+    }
   }
 
   flow(from: number, to: number, amps: number): void {

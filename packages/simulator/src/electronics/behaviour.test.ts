@@ -263,6 +263,25 @@ describe("a running circuit", () => {
     expect(pins["board.D13"].reason).toEqual({ code: "wroteHigh", values: { line: 9 } });
   });
 
+  it.each([desk([]), ledCircuit(220)])("follows each change to a pin long at rest", (circuit) => {
+    const electronics = driven(circuit, { 13: Drive.High });
+    const changes: [change: (now: number) => void, reason: object][] = [
+      [(now) => electronics.drive(13, Drive.High, now, 7), { values: { line: 7 } }],
+      [(now) => electronics.tone(13, 440, now, 7), { values: { hertz: 440 } }],
+      [(now) => electronics.tone(13, 880, now, 7), { values: { hertz: 880 } }],
+      [(now) => electronics.drive(13, Drive.Input, now, 7), {}],
+      [(now) => electronics.force(13, 5, now), { code: "heldOutside" }],
+    ];
+    changes.forEach(([change, reason], at) => {
+      const now = (at + 1) * SECOND;
+      const before = electronics.views(now, false).pins["board.D13"];
+      change(now);
+      const after = electronics.views(now, false).pins["board.D13"];
+      expect(after).not.toBe(before);
+      expect(after.reason).toMatchObject(reason);
+    });
+  });
+
   it.each([desk([]), ledCircuit(220)])("shows a pulse that fell between two frames", (circuit) => {
     const electronics = driven(circuit, { 13: Drive.Low });
     electronics.drive(13, Drive.High, SECOND, 1);

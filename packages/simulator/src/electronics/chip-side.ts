@@ -49,7 +49,7 @@ export class ChipSide implements Host {
   history = emptyHistory();
   /** For the pins with nothing on them, made at their first change. */
   bareMeters: (Meter | undefined)[] = [];
-  protected outputs = 0;
+  outputs = 0;
   /** Null until something needs it, for a bare board. */
   protected bench: Bench | null = null;
   private waving = 0;

@@ -1,7 +1,14 @@
 import { type Branch, isModuleOutput, OFF, PULLUP } from "@uno/circuit/branch";
 import type { Meter } from "@uno/circuit/meter";
 import { pinName } from "@uno/circuit/pin-name";
-import { analogValue, isInBetween, OUTPUT_OHM, PULLUP_OHM, SUPPLY_VOLTS } from "@uno/circuit/uno";
+import {
+  analogValue,
+  FIRST_ANALOG_PIN,
+  isInBetween,
+  OUTPUT_OHM,
+  PULLUP_OHM,
+  SUPPLY_VOLTS,
+} from "@uno/circuit/uno";
 import { clamp } from "@uno/simulator/clamp";
 import type { Bench } from "@uno/simulator/electronics/bench";
 import { type ChipPin, SERVO_HERTZ } from "@uno/simulator/electronics/chip-pins";
@@ -10,11 +17,15 @@ import type { Probe } from "@uno/simulator/electronics/probe";
 import type { PinView } from "@uno/simulator/snapshot";
 import type { Message } from "@uno/sketch/diagnostic";
 
-const FIRST_ANALOG_PIN = 14;
+const DIGITAL_PINS = (1 << FIRST_ANALOG_PIN) - 1;
+const ANY_DIGITAL_PIN = 1;
+const FAST: Message = { code: "switchingFast" };
+const UNDRIVEN: Message = { code: "undriven" };
 
 interface Reading {
   volts: number | null;
   share: number;
+  /** Absent where this very instant is shown. */
   meter?: Meter;
 }
 
@@ -41,7 +52,7 @@ function reasonAt(bench: Bench, node: number, level: PinView["level"], self?: nu
       ? { code: "isGround" }
       : { code: "isSupply", values: { supply: rail.name } };
   const branches = netlist.branchesAt(node);
-  if (level === "floating" || branches.length === 0) return { code: "undriven" };
+  if (level === "floating" || branches.length === 0) return UNDRIVEN;
   const holder = branches.reduce((best, branch) =>
     weakness(bench, branch) < weakness(bench, best) ? branch : best,
   );
@@ -69,76 +80,76 @@ function outputReason({ value, wave, hertz, line }: ChipPin): Message {
   return { code: value ? "wroteHigh" : "wroteLow", values: { line } };
 }
 
-/** `pins` are the I/O pins on the node, one bit a pin. */
-function levelOf(
-  chip: ChipSide,
-  reading: Reading,
-  pins: number,
-  exact: boolean,
-): Omit<PinView, "reason"> & { fast?: true } {
-  const { volts, share, meter } = reading;
-  const { now, history, pinUse } = chip;
-  if (!exact && meter?.isFast(now)) {
-    const mean = rounded(meter.average(now));
-    return { level: "pwm", share: mean, volts: rounded(mean * SUPPLY_VOLTS), fast: true };
-  }
-  if (volts === null) return { level: "floating", share: 0, volts };
-  if (share > 0 && share < 1) return { level: "pwm", share, volts: rounded(volts) };
-
-  const isJudged = pins & (history.digitalReads | history.pullups | ((1 << FIRST_ANALOG_PIN) - 1));
-  if (
-    !(pins & pinUse.outputs) &&
-    (pins & history.analogReads || (isInBetween(volts) && !isJudged))
-  ) {
-    const view = {
-      level: "analog",
-      share: rounded(clamp(volts / SUPPLY_VOLTS, 0, 1)),
-      volts: rounded(volts),
-    } as const;
-    return pins ? { ...view, analog: analogValue(volts) } : view;
-  }
-  const view = { level: share ? "high" : "low", share, volts: rounded(volts) } as const;
-  return !exact && meter?.pulsed(now) ? { ...view, pulsed: true } : view;
+/** Whether a voltage is better shown as a number than as HIGH or LOW. */
+function isAnalog({ history, outputs }: ChipSide, volts: number, pins: number): boolean {
+  if (pins & outputs) return false;
+  const isJudged = pins & (history.digitalReads | history.pullups | DIGITAL_PINS);
+  return (pins & history.analogReads) !== 0 || (isInBetween(volts) && !isJudged);
 }
 
+/** `pins` are the I/O pins on the node, one bit a pin. Only fast switching has its reason yet. */
+function levelView(chip: ChipSide, { volts, share, meter }: Reading, pins: number): PinView {
+  if (meter?.isFast(chip.now)) {
+    const mean = rounded(meter.average(chip.now));
+    return { level: "pwm", share: mean, volts: rounded(mean * SUPPLY_VOLTS), reason: FAST };
+  }
+  if (volts === null) return { level: "floating", share: 0, volts, reason: UNDRIVEN };
+  const view: PinView = { level: "pwm", share, volts: rounded(volts), reason: UNDRIVEN };
+  if (share > 0 && share < 1) return view;
+  if (isAnalog(chip, volts, pins)) {
+    view.level = "analog";
+    view.share = rounded(clamp(volts / SUPPLY_VOLTS, 0, 1));
+    if (pins) view.analog = analogValue(volts);
+    return view;
+  }
+  view.level = share ? "high" : "low";
+  if (meter?.pulsed(chip.now)) view.pulsed = true;
+  return view;
+}
+
+const readingOf = ({ exact }: Bench, probe: Probe): Reading => ({
+  volts: probe.volts(),
+  share: probe.share(),
+  meter: exact ? undefined : probe.meter,
+});
+
 /** The view of a node, as it is shown on the pins of parts. */
-export function nodeView(chip: ChipSide, bench: Bench, probe: Probe, self?: number): PinView {
-  const { node, meter } = probe;
+export function nodeView(chip: ChipSide, bench: Bench, probe: Probe): PinView {
   const { netlist } = bench;
-  const reading = { volts: probe.volts(), share: probe.share(), meter };
-  const isRail = netlist.rails.has(node);
-  const pins = netlist.ioPinsAt(node);
-  // A rail that no analog input reads is HIGH or LOW, also at 3.3 V.
-  const judged = isRail && self === undefined ? 1 : pins;
-  const { fast, ...view } = levelOf(chip, reading, judged, bench.exact);
+  const pins = netlist.ioPinsAt(probe.node);
+  // A rail is HIGH or LOW, also at 3.3 V.
+  const judged = netlist.rails.has(probe.node) ? ANY_DIGITAL_PIN : pins;
+  const view = levelView(chip, readingOf(bench, probe), judged);
   if (pins === 0 && view.level !== "pwm") {
     // Behind its resistor, a dimmed LED's leg switches without ever reaching HIGH.
     const share = rounded(probe.shareInBetween(chip.now, bench.exact));
     if (share > 0 && share < 1)
       return { level: "pwm", share, volts: null, reason: { code: "pulsing" } };
   }
-  return {
-    ...view,
-    reason: fast ? { code: "switchingFast" } : reasonAt(bench, node, view.level, self),
-  };
+  if (view.reason !== FAST) view.reason = reasonAt(bench, probe.node, view.level);
+  return view;
 }
 
-function bareView(chip: ChipSide, pin: number, exact: boolean): PinView {
-  const state = chip.pins[pin];
-  const reading = { volts: bareVolts(state), share: bareShare(state), meter: chip.bareMeters[pin] };
-  const { fast, ...view } = levelOf(chip, reading, 1 << pin, exact);
-  const input = state.value === PULLUP ? "pullupHolds" : "unconnected";
-  const code = state.held === OFF ? input : "heldOutside";
-  return { ...view, reason: { code: fast ? "switchingFast" : code } };
+const bareReading = ({ pins, bareMeters }: ChipSide, { exact }: Bench, pin: number): Reading => ({
+  volts: bareVolts(pins[pin]),
+  share: bareShare(pins[pin]),
+  meter: exact ? undefined : bareMeters[pin],
+});
+
+function bareReason({ value, held }: ChipPin): Message {
+  if (held !== OFF) return { code: "heldOutside" };
+  return { code: value === PULLUP ? "pullupHolds" : "unconnected" };
 }
 
-export function ioPinView(chip: ChipSide, bench: Bench, pin: number): PinView {
+export function ioPinView(chip: ChipSide, bench: Bench, probe: Probe, pin: number): PinView {
   const state = chip.pins[pin];
-  const place = bench.pinPlaces[pin];
-  const view = place
-    ? nodeView(chip, bench, bench.probeOf(place.island.plan.branches[place.slot].nodes[0]), pin)
-    : bareView(chip, pin, bench.exact);
-  if (state.value < 0) return { ...view, mode: state.value === PULLUP ? "pullup" : "input" };
-  const reason = view.reason.code === "switchingFast" ? view.reason : outputReason(state);
-  return { ...view, mode: "output", reason };
+  const isWired = bench.pinPlaces[pin] !== undefined;
+  const view = isWired
+    ? levelView(chip, readingOf(bench, probe), bench.netlist.ioPinsAt(probe.node))
+    : levelView(chip, bareReading(chip, bench, pin), 1 << pin);
+  view.mode = state.value >= 0 ? "output" : state.value === PULLUP ? "pullup" : "input";
+  if (view.reason === FAST) return view;
+  if (view.mode === "output") view.reason = outputReason(state);
+  else view.reason = isWired ? reasonAt(bench, probe.node, view.level, pin) : bareReason(state);
+  return view;
 }

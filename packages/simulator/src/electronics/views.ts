@@ -1,6 +1,7 @@
 import { BOARD_UID, type PinRef, pinRef } from "@uno/circuit/model";
 import { IO_REFS } from "@uno/circuit/uno";
 import type { Bench } from "@uno/simulator/electronics/bench";
+import type { ChipPin } from "@uno/simulator/electronics/chip-pins";
 import type { ChipSide } from "@uno/simulator/electronics/chip-side";
 import type { Views } from "@uno/simulator/electronics/electronics";
 import { ioPinView, nodeView } from "@uno/simulator/electronics/pin-view";
@@ -19,6 +20,8 @@ interface Group {
   refs: PinRef[];
   probe: Probe;
   ioPin?: number;
+  /** What the chip did with the I/O pin when its view was made. */
+  seen?: ChipPin;
 }
 
 function groupsOf(bench: Bench): Group[] {
@@ -41,6 +44,23 @@ function groupsOf(bench: Bench): Group[] {
   return [...groups.values()];
 }
 
+/** Whether the group's view is sure to be the same as last time. */
+function isAtRest(chip: ChipSide, { probe, ioPin, seen }: Group, restingBefore: number): boolean {
+  const bareMeter = ioPin === undefined ? undefined : chip.bareMeters[ioPin];
+  const changedAt = probe.island?.changedAt ?? bareMeter?.since ?? -AT_REST_MICROS;
+  if (changedAt >= restingBefore) return false;
+  if (ioPin === undefined) return true;
+  const { value, hertz, line, held } = chip.pins[ioPin];
+  return seen?.value === value && seen.hertz === hertz && seen.line === line && seen.held === held;
+}
+
+function viewOf(chip: ChipSide, bench: Bench, group: Group): PinView {
+  const { probe, ioPin } = group;
+  if (ioPin === undefined) return nodeView(chip, bench, probe);
+  group.seen = { ...chip.pins[ioPin] };
+  return ioPinView(chip, bench, probe, ioPin);
+}
+
 /** Makes the views of pins and parts. Whatever has not changed keeps its identity. */
 export class ViewMaker {
   private views: Views = { pins: {}, parts: {} };
@@ -53,13 +73,15 @@ export class ViewMaker {
     const isNew = bench !== this.bench;
     if (isNew) this.groups = groupsOf(bench);
     const { digitalReads, analogReads, pullups } = chip.history;
-    const usage = `${digitalReads} ${analogReads} ${pullups} ${exact}`;
+    const usage = `${digitalReads} ${analogReads} ${pullups} ${chip.outputs} ${exact}`;
     const restingBefore = isNew || usage !== this.usage ? -Infinity : this.madeAt - AT_REST_MICROS;
-    Object.assign(this, { bench, usage, madeAt: chip.now });
+    this.bench = bench;
+    this.usage = usage;
+    this.madeAt = chip.now;
     bench.exact = exact;
 
     const pins = this.pinViews(chip, bench, restingBefore, isNew);
-    const parts = this.partViews(bench);
+    const parts = this.partViews(bench, isNew);
     if (pins !== this.views.pins || parts !== this.views.parts) this.views = { pins, parts };
     return this.views;
   }
@@ -70,31 +92,31 @@ export class ViewMaker {
     restingBefore: number,
     isNew: boolean,
   ): Views["pins"] {
+    const { groups } = this;
     const old = this.views.pins;
     let pins: Record<PinRef, PinView> = isNew ? {} : old;
-    for (const { refs, probe, ioPin } of this.groups) {
-      if (ioPin === undefined && (probe.island?.changedAt ?? -AT_REST_MICROS) < restingBefore)
-        continue;
-      const view =
-        ioPin === undefined ? nodeView(chip, bench, probe) : ioPinView(chip, bench, ioPin);
+    for (let at = 0; at < groups.length; at++) {
+      if (isAtRest(chip, groups[at], restingBefore)) continue;
+      const { refs } = groups[at];
+      const view = viewOf(chip, bench, groups[at]);
       if (!isNew && sameData(old[refs[0]], view)) continue;
       if (pins === old) pins = { ...old };
-      for (const ref of refs) pins[ref] = keepIfSame(old[ref], view);
+      for (const ref of refs) pins[ref] = isNew ? keepIfSame(old[ref], view) : view;
     }
     return pins;
   }
 
-  private partViews(bench: Bench): Views["parts"] {
+  private partViews(bench: Bench, isNew: boolean): Views["parts"] {
     const old = this.views.parts;
-    const parts: Record<string, PartView> = {};
-    let changed = false;
+    let parts: Record<string, PartView> = isNew ? {} : old;
     for (const part of bench.parts.values()) {
       const view = part.definition.model.view?.(part);
       if (!view) continue;
       const isSame = sameData(old[part.uid], view);
+      if (isSame && !isNew) continue;
+      if (parts === old) parts = { ...old };
       parts[part.uid] = isSame ? old[part.uid] : copyData(view);
-      changed ||= !isSame;
     }
-    return changed || Object.keys(parts).length !== Object.keys(old).length ? parts : old;
+    return isNew ? keepIfSame(old, parts) : parts;
   }
 }
