@@ -104,8 +104,8 @@ export class Executor {
     this.machine.setBreakpoints(lines);
   }
 
-  /** Runs to a statement that has been reached before, past any breakpoint. */
-  replayTo(statements: number, until: number): void {
+  /** Runs to a time or statement that has been reached before, past any breakpoint. */
+  replayTo(until: number, statements?: number): void {
     this.machine.setBreakpoints([]);
     this.run(until, statements);
     this.machine.setBreakpoints(this.breakpoints);

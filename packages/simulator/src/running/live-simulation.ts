@@ -22,6 +22,13 @@ interface Surroundings {
   held: Record<string, Input>;
 }
 
+/** An input as it was given to the board, and the surroundings that it left. */
+interface Given {
+  input: Input;
+  atOnce: boolean;
+  surroundings: Surroundings;
+}
+
 export class LiveSimulation implements Simulation {
   private isRunning = false;
   private isSlow = false;
@@ -37,7 +44,7 @@ export class LiveSimulation implements Simulation {
   private restarts: number;
   /** Something came from outside since the last slice, so the machine's forecast is void. */
   private isStirred = true;
-  private readonly history: History<[SavedBoard, Surroundings]>;
+  private readonly history: History<[SavedBoard, Surroundings], Given>;
   private readonly pacer: Pacer;
   private readonly observer: Observer;
 
@@ -140,10 +147,16 @@ export class LiveSimulation implements Simulation {
     this.isRunning = false;
     if (!this.history.reaches(statements - 1)) return;
     this.observer.markVariables();
-    const [board, surroundings] = this.history.rewindTo(statements - 1);
+    const { state, events } = this.history.rewindTo(statements - 1);
+    const [board, surroundings] = state;
     executor.restore(board);
-    executor.replayTo(statements - 1, cycles + 1);
     this.applied = surroundings;
+    for (const { cycles: givenAt, event } of events) {
+      if (executor.machine.cycles < givenAt) executor.replayTo(givenAt);
+      executor.input(event.input, event.atOnce);
+      this.applied = event.surroundings;
+    }
+    executor.replayTo(cycles + 1, statements - 1);
     this.isStepping = true;
     this.isScripted = false;
     // The wiring on the screen does not go back, so neither does the wiring here.
@@ -158,7 +171,13 @@ export class LiveSimulation implements Simulation {
       this.present = { ...this.present, held: { ...this.present.held, [key]: input } };
       this.applied = this.present;
     }
-    this.executor.input(input, this.isRunning ? this.isSlow : !this.isScripted);
+    const { executor } = this;
+    const atOnce = this.isRunning ? this.isSlow : !this.isScripted;
+    executor.input(input, atOnce);
+    // A stop at a statement or a fault is more than a time, so a replay might not find it again.
+    if (this.isRunning && executor.lastStop === "time")
+      this.history.note(executor.machine, { input, atOnce, surroundings: this.applied });
+    else this.history.disturb();
     this.stir();
   }
 
@@ -215,7 +234,7 @@ export class LiveSimulation implements Simulation {
   private proceed(until: number, statements?: number): ReturnType<Executor["run"]> {
     const { executor } = this;
     const { machine, board } = executor;
-    if (!board.log) this.history.record(machine.statements, machine.cycles);
+    if (!board.log) this.history.record(machine);
     const reason = executor.run(until, statements);
     this.isStirred = false;
     if (reason !== "time" && reason !== "statement") this.isRunning = false;
@@ -270,7 +289,6 @@ export class LiveSimulation implements Simulation {
 
   private stir(): void {
     this.isStirred = true;
-    this.history.disturb();
     if (this.executor.board.electronics.fault) this.isRunning = false;
     if (this.restarts === this.executor.restarts) return;
     this.restarts = this.executor.restarts;
@@ -284,6 +302,7 @@ export class LiveSimulation implements Simulation {
     if (this.applied.circuit === circuit) return;
     this.applied = { ...this.applied, circuit };
     this.executor.setCircuit(circuit);
+    this.history.disturb();
     this.stir();
   }
 
@@ -293,6 +312,7 @@ export class LiveSimulation implements Simulation {
     for (const [key, input] of Object.entries(this.present.held)) {
       if (input === this.applied.held[key]) continue;
       this.executor.input(input, true);
+      this.history.disturb();
       this.stir();
     }
     this.applied = this.present;

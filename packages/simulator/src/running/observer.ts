@@ -1,5 +1,7 @@
 import { BOARD_UID, pinRef } from "@uno/circuit/model";
-import { microsOf } from "@uno/simulator/board/board";
+import { type LinePinCalls, microsOf } from "@uno/simulator/board/board";
+import type { ChipState } from "@uno/simulator/board/chip-state";
+import { copyData, sameData } from "@uno/simulator/electronics/plain-data";
 import { linePinsOf } from "@uno/simulator/running/check-sketch";
 import type { Executor } from "@uno/simulator/running/executor";
 import { bytesUnderWay } from "@uno/simulator/serial/uart";
@@ -41,11 +43,20 @@ function share<T>(previous: T, next: T, depth: number): T {
   return isSame ? previous : next;
 }
 
+function haveSameFields(a: Snapshot, b: Snapshot): boolean {
+  let key: keyof Snapshot;
+  for (key in b) if (a[key] !== b[key]) return false;
+  return true;
+}
+
 /** Takes snapshots of a board, each sharing with the last whatever has not changed. */
 export class Observer {
   private last = STOPPED;
   private earlierValues: Values | null = null;
   private longWaitAt = -1;
+  /** What the last `linePins` were made from. */
+  private pinCalls: LinePinCalls | null = null;
+  private usedPins: ChipState["usedPins"] = {};
 
   constructor(private readonly executor: Executor) {}
 
@@ -73,7 +84,7 @@ export class Observer {
       currentLine: hasLine ? (machine.halt?.line ?? machine.line) || null : null,
       pins: views.pins,
       parts: share(last.parts, { ...views.parts, [BOARD_UID]: lights }, 1),
-      linePins: share(last.linePins, linePinsOf(board.pinCalls, chip.usedPins), 2),
+      linePins: this.linePins(),
       serialLog: log.lines,
       serialStart: log.dropped,
       serialOpen: log.open,
@@ -86,8 +97,17 @@ export class Observer {
       hints: share(last.hints, [...electronics.hints(chip.serial.baud !== null), ...chip.hints], 1),
       lagging,
     };
-    this.last = share(last, next, 1);
+    if (!haveSameFields(last, next)) this.last = next;
     return this.last;
+  }
+
+  private linePins(): Snapshot["linePins"] {
+    const { pinCalls, chip } = this.executor.board;
+    if (pinCalls === this.pinCalls && sameData(chip.usedPins, this.usedPins))
+      return this.last.linePins;
+    this.pinCalls = pinCalls;
+    this.usedPins = copyData(chip.usedPins);
+    return share(this.last.linePins, linePinsOf(pinCalls, chip.usedPins), 2);
   }
 
   private isInLongWait(): boolean {
