@@ -10,8 +10,11 @@ import { blockMessages } from "@uno/content/messages/syntax-blocks";
 import { directiveMessages } from "@uno/content/messages/syntax-directives";
 import { nameMessages } from "@uno/content/messages/syntax-names";
 import { symbolMessages } from "@uno/content/messages/syntax-symbols";
+import { flowTrapMessages } from "@uno/content/messages/traps-flow";
+import { libraryTrapMessages } from "@uno/content/messages/traps-libraries";
 import { logicTrapMessages } from "@uno/content/messages/traps-logic";
 import { pinTrapMessages } from "@uno/content/messages/traps-pins";
+import { textTrapMessages } from "@uno/content/messages/traps-texts";
 import { valueTrapMessages } from "@uno/content/messages/traps-values";
 import { valueMessages } from "@uno/content/messages/values";
 import { wiringHintMessages } from "@uno/content/messages/wiring-hints";
@@ -33,8 +36,8 @@ type Area = ((language: Language) => (key: never, values?: Message["values"]) =>
   tables: Localised<Record<string, Words>>;
 };
 
+/** Each code belongs to one area. */
 export const AREAS: Area[] = [
-  // Each code belongs to one area.
   checkingMessages,
   valueMessages,
   classMessages,
@@ -46,6 +49,9 @@ export const AREAS: Area[] = [
   logicTrapMessages,
   valueTrapMessages,
   pinTrapMessages,
+  flowTrapMessages,
+  textTrapMessages,
+  libraryTrapMessages,
   boardMessages,
   faultMessages,
   wiringHintMessages,

@@ -18,63 +18,18 @@ export const logicTrapMessages = defineStrings("logicTraps", {
       message: "Comparisons cannot be chained as they are in maths.",
       hint: "Write two and join them with &&, like this: 1 < x && x < 9",
     },
-    orWithoutComparison: {
-      message: "A value on its own after || always counts as true.",
-      hint: "Compare again on each side: x == 1 || x == 2",
-    },
     comparisonBindsFirst: {
       message: "The board works out the comparison before the {{operator}}",
       hint: "Add brackets: (x {{operator}} 1) == 0",
-    },
-    textsComparedByPlace: {
-      message: "This compares where two texts are stored, not their letters.",
-      hint: "Keep the text in a String, or write strcmp(a, b) == 0",
     },
     neverTrue: {
       message: "This test is never true: {{name}} only holds {{lowest}} to {{highest}}.",
       hint: "Give {{name}} a bigger type, such as long, or change the test.",
     },
-    loopNeverEnds: {
-      message:
-        "This loop never ends: {{name}} only holds {{lowest}} to {{highest}}, then it starts again.",
-      hint: "Give {{name}} a type that can go further, such as long.",
-    },
     readingNeverThere: {
       message:
         "This test always gives the same answer: {{name}} only gives {{lowest}} to {{highest}}.",
       hint: "digitalRead gives LOW or HIGH. analogRead gives a number from 0 to 1023.",
-    },
-    countsAwayFromEnd: {
-      message: "{{name}} counts away from the end of this loop.",
-      hint: "Use ++ with <, and -- with >",
-    },
-    loopNeverRuns: {
-      message: "This loop never runs: its test is false for the first {{name}}.",
-      hint: "The test says how long to go on. Use < when counting up and > when counting down.",
-    },
-    semicolonEndsBlock: {
-      message: "This ; ends the {{keyword}}, so the lines below do not belong to it.",
-      hint: "Take the ; away.",
-    },
-    looksInsideBlock: {
-      message: "This line looks as if it belongs to the {{keyword}} above, but it does not.",
-      hint: "Put { and } around all the lines that belong to it.",
-    },
-    missingBreak: {
-      message: "After this line the sketch runs on into the next case.",
-      hint: "Add break; at the end of this case.",
-    },
-    functionNotCalled: {
-      message: "Without brackets, the function {{name}} does not run.",
-      hint: "Write {{name}}()",
-    },
-    declaredNotCalled: {
-      message: "With a type in front, this line does not run {{name}}.",
-      hint: "To run it, write just {{name}}();",
-    },
-    missingReturn: {
-      message: "{{name}} promises a result, but can end without giving one.",
-      hint: "End it with return and the result, or make it a void function.",
     },
     resultUnused: {
       message: "This is worked out, but the result is thrown away.",
@@ -99,22 +54,6 @@ export const logicTrapMessages = defineStrings("logicTraps", {
     branchNeverReached: {
       message: "This part never runs: the tests above already catch all its values.",
       hint: "Put the strictest test first, such as x > 500 before x > 100.",
-    },
-    neverReached: {
-      message: "This line never runs, because {{keyword}} comes first.",
-      hint: "Move it above the {{keyword}}.",
-    },
-    testNeverChanges: {
-      message: "Nothing in this loop changes {{name}}, so once it starts it never ends.",
-      hint: "Count {{name}} on, or read it again, inside the loop.",
-    },
-    loopCallsItself: {
-      message: "loop() calls itself here, which fills up the memory.",
-      hint: "loop() starts again by itself. To start again early, write return;",
-    },
-    undoneAtOnce: {
-      message: "loop() starts again at once and switches this pin back, too fast to see.",
-      hint: "Add a pause below this line, such as delay(1000);",
     },
     assignedToItself: {
       message: "This gives {{name}} the value that it already has.",
@@ -155,21 +94,37 @@ export const logicTrapMessages = defineStrings("logicTraps", {
       message: "~ does not turn true into false.",
       hint: "Write ! instead.",
     },
-    labelIsNoCase: {
-      message: "{{name}}: is not a case, so the switch never jumps here.",
-      hint: "Write case, a space and the value, like case 1: or write default:",
+    orWithoutComparison: {
+      message: "A value on its own after {{operator}} is not compared with anything.",
+      hint: "Write a whole comparison on each side, like this: x == 1 || x == 2",
     },
-    elseOfInnerIf: {
-      message: "This else belongs to the nearest if, the one on line {{line}}.",
-      hint: "Put { and } around the inner if.",
+    onlyOneCompared: {
+      message: "This does not compare both values.",
+      hint: "Give each its own comparison, like this: a == LOW && b == LOW",
     },
-    endlessRecursion: {
-      message: "{{name}} calls itself for ever, which fills up the memory.",
-      hint: "To repeat it, call {{name}} from loop().",
+    alwaysTrue: {
+      message: "This test is always true: {{name}} only holds {{lowest}} to {{highest}}.",
+      hint: "Give {{name}} a bigger type, such as int, or change the test.",
     },
-    voidGivesNothing: {
-      message: "{{name}} is a void function, so this result is thrown away.",
-      hint: "Write a type such as int instead of void, or just return;",
+    comparedWithItself: {
+      message: "{{name}} is compared with itself, so the answer is always the same.",
+      hint: "Put the other variable on one side.",
+    },
+    sumBindsFirst: {
+      message: "The board works out the + before the <<",
+      hint: "Add brackets: (high << 8) + low",
+    },
+    swapLosesValue: {
+      message: "The line above has already overwritten this value, so nothing is swapped.",
+      hint: "Keep the first value in a third variable: int old = a; a = b; b = old;",
+    },
+    undoneByNextIf: {
+      message: "The if above has just made this test true, so its change is undone at once.",
+      hint: "Write else if here.",
+    },
+    timeNeverNoted: {
+      message: "{{name}} stays 0, so after the first wait this test is always true.",
+      hint: "Note the time when the wait is over: {{name}} = millis();",
     },
   },
   de: {
@@ -189,64 +144,18 @@ export const logicTrapMessages = defineStrings("logicTraps", {
       message: "Vergleiche lassen sich nicht verketten wie in Mathe.",
       hint: "Schreibe zwei und verbinde sie mit &&, so: 1 < x && x < 9",
     },
-    orWithoutComparison: {
-      message: "Ein einzelner Wert hinter || zählt immer als wahr.",
-      hint: "Vergleiche auf beiden Seiten: x == 1 || x == 2",
-    },
     comparisonBindsFirst: {
       message: "Das Board rechnet den Vergleich vor dem {{operator}} aus.",
       hint: "Setze Klammern: (x {{operator}} 1) == 0",
-    },
-    textsComparedByPlace: {
-      message: "Das vergleicht, wo zwei Texte gespeichert sind, nicht ihre Buchstaben.",
-      hint: "Speichere den Text in einem String oder schreibe strcmp(a, b) == 0",
     },
     neverTrue: {
       message: "Diese Bedingung ist nie wahr: In {{name}} passt nur {{lowest}} bis {{highest}}.",
       hint: "Gib {{name}} einen größeren Typ, etwa long, oder ändere die Bedingung.",
     },
-    loopNeverEnds: {
-      message:
-        "Diese Schleife endet nie: In {{name}} passt nur {{lowest}} bis {{highest}}, dann geht es von vorn los.",
-      hint: "Gib {{name}} einen Typ, der weiter zählen kann, etwa long.",
-    },
     readingNeverThere: {
       message:
         "Diese Bedingung ergibt immer dasselbe: {{name}} liefert nur {{lowest}} bis {{highest}}.",
       hint: "digitalRead liefert LOW oder HIGH. analogRead liefert eine Zahl von 0 bis 1023.",
-    },
-    countsAwayFromEnd: {
-      message: "{{name}} zählt vom Ende dieser Schleife weg.",
-      hint: "Nimm ++ zusammen mit < und -- zusammen mit >",
-    },
-    loopNeverRuns: {
-      message: "Diese Schleife läuft nie: Ihre Bedingung ist schon beim ersten {{name}} falsch.",
-      hint: "Die Bedingung sagt, wie lange es weitergeht. Nimm < beim Hochzählen und > beim Herunterzählen.",
-    },
-    semicolonEndsBlock: {
-      message: "Dieses ; beendet das {{keyword}}. Die Zeilen darunter gehören nicht mehr dazu.",
-      hint: "Lösche das ;",
-    },
-    looksInsideBlock: {
-      message:
-        "Diese Zeile sieht aus, als gehöre sie zum {{keyword}} darüber. Das tut sie aber nicht.",
-      hint: "Setze { und } um alle Zeilen, die dazugehören.",
-    },
-    missingBreak: {
-      message: "Nach dieser Zeile läuft der Sketch in das nächste case weiter.",
-      hint: "Ergänze break; am Ende von diesem case.",
-    },
-    functionNotCalled: {
-      message: "Ohne Klammern wird die Funktion {{name}} nicht ausgeführt.",
-      hint: "Schreibe {{name}}()",
-    },
-    declaredNotCalled: {
-      message: "Mit einem Typ davor führt diese Zeile {{name}} nicht aus.",
-      hint: "Zum Ausführen schreibe nur {{name}}();",
-    },
-    missingReturn: {
-      message: "{{name}} verspricht ein Ergebnis, kann aber ohne eines enden.",
-      hint: "Beende die Funktion mit return und dem Ergebnis, oder mache sie zu void.",
     },
     resultUnused: {
       message: "Das wird ausgerechnet, aber das Ergebnis geht verloren.",
@@ -271,24 +180,6 @@ export const logicTrapMessages = defineStrings("logicTraps", {
     branchNeverReached: {
       message: "Dieser Teil läuft nie: Die Bedingungen darüber fangen schon alle seine Werte ab.",
       hint: "Setze die strengste Bedingung nach oben, etwa x > 500 vor x > 100.",
-    },
-    neverReached: {
-      message: "Diese Zeile läuft nie, weil vorher {{keyword}} kommt.",
-      hint: "Verschiebe sie über das {{keyword}}.",
-    },
-    testNeverChanges: {
-      message:
-        "In dieser Schleife ändert sich {{name}} nie. Einmal gestartet, hört sie nicht mehr auf.",
-      hint: "Zähle {{name}} in der Schleife weiter oder lies es dort neu ein.",
-    },
-    loopCallsItself: {
-      message: "loop() ruft sich hier selbst auf. Davon läuft der Speicher voll.",
-      hint: "loop() beginnt von allein wieder. Soll es früher neu beginnen, schreibe return;",
-    },
-    undoneAtOnce: {
-      message:
-        "loop() beginnt sofort wieder und schaltet diesen Pin zurück, bevor du etwas siehst.",
-      hint: "Ergänze unter dieser Zeile eine Pause, etwa delay(1000);",
     },
     assignedToItself: {
       message: "Das gibt {{name}} den Wert, den es schon hat.",
@@ -330,21 +221,38 @@ export const logicTrapMessages = defineStrings("logicTraps", {
       message: "~ macht aus true kein false.",
       hint: "Schreibe stattdessen !",
     },
-    labelIsNoCase: {
-      message: "{{name}}: ist kein case, darum springt das switch nie hierher.",
-      hint: "Schreibe case, ein Leerzeichen und den Wert, etwa case 1: oder schreibe default:",
+    orWithoutComparison: {
+      message: "Ein einzelner Wert hinter {{operator}} wird mit nichts verglichen.",
+      hint: "Schreibe auf jede Seite einen ganzen Vergleich, so: x == 1 || x == 2",
     },
-    elseOfInnerIf: {
-      message: "Dieses else gehört zum nächsten if darüber, dem in Zeile {{line}}.",
-      hint: "Setze { und } um das innere if.",
+    onlyOneCompared: {
+      message: "Hier werden nicht beide Werte verglichen.",
+      hint: "Gib jedem seinen eigenen Vergleich, so: a == LOW && b == LOW",
     },
-    endlessRecursion: {
-      message: "{{name}} ruft sich endlos selbst auf. Davon läuft der Speicher voll.",
-      hint: "Zum Wiederholen rufst du {{name}} in loop() auf.",
+    alwaysTrue: {
+      message: "Diese Bedingung ist immer wahr: In {{name}} passt nur {{lowest}} bis {{highest}}.",
+      hint: "Gib {{name}} einen größeren Typ, etwa int, oder ändere die Bedingung.",
     },
-    voidGivesNothing: {
-      message: "{{name}} ist eine void-Funktion, darum geht dieses Ergebnis verloren.",
-      hint: "Schreibe statt void einen Typ wie int, oder nur return;",
+    comparedWithItself: {
+      message: "{{name}} wird mit sich selbst verglichen. Das ergibt immer dasselbe.",
+      hint: "Setze auf eine Seite die andere Variable.",
+    },
+    sumBindsFirst: {
+      message: "Das Board rechnet das + vor dem << aus.",
+      hint: "Setze Klammern: (oben << 8) + unten",
+    },
+    swapLosesValue: {
+      message: "Die Zeile darüber hat diesen Wert schon überschrieben. So wird nichts getauscht.",
+      hint: "Merke dir den ersten Wert in einer dritten Variable: int alt = a; a = b; b = alt;",
+    },
+    undoneByNextIf: {
+      message:
+        "Das if darüber hat diese Bedingung gerade wahr gemacht. Seine Änderung wird sofort rückgängig gemacht.",
+      hint: "Schreibe hier else if.",
+    },
+    timeNeverNoted: {
+      message: "{{name}} bleibt 0. Nach dem ersten Warten ist diese Bedingung darum immer wahr.",
+      hint: "Merke dir die Zeit, wenn das Warten vorbei ist: {{name}} = millis();",
     },
   },
 });

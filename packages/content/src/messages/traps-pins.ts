@@ -14,10 +14,6 @@ export const pinTrapMessages = defineStrings("pinTraps", {
       message: "Pin {{pin}} cannot dim. It only switches on and off.",
       hint: "For analogWrite, use a pin with a ~ sign: 3, 5, 6, 9, 10 or 11.",
     },
-    pwmTooHigh: {
-      message: "analogWrite takes 0 to 255, but here it gets {{value}}.",
-      hint: "Use 255 for full power.",
-    },
     readingAsBrightness: {
       message: "analogWrite takes 0 to 255, but here it gets up to {{value}}.",
       hint: "Divide the value by 4 first.",
@@ -53,14 +49,6 @@ export const pinTrapMessages = defineStrings("pinTraps", {
     modeForLevel: {
       message: "digitalWrite takes HIGH or LOW, not {{word}}.",
       hint: "To choose what a pin is for, use pinMode.",
-    },
-    serialPinInUse: {
-      message: "Serial already uses pin {{pin}} to talk to the computer.",
-      hint: "Use a pin from 2 to 13.",
-    },
-    serialNotStarted: {
-      message: "Serial is used, but it is never started.",
-      hint: "Add this to setup(): Serial.begin(9600);",
     },
     pinNumberTested: {
       message: "{{name}} is only the number of the pin, not what the pin measures.",
@@ -111,30 +99,33 @@ export const pinTrapMessages = defineStrings("pinTraps", {
       message: "Up here, {{name}} runs only once, before the board is ready.",
       hint: "Read the pin inside loop().",
     },
-    serialStartedLate: {
-      message: "Serial is used here before it is started.",
-      hint: "Move Serial.begin above this line.",
-    },
-    unusualBaud: {
-      message: "The serial monitor has no speed of {{value}} baud.",
-      hint: "The usual speed is 9600.",
-    },
-    digitIsCharacter: {
-      message:
-        "A typed {{digit}} arrives as the character '{{digit}}', not as the number {{digit}}.",
-      hint: "Compare with '{{digit}}' in single quotes.",
-    },
     toneTooLow: {
       message: "The Uno cannot play tones below {{lowest}} Hz.",
       hint: "The pin comes first, then the pitch: tone(8, 440)",
     },
-    printsOneValue: {
-      message: "Serial prints only the first value. The second says how to write it, such as HEX.",
-      hint: "Print each value with a Serial.print of its own.",
+    pwmOutOfRange: {
+      message: "analogWrite takes 0 to 255, but here it gets {{value}}.",
+      hint: "Use 0 for off and 255 for full power.",
     },
-    readTwice: {
-      message: "The first Serial.read() has already taken the character away.",
-      hint: "Store it once, like this: char c = Serial.read(); Then compare c.",
+    noOutputs: {
+      message: "No pin is an output yet, so this one gives almost no power.",
+      hint: "In setup(), write pinMode(…, OUTPUT); for each pin that you switch.",
+    },
+    toneTakesPwm: {
+      message: "analogWrite cannot dim pin {{pin}} while a tone is playing.",
+      hint: "Tones use the timer of pins 3 and 11. Take pin 5, 6, 9 or 10 instead.",
+    },
+    pinOverwritten: {
+      message: "This puts the reading into {{name}}, so the number of the pin is lost.",
+      hint: "Keep the reading in a variable of its own.",
+    },
+    readOnlyInSetup: {
+      message: "In setup(), {{name}} runs only once. loop() goes on using this old value.",
+      hint: "Read the pin inside loop().",
+    },
+    interruptOnHigh: {
+      message: "The Uno has no interrupt for HIGH. It takes this for CHANGE.",
+      hint: "Write RISING, FALLING, CHANGE or LOW.",
     },
   },
   de: {
@@ -149,10 +140,6 @@ export const pinTrapMessages = defineStrings("pinTraps", {
     notPwmPin: {
       message: "Pin {{pin}} kann nicht dimmen. Er schaltet nur an und aus.",
       hint: "Nimm für analogWrite einen Pin mit ~: 3, 5, 6, 9, 10 oder 11.",
-    },
-    pwmTooHigh: {
-      message: "analogWrite nimmt 0 bis 255, bekommt hier aber {{value}}.",
-      hint: "Nimm 255 für volle Stärke.",
     },
     readingAsBrightness: {
       message: "analogWrite nimmt 0 bis 255, bekommt hier aber bis zu {{value}}.",
@@ -189,14 +176,6 @@ export const pinTrapMessages = defineStrings("pinTraps", {
     modeForLevel: {
       message: "digitalWrite nimmt HIGH oder LOW, nicht {{word}}.",
       hint: "Wofür ein Pin da ist, legst du mit pinMode fest.",
-    },
-    serialPinInUse: {
-      message: "Serial braucht Pin {{pin}} schon, um mit dem Computer zu reden.",
-      hint: "Nimm einen Pin von 2 bis 13.",
-    },
-    serialNotStarted: {
-      message: "Serial wird benutzt, aber nie gestartet.",
-      hint: "Ergänze in setup(): Serial.begin(9600);",
     },
     pinNumberTested: {
       message: "{{name}} ist nur die Nummer des Pins, nicht das, was der Pin misst.",
@@ -247,31 +226,33 @@ export const pinTrapMessages = defineStrings("pinTraps", {
       message: "Hier oben läuft {{name}} nur einmal, noch bevor das Board bereit ist.",
       hint: "Lies den Pin in loop() ein.",
     },
-    serialStartedLate: {
-      message: "Serial wird hier benutzt, bevor es gestartet ist.",
-      hint: "Verschiebe Serial.begin über diese Zeile.",
-    },
-    unusualBaud: {
-      message: "Der serielle Monitor kennt keine Geschwindigkeit von {{value}} Baud.",
-      hint: "Üblich ist 9600.",
-    },
-    digitIsCharacter: {
-      message:
-        "Eine getippte {{digit}} kommt als Zeichen '{{digit}}' an, nicht als Zahl {{digit}}.",
-      hint: "Vergleiche mit '{{digit}}' in einfachen Anführungszeichen.",
-    },
     toneTooLow: {
       message: "Töne unter {{lowest}} Hz kann der Uno nicht spielen.",
       hint: "Zuerst kommt der Pin, dann die Tonhöhe: tone(8, 440)",
     },
-    printsOneValue: {
-      message:
-        "Serial gibt nur den ersten Wert aus. Der zweite sagt, wie er geschrieben wird, etwa HEX.",
-      hint: "Gib jeden Wert mit einem eigenen Serial.print aus.",
+    pwmOutOfRange: {
+      message: "analogWrite nimmt 0 bis 255, bekommt hier aber {{value}}.",
+      hint: "Nimm 0 für aus und 255 für volle Stärke.",
     },
-    readTwice: {
-      message: "Das erste Serial.read() hat das Zeichen schon weggenommen.",
-      hint: "Speichere es einmal, so: char c = Serial.read(); Vergleiche dann c.",
+    noOutputs: {
+      message: "Noch kein Pin ist ein Ausgang, darum liefert dieser fast keinen Strom.",
+      hint: "Schreibe in setup() für jeden Pin, den du schaltest: pinMode(…, OUTPUT);",
+    },
+    toneTakesPwm: {
+      message: "analogWrite kann Pin {{pin}} nicht dimmen, solange ein Ton spielt.",
+      hint: "Töne brauchen den Timer der Pins 3 und 11. Nimm lieber Pin 5, 6, 9 oder 10.",
+    },
+    pinOverwritten: {
+      message: "Das speichert den Messwert in {{name}}. Die Nummer des Pins geht dabei verloren.",
+      hint: "Speichere den Messwert in einer eigenen Variable.",
+    },
+    readOnlyInSetup: {
+      message: "In setup() läuft {{name}} nur einmal. loop() rechnet immer mit diesem alten Wert.",
+      hint: "Lies den Pin in loop() ein.",
+    },
+    interruptOnHigh: {
+      message: "Für HIGH hat der Uno keinen Interrupt. Er versteht es als CHANGE.",
+      hint: "Schreibe RISING, FALLING, CHANGE oder LOW.",
     },
   },
 });

@@ -113,6 +113,9 @@ export function resolveOverload(
     fitting.map((symbol) => ({ symbol, object, args })),
   );
   if (best) return best.symbol;
+  for (const arg of args) {
+    if (arg.kind === "function") fail(c, "functionNotCalled", { name: arg.target.name });
+  }
   const types = args.map((arg) => (arg.kind === "list" ? "{…}" : describeType(arg.type)));
   return fail(c, "noMatchingCall", { name: overloads[0].name, types: types.join(", ") });
 }

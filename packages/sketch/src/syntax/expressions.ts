@@ -234,11 +234,11 @@ function parsePostfix(cursor: Cursor, start: Expression): Expression {
 function parsePrimary(cursor: Cursor): Expression {
   const { kind, text, line } = cursor.token;
   if (kind === "number") return readNumber(cursor.advance());
-  if (kind === "string" || kind === "character") {
+  if (kind === "string") return parseText(cursor);
+  if (kind === "character") {
     const bytes: number[] = [];
-    do readQuoted(cursor.advance(), bytes);
-    while (kind === "string" && cursor.token.kind === "string");
-    if (kind === "character" && bytes.length === 0) throw mistake(line, "emptyCharacter");
+    readQuoted(cursor.advance(), bytes);
+    if (bytes.length === 0) throw mistake(line, "emptyCharacter");
     return { kind, line, bytes };
   }
 
@@ -282,6 +282,16 @@ function parsePrimary(cursor: Cursor): Expression {
   }
   if (text === "[" && startsLambda(cursor)) return parseLambda(cursor);
   throw missingValue(cursor);
+}
+
+function parseText(cursor: Cursor): Expression {
+  const text: ExpressionOf<"string"> = { kind: "string", line: cursor.token.line, bytes: [] };
+  for (;;) {
+    readQuoted(cursor.advance(), text.bytes);
+    const { token, previous } = cursor;
+    if (token.kind !== "string") return text;
+    if (!token.startsLine && !token.expansion && !previous.expansion) text.joinedInLine = true;
+  }
 }
 
 function startsLambda(cursor: Cursor): boolean {

@@ -83,7 +83,7 @@ export type Expression = Node & {
     /** One byte is a char. More ('ab', or a UTF-8 'ä') make an int, first byte highest. */
     | { kind: "character"; bytes: number[] }
     /** UTF-8, without the closing zero. Neighbouring literals are already joined. */
-    | { kind: "string"; bytes: number[] }
+    | { kind: "string"; bytes: number[]; joinedInLine?: true }
     | { kind: "boolean"; value: boolean }
     | { kind: "nullptr" }
     | { kind: "this" }

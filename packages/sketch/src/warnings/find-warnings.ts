@@ -2,36 +2,61 @@ import type { Diagnostic } from "@uno/sketch/diagnostic";
 import type { Facts } from "@uno/sketch/semantics/facts";
 import { LIMITS } from "@uno/sketch/syntax/mistake";
 import type { ParsedSketch } from "@uno/sketch/syntax/parse-sketch";
-import { checkCoreArguments } from "@uno/sketch/warnings/arguments";
-import { checkBranches } from "@uno/sketch/warnings/branches";
-import { checkConditions } from "@uno/sketch/warnings/conditions";
-import { checkIndexes } from "@uno/sketch/warnings/indexes";
-import { checkInterrupts } from "@uno/sketch/warnings/interrupts";
-import { checkLoops } from "@uno/sketch/warnings/loops";
-import { checkNumbers } from "@uno/sketch/warnings/numbers";
-import { checkOperators } from "@uno/sketch/warnings/operators";
-import { checkPins } from "@uno/sketch/warnings/pins";
-import { checkReachability } from "@uno/sketch/warnings/reachability";
-import { checkStatements } from "@uno/sketch/warnings/statements";
+import { findPinCalls, type PinCall } from "@uno/sketch/warnings/pin-calls";
+import { checkArithmetic } from "@uno/sketch/warnings/rules/arithmetic";
+import { checkArrays } from "@uno/sketch/warnings/rules/arrays";
+import { checkBranches } from "@uno/sketch/warnings/rules/branches";
+import { checkClock } from "@uno/sketch/warnings/rules/clock";
+import { checkComparisons } from "@uno/sketch/warnings/rules/comparisons";
+import { checkConditions } from "@uno/sketch/warnings/rules/conditions";
+import { checkCoreArguments } from "@uno/sketch/warnings/rules/core-arguments";
+import { checkEffects } from "@uno/sketch/warnings/rules/effects";
+import { checkFunctions } from "@uno/sketch/warnings/rules/functions";
+import { checkIndexes } from "@uno/sketch/warnings/rules/indexes";
+import { checkInterrupts } from "@uno/sketch/warnings/rules/interrupts";
+import { checkLayout } from "@uno/sketch/warnings/rules/layout";
+import { checkLibraries } from "@uno/sketch/warnings/rules/libraries";
+import { checkLoops } from "@uno/sketch/warnings/rules/loops";
+import { checkOperators } from "@uno/sketch/warnings/rules/operators";
+import { checkPinModes } from "@uno/sketch/warnings/rules/pin-modes";
+import { checkPinRoles } from "@uno/sketch/warnings/rules/pin-roles";
+import { checkPins } from "@uno/sketch/warnings/rules/pins";
+import { checkSerial } from "@uno/sketch/warnings/rules/serial";
+import { checkStoring } from "@uno/sketch/warnings/rules/storing";
+import { checkSwitches } from "@uno/sketch/warnings/rules/switches";
+import { checkTexts } from "@uno/sketch/warnings/rules/texts";
+import { checkUnset } from "@uno/sketch/warnings/rules/unset";
+import { checkVariables } from "@uno/sketch/warnings/rules/variables";
 import { Survey } from "@uno/sketch/warnings/survey";
-import { checkTexts } from "@uno/sketch/warnings/texts";
 import { Values } from "@uno/sketch/warnings/values";
-import { checkVariables } from "@uno/sketch/warnings/variables";
+
+type Rule = (survey: Survey, values: Values, pinCalls: PinCall[]) => void;
 
 /** Where two rules warn about one line, the earlier one here is nearer to the cause. */
-const RULES = [
+const RULES: Rule[] = [
   checkConditions,
+  checkComparisons,
   checkOperators,
-  checkStatements,
-  checkReachability,
+  checkEffects,
+  checkLayout,
+  checkFunctions,
   checkPins,
+  checkPinRoles,
+  checkPinModes,
   checkInterrupts,
-  checkNumbers,
+  checkArithmetic,
+  checkStoring,
+  checkSerial,
+  checkClock,
   checkCoreArguments,
+  checkLibraries,
   checkTexts,
+  checkArrays,
   checkVariables,
+  checkUnset,
   checkIndexes,
   checkBranches,
+  checkSwitches,
   checkLoops,
 ];
 
@@ -39,6 +64,7 @@ const RULES = [
 export function findWarnings(sketch: ParsedSketch, facts: Facts): Diagnostic[] {
   const survey = new Survey(sketch, facts);
   const values = new Values(survey);
-  for (const rule of RULES) rule(survey, values);
+  const pinCalls = findPinCalls(survey, values);
+  for (const rule of RULES) rule(survey, values, pinCalls);
   return [...survey.warnings.values()].sort((a, b) => a.line - b.line).slice(0, LIMITS.errors);
 }

@@ -23,13 +23,60 @@ export const isComparison = (
 ): node is NodeOf<"binary"> & { operator: ComparisonOperator } =>
   node.kind === "binary" && node.operator in COMPARISONS;
 
+export const isLogical = (node: Node): node is NodeOf<"binary"> & { operator: "&&" | "||" } =>
+  node.kind === "binary" && (node.operator === "&&" || node.operator === "||");
+
 export const isLoop = ({ kind }: Node): boolean =>
   kind === "for" || kind === "forEach" || kind === "while" || kind === "do";
+
+export const isBranch = (node: Node): boolean =>
+  node.kind === "if" || node.kind === "switch" || node.kind === "conditional" || isLogical(node);
+
+export const isFork = (node: Node): boolean => isBranch(node) || isLoop(node);
+
+export const isVolatile = ({ type }: NodeOf<"variable">): boolean =>
+  "isVolatile" in type && type.isVolatile;
 
 export const firstValueOf = ({ initialiser }: NodeOf<"variable">): Expression | undefined =>
   initialiser?.kind === "value" ? initialiser.value : undefined;
 
-function partsOf(initialiser: Initialiser | null): Expression[] {
+export const expressionOf = (statement: Node | null | undefined): Expression | undefined =>
+  statement?.kind === "expression" ? statement.expression : undefined;
+
+export const statementsOf = (body: Statement): Statement[] =>
+  body.kind === "block" ? body.statements : [body];
+
+export const lastOf = <Item>(items: Item[]): Item | undefined => items[items.length - 1];
+
+/** What an assignment, a `++` or a `--` changes. */
+export const targetOf = (node: Node | undefined): Expression | undefined =>
+  node?.kind === "assign" ? node.target : node?.kind === "update" ? node.operand : undefined;
+
+/** A decimal number that stands in the sketch itself, with no name. */
+export const writtenNumber = (node: Expression): number | undefined =>
+  node.kind === "integer" && node.radix === 10 && !node.macro ? Number(node.value) : undefined;
+
+export const textOf = ({ bytes }: NodeOf<"string">): string =>
+  bytes.map((byte) => String.fromCharCode(byte)).join("");
+
+/** Both are written alike, and give the same value when they are worked out twice. */
+export function isSame(a: Node | null, b: Node | null): boolean {
+  const signOf = (node: Node) => {
+    if (node.kind === "name") return [...node.scope, node.name].join("::");
+    if (node.kind === "member") return node.name;
+    if (node.kind === "integer" || node.kind === "float") return node.value;
+    if (node.kind === "character" || node.kind === "string") return node.bytes.join();
+    if (node.kind === "unary" || node.kind === "binary") return node.operator;
+    const readsPin =
+      node.kind === "call" && "name" in node.callee && node.callee.name === "digitalRead";
+    return readsPin || node.kind === "index" ? "" : undefined;
+  };
+  if (!a || a.kind !== b?.kind || signOf(a) === undefined || signOf(a) !== signOf(b)) return false;
+  const others = childrenOf(b);
+  return childrenOf(a).every((child, index) => isSame(child, others[index]));
+}
+
+export function partsOf(initialiser: Initialiser | null): Expression[] {
   if (!initialiser) return [];
   return initialiser.kind === "value" ? [initialiser.value] : initialiser.args;
 }

@@ -2,8 +2,10 @@ import type { Diagnostic, Message } from "@uno/sketch/diagnostic";
 import type { DeclaringNode, Facts } from "@uno/sketch/semantics/facts";
 import type { ParsedSketch } from "@uno/sketch/syntax/parse-sketch";
 import {
+  type BinaryOperator,
   type Expression,
   HEADER_LINE,
+  type Parameter,
   type Statement,
   type VariableDeclaration,
 } from "@uno/sketch/syntax/tree";
@@ -18,11 +20,25 @@ import {
 /** What one mention of a variable does. After "escapes", anything may happen to it. */
 export type Access = "reads" | "sets" | "changes" | "escapes";
 
-/** The sketch's tree, indexed for the rules that look for traps, and what they have found. */
+export type MethodCall = NodeOf<"call"> & { callee: NodeOf<"member"> };
+
+const MOST_CALLS = 64;
+/** The functions that the core calls by itself. */
+const ENTRIES = /^(?:setup|loop|main|serialEvent|yield|operator.*)$/;
+
+/**
+ * The sketch's tree, indexed for the rules that look for traps, and what they have found. A rule
+ * asks for the few nodes that concern it, so it costs nothing in a sketch that has none of them.
+ */
 export class Survey {
   readonly warnings = new Map<number, Diagnostic>();
   private readonly byKind = new Map<Node["kind"], Node[]>();
+  private readonly byOperator = new Map<BinaryOperator, NodeOf<"binary">[]>();
+  private readonly byName = new Map<string, NodeOf<"name">[]>();
+  private readonly byCoreFunction = new Map<string, NodeOf<"call">[]>();
+  private readonly byMethod = new Map<string, MethodCall[]>();
   private readonly parents = new Map<Node, Node>();
+  private readonly places = new Map<Node, number>();
   private readonly mentions = new Map<DeclaringNode, Expression[]>();
   private readonly changes = new Map<DeclaringNode, Expression[]>();
   private readonly calls = new Map<DeclaringNode, NodeOf<"call">[]>();
@@ -35,24 +51,58 @@ export class Survey {
     readonly facts: Facts,
   ) {
     for (const declaration of sketch.declarations) this.visit(declaration);
+    for (const declared of this.all("function")) if (!declared.body) this.handOnCalls(declared);
   }
 
   private visit(node: Node): void {
     addTo(this.byKind, node.kind, node);
-    if (node.kind === "name" || node.kind === "member") {
-      const declaration = this.facts.declarationOf(node);
-      if (declaration) addTo(this.mentions, declaration, node);
+    switch (node.kind) {
+      case "name":
+      case "member": {
+        if (node.kind === "name") addTo(this.byName, node.name, node);
+        const declaration = this.facts.declarationOf(node);
+        if (declaration) addTo(this.mentions, declaration, node);
+        break;
+      }
+      case "binary":
+        addTo(this.byOperator, node.operator, node);
+        break;
+      case "call":
+        this.noteCall(node);
+        break;
+      case "break":
+      case "continue":
+      case "return":
+      case "goto":
+        this.loopsWithJump.add(this.around(node, isLoop));
+        if (node.kind !== "continue") this.noteExit(node);
+        break;
+      default:
     }
-    const callee = node.kind === "call" && this.facts.declarationOf(node);
-    if (callee) addTo(this.calls, callee, node);
-    if (node.kind === "break" || node.kind === "continue" || node.kind === "return")
-      this.loopsWithJump.add(this.around(node, isLoop));
-    if (node.kind === "break" || node.kind === "return" || node.kind === "goto")
-      this.noteExit(node);
     for (const child of childrenOf(node)) {
       if (!child) continue;
       this.parents.set(child, node);
       this.visit(child);
+    }
+  }
+
+  private noteCall(call: NodeOf<"call">): void {
+    const { callee } = call;
+    const declaration = this.facts.declarationOf(call);
+    if (declaration) addTo(this.calls, declaration, call);
+    if (declaration?.line !== HEADER_LINE) return;
+    if (callee.kind === "name") addTo(this.byCoreFunction, callee.name, call);
+    if (callee.kind === "member") addTo(this.byMethod, callee.name, call as MethodCall);
+  }
+
+  /** A call above a function's body reaches only its prototype, but counts for the function. */
+  private handOnCalls(prototype: NodeOf<"function">): void {
+    const calls = this.callsOf(prototype);
+    const count = prototype.type.parameters.length;
+    for (const declared of calls.length > 0 ? this.all("function") : []) {
+      const { body, name, type } = declared;
+      if (body && name === prototype.name && type.parameters.length === count)
+        this.calls.set(declared, [...calls, ...this.callsOf(declared)]);
     }
   }
 
@@ -73,6 +123,31 @@ export class Survey {
 
   all<Kind extends Node["kind"]>(kind: Kind): NodeOf<Kind>[] {
     return (this.byKind.get(kind) ?? []) as NodeOf<Kind>[];
+  }
+
+  binaries(...operators: BinaryOperator[]): NodeOf<"binary">[] {
+    return gather(this.byOperator, operators);
+  }
+
+  named(name: string): NodeOf<"name">[] {
+    return this.byName.get(name) ?? [];
+  }
+
+  /** The calls of these plain functions of the core. */
+  coreCalls(...names: string[]): NodeOf<"call">[] {
+    return gather(this.byCoreFunction, names);
+  }
+
+  /** The calls of these methods of a library's class, which may be known by its name's start. */
+  methodCalls(className: string, ...names: string[]): MethodCall[] {
+    return gather(this.byMethod, names).filter(({ callee }) =>
+      this.classOf(callee.target)?.startsWith(className),
+    );
+  }
+
+  classOf(expression: Expression): string | undefined {
+    const type = this.facts.typeOf(expression);
+    return type?.kind === "record" ? type.name : undefined;
   }
 
   parentOf(node: Node): Node | undefined {
@@ -96,12 +171,30 @@ export class Survey {
       | undefined;
   }
 
-  /** Each statement that has another after it in its block, with that other. */
-  *neighbours(): Iterable<[Statement, Statement]> {
-    for (const { statements } of this.all("block")) {
-      for (let index = 1; index < statements.length; index++)
-        yield [statements[index - 1], statements[index]];
-    }
+  /** The name of the plain function that this node is in, or "". */
+  functionNameAround(node: Node): string {
+    const owner = this.functionAround(node);
+    return owner?.kind === "function" && !this.parents.has(owner) ? owner.name : "";
+  }
+
+  /** It lies in a function that nothing calls. */
+  neverRuns(node: Node): boolean {
+    const owner = this.functionAround(node);
+    if (owner?.kind !== "function" || this.parents.has(owner) || owner.scope.length > 0)
+      return false;
+    return !this.byName.has(owner.name) && !ENTRIES.test(owner.name);
+  }
+
+  /** The statement so many places before or after the one that this is, or is the whole of. */
+  neighbourOf(node: Node, offset: -1 | 1): Statement | undefined {
+    const parent = this.parents.get(node);
+    if (parent?.kind === "expression") return this.neighbourOf(parent, offset);
+    if (parent?.kind !== "block") return undefined;
+    if (!this.places.has(node))
+      parent.statements.forEach((statement, index) => {
+        this.places.set(statement, index);
+      });
+    return parent.statements[(this.places.get(node) ?? 0) + offset];
   }
 
   variableOf(expression: Expression): VariableDeclaration | undefined {
@@ -131,6 +224,11 @@ export class Survey {
     return this.facts.declarationOf(expression)?.line === HEADER_LINE
       ? expression.callee.name
       : undefined;
+  }
+
+  /** The core function that this value comes from, also by way of a variable. */
+  readerOf(expression: Expression): string | undefined {
+    return this.coreFunctionOf(this.sourceOf(expression));
   }
 
   /** Some pass of this loop may end early. */
@@ -218,7 +316,20 @@ export class Survey {
     );
   }
 
-  parameterFor(call: NodeOf<"call">, argument: Expression) {
+  /** What each call of a plain function passes for the parameter, which never changes, named here. */
+  argumentsFor(mention: Expression): (Expression | undefined)[] | undefined {
+    const parameter = this.facts.declarationOf(mention);
+    const owner = parameter && this.functionAround(mention);
+    if (!parameter || owner?.kind !== "function" || this.parents.has(owner)) return undefined;
+    const position = (owner.type.parameters as DeclaringNode[]).indexOf(parameter);
+    const calls = this.callsOf(owner);
+    const isKnown = position >= 0 && calls.length > 0 && calls.length <= MOST_CALLS;
+    if (!isKnown || this.changesOf(parameter).length > 0 || this.mentionsOf(owner).length > 0)
+      return undefined;
+    return calls.map(({ args }) => args[position]);
+  }
+
+  parameterFor(call: NodeOf<"call">, argument: Expression): Parameter | undefined {
     const callee = this.facts.declarationOf(call);
     return callee?.type.kind === "function"
       ? callee.type.parameters[call.args.indexOf(argument)]
@@ -227,8 +338,17 @@ export class Survey {
 }
 
 /** The headers' stand-in for a template's `T &`, as in EEPROM.get. */
-const isAnyObject = ({ type }: DeclaringNode) =>
+const isAnyObject = ({ type }: DeclaringNode): boolean =>
   type.kind === "named" && type.path[0] === "__object";
+
+function gather<Key, Item>(lists: Map<Key, Item[]>, keys: Key[]): Item[] {
+  let items: Item[] = [];
+  for (const key of keys) {
+    const list = lists.get(key);
+    if (list) items = items.length === 0 ? list : items.concat(list);
+  }
+  return items;
+}
 
 function addTo<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void {
   const list = lists.get(key);

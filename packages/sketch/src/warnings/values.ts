@@ -1,13 +1,20 @@
+import { rangeOf } from "@uno/sketch/semantics/arithmetic";
 import type { DeclaringNode } from "@uno/sketch/semantics/facts";
-import type { IntegerType } from "@uno/sketch/semantics/types";
 import type { BinaryOperator, Expression, VariableDeclaration } from "@uno/sketch/syntax/tree";
 import {
   type Counting,
+  type CountingLoop,
   countedValues,
   findCounting,
   MOST_VALUES,
 } from "@uno/sketch/warnings/counting";
-import { firstValueOf, isComparison, type Node, type NodeOf } from "@uno/sketch/warnings/nodes";
+import {
+  firstValueOf,
+  isComparison,
+  isSame,
+  type Node,
+  type NodeOf,
+} from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 
 const DEEPEST = 40;
@@ -18,13 +25,8 @@ const ARITHMETIC: Partial<Record<BinaryOperator, (a: number, b: number) => numbe
   "-": (a, b) => a - b,
   "*": (a, b) => a * b,
   "/": (a, b) => Math.trunc(a / b),
+  ">>": (a, b) => Math.floor(a / 2 ** b),
 };
-
-export function rangeOf({ name, size, signed }: IntegerType): [number, number] {
-  if (name === "bool") return [0, 1];
-  const count = 2 ** (size * 8);
-  return signed ? [-count / 2, count / 2 - 1] : [0, count - 1];
-}
 
 /**
  * Works out the values that an expression really takes: through constants, variables that never
@@ -34,7 +36,7 @@ export function rangeOf({ name, size, signed }: IntegerType): [number, number] {
 export class Values {
   private readonly known = new Map<Expression, number[] | undefined>();
   private readonly tested = new Map<DeclaringNode, Expression[]>();
-  private readonly countings = new Map<NodeOf<"for">, Counting | undefined>();
+  private readonly countings = new Map<CountingLoop, Counting | undefined>();
   private readonly users = new Map<Node, Node | undefined>();
   private depth = 0;
 
@@ -71,13 +73,15 @@ export class Values {
     const operation = ARITHMETIC[operator];
     const lefts = operation && this.of(left);
     const rights = lefts && this.of(right);
-    // Two values that both vary may depend on each other.
-    if (!operation || !lefts || !rights || (lefts.length > 1 && rights.length > 1))
-      return undefined;
-    return lefts.flatMap((a) => rights.map((b) => operation(a, b)));
+    if (!operation || !lefts || !rights) return undefined;
+    if (lefts.length === 1 || rights.length === 1)
+      return lefts.flatMap((a) => rights.map((b) => operation(a, b)));
+    // Two values that both vary may depend on each other, so only a square is certain.
+    return isSame(left, right) ? lefts.map((a) => operation(a, a)) : undefined;
   }
 
-  countingOf(loop: NodeOf<"for">): Counting | undefined {
+  countingOf(loop: Node | undefined): Counting | undefined {
+    if (loop?.kind !== "for" && loop?.kind !== "while" && loop?.kind !== "do") return undefined;
     if (!this.countings.has(loop)) {
       this.countings.set(loop, undefined);
       this.countings.set(loop, findCounting(this.survey, this, loop));
@@ -86,7 +90,8 @@ export class Values {
   }
 
   private find(expression: Expression): number[] | undefined {
-    if (expression.kind === "binary") return this.exactly(expression);
+    if (expression.kind === "binary")
+      return expression.operator === "%" ? this.ofRemainder(expression) : this.exactly(expression);
     if (expression.kind === "index") return this.ofTable(expression.target, expression.index);
     if (expression.kind === "name") return this.ofName(expression);
     if (expression.kind !== "call") return undefined;
@@ -100,6 +105,17 @@ export class Values {
       .map((argument) => this.only(argument) ?? Number.NaN)
       .reverse();
     return high > low ? [low, high - 1] : undefined;
+  }
+
+  /** What is not known, or runs over a long stretch, is taken to leave every remainder. */
+  private ofRemainder({ left, right }: NodeOf<"binary">): number[] | undefined {
+    const divisor = this.only(right) ?? 0;
+    if (divisor <= 0 || divisor > MOST_VALUES) return undefined;
+    const dividends = this.of(left);
+    const isLongRun = dividends?.length === 2 && Math.abs(dividends[1] - dividends[0]) >= divisor;
+    return dividends && !isLongRun
+      ? dividends.map((dividend) => dividend % divisor)
+      : Array.from({ length: divisor }, (_, remainder) => remainder);
   }
 
   /** What lies outside the range that `map` is told of is taken not to occur. */
@@ -125,10 +141,10 @@ export class Values {
     const declaration = survey.facts.declarationOf(mention);
     if (!declaration) return undefined;
     const variable = survey.variableOf(mention);
-    const values = variable
-      ? this.ofSettled(variable, mention)
-      : this.ofParameter(declaration, mention);
-    if (!values) return variable && this.ofCounter(variable, mention);
+    const counted = variable && this.ofCounter(variable, mention);
+    if (counted) return counted;
+    const values = variable ? this.ofSettled(variable, mention) : this.ofParameter(mention);
+    if (!values) return undefined;
     const isCertain = variable && values.length === 1;
     return isCertain || this.testsOf(declaration).length === 0 ? values : undefined;
   }
@@ -145,32 +161,36 @@ export class Values {
     return isUnchanged || !variable.initialiser || values?.[0] === 0 ? values : undefined;
   }
 
-  /** What the calls of its function pass to it. */
-  private ofParameter(parameter: DeclaringNode, mention: Expression): number[] | undefined {
-    const { survey } = this;
-    const owner = survey.functionAround(mention);
-    if (owner?.kind !== "function" || survey.changesOf(parameter).length > 0) return undefined;
-    const position = (owner.type.parameters as DeclaringNode[]).indexOf(parameter);
-    const calls = survey.callsOf(owner);
-    if (calls.length === 0 || calls.length > MOST_VALUES || survey.parentOf(owner))
-      return undefined;
-    const passed = calls.map(({ args }) => args[position] && this.of(args[position]));
-    return passed.every((values) => values !== undefined) ? [...new Set(passed.flat())] : undefined;
+  private ofParameter(mention: Expression): number[] | undefined {
+    const passed = this.survey
+      .argumentsFor(mention)
+      ?.map((argument) => argument && this.of(argument));
+    return passed?.every((values) => values !== undefined)
+      ? [...new Set(passed.flat())]
+      : undefined;
   }
 
   private ofCounter(variable: VariableDeclaration, mention: Expression): number[] | undefined {
     const { survey } = this;
-    const loop = survey.around(
-      mention,
-      (node) => node.kind === "for" && this.countingOf(node)?.counter === variable,
-    );
-    const counting =
-      loop?.kind === "for" && survey.isInside(mention, loop.body) && this.countingOf(loop);
     const changes = survey.changesOf(variable);
+    if (changes.length === 0) return undefined;
+    const counts = (body: Node) => {
+      const loop = survey.parentOf(body);
+      return (
+        !!loop &&
+        "body" in loop &&
+        loop.body === body &&
+        this.countingOf(loop)?.counter === variable
+      );
+    };
+    const body = survey.around(mention, counts);
+    const counting = body && this.countingOf(survey.parentOf(body));
+    if (!counting) return undefined;
     const tests = this.testsOf(variable);
-    if (!counting || changes.length + tests.length > MOST_VALUES) return undefined;
+    if (changes.length + tests.length > MOST_VALUES) return undefined;
 
-    const isInBody = (node: Node) => survey.isInside(node, counting.loop.body);
+    const isInBody = (node: Node) =>
+      survey.isInside(node, counting.loop.body) && survey.parentOf(node) !== counting.change;
     const mayGuard = (test: Expression) => {
       const branch = survey.around(test, (node) => node.kind === "if" || node.kind === "block");
       return (
@@ -197,10 +217,10 @@ export class Values {
       this.tested.get(declaration) ??
       survey.mentionsOf(declaration).filter((mention) => {
         const user = this.userOf(mention);
-        return (
-          user !== undefined &&
-          (isComparison(user) || /^(?:if|switch|conditional|unary)$/.test(user.kind))
-        );
+        if (!user || !isComparison(user))
+          return /^(?:if|switch|conditional|unary)$/.test(user?.kind ?? "");
+        // The limit of a `for` keeps nothing away from itself.
+        return survey.parentOf(user)?.kind !== "for" || !survey.isInside(mention, user.right);
       });
     this.tested.set(declaration, tests);
     return tests;

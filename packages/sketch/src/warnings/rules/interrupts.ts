@@ -1,19 +1,19 @@
 import { isNumber } from "@uno/sketch/semantics/types";
-import type { Node } from "@uno/sketch/warnings/nodes";
+import { isVolatile, type Node } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 import type { Values } from "@uno/sketch/warnings/values";
 
 /** Interrupts that never come, and what their handlers cannot do. */
 export function checkInterrupts(survey: Survey, values: Values): void {
   const handlers = new Set<Node | undefined>();
-  for (const call of survey.all("call")) {
-    if (survey.coreFunctionOf(call) !== "attachInterrupt") continue;
-    const [number, given] = call.args;
+  for (const { args, line } of survey.coreCalls("attachInterrupt")) {
+    const [number, given, moment] = args;
     const isConverted =
       number.kind === "call" && survey.coreFunctionOf(number) === "digitalPinToInterrupt";
     const value = isConverted ? values.only(number.args[0]) : values.only(number);
     const allowed = isConverted ? [2, 3] : [0, 1];
-    if (value !== undefined && !allowed.includes(value)) survey.warn(call.line, "notInterruptPin");
+    if (value !== undefined && !allowed.includes(value)) survey.warn(line, "notInterruptPin");
+    if (moment.macro === "HIGH") survey.warn(line, "interruptOnHigh");
 
     const named = given.kind === "unary" ? given.operand : given;
     if (named.kind === "lambda") handlers.add(named);
@@ -24,14 +24,12 @@ export function checkInterrupts(survey: Survey, values: Values): void {
 }
 
 function checkHandlers(survey: Survey, isInHandler: (node: Node) => boolean): void {
-  for (const call of survey.all("call")) {
-    if (survey.coreFunctionOf(call) === "delay" && isInHandler(call))
-      survey.warn(call.line, "delayInHandler", {}, survey.functionAround(call)?.line);
-  }
+  for (const call of survey.coreCalls("delay").filter(isInHandler))
+    survey.warn(call.line, "delayInHandler", {}, survey.functionAround(call)?.line);
   for (const variable of survey.sketch.declarations) {
-    if (variable.kind !== "variable" || !("isVolatile" in variable.type)) continue;
+    if (variable.kind !== "variable" || isVolatile(variable)) continue;
     const type = survey.facts.declaredType(variable);
-    if (variable.type.isVolatile || !type || !isNumber(type)) continue;
+    if (!type || !isNumber(type)) continue;
     const isReadOutside = survey
       .mentionsOf(variable)
       .some((mention) => !isInHandler(mention) && survey.accessOf(mention) !== "sets");

@@ -1,0 +1,73 @@
+import type { Expression, Statement } from "@uno/sketch/syntax/tree";
+import { stepOf } from "@uno/sketch/warnings/counting";
+import {
+  expressionOf,
+  firstValueOf,
+  isSame,
+  lastOf,
+  type NodeOf,
+} from "@uno/sketch/warnings/nodes";
+import type { Survey } from "@uno/sketch/warnings/survey";
+import type { Values } from "@uno/sketch/warnings/values";
+
+/** Waiting that goes wrong: tests of the clock, and pauses that are missing. */
+export function checkClock(survey: Survey, values: Values): void {
+  if (survey.coreCalls("millis").length > 0) {
+    for (const node of survey.binaries("==", "!=", ">", ">=")) checkTimeTest(survey, node);
+  }
+  for (const call of survey.coreCalls("tone")) {
+    const next = expressionOf(survey.neighbourOf(call, 1));
+    const ends =
+      next?.kind === "call" && /^(?:tone|noTone)$/.test(survey.coreFunctionOf(next) ?? "");
+    if (ends && isSame(next.args[0], call.args[0]))
+      survey.warn(call.line, "toneCutShort", {}, "tone");
+  }
+  for (const { name, body } of survey.all("function")) {
+    if (name === "loop" && body) checkLastWrite(survey, values, body.statements);
+  }
+}
+
+function checkTimeTest(survey: Survey, { operator, left, right, line }: NodeOf<"binary">): void {
+  const isTime = (node: Expression) => survey.readerOf(node) === "millis";
+  const span = left.kind === "binary" && left.operator === "-" ? left : undefined;
+  const isWait = (survey.facts.constantOf(right) ?? 0) > 0;
+  if (operator[0] !== ">") {
+    if (isWait && survey.coreFunctionOf(span?.left ?? left) === "millis")
+      survey.warn(line, "momentMayBeMissed");
+    return;
+  }
+  if (span && isWait && survey.coreFunctionOf(span.right) === "millis" && isTime(span.left))
+    survey.warn(line, "timesSwapped");
+
+  const mark = span?.right ?? right;
+  const variable = isTime(span?.left ?? left) && survey.variableOf(mark);
+  const type = survey.facts.typeOf(mark);
+  if (!variable || type?.kind !== "integer" || survey.facts.constantOf(mark) !== undefined) return;
+  const changes = survey.changesOf(variable);
+  const first = firstValueOf(variable);
+  const staysZero = changes.length === 0 && (!first || survey.facts.constantOf(first) === 0);
+  if (span && staysZero) survey.warn(line, "timeNeverNoted", { name: variable.name });
+  if (type.size < 4 && changes.some((change) => stepOf(survey, survey.parentOf(change))))
+    survey.warn(
+      variable.line,
+      "timeInSmallType",
+      { name: "millis", type: type.name },
+      variable.name,
+    );
+}
+
+/** On, wait, off, and at once on again: the blink with a delay forgotten. */
+function checkLastWrite(survey: Survey, values: Values, statements: Statement[]): void {
+  const argumentsOf = (statement: Statement | undefined, name: string): Expression[] => {
+    const call = expressionOf(statement);
+    return call?.kind === "call" && survey.coreFunctionOf(call) === name ? call.args : [];
+  };
+  const last = lastOf(statements);
+  const [pin, level] = argumentsOf(statements[0], "digitalWrite").map((arg) => values.only(arg));
+  const [lastPin, lastLevel] = argumentsOf(last, "digitalWrite").map((arg) => values.only(arg));
+  const blinks =
+    statements.length === 2 || argumentsOf(statements[statements.length - 2], "delay").length > 0;
+  const isKnown = pin !== undefined && level !== undefined && lastLevel !== undefined;
+  if (last && blinks && isKnown && pin === lastPin && level !== lastLevel)
+    survey.warn(last.line, "undoneAtOnce");
+}

@@ -1,0 +1,134 @@
+import type { DeclaringNode } from "@uno/sketch/semantics/facts";
+import type { Expression, Statement, VariableDeclaration } from "@uno/sketch/syntax/tree";
+import { MOST_VALUES, stepOf } from "@uno/sketch/warnings/counting";
+import {
+  expressionOf,
+  firstValueOf,
+  isBranch,
+  isLoop,
+  isSame,
+  lastOf,
+  statementsOf,
+  targetOf,
+} from "@uno/sketch/warnings/nodes";
+import type { Survey } from "@uno/sketch/warnings/survey";
+
+/** Variables that do not keep, or never get, the value that the learner expects. */
+export function checkVariables(survey: Survey): void {
+  const earlier = new Map<string, VariableDeclaration[]>();
+  for (const variable of survey.all("variable")) {
+    const { name, line, initialiser, storage, type } = variable;
+    const namesakes = earlier.get(name) ?? [];
+    earlier.set(name, [...namesakes.slice(-MOST_VALUES), variable]);
+    if (survey.parentOf(variable)?.kind !== "declarations") continue;
+    if (!initialiser || storage || type.kind === "reference") continue;
+    const hidden = namesakes.find((outer) => hides(survey, variable, outer));
+    if (hidden) survey.warn(line, "hidesOuter", { name, line: hidden.line });
+    else if (isForgottenEachTime(survey, variable))
+      survey.warn(line, "forgottenEachTime", { name, owner: survey.functionNameAround(variable) });
+  }
+  for (const { type, body } of survey.all("function"))
+    if (body) checkLastChange(survey, type.parameters, body);
+  for (const { variable, body } of survey.all("forEach")) checkLastChange(survey, [variable], body);
+  checkReadOnce(survey);
+}
+
+/** The local is of no use by itself, or else the global of its name is read but never gets a value. */
+function hides(survey: Survey, local: VariableDeclaration, outer: VariableDeclaration): boolean {
+  const { facts } = survey;
+  const home = survey.around(outer, ({ kind }) => kind !== "declarations");
+  if (home && !survey.isInside(local, home)) return false;
+  const mentions = survey.mentionsOf(local);
+  // What sizeof measures does not count as a mention, yet it is used.
+  const isMeasured = () =>
+    survey.all("sizeofValue").some(({ operand }) => facts.declarationOf(operand) === local);
+  if (mentions.length === 0 ? !isMeasured() : survey.isInside(mentions[0], local)) return true;
+
+  const first = firstValueOf(outer);
+  const isCounter = survey.around(local, ({ kind }) => kind !== "declarations")?.kind === "for";
+  return (
+    !home &&
+    !isCounter &&
+    (!outer.initialiser || (first !== undefined && facts.constantOf(first) === 0)) &&
+    facts.declaredType(outer) === facts.declaredType(local) &&
+    survey.changesOf(outer).length === 0 &&
+    survey.mentionsOf(outer).some((mention) => facts.constantOf(mention) === undefined)
+  );
+}
+
+/** A counter or toggle made inside a function, which starts again each time that runs. */
+function isForgottenEachTime(survey: Survey, variable: VariableDeclaration): boolean {
+  const first = firstValueOf(variable);
+  const start = first && survey.facts.constantOf(first);
+  const owner = start === undefined ? "" : survey.functionNameAround(variable);
+  if (start === undefined || /^(?:setup|main|)$/.test(owner)) return false;
+  if (owner === "loop" && isKeptForNextPass(survey, variable, start)) return true;
+  const changes = survey.changesOf(variable);
+  const change = changes.length === 1 ? survey.parentOf(changes[0]) : undefined;
+  if (!change || survey.around(change, isLoop) || survey.parentOf(change)?.kind !== "expression")
+    return false;
+
+  if (change.kind === "assign" && change.value.kind === "unary")
+    return (
+      owner === "loop" &&
+      change.value.operator === "!" &&
+      isSame(change.target, change.value.operand)
+    );
+  const step = stepOf(survey, change);
+  if (!step || (step.operator !== "+" && step.operator !== "-")) return false;
+  const amount = step.operand ? survey.facts.constantOf(step.operand) : 1;
+  const isCount = start === 0 && amount === 1;
+  const isSometimes = survey.around(change, isBranch) !== undefined;
+  if (owner !== "loop") return isCount && !isSometimes;
+  if (isSometimes) return isCount;
+  return amount !== undefined || !survey.isInside(survey.mentionsOf(variable)[0], change);
+}
+
+/** It is read first and changed last, so only the next pass could use the new value. */
+function isKeptForNextPass(survey: Survey, variable: VariableDeclaration, start: number): boolean {
+  const mentions = survey.mentionsOf(variable);
+  const last = lastOf(mentions);
+  const change = last && survey.parentOf(last);
+  if (!change || targetOf(change) !== last || survey.accessOf(mentions[0]) !== "reads")
+    return false;
+  if (survey.around(last, isLoop) || survey.all("goto").length > 0) return false;
+  if (survey.parentOf(change)?.kind !== "expression") return false;
+  return (
+    change.kind !== "assign" ||
+    change.operator !== null ||
+    survey.facts.constantOf(change.value) !== start
+  );
+}
+
+/** The last thing that a function or loop does is to change its own copy of a value. */
+function checkLastChange(survey: Survey, copies: DeclaringNode[], body: Statement): void {
+  let target = targetOf(expressionOf(lastOf(statementsOf(body))));
+  while (target?.kind === "member" && !target.arrow) target = target.target;
+  if (target?.kind !== "name") return;
+  const copy = survey.facts.declarationOf(target);
+  const isByValue = copy?.type.kind === "builtin" || copy?.type.kind === "named";
+  const type = survey.facts.typeOf(target);
+  // A library's object may stand for something else, as a cell of the EEPROM does.
+  const isStandIn = type?.kind === "record" && type.fromHeader && type.name !== "String";
+  if (copy && copies.includes(copy) && isByValue && !isStandIn)
+    survey.warn(target.line, "changesCopy", { name: target.name });
+}
+
+/** A pin that is read only before loop() begins, which then goes on using the old value. */
+function checkReadOnce(survey: Survey): void {
+  const reads = survey.coreCalls("digitalRead", "analogRead");
+  const isOnlyInSetup = reads.every((call) => survey.functionNameAround(call) === "setup");
+  for (const call of reads) {
+    const parent = survey.parentOf(call);
+    const name = survey.coreFunctionOf(call) ?? "";
+    if (parent?.kind === "variable" && !survey.parentOf(parent)) {
+      if (survey.changesOf(parent).length === 0) survey.warn(parent.line, "readOnlyOnce", { name });
+    } else if (parent?.kind === "assign" && isOnlyInSetup) {
+      const variable = survey.variableOf(parent.target);
+      const isStale = (mention: Expression) =>
+        survey.functionNameAround(mention) === "loop" && survey.sourceOf(mention) === call;
+      if (variable && survey.mentionsOf(variable).some(isStale))
+        survey.warn(call.line, "readOnlyInSetup", { name });
+    }
+  }
+}
