@@ -4,6 +4,9 @@ import type { Control } from "@uno/simulator/parts/definition";
 export const withDecimalMark = (digits: string, language: Language): string =>
   language === "de" ? digits.replace(".", ",") : digits;
 
+export const formatVolts = (volts: number, language: Language): string =>
+  `${withDecimalMark(volts.toFixed(2), language)} V`;
+
 /** "22 °C", "45°", "512". */
 export function formatValue(control: Control, value: number, language: Language): string {
   const unit = ("unit" in control && control.unit) || "";

@@ -1,23 +1,23 @@
 import { BOARD_UID } from "@uno/circuit/model";
-import { memo, type ReactNode, useMemo } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
-import { G } from "react-native-svg";
 import { Carried } from "@/features/canvas/components/Carried";
+import { Sliding } from "@/features/canvas/components/followers";
 import { LAYER, OWN_LAYER } from "@/features/canvas/components/layers";
 import { PartBody } from "@/features/canvas/components/PartBody";
 import { PinSpots } from "@/features/canvas/components/PinSpots";
 import { Pointers } from "@/features/canvas/components/Pointers";
+import { Strips } from "@/features/canvas/components/Strips";
 import { Surface } from "@/features/canvas/components/Surface";
 import { hasSockets, type ScenePart, sceneOf } from "@/features/canvas/geometry/scene";
-import { useCanvas, useShownCircuit } from "@/features/canvas/stores/canvasStore";
-
+import { isCarried, useCanvas, useShownCircuit } from "@/features/canvas/stores/canvasStore";
 import { MarkerLayer } from "@/features/markers/components/MarkerLayer";
-import { useProject } from "@/features/projects/stores/projectStore";
-import { wireColours } from "@/features/wires/colours";
+import { DraggedWires } from "@/features/wires/components/DraggedWires";
 import { WireLayer } from "@/features/wires/components/WireLayer";
 import { WirePreview } from "@/features/wires/components/WirePreview";
-import { Wires } from "@/features/wires/components/Wires";
 import { useAfterFirstFrame } from "@/lib/useAfterFirstFrame";
+
+const ORIGIN = { x: 0, y: 0, width: 0, height: 0 };
 
 const Part = memo(function Part({
   item,
@@ -49,30 +49,31 @@ function Parts(): ReactNode {
   ));
 }
 
-const Markers = memo(function Markers({ carried }: { carried: boolean }): ReactNode {
-  const uids = useCanvas(({ drag }) => drag?.uids);
-  return <MarkerLayer shows={(uid) => (uids?.includes(uid) ?? false) === carried} />;
-});
-
-/** The wires and markers of dragged parts. */
-function Trail(): ReactNode {
+/** Tells the dragged parts, or else the others, by their uid. */
+function useFilter(carried: boolean): (uid: string) => boolean {
   const drag = useCanvas((state) => state.drag);
-  const saved = useProject(({ project }) => project.circuit);
-  const isDragging = drag !== null;
-  const colours = useMemo(() => isDragging && wireColours(saved), [isDragging, saved]);
-  if (!drag || !colours) return null;
+  return (uid) => isCarried(drag, uid) === carried;
+}
+
+/** What lies on the dragged parts slides with them. */
+function CarriedMarks(): ReactNode {
+  const shows = useFilter(true);
+  const isDragging = useCanvas(({ drag }) => drag !== null);
   return (
-    <>
-      <Wires wires={drag.wires} colours={colours} withTestIds />
-      <G transform={`translate(${drag.shift.x} ${drag.shift.y})`}>
-        <Markers carried />
-      </G>
-    </>
+    isDragging && (
+      <Sliding box={ORIGIN} layer={LAYER.live} slides>
+        <Surface>
+          <MarkerLayer shows={shows} />
+          <Pointers shows={shows} />
+        </Surface>
+      </Sliding>
+    )
   );
 }
 
 /** What follows the pointer has a layer of its own, so that the rest is not drawn again under it. */
 export function CircuitLayers(): ReactNode {
+  const standsStill = useFilter(false);
   return (
     <>
       <Parts />
@@ -81,16 +82,18 @@ export function CircuitLayers(): ReactNode {
           <WireLayer />
         </Surface>
         <Surface>
-          <Markers carried={false} />
+          <MarkerLayer shows={standsStill} />
         </Surface>
       </View>
       <View pointerEvents="none" style={[{ position: "absolute", zIndex: LAYER.live }, OWN_LAYER]}>
         <Surface>
-          <Trail />
+          <DraggedWires />
           <WirePreview />
-          <Pointers />
+          <Strips />
+          <Pointers shows={standsStill} />
         </Surface>
       </View>
+      <CarriedMarks />
     </>
   );
 }

@@ -1,11 +1,9 @@
-import type { Circuit } from "@uno/circuit/model";
-import type { Rect as Box } from "@uno/circuit/shape";
+import { splitPinRef } from "@uno/circuit/model";
 import type { ReactNode } from "react";
 import { Circle, G, Rect } from "react-native-svg";
 import { useShallow } from "zustand/react/shallow";
-import { shiftParts } from "@/features/canvas/edits";
-import { boundsOf, grow } from "@/features/canvas/geometry/rect";
-import { findPart, findPin, holesUnder, stripOf } from "@/features/canvas/geometry/scene";
+import { grow } from "@/features/canvas/geometry/rect";
+import { findPart, findPin } from "@/features/canvas/geometry/scene";
 import { useView } from "@/features/canvas/stores/cameraStore";
 import { pointedPins, useCanvas, useShownCircuit } from "@/features/canvas/stores/canvasStore";
 import { useTheme } from "@/lib/theme/useTheme";
@@ -14,42 +12,13 @@ const RING_RADIUS = 6.5;
 /** Below this zoom a ring stops shrinking, so that it is still seen. */
 const RING_SCALE = 1.1;
 
-function Outline({
-  box,
-  colour,
-  filled,
-}: {
-  box: Box;
-  colour: string;
-  filled?: boolean;
-}): ReactNode {
-  return (
-    <Rect
-      {...box}
-      rx={5}
-      stroke={colour}
-      strokeWidth={1.5}
-      fill={colour}
-      fillOpacity={filled ? 0.25 : 0}
-    />
-  );
+interface Props {
+  /** Whose outline and rings to draw, by uid. */
+  shows(uid: string): boolean;
 }
 
-/** The strip of a hole that is pointed at, and those that a dragged part would plug into. */
-function Strips({ circuit }: { circuit: Circuit }): ReactNode {
-  const { accent } = useTheme();
-  const hovered = useCanvas((state) => state.touched ?? state.hovered);
-  const started = useCanvas(({ pending }) => pending?.from);
-  const dragged = useCanvas(({ drag }) => drag?.uids[0]);
-  const holes = dragged ? holesUnder(circuit, dragged) : [hovered, started];
-  const strips = holes.map((hole) => (hole ? stripOf(circuit, hole) : []));
-  const byFirstHole = new Map(strips.flatMap((strip) => (strip[0] ? [[strip[0].ref, strip]] : [])));
-  return [...byFirstHole].map(([key, strip]) => (
-    <Outline key={key} box={grow(boundsOf(strip), 4.5)} colour={accent[10]} filled />
-  ));
-}
-
-function ChosenPart({ circuit }: { circuit: Circuit }): ReactNode {
+function ChosenPart({ shows }: Props): ReactNode {
+  const circuit = useShownCircuit();
   const { accent, status } = useTheme();
   const held = useCanvas(({ hold }) =>
     hold?.target.kind === "part" ? hold.target.uid : undefined,
@@ -57,16 +26,19 @@ function ChosenPart({ circuit }: { circuit: Circuit }): ReactNode {
   const chosen = useCanvas(({ selection }) =>
     selection?.kind === "part" ? selection.uid : undefined,
   );
-  const box = findPart(circuit, held ?? chosen ?? "")?.box;
-  return box && <Outline box={grow(box, 6)} colour={held ? status.error : accent[10]} />;
+  const uid = held ?? chosen;
+  const box = uid !== undefined && shows(uid) && findPart(circuit, uid)?.box;
+  const stroke = held ? status.error : accent[10];
+  return box && <Rect {...grow(box, 6)} rx={5} fill="none" stroke={stroke} strokeWidth={1.5} />;
 }
 
-function Rings({ circuit }: { circuit: Circuit }): ReactNode {
+function Rings({ shows }: Props): ReactNode {
+  const circuit = useShownCircuit();
   const { accent } = useTheme();
   const size = useView(({ rested }) => Math.max(1, RING_SCALE / rested.scale));
   const advised = useCanvas(({ highlights }) => highlights.assistant);
   return useCanvas(useShallow(pointedPins)).map((ref) => {
-    const pin = findPin(circuit, ref);
+    const pin = shows(splitPinRef(ref).uid) && findPin(circuit, ref);
     const ring = pin && { cx: pin.x, cy: pin.y, r: RING_RADIUS * size, fill: "none" };
     return (
       ring && (
@@ -88,16 +60,12 @@ function Rings({ circuit }: { circuit: Circuit }): ReactNode {
   });
 }
 
-/** Whatever points at something on the canvas, as an SVG fragment in canvas units. */
-export function Pointers(): ReactNode {
-  const shown = useShownCircuit();
-  const drag = useCanvas((state) => state.drag);
-  const circuit = drag ? shiftParts(shown, drag.uids, drag.shift) : shown;
+/** What points at a part or a pin, as an SVG fragment in canvas units. */
+export function Pointers({ shows }: Props): ReactNode {
   return (
     <>
-      <Strips circuit={circuit} />
-      <ChosenPart circuit={circuit} />
-      <Rings circuit={circuit} />
+      <ChosenPart shows={shows} />
+      <Rings shows={shows} />
     </>
   );
 }

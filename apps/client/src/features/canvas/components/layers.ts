@@ -35,6 +35,3 @@ export const spotStyle = (frame: Rect): object =>
 
 /** A browser's buttons would otherwise ignore the cursor that the canvas chooses. */
 export const CANVAS_CURSOR: object = Platform.OS === "web" ? { cursor: "inherit" } : {};
-
-/** The same, for a view that slides about for a short while. */
-export const SLIDING: object = Platform.OS === "web" ? { willChange: "transform" } : {};

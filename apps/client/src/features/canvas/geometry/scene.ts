@@ -79,14 +79,6 @@ export const circuitBounds = (circuit: Circuit): Rect =>
       .map(({ path }) => grow(boundsOf(path), 8)),
   ]);
 
-/** The holes that are one piece of metal with this one. */
-export function stripOf(circuit: Circuit, hole: PinRef): ScenePin[] {
-  const { uid, pin } = splitPinRef(hole);
-  const owner = findPart(circuit, uid);
-  const ids = owner?.definition.shape.joined?.find((group) => group.includes(pin)) ?? [];
-  return owner?.pins.filter(({ id, hole }) => hole && ids.includes(id)) ?? [];
-}
-
 /** The next pin of the same part in a direction, with a liking for the same row or column. */
 export function pinToward(circuit: Circuit, ref: PinRef, way: Point): ScenePin | undefined {
   const pins = findPart(circuit, splitPinRef(ref).uid)?.pins ?? [];
@@ -97,13 +89,4 @@ export function pinToward(circuit: Circuit, ref: PinRef, way: Point): ScenePin |
     const aside = Math.abs((x - from.x) * way.y + (y - from.y) * way.x);
     return ahead > 0 ? ahead + 4 * aside : Infinity;
   });
-}
-
-/** The holes that a part's legs lie on. */
-export function holesUnder(circuit: Circuit, uid: string): PinRef[] {
-  const legs = findPart(circuit, uid)?.pins.filter(({ hole }) => !hole) ?? [];
-  const holes = sceneOf(circuit).flatMap((item) => (hasSockets(item) ? item.pins : []));
-  return holes
-    .filter(({ x, y }) => legs.some((leg) => leg.x === x && leg.y === y))
-    .map(({ ref }) => ref);
 }

@@ -7,6 +7,7 @@ import { nearestPin, type Probe } from "@/features/canvas/geometry/hitTest";
 import { landingSpots } from "@/features/canvas/geometry/placement";
 import { contains, distance, snap } from "@/features/canvas/geometry/rect";
 import { layOut, type ScenePart, type ScenePin } from "@/features/canvas/geometry/scene";
+import { holesUnder, stripsPath } from "@/features/canvas/geometry/strips";
 import type { Grip, Pointer } from "@/features/canvas/gestures/fingers";
 import { FollowingWires } from "@/features/canvas/gestures/followingWires";
 import { camera, useView } from "@/features/canvas/stores/cameraStore";
@@ -16,10 +17,12 @@ import {
   showPicker,
   useCanvas,
 } from "@/features/canvas/stores/canvasStore";
+import { useDragStep } from "@/features/canvas/stores/dragStepStore";
 import { projectActions } from "@/features/projects/stores/projectStore";
+import { outlinesOf } from "@/features/wires/outlines";
 
 /** A part that lies still this long is routed at once, since no movement can stutter then. */
-const REST_MS = 150;
+const REST_MS = 100;
 
 export function probeAt(pointer: Omit<Pointer, "id">): Probe {
   const now = camera.get();
@@ -67,15 +70,20 @@ export function dragPart(circuit: Circuit, moved: ScenePart, grabbed: Point): Gr
   const landing = landingSpots(circuit, moved);
   const following = new FollowingWires(circuit, uids, () => performance.now());
   const still = { ...circuit, wires: circuit.wires.filter((wire) => !hangsOn(uids, wire)) };
+  const wireIds = circuit.wires.filter((wire) => hangsOn(uids, wire)).map(({ id }) => id);
   let shift = { x: 0, y: 0 };
   let catchUp: ReturnType<typeof setTimeout> | undefined;
 
   function show(isResting = false): void {
     clearTimeout(catchUp);
     const shifted = shiftParts(circuit, uids, shift);
-    if (isResting || following.wait === 0) following.route(shifted);
-    else catchUp = setTimeout(() => show(true), Math.min(following.wait, REST_MS));
-    useCanvas.setState({ drag: { uids, still, shift, wires: following.stretched(shifted) } });
+    if (isResting || following.mayRoute) following.route(shifted);
+    else catchUp = setTimeout(() => show(true), REST_MS);
+    useDragStep.setState({
+      shift,
+      outlines: outlinesOf(following.stretched(shifted)),
+      strips: stripsPath(shifted, holesUnder(shifted, moved.part.uid)),
+    });
   }
 
   function cancel(): void {
@@ -84,8 +92,8 @@ export function dragPart(circuit: Circuit, moved: ScenePart, grabbed: Point): Gr
   }
 
   if (useCanvas.getState().selection?.kind !== "part") select(null);
-  useCanvas.setState({ hovered: null });
   show();
+  useCanvas.setState({ hovered: null, drag: { uids, wireIds, still } });
   return {
     move(to) {
       const point = toCanvas(camera.get(), to);

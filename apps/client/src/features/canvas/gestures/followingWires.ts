@@ -4,8 +4,11 @@ import { hangsOn } from "@/features/canvas/edits";
 import { layoutOf } from "@/features/wires/layout";
 import { withLiveRoutes } from "@/features/wires/withRoutes";
 
-/** Routing may take one part in so many of a move's time. A slow device stretches wires in between. */
-const ROUTING_SHARE = 40;
+/**
+ * How long wires are only stretched after routing them took so many ms. It grows steeply: a quick
+ * route fits into each frame, and one that would cost a frame waits until the part lies still.
+ */
+const restAfter = (ms: number): number => 20 * ms ** 2;
 
 /** The wires of dragged parts, from one step to the next. */
 export class FollowingWires {
@@ -21,16 +24,15 @@ export class FollowingWires {
     this.routed = circuit.wires;
   }
 
-  /** How long it is until routing may run again. */
-  get wait(): number {
-    return Math.max(0, this.restUntil - this.now());
+  get mayRoute(): boolean {
+    return this.now() >= this.restUntil;
   }
 
   route(moved: Circuit): Circuit {
     const start = this.now();
     const circuit = withLiveRoutes({ ...moved, wires: this.routed });
     this.routed = circuit.wires;
-    this.restUntil = start + (this.now() - start) * ROUTING_SHARE;
+    this.restUntil = start + restAfter(this.now() - start);
     return circuit;
   }
 

@@ -111,11 +111,14 @@ export function useBrowserInput(viewport: RefObject<View | null>): void {
         options,
       );
       // A pointer can arrive before the scroll's own event does.
-      for (const type of ["scroll", "pointermove", "pointerdown"])
-        element.addEventListener(type, () => takeOverScroll(element), {
-          ...options,
-          capture: true,
-        });
+      const first = { ...options, capture: true };
+      for (const type of ["scroll", "pointerdown"])
+        element.addEventListener(type, () => takeOverScroll(element), first);
+      element.addEventListener(
+        "pointermove",
+        ({ buttons }) => buttons === 0 && takeOverScroll(element),
+        first,
+      );
       element.addEventListener("contextmenu", (event) => event.preventDefault(), options);
       // A browser's own click would land on whatever a tap has just opened, and its unseen fling
       // after a pan would swallow the next tap.

@@ -1,4 +1,4 @@
-import type { Circuit, PinRef, Point, Wire } from "@uno/circuit/model";
+import type { Circuit, PinRef, Point } from "@uno/circuit/model";
 import { create } from "zustand";
 import type { Hold } from "@/features/canvas/gestures/fingers";
 import { projectStore, useProject } from "@/features/projects/stores/projectStore";
@@ -13,14 +13,17 @@ export interface PendingWire {
   toPin?: PinRef;
 }
 
+/** What holds for a whole drag. Its steps are in `dragStepStore`. */
 export interface Drag {
   uids: string[];
-  /** The circuit as it was grabbed, less the wires of the dragged parts. It never changes. */
+  /** The wires that hang on them. */
+  wireIds: string[];
+  /** The circuit as it was grabbed, less those wires. */
   still: Circuit;
-  shift: Point;
-  /** The wires of the dragged parts, where they run now. */
-  wires: Wire[];
 }
+
+export const isCarried = (drag: Drag | null, uid: string): boolean =>
+  drag?.uids.includes(uid) ?? false;
 
 export type HighlightSource = "assistant" | "hint" | "code";
 

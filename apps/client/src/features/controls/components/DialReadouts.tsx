@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Tag } from "@/features/canvas/components/Tag";
-import { formatValue, withDecimalMark } from "@/features/controls/formatValue";
+import { formatValue, formatVolts } from "@/features/controls/formatValue";
 import { currentValue, useControls } from "@/features/controls/stores/controlStore";
 import { type Turning, useTurning } from "@/features/controls/stores/turningStore";
 import { useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
@@ -13,8 +13,7 @@ function Readout({ handle, area }: Turning): ReactNode {
   useControls((state) => (view ? undefined : state.values));
   const value = formatValue(handle.control, currentValue(handle), language);
   const volts = view && "volts" in view && typeof view.volts === "number" ? view.volts : null;
-  const text =
-    volts === null ? value : `${value} = ${withDecimalMark(volts.toFixed(2), language)} V`;
+  const text = volts === null ? value : `${value} = ${formatVolts(volts, language)}`;
   return <Tag at={{ x: area.x + area.width / 2, y: area.y }} lift={16} text={text} />;
 }
 

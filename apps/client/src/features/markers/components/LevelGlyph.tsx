@@ -1,3 +1,4 @@
+import type { Point } from "@uno/circuit/model";
 import type { PinView } from "@uno/simulator/snapshot";
 import { memo, type ReactNode } from "react";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
@@ -15,84 +16,98 @@ export type Level = Pick<PinView, "level" | "share" | "pulsed">;
 /** A slice from twelve o'clock. Even the smallest share leaves a sliver of each colour. */
 function slice(share: number): string {
   const turn = Math.max(0.06, Math.min(0.94, share));
-  const [x, y] = [Math.sin(turn * 2 * Math.PI) * RADIUS, -Math.cos(turn * 2 * Math.PI) * RADIUS];
-  return `M0 0V${-RADIUS}A${RADIUS} ${RADIUS} 0 ${turn > 0.5 ? 1 : 0} 1 ${x.toFixed(2)} ${y.toFixed(2)}Z`;
+  const [x, y] = [
+    Math.sin(turn * 2 * Math.PI) * RADIUS,
+    (1 - Math.cos(turn * 2 * Math.PI)) * RADIUS,
+  ];
+  return `v${-RADIUS}a${RADIUS} ${RADIUS} 0 ${turn > 0.5 ? 1 : 0} 1 ${x.toFixed(2)} ${y.toFixed(2)}Z`;
 }
 
 /** A diamond that fills from the bottom, like a gauge. */
 function gauge(share: number): string {
   const top = 5 - 10 * share;
   const half = 5 - Math.abs(top);
-  return top > 0 ? `M0 5L${-half} ${top}H${half}Z` : `M0 5L-5 0L${-half} ${top}H${half}L5 0Z`;
+  if (top > 0) return `m0 5l${-half} ${-half}h${2 * half}z`;
+  return `m0 5l-5-5l${-top} ${top}h${2 * half}l${-top} ${-top}z`;
 }
 
-function Pulse({ colour }: { colour: string }): ReactNode {
-  return <Circle cx={3} cy={-4} r={2.2} fill={colour} {...RIM} />;
+function Pulse({ x, y, colour }: Point & { colour: string }): ReactNode {
+  return <Circle cx={x + 3} cy={y - 4} r={2.2} fill={colour} {...RIM} />;
 }
 
 /** So small a glyph shows no finer share, and a turning knob need not redraw it for less. */
 const SHARE_STEPS = 32;
 
-interface Props {
+interface Props extends Partial<Point> {
   view?: Level;
   size?: number;
 }
 
-const lookOf = ({ view, size }: Props): string =>
-  `${size} ${view?.level} ${view?.pulsed} ${Math.round((view?.share ?? 0) * SHARE_STEPS)}`;
+const lookOf = ({ view, size, x, y }: Props): string =>
+  `${x} ${y} ${size} ${view?.level} ${view?.pulsed} ${Math.round((view?.share ?? 0) * SHARE_STEPS)}`;
 const lookAlike = (a: Props, b: Props): boolean => lookOf(a) === lookOf(b);
 
-function Glyph({ view }: Props): ReactNode {
+function Glyph({ view, x = 0, y = 0 }: Props): ReactNode {
+  // A transform for each of so many markers would be dear: a browser sorts each one in every frame.
+  const middle = `M${x} ${y}`;
+  const centred = { cx: x, cy: y };
   switch (view?.level) {
     case "high":
       return (
         <>
-          <Circle r={RADIUS} fill={high} {...RIM} />
-          <Path d="M-1.6-2.4v4.8M1.6-2.4v4.8M-1.6 0h3.2" {...LETTER} />
-          {view.pulsed && <Pulse colour={low} />}
+          <Circle {...centred} r={RADIUS} fill={high} {...RIM} />
+          <Path d={`${middle}m-1.6-2.4v4.8m3.2 0v-4.8m0 2.4h-3.2`} {...LETTER} />
+          {view.pulsed && <Pulse x={x} y={y} colour={low} />}
         </>
       );
     case "low":
       return (
         <>
           <Rect
-            x={-SIDE / 2}
-            y={-SIDE / 2}
+            x={x - SIDE / 2}
+            y={y - SIDE / 2}
             width={SIDE}
             height={SIDE}
             rx={1.2}
             fill={low}
             {...RIM}
           />
-          <Path d="M-1.2-2.4v4.3h3.1" {...LETTER} />
-          {view.pulsed && <Pulse colour={high} />}
+          <Path d={`${middle}m-1.2-2.4v4.3h3.1`} {...LETTER} />
+          {view.pulsed && <Pulse x={x} y={y} colour={high} />}
         </>
       );
     case "pwm":
       return (
         <>
-          <Circle r={RADIUS} fill={low} {...RIM} />
-          <Path d={slice(view.share)} fill={high} {...RIM} strokeLinejoin="round" />
+          <Circle {...centred} r={RADIUS} fill={low} {...RIM} />
+          <Path d={middle + slice(view.share)} fill={high} {...RIM} strokeLinejoin="round" />
         </>
       );
     case "analog":
       return (
         <>
-          <Path d={gauge(1)} fill={low} {...RIM} />
-          <Path d={gauge(view.share)} fill={high} {...RIM} strokeLinejoin="round" />
+          <Path d={middle + gauge(1)} fill={low} {...RIM} />
+          <Path d={middle + gauge(view.share)} fill={high} {...RIM} strokeLinejoin="round" />
         </>
       );
     default:
       return (
         <>
-          <Circle r={2.7} fill="none" stroke={contrast} strokeOpacity={0.55} strokeWidth={2.2} />
-          <Circle r={2.7} fill="none" stroke={floating} strokeWidth={1.5} />
+          <Circle
+            {...centred}
+            r={2.7}
+            fill="none"
+            stroke={contrast}
+            strokeOpacity={0.55}
+            strokeWidth={2.2}
+          />
+          <Circle {...centred} r={2.7} fill="none" stroke={floating} strokeWidth={1.5} />
         </>
       );
   }
 }
 
-/** A level in a box of 10 units around the origin. Each has its own shape as well as its colour. */
+/** A level in a box of 10 units around a point. Each has its own shape as well as its colour. */
 export const LevelGlyph = memo(Glyph, lookAlike);
 
 /** The same glyph for use among text. */

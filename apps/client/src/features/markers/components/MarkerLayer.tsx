@@ -1,4 +1,4 @@
-import { PITCH, type PinRef, splitPinRef } from "@uno/circuit/model";
+import { PITCH, type Point, splitPinRef } from "@uno/circuit/model";
 import { IO_REFS } from "@uno/circuit/uno";
 import type { PinView } from "@uno/simulator/snapshot";
 import { memo, type ReactNode, useMemo } from "react";
@@ -8,7 +8,7 @@ import { percentOf } from "@/features/markers/describeLevel";
 import { type MarkedPin, markedPins } from "@/features/markers/markedPins";
 import { Label } from "@/features/parts/kit/Label";
 import { useProject } from "@/features/projects/stores/projectStore";
-import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useReadableSnapshot, useSnapshot } from "@/features/simulation/stores/simulationStore";
 import { palettes } from "@/lib/theme/palettes";
 
 const { gray } = palettes.light;
@@ -23,13 +23,13 @@ function tagText(view: PinView | undefined): string | undefined {
   return view?.level === "pwm" ? `${percentOf(view)}%` : view?.analog?.toString();
 }
 
-const TagPlate = memo(function TagPlate({ middle }: { middle: number }): ReactNode {
-  const start = Math.sign(middle) * (TAG_DISTANCE - TAG.height / 2);
+const TagPlate = memo(function TagPlate({ x, y, middle }: Point & { middle: number }): ReactNode {
+  const start = y + Math.sign(middle - y) * (TAG_DISTANCE - TAG.height / 2);
   return (
     <>
-      <Path d={`M0 ${start}V${middle}`} stroke={gray[1]} strokeWidth={1} />
+      <Path d={`M${x} ${start}V${middle}`} stroke={gray[1]} strokeWidth={1} />
       <Rect
-        x={-TAG.width / 2}
+        x={x - TAG.width / 2}
         y={middle - TAG.height / 2}
         width={TAG.width}
         height={TAG.height}
@@ -42,31 +42,31 @@ const TagPlate = memo(function TagPlate({ middle }: { middle: number }): ReactNo
 
 /** A number on the board itself, where no wire runs. */
 function ValueTag({ pin, x, y }: MarkedPin): ReactNode {
-  const text = useSnapshot(({ pins }) => tagText(pins[pin]));
+  const text = useReadableSnapshot(({ pins }) => tagText(pins[pin]));
   if (!text) return null;
   const inwards = y < BOARD_MIDDLE_Y ? 1 : -1;
   const row = (x / PITCH + 1) % TAG_ROWS;
-  const middle = inwards * (TAG_DISTANCE + row * (TAG.height + 1));
+  const middle = y + inwards * (TAG_DISTANCE + row * (TAG.height + 1));
   return (
     <>
-      <TagPlate middle={middle} />
-      <Label x={0} y={middle} size={TAG.size} colour={gray[12]}>
+      <TagPlate x={x} y={y} middle={middle} />
+      <Label x={x} y={middle} size={TAG.size} colour={gray[12]}>
         {text}
       </Label>
     </>
   );
 }
 
-function LiveGlyph({ pin }: { pin: PinRef }): ReactNode {
-  return <LevelGlyph view={useSnapshot(({ pins }) => pins[pin])} />;
+function LiveGlyph({ pin, x, y }: MarkedPin): ReactNode {
+  return <LevelGlyph x={x} y={y} view={useSnapshot(({ pins }) => pins[pin])} />;
 }
 
 const Marker = memo(function Marker(marked: MarkedPin): ReactNode {
-  const { pin, x, y } = marked;
+  const { pin } = marked;
   return (
-    <G transform={`translate(${x} ${y})`} testID={`marker:${pin}`}>
+    <G testID={`marker:${pin}`}>
       {IO_REFS.includes(pin) && <ValueTag {...marked} />}
-      <LiveGlyph pin={pin} />
+      <LiveGlyph {...marked} />
     </G>
   );
 });

@@ -1,5 +1,5 @@
 import type { Point } from "@uno/circuit/model";
-import type { PinDef, Side } from "@uno/circuit/shape";
+import type { PinDef, Rect, Side } from "@uno/circuit/shape";
 
 const INWARD: Record<Side, Point> = {
   up: { x: 0, y: 1 },
@@ -12,6 +12,15 @@ const INWARD: Record<Side, Point> = {
 export function behindPin(pin: PinDef, distance: number): Point {
   const step = INWARD[pin.exit ?? "down"];
   return { x: pin.x + step.x * distance, y: pin.y + step.y * distance };
+}
+
+export const linePath = (points: Point[]): string =>
+  points.map(({ x, y }, i) => `${i ? "L" : "M"}${x} ${y}`).join(" ");
+
+export function roundedBoxPath({ x, y, width, height }: Rect, r: number): string {
+  const [across, down] = [width - 2 * r, height - 2 * r];
+  const turn = (dx: number, dy: number): string => `a${r} ${r} 0 0 1 ${dx} ${dy}`;
+  return `M${x + r} ${y}h${across}${turn(r, r)}v${down}${turn(-r, r)}h${-across}${turn(-r, -r)}v${-down}${turn(r, -r)}z`;
 }
 
 /** Many equal boxes as the data of one path, which is far cheaper than one node each. */
@@ -29,9 +38,12 @@ export const dotsPath = (centres: Point[], r: number): string =>
 export const pointRow = (start: Point, count: number, stepX: number, stepY = 0): Point[] =>
   Array.from({ length: count }, (_, i) => ({ x: start.x + i * stepX, y: start.y + i * stepY }));
 
+/** The point of a circle so many degrees clockwise from the top. */
+export function pointAround(centre: Point, degrees: number, radius: number): Point {
+  const angle = (degrees * Math.PI) / 180;
+  return { x: centre.x + radius * Math.sin(angle), y: centre.y - radius * Math.cos(angle) };
+}
+
 /** Evenly spaced points on a circle, clockwise from the top. */
 export const pointRing = (centre: Point, count: number, radius: number): Point[] =>
-  Array.from({ length: count }, (_, i) => {
-    const angle = (2 * Math.PI * i) / count;
-    return { x: centre.x + radius * Math.sin(angle), y: centre.y - radius * Math.cos(angle) };
-  });
+  Array.from({ length: count }, (_, i) => pointAround(centre, (360 * i) / count, radius));

@@ -2,10 +2,10 @@ import type { Circuit } from "@uno/circuit/model";
 import { type ReactNode, useMemo } from "react";
 import { G, Path } from "react-native-svg";
 import { useCanvas } from "@/features/canvas/stores/canvasStore";
-import { STROKE } from "@/features/wires/components/WireLine";
+import { dotsPath, linePath } from "@/features/parts/kit/paths";
 import { layoutOf } from "@/features/wires/layout";
 import { netAround } from "@/features/wires/netAround";
-import { dotsAt, lineThrough } from "@/features/wires/svgPaths";
+import { STROKE } from "@/features/wires/strokes";
 import { useTheme } from "@/lib/theme/useTheme";
 
 const GLOW_WIDTH = 11;
@@ -24,8 +24,8 @@ export function NetGlow({ circuit }: { circuit: Circuit }): ReactNode {
     const { endOf } = layoutOf(circuit);
     const wires = circuit.wires.filter(({ id }) => wireIds.has(id));
     return {
-      lines: wires.map(({ path }) => lineThrough(path)).join(" "),
-      dots: dotsAt(
+      lines: wires.map(({ path }) => linePath(path)).join(" "),
+      dots: dotsPath(
         pins.flatMap((pin) => endOf(pin) ?? []),
         GLOW_WIDTH / 2,
       ),
@@ -35,15 +35,10 @@ export function NetGlow({ circuit }: { circuit: Circuit }): ReactNode {
   return (
     <G testID="net-glow">
       {wire && (
-        <Path
-          d={lineThrough(wire.path)}
-          {...STROKE}
-          stroke={gray[12]}
-          strokeWidth={GLOW_WIDTH + 2}
-        />
+        <Path d={linePath(wire.path)} {...STROKE} stroke={gray[12]} strokeWidth={GLOW_WIDTH + 2} />
       )}
       {wire && (
-        <Path d={lineThrough(wire.path)} {...STROKE} stroke={gray[1]} strokeWidth={GLOW_WIDTH} />
+        <Path d={linePath(wire.path)} {...STROKE} stroke={gray[1]} strokeWidth={GLOW_WIDTH} />
       )}
       <G opacity={0.6}>
         {glow.lines !== "" && (

@@ -1,10 +1,10 @@
 import { type ReactNode, useMemo } from "react";
 import { G, Path } from "react-native-svg";
 import { useCanvas } from "@/features/canvas/stores/canvasStore";
+import { linePath } from "@/features/parts/kit/paths";
 import { useProject } from "@/features/projects/stores/projectStore";
-import { STROKE, WIRE_WIDTH } from "@/features/wires/components/WireLine";
 import { previewPath } from "@/features/wires/previewPath";
-import { lineThrough } from "@/features/wires/svgPaths";
+import { STROKE, WIRE_WIDTH } from "@/features/wires/strokes";
 import { useTheme } from "@/lib/theme/useTheme";
 
 /** It begins with a gap, which leaves the pin's marker in view. */
@@ -18,7 +18,7 @@ export function WirePreview(): ReactNode {
   const toPin = useCanvas(({ pending }) => pending?.toPin);
   const to = useCanvas(({ pending }) => (pending?.toPin ? undefined : pending?.to));
   const d = useMemo(
-    () => (from ? lineThrough(previewPath(circuit, { from, to, toPin })) : ""),
+    () => (from ? linePath(previewPath(circuit, { from, to, toPin })) : ""),
     [circuit, from, to, toPin],
   );
   if (!d) return null;

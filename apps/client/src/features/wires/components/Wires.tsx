@@ -1,13 +1,30 @@
 import type { Wire } from "@uno/circuit/model";
-import { junctionsOf } from "@uno/routing/junctions";
-import { type ReactNode, useMemo } from "react";
-import { G } from "react-native-svg";
-import { WireLine } from "@/features/wires/components/WireLine";
-import { WIRE_PALETTE, type WireColour } from "@/features/wires/palette";
-import { dotsAt } from "@/features/wires/svgPaths";
+import { memo, type ReactNode, useMemo } from "react";
+import { G, Path } from "react-native-svg";
+import { outlinesOf, type WireOutline } from "@/features/wires/outlines";
+import { type Insulation, WIRE_PALETTE, type WireColour } from "@/features/wires/palette";
+import { strokesOf } from "@/features/wires/strokes";
 import { useTheme } from "@/lib/theme/useTheme";
 
-const JUNCTION_RADIUS = 4.2;
+interface LineProps extends WireOutline, Insulation {
+  /** The colour of dashes along it, so that a fault shows by more than its colour. */
+  stripe?: string;
+  testID?: string;
+}
+
+const WireLine = memo(function WireLine(wire: LineProps): ReactNode {
+  const { line, stripe } = wire;
+  return (
+    <>
+      {strokesOf(wire, wire.testID).map(({ key, along, paint }) => (
+        <Path key={key} d={wire[along]} {...paint} />
+      ))}
+      {stripe && (
+        <Path d={line} fill="none" stroke={stripe} strokeWidth={1.2} strokeDasharray="3 5" />
+      )}
+    </>
+  );
+});
 
 interface Props {
   wires: Wire[];
@@ -17,25 +34,24 @@ interface Props {
   withTestIds?: boolean;
 }
 
-/** Newer wires pass over older ones, and a dot marks where joined wires branch. */
+/** Newer wires pass over older ones, and a faulty one over all. */
 export function Wires({ wires, colours, faultyId, withTestIds }: Props): ReactNode {
   const { level } = useTheme();
-  const lines = useMemo(() => {
-    const ordered = [
-      ...wires.filter(({ id }) => id !== faultyId),
-      ...wires.filter(({ id }) => id === faultyId),
-    ];
-    const junctions = junctionsOf(ordered.map(({ path }) => path));
-    return ordered.map((wire, i) => ({ wire, junctions: dotsAt(junctions[i], JUNCTION_RADIUS) }));
-  }, [wires, faultyId]);
+  const outlines = useMemo(
+    () =>
+      outlinesOf([
+        ...wires.filter(({ id }) => id !== faultyId),
+        ...wires.filter(({ id }) => id === faultyId),
+      ]),
+    [wires, faultyId],
+  );
   const faulty = { core: level.high, edge: level.high, stripe: level.contrast };
   return (
     <G>
-      {lines.map(({ wire: { id, path }, junctions }) => (
+      {[...outlines].map(([id, outline]) => (
         <WireLine
           key={id}
-          path={path}
-          junctions={junctions}
+          {...outline}
           testID={withTestIds ? `wire:${id}` : undefined}
           {...(id === faultyId ? faulty : WIRE_PALETTE[colours.get(id) ?? "green"])}
         />

@@ -1,39 +1,55 @@
-import { memo } from "react";
-import { Circle, G, Path } from "react-native-svg";
+import type { Point } from "@uno/circuit/model";
+import { memo, type ReactNode } from "react";
+import { Circle, Path } from "react-native-svg";
 import { MATERIAL } from "@/features/parts/kit/materials";
-import { dotsPath, pointRing } from "@/features/parts/kit/paths";
+import { pointAround } from "@/features/parts/kit/paths";
 
-interface GripProps {
-  x: number;
-  y: number;
+interface CapProps extends Point {
   radius: number;
-  degrees: number;
 }
 
-const Cap = memo(function Cap({ radius }: { radius: number }) {
+const RIBS = 18;
+/** Of the radius. */
+const RIM = 0.88;
+
+const Cap = memo(function Cap({ x, y, radius }: CapProps): ReactNode {
   return (
     <>
-      <Path
-        d={dotsPath(pointRing({ x: 0, y: 0 }, 18, radius * 0.88), radius * 0.12)}
-        fill={MATERIAL.plasticEdge}
+      <Circle cx={x} cy={y} r={radius * RIM} fill={MATERIAL.plasticLight} />
+      <Circle cx={x} cy={y} r={radius * 0.72} fill={MATERIAL.plastic} />
+    </>
+  );
+});
+
+/**
+ * A ribbed cap with a pointer, seen from above. The ribs are dashes that slide along the rim, since
+ * a changing transform makes a browser sort the whole page into layers again.
+ */
+export function Grip({ degrees, ...cap }: CapProps & { degrees: number }): ReactNode {
+  const { x, y, radius } = cap;
+  const ribPitch = (2 * Math.PI * radius * RIM) / RIBS;
+  const [from, to] = [0.56, 0.86].map((share) => pointAround(cap, degrees, radius * share));
+  return (
+    <>
+      <Circle
+        cx={x}
+        cy={y}
+        r={radius * RIM}
+        fill="none"
+        stroke={MATERIAL.plasticEdge}
+        strokeWidth={radius * 0.24}
+        strokeLinecap="round"
+        strokeDasharray={`0.01 ${ribPitch - 0.01}`}
+        // A circle's outline starts at three o'clock.
+        strokeDashoffset={((450 - degrees) / 360) * RIBS * ribPitch}
       />
-      <Circle r={radius * 0.88} fill={MATERIAL.plasticLight} />
-      <Circle r={radius * 0.72} fill={MATERIAL.plastic} />
+      <Cap {...cap} />
       <Path
-        d={`M0 ${-radius * 0.56}V${-radius * 0.86}`}
+        d={`M${from.x} ${from.y}L${to.x} ${to.y}`}
         stroke={MATERIAL.silk}
         strokeWidth={radius * 0.12}
         strokeLinecap="round"
       />
     </>
-  );
-});
-
-/** A ribbed cap with a pointer, seen from above. */
-export function Grip({ x, y, radius, degrees }: GripProps) {
-  return (
-    <G transform={`translate(${x} ${y}) rotate(${degrees})`}>
-      <Cap radius={radius} />
-    </G>
   );
 }

@@ -4,12 +4,14 @@ import type { KnobView } from "@uno/simulator/parts/controls/knob";
 import { memo } from "react";
 import { Path } from "react-native-svg";
 import { SWEEP } from "@/features/controls/dial";
+import { formatVolts } from "@/features/controls/formatValue";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { Grip } from "@/features/parts/drawings/controls/Grip";
 import { Label } from "@/features/parts/kit/Label";
 import { Legs } from "@/features/parts/kit/Legs";
 import { ModuleBoard } from "@/features/parts/kit/ModuleBoard";
 import { MATERIAL } from "@/features/parts/kit/materials";
+import { pointAround } from "@/features/parts/kit/paths";
 import { useLanguage } from "@/lib/useStrings";
 
 const CENTRE = 50;
@@ -20,8 +22,8 @@ const AMBER = "#f5a91f";
 const degreesAt = (share: number): number => (share - 0.5) * SWEEP;
 
 function pointAt(share: number, radius: number): string {
-  const angle = (degreesAt(share) * Math.PI) / 180;
-  return `${CENTRE + radius * Math.sin(angle)} ${CENTRE - radius * Math.cos(angle)}`;
+  const { x, y } = pointAround({ x: CENTRE, y: CENTRE }, degreesAt(share), radius);
+  return `${x.toFixed(2)} ${y.toFixed(2)}`;
 }
 
 const arcTo = (share: number): string =>
@@ -54,7 +56,7 @@ export function Knob({ shape, props, view }: DrawingProps<KnobView>) {
   const language = useLanguage();
   const value = view?.value ?? props.knobValue ?? 0;
   const share = value / ANALOG_MAX;
-  const volts = view?.volts?.toFixed(2).replace(".", language === "de" ? "," : ".");
+  const volts = typeof view?.volts === "number" && formatVolts(view.volts, language);
   return (
     <>
       <Base pins={shape.pins} />
@@ -62,7 +64,7 @@ export function Knob({ shape, props, view }: DrawingProps<KnobView>) {
       <Grip x={CENTRE} y={CENTRE} radius={32} degrees={degreesAt(share)} />
       <Label x={CENTRE} y={CENTRE} size={11}>{`${value}`}</Label>
       <Label x={CENTRE} y={92} size={9} colour={volts ? AMBER : MATERIAL.metal}>
-        {volts ? `${volts} V` : "10 kΩ"}
+        {volts || "10 kΩ"}
       </Label>
     </>
   );

@@ -22,10 +22,11 @@ interface DomeProps {
 // React passes over an element that it has seen before, so a fading LED redraws only its light.
 const SHINE = (
   <>
-    <Circle cx={20} cy={15} r={7.5} fill="#fff" fillOpacity={0.35} />
-    <Circle cx={20} cy={15} r={4} fill="#fff" fillOpacity={0.75} />
+    <Path d={DOME} />
+    <Circle cx={20} cy={15} r={7.5} fill="#ffffff59" />
+    <Circle cx={20} cy={15} r={4} fill="#ffffffbf" />
     {/* Rays say "on" where the colour cannot, as with white light on a white canvas. */}
-    <Path d={RAYS} stroke="#e2a412" strokeWidth={1.6} strokeLinecap="round" />
+    <Path d={RAYS} fill="none" stroke="#e2a412" strokeWidth={1.6} strokeLinecap="round" />
   </>
 );
 const GLOSS = (
@@ -57,8 +58,8 @@ function Dome({ unlit, colour, brightness }: DomeProps) {
       <Glow x={20} y={15} radius={26} colour={colour} brightness={brightness} />
       <Body colour={unlit} />
       {brightness > 0 && (
-        <G opacity={perceived(brightness)}>
-          <Path d={DOME} fill={colour} />
+        // A changing `opacity` would make a browser sort the whole page into layers again.
+        <G fill={colour} fillOpacity={perceived(brightness)} strokeOpacity={perceived(brightness)}>
           {SHINE}
         </G>
       )}
