@@ -1,6 +1,7 @@
 import type { PartProps } from "@uno/circuit/model";
 import type { PartShape } from "@uno/circuit/shape";
 import type { ComponentType } from "react";
+import type { Signal } from "@/lib/live/signal";
 
 /** How far a glow may reach beyond a part's box. Everything else stays inside it. */
 export const DRAWING_BLEED = 20;
@@ -15,7 +16,17 @@ export interface DrawingProps<View = never> {
   props: PartProps;
   /** Undefined while the board is stopped. */
   view: View | undefined;
+  /** While the board is on, what the drawing's `glideOf` picks from each frame's view. */
+  glide?: Signal<number>;
 }
 
+type Drawing = ComponentType<DrawingProps> & {
+  /**
+   * For a drawing whose picture follows one number, which it shows with `Live` shapes. Its `view`
+   * then changes only as fast as one can read.
+   */
+  glideOf?(view: never): number;
+};
+
 /** By defId. */
-export type Drawings = Record<string, ComponentType<DrawingProps>>;
+export type Drawings = Record<string, Drawing>;

@@ -1,4 +1,4 @@
-import type { Paint } from "@/features/canvas/components/followerProps";
+import type { PathProps } from "react-native-svg";
 import type { WireOutline } from "@/features/wires/outlines";
 import type { Insulation } from "@/features/wires/palette";
 
@@ -9,7 +9,7 @@ export const STROKE = { fill: "none", strokeLinecap: "round", strokeLinejoin: "r
 interface WireStroke {
   key: string;
   along: keyof WireOutline;
-  paint: Paint;
+  paint: PathProps;
 }
 
 /** How a wire is painted, from the bottom up. */

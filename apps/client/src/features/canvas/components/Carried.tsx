@@ -1,7 +1,7 @@
 import type { Rect } from "@uno/circuit/shape";
 import type { ReactNode } from "react";
-import { Sliding } from "@/features/canvas/components/followers";
 import { LAYER } from "@/features/canvas/components/layers";
+import { Sliding } from "@/features/canvas/components/Sliding";
 import { isCarried, useCanvas } from "@/features/canvas/stores/canvasStore";
 
 interface Props {

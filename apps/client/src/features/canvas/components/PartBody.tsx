@@ -5,18 +5,17 @@ import { Platform, View } from "react-native";
 import { G } from "react-native-svg";
 import { accessProps } from "@/features/canvas/access";
 import { revealSelection } from "@/features/canvas/actions";
+import { LiveDrawing } from "@/features/canvas/components/LiveDrawing";
 import { CANVAS_CURSOR, frameStyle } from "@/features/canvas/components/layers";
 import { Surface } from "@/features/canvas/components/Surface";
 import { grow } from "@/features/canvas/geometry/rect";
 import type { ScenePart } from "@/features/canvas/geometry/scene";
 import { select, useCanvas } from "@/features/canvas/stores/canvasStore";
 import { ControlSpots } from "@/features/controls/components/ControlSpots";
-import { useControls } from "@/features/controls/stores/controlStore";
-import { PartDrawing } from "@/features/parts/components/PartDrawing";
 import { ResistanceLabel } from "@/features/parts/components/ResistanceLabel";
 import { DRAWING_BLEED } from "@/features/parts/drawing";
 import { placementOf } from "@/features/parts/placement";
-import { useReadableSnapshot, useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useLanguage } from "@/lib/useStrings";
 
 /** Leaves the holes along a part's edge free to be touched. */
@@ -29,13 +28,6 @@ function choose({ uid }: PlacedComponent): void {
   if (useCanvas.getState().pending) return;
   select(uid === BOARD_UID ? null : { kind: "part", uid });
   revealSelection();
-}
-
-function LiveDrawing({ part: { uid, defId, props } }: { part: PlacedComponent }): ReactNode {
-  const view = useSnapshot(({ parts }) => parts[uid]);
-  // A stopped board has no views, so there the drawing follows the control itself.
-  const worked = useControls(({ values }) => (view ? undefined : values[uid]));
-  return <PartDrawing defId={defId} props={worked ? { ...props, ...worked } : props} view={view} />;
 }
 
 /** Only the name follows the view here: its children are not drawn again with it. */

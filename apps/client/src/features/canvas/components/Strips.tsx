@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
-import { DragPath } from "@/features/canvas/components/followers";
+import { DragPath } from "@/features/canvas/components/DragPath";
 import { stripsPath } from "@/features/canvas/geometry/strips";
 import { useCanvas, useShownCircuit } from "@/features/canvas/stores/canvasStore";
 import { useTheme } from "@/lib/theme/useTheme";

@@ -25,12 +25,12 @@ test("between two routings, the dragged part's wires stay on their pins and at r
   }
 });
 
-test("the slower routing is, the longer it rests", () => {
-  const waits = [1, 10].map((cost) => {
-    const readings = [0, cost, cost];
-    const following = new FollowingWires(circuit, ["led"], () => readings.shift() ?? 0);
-    following.route(circuit);
-    return following.wait;
-  });
-  expect(waits).toEqual([39, 390]);
+test.each([
+  [0.5, true],
+  [10, false],
+])("a frame after routing took %d ms, may it route again? %s", (cost, expected) => {
+  const readings = [0, cost, 17];
+  const following = new FollowingWires(circuit, ["led"], () => readings.shift() ?? 0);
+  following.route(circuit);
+  expect(following.mayRoute).toBe(expected);
 });

@@ -16,9 +16,3 @@ export const useDragStep = create<DragStep>(() => ({
   outlines: new Map(),
   strips: "",
 }));
-
-/** Calls back now and at each step. Returns how to stop. */
-export function followDrag(show: (step: DragStep) => void): () => void {
-  show(useDragStep.getState());
-  return useDragStep.subscribe(show);
-}

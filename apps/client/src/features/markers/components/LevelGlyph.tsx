@@ -2,6 +2,8 @@ import type { Point } from "@uno/circuit/model";
 import type { PinView } from "@uno/simulator/snapshot";
 import { memo, type ReactNode } from "react";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
+import { Live } from "@/lib/live/Live";
+import { type Changing, mapped } from "@/lib/live/signal";
 import { palettes } from "@/lib/theme/palettes";
 
 /** Markers lie on parts, whose colours are the same in light and dark. */
@@ -38,16 +40,34 @@ function Pulse({ x, y, colour }: Point & { colour: string }): ReactNode {
 /** So small a glyph shows no finer share, and a turning knob need not redraw it for less. */
 const SHARE_STEPS = 32;
 
-interface Props extends Partial<Point> {
-  view?: Level;
-  size?: number;
+const inSteps = (share: number): number => Math.round(share * SHARE_STEPS) / SHARE_STEPS;
+
+interface GlyphProps extends Partial<Point> {
+  view?: Omit<Level, "share"> & { share: Changing<number> };
 }
 
-const lookOf = ({ view, size, x, y }: Props): string =>
-  `${x} ${y} ${size} ${view?.level} ${view?.pulsed} ${Math.round((view?.share ?? 0) * SHARE_STEPS)}`;
-const lookAlike = (a: Props, b: Props): boolean => lookOf(a) === lookOf(b);
+/** The red piece of a mixed level. */
+function Share({
+  share,
+  outline,
+}: {
+  share: Changing<number>;
+  outline(share: number): string;
+}): ReactNode {
+  return (
+    <Live
+      as={Path}
+      value={mapped(share, inSteps)}
+      draw={(step) => ({ d: outline(step) })}
+      fill={high}
+      {...RIM}
+      strokeLinejoin="round"
+    />
+  );
+}
 
-function Glyph({ view, x = 0, y = 0 }: Props): ReactNode {
+/** A level in a box of 10 units around a point. Each has its own shape as well as its colour. */
+export function LevelGlyph({ view, x = 0, y = 0 }: GlyphProps): ReactNode {
   // A transform for each of so many markers would be dear: a browser sorts each one in every frame.
   const middle = `M${x} ${y}`;
   const centred = { cx: x, cy: y };
@@ -80,14 +100,14 @@ function Glyph({ view, x = 0, y = 0 }: Props): ReactNode {
       return (
         <>
           <Circle {...centred} r={RADIUS} fill={low} {...RIM} />
-          <Path d={middle + slice(view.share)} fill={high} {...RIM} strokeLinejoin="round" />
+          <Share share={view.share} outline={(share) => middle + slice(share)} />
         </>
       );
     case "analog":
       return (
         <>
           <Path d={middle + gauge(1)} fill={low} {...RIM} />
-          <Path d={middle + gauge(view.share)} fill={high} {...RIM} strokeLinejoin="round" />
+          <Share share={view.share} outline={(share) => middle + gauge(share)} />
         </>
       );
     default:
@@ -107,11 +127,17 @@ function Glyph({ view, x = 0, y = 0 }: Props): ReactNode {
   }
 }
 
-/** A level in a box of 10 units around a point. Each has its own shape as well as its colour. */
-export const LevelGlyph = memo(Glyph, lookAlike);
+interface IconProps {
+  view?: Level;
+  size?: number;
+}
+
+const lookOf = ({ view, size }: IconProps): string =>
+  `${size} ${view?.level} ${view?.pulsed} ${inSteps(view?.share ?? 0)}`;
+const lookAlike = (a: IconProps, b: IconProps): boolean => lookOf(a) === lookOf(b);
 
 /** The same glyph for use among text. */
-export const LevelIcon = memo(function LevelIcon({ view, size = 16 }: Props): ReactNode {
+export const LevelIcon = memo(function LevelIcon({ view, size = 16 }: IconProps): ReactNode {
   return (
     <Svg width={size} height={size} viewBox="-5.5 -6.5 11.5 12" aria-hidden>
       <LevelGlyph view={view} />

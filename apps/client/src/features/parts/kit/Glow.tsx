@@ -1,7 +1,9 @@
 import type { Point } from "@uno/circuit/model";
 import { memo } from "react";
-import { Circle, G, Rect } from "react-native-svg";
+import { Circle, G, type GProps, Rect } from "react-native-svg";
 import { LIGHT_COLOUR, MATERIAL } from "@/features/parts/kit/materials";
+import { Live } from "@/lib/live/Live";
+import type { Changing } from "@/lib/live/signal";
 
 const RINGS = [1, 0.86, 0.72, 0.58, 0.44];
 
@@ -18,6 +20,8 @@ const Rings = memo(function Rings({ x, y, radius }: Point & { radius: number }) 
   return RINGS.map((ring) => <Circle key={ring} cx={x} cy={y} r={radius * ring} />);
 });
 
+const haloOf = (brightness: number): GProps => ({ fillOpacity: 0.13 * perceived(brightness) });
+
 /** A halo of light. Rings stand in for a gradient, which would need an id unique to the page. */
 export function Glow({
   x,
@@ -25,12 +29,12 @@ export function Glow({
   radius,
   colour = LIGHT_COLOUR.red,
   brightness,
-}: LightProps & { radius: number }) {
-  if (brightness <= 0) return null;
+}: Omit<LightProps, "brightness"> & { radius: number; brightness: Changing<number> }) {
+  if (brightness === 0) return null;
   return (
-    <G fill={colour} fillOpacity={0.13 * perceived(brightness)}>
+    <Live as={G} value={brightness} draw={haloOf} fill={colour}>
       <Rings x={x} y={y} radius={radius} />
-    </G>
+    </Live>
   );
 }
 

@@ -6,6 +6,7 @@ import {
   type SimulationState,
 } from "@/features/simulation/stores/createSimulationStore";
 import { showPanel } from "@/features/workbench/stores/panelStore";
+import { type Signal, signalOf } from "@/lib/live/signal";
 import { paced } from "@/lib/paced";
 
 export const { store: simulationStore, actions: simulationActions } = createSimulationStore({
@@ -20,6 +21,10 @@ export const useSimulation = <T>(select: (state: SimulationState) => T): T =>
 /** Select the narrowest slice: whatever has not changed keeps its identity. */
 export const useSnapshot = <T>(select: (snapshot: Snapshot) => T): T =>
   useSimulation(({ snapshot }) => select(snapshot));
+
+/** For a `Live` shape. */
+export const snapshotSignal = (select: (snapshot: Snapshot) => number): Signal<number> =>
+  signalOf(simulationStore, ({ snapshot }) => select(snapshot));
 
 function switchesAPin({ pins }: Snapshot, { pins: before }: Snapshot): boolean {
   if (pins === before) return false;

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { DragPath } from "@/features/canvas/components/followers";
+import { DragPath } from "@/features/canvas/components/DragPath";
 import { useCanvas } from "@/features/canvas/stores/canvasStore";
 import { useProject } from "@/features/projects/stores/projectStore";
 import { wireColours } from "@/features/wires/colours";

@@ -2,7 +2,9 @@ import type { Point } from "@uno/circuit/model";
 import { memo, type ReactNode } from "react";
 import { Circle, Path } from "react-native-svg";
 import { MATERIAL } from "@/features/parts/kit/materials";
-import { pointAround } from "@/features/parts/kit/paths";
+import { linePath, pointAround } from "@/features/parts/kit/paths";
+import { Live } from "@/lib/live/Live";
+import type { Changing } from "@/lib/live/signal";
 
 interface CapProps extends Point {
   radius: number;
@@ -25,13 +27,18 @@ const Cap = memo(function Cap({ x, y, radius }: CapProps): ReactNode {
  * A ribbed cap with a pointer, seen from above. The ribs are dashes that slide along the rim, since
  * a changing transform makes a browser sort the whole page into layers again.
  */
-export function Grip({ degrees, ...cap }: CapProps & { degrees: number }): ReactNode {
+export function Grip({ degrees, ...cap }: CapProps & { degrees: Changing<number> }): ReactNode {
   const { x, y, radius } = cap;
   const ribPitch = (2 * Math.PI * radius * RIM) / RIBS;
-  const [from, to] = [0.56, 0.86].map((share) => pointAround(cap, degrees, radius * share));
+  const pointer = (turn: number): string =>
+    linePath([0.56, 0.86].map((share) => pointAround(cap, turn, radius * share)));
   return (
     <>
-      <Circle
+      <Live
+        as={Circle}
+        value={degrees}
+        // A circle's outline starts at three o'clock.
+        draw={(turn) => ({ strokeDashoffset: ((450 - turn) / 360) * RIBS * ribPitch })}
         cx={x}
         cy={y}
         r={radius * RIM}
@@ -40,12 +47,12 @@ export function Grip({ degrees, ...cap }: CapProps & { degrees: number }): React
         strokeWidth={radius * 0.24}
         strokeLinecap="round"
         strokeDasharray={`0.01 ${ribPitch - 0.01}`}
-        // A circle's outline starts at three o'clock.
-        strokeDashoffset={((450 - degrees) / 360) * RIBS * ribPitch}
       />
       <Cap {...cap} />
-      <Path
-        d={`M${from.x} ${from.y}L${to.x} ${to.y}`}
+      <Live
+        as={Path}
+        value={degrees}
+        draw={(turn) => ({ d: pointer(turn) })}
         stroke={MATERIAL.silk}
         strokeWidth={radius * 0.12}
         strokeLinecap="round"

@@ -1,7 +1,7 @@
 import type { PinDef } from "@uno/circuit/shape";
 import { ANALOG_MAX } from "@uno/circuit/uno";
 import type { KnobView } from "@uno/simulator/parts/controls/knob";
-import { memo } from "react";
+import { memo, type ReactNode } from "react";
 import { Path } from "react-native-svg";
 import { SWEEP } from "@/features/controls/dial";
 import { formatVolts } from "@/features/controls/formatValue";
@@ -12,6 +12,8 @@ import { Legs } from "@/features/parts/kit/Legs";
 import { ModuleBoard } from "@/features/parts/kit/ModuleBoard";
 import { MATERIAL } from "@/features/parts/kit/materials";
 import { pointAround } from "@/features/parts/kit/paths";
+import { Live } from "@/lib/live/Live";
+import { type Changing, mapped } from "@/lib/live/signal";
 import { useLanguage } from "@/lib/useStrings";
 
 const CENTRE = 50;
@@ -51,17 +53,25 @@ const Base = memo(function Base({ pins }: { pins: PinDef[] }) {
   );
 });
 
+const Dial = memo(function Dial({ value }: { value: Changing<number> }): ReactNode {
+  const share = mapped(value, (reading) => reading / ANALOG_MAX);
+  return (
+    <>
+      <Live as={Path} value={share} draw={(end) => ({ d: arcTo(end) })} stroke={AMBER} {...TRACK} />
+      <Grip x={CENTRE} y={CENTRE} radius={32} degrees={mapped(share, degreesAt)} />
+    </>
+  );
+});
+
 /** The cap shows the position, and the line below it the wiper's voltage while the board runs. */
-export function Knob({ shape, props, view }: DrawingProps<KnobView>) {
+export function Knob({ shape, props, view, glide }: DrawingProps<KnobView>) {
   const language = useLanguage();
   const value = view?.value ?? props.knobValue ?? 0;
-  const share = value / ANALOG_MAX;
   const volts = typeof view?.volts === "number" && formatVolts(view.volts, language);
   return (
     <>
       <Base pins={shape.pins} />
-      <Path d={arcTo(share)} stroke={AMBER} {...TRACK} />
-      <Grip x={CENTRE} y={CENTRE} radius={32} degrees={degreesAt(share)} />
+      <Dial value={glide ?? value} />
       <Label x={CENTRE} y={CENTRE} size={11}>{`${value}`}</Label>
       <Label x={CENTRE} y={92} size={9} colour={volts ? AMBER : MATERIAL.metal}>
         {volts || "10 kΩ"}
@@ -69,3 +79,5 @@ export function Knob({ shape, props, view }: DrawingProps<KnobView>) {
     </>
   );
 }
+
+Knob.glideOf = ({ value }: KnobView): number => value;

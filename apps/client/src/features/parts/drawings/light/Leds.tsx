@@ -1,13 +1,15 @@
 import type { LedView } from "@uno/simulator/parts/light/led";
 import type { LightsView } from "@uno/simulator/parts/light/led-groups";
 import { memo } from "react";
-import { Circle, G, Path } from "react-native-svg";
+import { Circle, G, type GProps, Path } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { mixLight, UNLIT } from "@/features/parts/drawings/light/colours";
 import { Glow, perceived } from "@/features/parts/kit/Glow";
 import { Label } from "@/features/parts/kit/Label";
 import { Lead } from "@/features/parts/kit/Legs";
 import { LIGHT_COLOUR, MATERIAL } from "@/features/parts/kit/materials";
+import { Live } from "@/lib/live/Live";
+import type { Changing } from "@/lib/live/signal";
 
 /** The rim is cut flat on the cathode's side. */
 const DOME = "M9 26V13a11 11 0 0 1 22 0v17H6.5v-4z";
@@ -16,7 +18,7 @@ const RAYS = "M3 4l-5-4M37 4l5-4M20-3v-6M1 16h-6M39 16h6M10-1l-3-5M30-1l3-5";
 interface DomeProps {
   unlit: string;
   colour: string;
-  brightness: number;
+  brightness: Changing<number>;
 }
 
 // React passes over an element that it has seen before, so a fading LED redraws only its light.
@@ -52,23 +54,28 @@ const Body = memo(function Body({ colour }: { colour: string }) {
   );
 });
 
-function Dome({ unlit, colour, brightness }: DomeProps) {
+// A changing `opacity` would make a browser sort the whole page into layers again.
+const shineOf = (brightness: number): GProps => ({
+  fillOpacity: perceived(brightness),
+  strokeOpacity: perceived(brightness),
+});
+
+const Dome = memo(function Dome({ unlit, colour, brightness }: DomeProps) {
   return (
     <>
       <Glow x={20} y={15} radius={26} colour={colour} brightness={brightness} />
       <Body colour={unlit} />
-      {brightness > 0 && (
-        // A changing `opacity` would make a browser sort the whole page into layers again.
-        <G fill={colour} fillOpacity={perceived(brightness)} strokeOpacity={perceived(brightness)}>
+      {brightness !== 0 && (
+        <Live as={G} value={brightness} draw={shineOf} fill={colour}>
           {SHINE}
-        </G>
+        </Live>
       )}
       {GLOSS}
     </>
   );
-}
+});
 
-export function Led({ props, view }: DrawingProps<LedView>) {
+export function Led({ props, view, glide }: DrawingProps<LedView>) {
   const name = props.colour && props.colour in UNLIT ? props.colour : "red";
   return (
     <>
@@ -80,11 +87,13 @@ export function Led({ props, view }: DrawingProps<LedView>) {
       <Dome
         unlit={UNLIT[name]}
         colour={LIGHT_COLOUR[name as keyof typeof LIGHT_COLOUR]}
-        brightness={view?.brightness ?? 0}
+        brightness={glide ?? view?.brightness ?? 0}
       />
     </>
   );
 }
+
+Led.glideOf = ({ brightness }: LedView): number => brightness;
 
 export function RgbLed({ view }: DrawingProps<LightsView>) {
   const [red, green, blue] = view?.lights ?? [0, 0, 0];

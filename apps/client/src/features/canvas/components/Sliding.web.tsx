@@ -1,23 +1,10 @@
-// These write to their elements themselves: a pass through React would take a third of a drag's frame.
 import { type ReactNode, useLayoutEffect, useRef } from "react";
 import { View } from "react-native";
-import type { DragPathProps, SlidingProps } from "@/features/canvas/components/followerProps";
 import { frameStyle } from "@/features/canvas/components/layers";
-import { followDrag } from "@/features/canvas/stores/dragStepStore";
+import type { SlidingProps } from "@/features/canvas/components/slidingProps";
+import { type DragStep, useDragStep } from "@/features/canvas/stores/dragStepStore";
 
-export function DragPath({ outline, testID, ...paint }: DragPathProps): ReactNode {
-  const path = useRef<SVGPathElement>(null);
-  useLayoutEffect(() => {
-    let shown: string | undefined;
-    return followDrag((step) => {
-      const d = outline(step);
-      if (d !== shown) path.current?.setAttribute("d", d);
-      shown = d;
-    });
-  }, [outline]);
-  return <path ref={path} data-testid={testID} {...paint} />;
-}
-
+/** It moves its element itself, without a pass through React. */
 export function Sliding({ box, layer, slides, children }: SlidingProps): ReactNode {
   const view = useRef<View>(null);
   useLayoutEffect(() => {
@@ -26,9 +13,11 @@ export function Sliding({ box, layer, slides, children }: SlidingProps): ReactNo
     const { style } = element;
     // With this hint the browser moves its picture of the view, and does not draw it again.
     style.willChange = "transform";
-    const stop = followDrag(({ shift }) => {
+    const follow = ({ shift }: DragStep): void => {
       style.transform = `translate(${shift.x}px, ${shift.y}px)`;
-    });
+    };
+    follow(useDragStep.getState());
+    const stop = useDragStep.subscribe(follow);
     return () => {
       stop();
       Object.assign(style, { willChange: "", transform: "" });
