@@ -1,30 +1,35 @@
 import { type RefObject, useLayoutEffect, useRef } from "react";
 import type { Signal } from "@/lib/live/signal";
 
+interface SvgShape {
+  elementRef: RefObject<SVGElement | null>;
+}
+
 const attributeOf = (prop: string): string =>
   prop.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
 
 /** Writes to the element itself: on a slow computer, a pass through React takes a third of a frame. */
-export function useSignalProps<T extends number | string>(
-  signal: Signal<T>,
-  draw: (value: T) => object,
-): object {
-  const shape = useRef<{ elementRef: RefObject<SVGElement | null> }>(null);
+export function useSignalProps<T>(signal: Signal<T>, draw: (value: T) => object): object {
+  const target = useRef<HTMLElement | SvgShape>(null);
   const shown = useRef<Record<string, unknown>>({});
   useLayoutEffect(() => {
-    let drawn: T | undefined;
-    function follow(): void {
+    const { current } = target;
+    const element = current instanceof HTMLElement ? current : current?.elementRef.current;
+    let drawn = signal.get();
+    function show(): void {
+      for (const [prop, attribute] of Object.entries(draw(drawn))) {
+        if (shown.current[prop] === attribute) continue;
+        shown.current[prop] = attribute;
+        element?.setAttribute(attributeOf(prop), String(attribute));
+      }
+    }
+    show();
+    return signal.subscribe(() => {
       const value = signal.get();
       if (value === drawn) return;
       drawn = value;
-      for (const [prop, attribute] of Object.entries(draw(value))) {
-        if (shown.current[prop] === attribute) continue;
-        shown.current[prop] = attribute;
-        shape.current?.elementRef.current?.setAttribute(attributeOf(prop), String(attribute));
-      }
-    }
-    follow();
-    return signal.subscribe(follow);
+      show();
+    });
   }, [signal, draw]);
-  return { ref: shape };
+  return { ref: target };
 }

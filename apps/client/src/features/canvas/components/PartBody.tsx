@@ -15,7 +15,8 @@ import { ControlSpots } from "@/features/controls/components/ControlSpots";
 import { ResistanceLabel } from "@/features/parts/components/ResistanceLabel";
 import { DRAWING_BLEED } from "@/features/parts/drawing";
 import { placementOf } from "@/features/parts/placement";
-import { useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
+import { readableSignal } from "@/features/simulation/stores/simulationStore";
+import { useSignalProps } from "@/lib/live/useSignalProps";
 import { useLanguage } from "@/lib/useStrings";
 
 /** Leaves the holes along a part's edge free to be touched. */
@@ -30,36 +31,25 @@ function choose({ uid }: PlacedComponent): void {
   revealSelection();
 }
 
-/** Only the name follows the view here: its children are not drawn again with it. */
-function Named({
-  item: { part, box },
-  children,
-}: {
-  item: ScenePart;
-  children: ReactNode;
-}): ReactNode {
-  const view = useReadableSnapshot(({ parts }) => parts[part.uid]);
-  return (
-    <View
-      testID={`part:${part.defId}:${part.uid}`}
-      role="group"
-      tabIndex={0}
-      aria-label={describePart(part.defId, view, useLanguage())}
-      style={[frameStyle(grow({ ...box, x: 0, y: 0 }, -INSET)), CANVAS_CURSOR]}
-      {...accessProps({ activate: () => choose(part), enter: () => choose(part) })}
-    >
-      {children}
-    </View>
-  );
-}
-
 export function PartBody({ item }: { item: ScenePart }): ReactNode {
   const { part, definition, box } = item;
   const inFrame = { ...part, x: -INSET, y: -INSET };
+  const language = useLanguage();
+  const name = useSignalProps(
+    readableSignal(({ parts }) => parts[part.uid]),
+    (view) => ({ "aria-label": describePart(part.defId, view, language) }),
+  );
   const controls = <ControlSpots item={item} inset={NESTS_CONTROLS ? INSET : 0} />;
   return (
     <>
-      <Named item={item}>
+      <View
+        testID={`part:${part.defId}:${part.uid}`}
+        role="group"
+        tabIndex={0}
+        style={[frameStyle(grow({ ...box, x: 0, y: 0 }, -INSET)), CANVAS_CURSOR]}
+        {...name}
+        {...accessProps({ activate: () => choose(part), enter: () => choose(part) })}
+      >
         <Surface region={grow(box, DRAWING_BLEED)} origin={grow(box, -INSET)}>
           <G transform={placementOf(inFrame, definition.shape)}>
             <LiveDrawing part={part} />
@@ -67,7 +57,7 @@ export function PartBody({ item }: { item: ScenePart }): ReactNode {
           <ResistanceLabel part={inFrame} />
         </Surface>
         {NESTS_CONTROLS && controls}
-      </Named>
+      </View>
       {!NESTS_CONTROLS && controls}
     </>
   );

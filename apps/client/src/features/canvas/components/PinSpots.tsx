@@ -11,7 +11,9 @@ import { ARROWS } from "@/features/canvas/gestures/keys";
 import { currentCircuit, useCanvas } from "@/features/canvas/stores/canvasStore";
 import { describeLevel } from "@/features/markers/describeLevel";
 import { pinTitle } from "@/features/markers/pinTitle";
-import { useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
+import { readableSignal } from "@/features/simulation/stores/simulationStore";
+import { NO_SIGNAL } from "@/lib/live/signal";
+import { useSignalProps } from "@/lib/live/useSignalProps";
 import { useLanguage } from "@/lib/useStrings";
 
 interface Owner {
@@ -43,19 +45,25 @@ function pointAt(ref: PinRef): void {
   revealPins([ref]);
 }
 
-const Spot = memo(function Spot(props: SpotProps & { level?: string }): ReactNode {
-  const { uid, definition, rotation, pin, isTabStop, onEnter, level } = props;
-
+const Spot = memo(function Spot(props: SpotProps): ReactNode {
+  const { uid, definition, rotation, pin, isTabStop, onEnter } = props;
+  const language = useLanguage();
   const ref = pinRef(uid, pin.id);
   const atCorner = { uid, defId: definition.id, x: 0, y: 0, rotation, props: {} };
-  const name = pinTitle({ components: [atCorner], wires: [] }, ref, useLanguage());
+  const name = pinTitle({ components: [atCorner], wires: [] }, ref, language);
+  const hasLevel = !definition.shape.sockets;
+  const spoken = useSignalProps(
+    // A breadboard's hundreds of holes follow no level.
+    hasLevel ? readableSignal(({ pins }) => pins[ref]) : NO_SIGNAL,
+    (view) => ({ "aria-label": hasLevel ? `${name}: ${describeLevel(view, language)}` : name }),
+  );
   const { x, y } = placedPoint(atCorner, definition.shape, pin);
   const frame = { x: x - PITCH / 2, y: y - PITCH / 2, width: PITCH, height: PITCH };
   return (
     <View
       testID={`pin:${ref}`}
       role="button"
-      aria-label={level ? `${name}: ${level}` : name}
+      {...spoken}
       tabIndex={isTabStop ? 0 : -1}
       style={[spotStyle(frame), CANVAS_CURSOR]}
       {...accessProps({
@@ -71,26 +79,11 @@ const Spot = memo(function Spot(props: SpotProps & { level?: string }): ReactNod
   );
 });
 
-function LevelSpot(props: SpotProps): ReactNode {
-  const language = useLanguage();
-  const ref = pinRef(props.uid, props.pin.id);
-  const view = useReadableSnapshot(({ pins }) => pins[ref]);
-  return <Spot {...props} level={describeLevel(view, language)} />;
-}
-
 /** One unseen element on each pin, for the keyboard and for screen readers. */
 export const PinSpots = memo(function PinSpots(owner: Owner): ReactNode {
-  const { pins, sockets } = owner.definition.shape;
+  const { pins } = owner.definition.shape;
   const [tabStop, setTabStop] = useState(pins[0]?.id);
-  // A breadboard's hundreds of holes follow no level.
-  const Element = sockets ? Spot : LevelSpot;
   return pins.map((pin) => (
-    <Element
-      key={pin.id}
-      {...owner}
-      pin={pin}
-      isTabStop={pin.id === tabStop}
-      onEnter={setTabStop}
-    />
+    <Spot key={pin.id} {...owner} pin={pin} isTabStop={pin.id === tabStop} onEnter={setTabStop} />
   ));
 });

@@ -39,7 +39,8 @@ export function PinTags(): ReactNode {
         key={pin.ref}
         at={pin}
         lift={pin.ref === aimedAt ? FINGER_LIFT : hangsBelow(pin) ? -LIFT : LIFT}
-        text={pinTitle(circuit, pin.ref, language)}
-      />
+      >
+        {pinTitle(circuit, pin.ref, language)}
+      </Tag>
     ));
 }

@@ -14,11 +14,12 @@ interface Props {
   at: Point;
   /** Pixels between the point and the tag: above it, or below it when negative. */
   lift: number;
-  text: string;
+  /** Text, or a component that gives text and can change it without the tag being drawn again. */
+  children: ReactNode;
 }
 
 /** A few words that stay by a point of the canvas, at the same size whatever the zoom. */
-export function Tag({ at: { x, y }, lift, text }: Props): ReactNode {
+export function Tag({ at: { x, y }, lift, children }: Props): ReactNode {
   const { gray } = useTheme();
   const { width: across, height: down } = useView(({ size }) => size);
   const [width, setWidth] = useState(0);
@@ -53,7 +54,7 @@ export function Tag({ at: { x, y }, lift, text }: Props): ReactNode {
       ]}
     >
       <Text variant="strong" numberOfLines={1} className="px-2 py-[3px]" style={{ color: gray[1] }}>
-        {text}
+        {children}
       </Text>
     </Animated.View>
   );

@@ -29,7 +29,7 @@ test.each([
   [0.5, true],
   [10, false],
 ])("a frame after routing took %d ms, may it route again? %s", (cost, expected) => {
-  const readings = [0, cost, 17];
+  const readings = [0, 200, 200 + cost, 217];
   const following = new FollowingWires(circuit, ["led"], () => readings.shift() ?? 0);
   following.route(circuit);
   expect(following.mayRoute).toBe(expected);

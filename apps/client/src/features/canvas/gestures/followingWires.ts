@@ -10,11 +10,14 @@ import { withLiveRoutes } from "@/features/wires/withRoutes";
  */
 const restAfter = (ms: number): number => 20 * ms ** 2;
 
+/** The first frames of a drag are busy with lifting the part. */
+const LIFTING_MS = 100;
+
 /** The wires of dragged parts, from one step to the next. */
 export class FollowingWires {
   /** Every wire, as last routed. */
   private routed: Wire[];
-  private restUntil = 0;
+  private restUntil: number;
 
   constructor(
     circuit: Circuit,
@@ -22,6 +25,7 @@ export class FollowingWires {
     private readonly now: () => number,
   ) {
     this.routed = circuit.wires;
+    this.restUntil = now() + LIFTING_MS;
   }
 
   get mayRoute(): boolean {

@@ -19,10 +19,11 @@ import {
 import {
   type Handle,
   letGo,
+  readableValue,
   useControlValue,
-  useReadableValue,
 } from "@/features/controls/stores/controlStore";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useSignalProps } from "@/lib/live/useSignalProps";
 import { useTheme } from "@/lib/theme/useTheme";
 import { useLanguage } from "@/lib/useStrings";
 
@@ -59,15 +60,18 @@ function useSpot({ handle: { part, control }, frame, inset }: Props): ViewProps 
 
 function RangeSpot(props: Props<RangeHandle>): ReactNode {
   const { handle, frame } = props;
-  const value = useReadableValue(handle);
+  const language = useLanguage();
+  const spoken = useSignalProps(readableValue(handle), (value) => ({
+    "aria-valuenow": value,
+    "aria-valuetext": formatValue(handle.control, value, language),
+  }));
   return (
     <View
       {...useSpot(props)}
       role="slider"
       aria-valuemin={handle.control.min}
       aria-valuemax={handle.control.max}
-      aria-valuenow={value}
-      aria-valuetext={formatValue(handle.control, value, useLanguage())}
+      {...spoken}
       {...accessProps({
         adjust: (direction) => slideBy(handle, direction),
         keyDown: (key, shift) => slideByKey(handle, key, shift),

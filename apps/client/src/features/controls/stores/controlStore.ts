@@ -1,10 +1,11 @@
 import type { PlacedComponent } from "@uno/circuit/model";
 import { type Control, restingValue } from "@uno/simulator/parts/definition";
-import { create, useStore } from "zustand";
+import { create } from "zustand";
 import { sceneOf } from "@/features/canvas/geometry/scene";
 import { useTurning } from "@/features/controls/stores/turningStore";
 import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
 import { simulationActions, simulationStore } from "@/features/simulation/stores/simulationStore";
+import { type Signal, signalOf } from "@/lib/live/signal";
 import { paced } from "@/lib/paced";
 
 /** A control of one placed part. */
@@ -38,8 +39,8 @@ export const useControlValue = (handle: Handle): number =>
 const readableControls = paced(useControls, () => useTurning.getState().dials.length === 0);
 
 /** For text: under a finger, a dial's value changes only as fast as one can read. */
-export const useReadableValue = (handle: Handle): number =>
-  useStore(readableControls, ({ values }) => valueIn(values, handle));
+export const readableValue = (handle: Handle): Signal<number> =>
+  signalOf(readableControls, ({ values }) => valueIn(values, handle));
 
 /** Tells the board at once. `letGo` must follow. */
 export function work({ part: { uid }, control }: Handle, value: number): void {

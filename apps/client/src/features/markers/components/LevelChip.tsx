@@ -7,7 +7,8 @@ import { Text } from "@/components/Text";
 import { LevelIcon } from "@/features/markers/components/LevelGlyph";
 import { describeLevel } from "@/features/markers/describeLevel";
 import { markerStrings } from "@/features/markers/strings";
-import { useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
+import { readableSignal, useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useSignalProps } from "@/lib/live/useSignalProps";
 import { useLanguage } from "@/lib/useStrings";
 
 /** Compact leaves out the level's word where the glyph says it all. Bare is the glyph alone. */
@@ -20,30 +21,43 @@ interface Props {
   onPress?: (pin: PinRef) => void;
 }
 
-/** A pin's live level, as high as a line of code. Only this chip redraws when the pin changes. */
-export const LevelChip = memo(function LevelChip({ pin, size, onPress }: Props): ReactNode {
+function Face({ pin, size }: Props): ReactNode {
   const view = useReadableSnapshot(({ pins }) => pins[pin]);
-  const language = useLanguage();
   const name = printedName(board.shape, pin);
-  const level = describeLevel(view, language);
+  const level = describeLevel(view, useLanguage());
   const compact = size === "compact";
   const isNumber = view?.level === "analog" || view?.level === "pwm";
   const isWorded = isNumber || (!compact && view !== undefined);
   return (
-    <Pressable
-      role="button"
-      aria-label={`${markerStrings(language)("pin", { name })}: ${level}`}
-      testID={`chip:${pin}`}
-      hitSlop={12}
-      onPress={() => onPress?.(pin)}
-      className={`hover:bg-gray-3 active:bg-gray-5 h-5 flex-row items-center gap-1 rounded-full ${size === "bare" ? "" : "border-gray-6 bg-gray-2 border pr-1.5 pl-0.5"}`}
-    >
+    <>
       <LevelIcon view={view} />
       {size !== "bare" && (
         <Text variant="label" selectable={false} numberOfLines={1}>
           {isWorded ? `${name}: ${compact ? level.replace("PWM ", "") : level}` : name}
         </Text>
       )}
+    </>
+  );
+}
+
+/** A pin's live level, as high as a line of code. Only its face redraws when the pin changes. */
+export const LevelChip = memo(function LevelChip({ pin, size, onPress }: Props): ReactNode {
+  const language = useLanguage();
+  const title = markerStrings(language)("pin", { name: printedName(board.shape, pin) });
+  const spoken = useSignalProps(
+    readableSignal(({ pins }) => pins[pin]),
+    (view) => ({ "aria-label": `${title}: ${describeLevel(view, language)}` }),
+  );
+  return (
+    <Pressable
+      role="button"
+      {...spoken}
+      testID={`chip:${pin}`}
+      hitSlop={12}
+      onPress={() => onPress?.(pin)}
+      className={`hover:bg-gray-3 active:bg-gray-5 h-5 flex-row items-center gap-1 rounded-full ${size === "bare" ? "" : "border-gray-6 bg-gray-2 border pr-1.5 pl-0.5"}`}
+    >
+      <Face pin={pin} size={size} />
     </Pressable>
   );
 });

@@ -8,11 +8,7 @@ import { percentOf } from "@/features/markers/describeLevel";
 import { type MarkedPin, markedPins } from "@/features/markers/markedPins";
 import { Label } from "@/features/parts/kit/Label";
 import { useProject } from "@/features/projects/stores/projectStore";
-import {
-  snapshotSignal,
-  useReadableSnapshot,
-  useSnapshot,
-} from "@/features/simulation/stores/simulationStore";
+import { snapshotSignal, useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
 import { palettes } from "@/lib/theme/palettes";
 
 const { gray } = palettes.light;
@@ -62,8 +58,8 @@ function ValueTag({ pin, x, y }: MarkedPin): ReactNode {
 }
 
 function LiveGlyph({ pin, x, y }: MarkedPin): ReactNode {
-  const level = useSnapshot(({ pins }) => pins[pin]?.level);
-  const pulsed = useSnapshot(({ pins }) => pins[pin]?.pulsed);
+  const level = useReadableSnapshot(({ pins }) => pins[pin]?.level);
+  const pulsed = useReadableSnapshot(({ pins }) => pins[pin]?.pulsed);
   const share = snapshotSignal(({ pins }) => pins[pin]?.share ?? 0);
   return <LevelGlyph x={x} y={y} view={level && { level, pulsed, share }} />;
 }

@@ -43,6 +43,9 @@ const readableStore = paced(
 export const useReadableSnapshot = <T>(select: (snapshot: Snapshot) => T): T =>
   useStore(readableStore, ({ snapshot }) => select(snapshot));
 
+export const readableSignal = <T>(select: (snapshot: Snapshot) => T): Signal<T> =>
+  signalOf(readableStore, ({ snapshot }) => select(snapshot));
+
 /** The learner is watching single statements: while paused, or in slow motion. */
 export const isFollowingLines = ({ snapshot: { status }, slowMotion }: SimulationState): boolean =>
   status === "paused" || (status === "running" && slowMotion);
