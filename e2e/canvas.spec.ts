@@ -84,6 +84,24 @@ test("a part is dragged out of the picker to where it is let go", async ({ app }
   expect(Math.hypot(landed.x - goal.x, landed.y - goal.y)).toBeLessThan(30);
 });
 
+test("a part held at the edge travels on, and stays under the pointer", async ({ app }) => {
+  const { canvas } = app;
+  await app.openProject(LAMP);
+  const [view, start] = [await canvas.boxOf(canvas.area), await canvas.spotOf(canvas.part("r"))];
+  const board = await canvas.boxOf(canvas.part("board"));
+  const edge = { x: view.x + view.width - 4, y: start.y };
+  await canvas.down(start);
+  await canvas.glide(start, edge);
+  await expect
+    .poll(async () => (await canvas.part("board").boundingBox())?.x)
+    .toBeLessThan(board.x - 100);
+  await canvas.glide(edge, start);
+  await canvas.up();
+  const landed = await canvas.spotOf(canvas.part("r"));
+  expect(Math.abs(landed.x - start.x)).toBeLessThan(await pinWidth(app));
+  expect((await offset(app, canvas.part("r")))[0]).toBeGreaterThan(60);
+});
+
 test("a long press deletes a part or a wire, but never the board", async ({ app, page }) => {
   const { canvas } = app;
   await app.openProject(LAMP);
@@ -229,6 +247,20 @@ test("a circuit is built and changed with the keyboard alone", async ({ app, pag
   await expect(canvas.parts).toHaveCount(2);
   await keyboard.press("Control+z");
   await expect(canvas.wires).toHaveCount(3);
+
+  await reach(canvas.part("resistor1"), "Shift+Tab");
+  await keyboard.press("e");
+  await expect(page.getByTestId("inspector")).toBeFocused();
+  await reach(page.getByRole("textbox", { name: "Resistance" }));
+  await keyboard.press("Control+a");
+  await keyboard.type("4k7\n");
+  await expect(canvas.part("resistor1")).toContainText("4.7 kΩ");
+  await reach(canvas.pin("led1.A"), "Shift+Tab");
+  await keyboard.press("e");
+  await expect(page.getByTestId("inspector")).toBeFocused();
+  await reach(page.getByRole("radio", { name: "Black" }));
+  await keyboard.press("Enter");
+  await expect(page.getByTestId("wire:w2")).toHaveAttribute("stroke", "#161616");
 
   // Keys belong to the editor while it has the focus, and to no one on another tab.
   await canvas.part("led1").click();

@@ -49,6 +49,43 @@ test("7: a knob on A0, turned to its stop, prints 1023", async ({ app, page }) =
   await expectPin(app, "A0", "0");
 });
 
+test("the pointer, the marker and the LED follow the finger before it lets go", async ({
+  app,
+  page,
+}) => {
+  const { canvas } = app;
+  await app.openProject({
+    parts: [
+      { uid: "knob", defId: "knob", x: 360, y: 120 },
+      { uid: "r", defId: "resistor", x: 140, y: -70 },
+      { uid: "led", defId: "led", x: 60, y: -120 },
+    ],
+    wires: [
+      ["knob.OUT", "board.A0"],
+      ["board.D9", "r.2"],
+      ["r.1", "led.A"],
+      ["led.K", "board.GND1"],
+    ],
+    code: "void setup() {}\nvoid loop() { analogWrite(9, analogRead(A0) / 4); }",
+  });
+  await app.pressButton("Run");
+  const { x, y, width } = await canvas.boxOf(canvas.dial("knob"));
+  const onRim = (across: number, down: number) => ({ x: x + across * width, y: y + down * width });
+  const pointer = canvas.part("knob").locator("path[stroke-linecap=round]").last();
+  const shine = canvas.part("led").locator("g[stroke-opacity]");
+  await expect(shine).toHaveAttribute("fill-opacity", "0");
+
+  // Half of the dial's sweep, so the pointer stands upright.
+  await canvas.down(onRim(0.2, 0.8));
+  for (const spot of [onRim(0.1, 0.5), onRim(0.2, 0.2), onRim(0.5, 0.1)]) await canvas.move(spot);
+  await expectPin(app, "D9", "PWM (49|50|51)%");
+  const [base, , tip] = (await pointer.getAttribute("d"))?.match(/[\d.]+/g)?.map(Number) ?? [];
+  expect(Math.abs(tip - base)).toBeLessThan(0.5);
+  expect(Number(await shine.getAttribute("fill-opacity"))).toBeGreaterThan(0.5);
+  const share = page.getByTestId("marker:board.D9").locator("path").last();
+  await expect(share).toHaveAttribute("d", / 0\.00 8\.80Z$/);
+});
+
 test("turning moves nothing else, restarts nothing, and is saved", async ({ app, page }) => {
   const { canvas } = app;
   await app.openProject(DESK);

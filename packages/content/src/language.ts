@@ -6,6 +6,10 @@ export type Language = (typeof LANGUAGES)[number];
 /** The same content in each language. */
 export type Localised<T = string> = Record<Language, T>;
 
+/** "4.7" as the language writes it. */
+export const withDecimalMark = (digits: string, language: Language): string =>
+  language === "de" ? digits.replace(".", ",") : digits;
+
 type Table = { [key: string]: string | Table };
 type Values = Record<string, string | number>;
 

@@ -1,4 +1,4 @@
-import { defineStrings, type Language } from "@uno/content/language";
+import { defineStrings, type Language, withDecimalMark } from "@uno/content/language";
 
 const DIGIT_BANDS = [
   "black",
@@ -35,7 +35,7 @@ export function formatOhms(ohms: number, language: Language): string {
   const rounded = Number(ohms.toPrecision(3));
   const [scale, prefix] = rounded >= 1e6 ? [1e6, "M"] : rounded >= 1e3 ? [1e3, "k"] : [1, ""];
   const number = String(Number((rounded / scale).toPrecision(3)));
-  return `${language === "de" ? number.replace(".", ",") : number} ${prefix}Ω`;
+  return `${withDecimalMark(number, language)} ${prefix}Ω`;
 }
 
 const bandNames = defineStrings("bands", {

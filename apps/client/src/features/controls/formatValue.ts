@@ -1,8 +1,5 @@
-import type { Language } from "@uno/content/language";
+import { type Language, withDecimalMark } from "@uno/content/language";
 import type { Control } from "@uno/simulator/parts/definition";
-
-export const withDecimalMark = (digits: string, language: Language): string =>
-  language === "de" ? digits.replace(".", ",") : digits;
 
 export const formatVolts = (volts: number, language: Language): string =>
   `${withDecimalMark(volts.toFixed(2), language)} V`;

@@ -1,13 +1,9 @@
-import type { Language } from "@uno/content/language";
+import { type Language, withDecimalMark } from "@uno/content/language";
 import type { PinView } from "@uno/simulator/snapshot";
 import { markerStrings } from "@/features/markers/strings";
 
-export function describeVolts(volts: number, language: Language): string {
-  const digits = volts.toFixed(1);
-  return markerStrings(language)("volts", {
-    volts: language === "de" ? digits.replace(".", ",") : digits,
-  });
-}
+export const describeVolts = (volts: number, language: Language): string =>
+  `${withDecimalMark(volts.toFixed(1), language)} V`;
 
 /** Never 0 or 100, which would say that the pin does not switch. */
 export const percentOf = ({ share }: PinView): number =>

@@ -3,7 +3,6 @@ import { defineStrings } from "@uno/content/language";
 export const markerStrings = defineStrings("markers", {
   en: {
     floating: "floating",
-    volts: "{{volts}} V",
     pin: "Pin {{name}}",
     hole: "Hole {{name}}",
     rail: { plus: "Plus rail", minus: "Minus rail" },
@@ -15,7 +14,6 @@ export const markerStrings = defineStrings("markers", {
   },
   de: {
     floating: "offen",
-    volts: "{{volts}} V",
     pin: "Pin {{name}}",
     hole: "Loch {{name}}",
     rail: { plus: "Plus-Leiste", minus: "Minus-Leiste" },

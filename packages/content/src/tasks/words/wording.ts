@@ -1,4 +1,4 @@
-import type { Language } from "@uno/content/language";
+import { type Language, withDecimalMark } from "@uno/content/language";
 import { checkStrings } from "@uno/content/tasks/words/strings";
 
 export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
@@ -7,7 +7,7 @@ export const capitalised = (text: string): string => text.charAt(0).toUpperCase(
 export function formatDuration(ms: number, language: Language): string {
   if (ms < 995) return `${ms < 20 ? Math.round(ms) : Math.round(ms / 10) * 10}\u00a0ms`;
   const seconds = String(Math.round(ms / 100) / 10);
-  return `${language === "de" ? seconds.replace(".", ",") : seconds}\u00a0s`;
+  return `${withDecimalMark(seconds, language)}\u00a0s`;
 }
 
 /** "12, 11 and 10". */

@@ -36,7 +36,7 @@ function Frame({ title, target, tools, children }: FrameProps): ReactNode {
   const t = useStrings(canvasStrings);
   const common = useStrings(commonStrings);
   return (
-    <View testID="inspector" role="group" aria-label={title} className="px-3 pb-1">
+    <View testID="inspector" role="group" tabIndex={-1} aria-label={title} className="px-3 pb-1">
       <View className="-mr-2 flex-row items-center gap-1 pt-1">
         <Text variant="strong" numberOfLines={2} className="flex-1">
           {title}

@@ -4,7 +4,6 @@ import { toScreen } from "@/features/canvas/geometry/camera";
 import { findPin } from "@/features/canvas/geometry/scene";
 import { useView } from "@/features/canvas/stores/cameraStore";
 import { currentCircuit, useCanvas } from "@/features/canvas/stores/canvasStore";
-
 import { PinCard } from "@/features/markers/components/PinCard";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
 

@@ -3,9 +3,10 @@ import { remove, tapPin } from "@/features/canvas/actions";
 import { type Hit, hitTest, nearestPin, type Probe } from "@/features/canvas/geometry/hitTest";
 import { findPart } from "@/features/canvas/geometry/scene";
 import { dragPart, dragWire, probeAt } from "@/features/canvas/gestures/drags";
+import { type Panner, withEdgePan } from "@/features/canvas/gestures/edgePan";
 import { Fingers, type Grip, type Pointer } from "@/features/canvas/gestures/fingers";
 import { steering } from "@/features/canvas/gestures/uiThread";
-import { magnify, stopMagnifying } from "@/features/canvas/stores/cameraStore";
+import { magnify, openView, steerBy, stopMagnifying } from "@/features/canvas/stores/cameraStore";
 import { select, showPicker, useCanvas } from "@/features/canvas/stores/canvasStore";
 import { gripControl, tapControl } from "@/features/controls/grips";
 import { tick } from "@/features/controls/tick";
@@ -28,7 +29,13 @@ function hitAt(pointer: Pointer): Hit {
   return meaningOf(probeAt(pointer));
 }
 
-function drag({ drag: meaning }: Hit, from: Pointer): Grip | null {
+const PANNER: Panner = {
+  view: openView,
+  pan: (by) => steerBy(1, by, { x: 0, y: 0 }),
+  mayPan: () => !useCanvas.getState().pending?.toPin,
+};
+
+function gripFor({ drag: meaning }: Hit, from: Pointer): Grip | null {
   if (meaning.kind === "wire") return dragWire(meaning.from);
   const { circuit, point } = probeAt(from);
   const moved = meaning.kind === "part" && findPart(circuit, meaning.uid);
@@ -52,7 +59,10 @@ export const fingers = new Fingers({
     if (touched !== useCanvas.getState().touched) useCanvas.setState({ touched });
   },
   work: ({ control }, pointer) => (control ? gripControl(control, pointer) : null),
-  drag,
+  drag(hit, from) {
+    const grip = gripFor(hit, from);
+    return grip && withEdgePan(grip, PANNER);
+  },
   tap,
   remove,
   showHold(hold) {

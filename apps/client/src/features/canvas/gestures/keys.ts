@@ -1,5 +1,7 @@
 import { PITCH, type Point } from "@uno/circuit/model";
+import { focusOn } from "@/features/canvas/access";
 import { nudge, remove, rotate } from "@/features/canvas/actions";
+import type { Target } from "@/features/canvas/geometry/hitTest";
 import { fingers } from "@/features/canvas/gestures/hands";
 import { steerBy, stopMagnifying, zoomStep, zoomToFit } from "@/features/canvas/stores/cameraStore";
 import {
@@ -34,20 +36,29 @@ function backOut(): void {
   select(null);
 }
 
-/** On a pin it deletes the newest wire there, which is the keyboard's way to a wire. */
-function deleteSelection(): void {
+/** On a pin it is the newest wire there, which is the keyboard's way to a wire. */
+function target(): Target | undefined {
   const { selection, hovered } = useCanvas.getState();
-  if (selection && selection.kind !== "pin") {
-    remove(selection);
-    return;
-  }
+  if (selection && selection.kind !== "pin") return selection;
   const ref = selection?.ref ?? hovered;
-  const wires = currentCircuit().wires.filter(
-    ({ fromPin, toPin }) => fromPin === ref || toPin === ref,
-  );
-  const wire = wires.at(-1);
+  const wire = currentCircuit()
+    .wires.filter(({ fromPin, toPin }) => fromPin === ref || toPin === ref)
+    .at(-1);
+  return wire && { kind: "wire", id: wire.id };
+}
+
+function deleteTarget(): void {
+  const doomed = target();
   select(null);
-  if (wire) remove({ kind: "wire", id: wire.id });
+  if (doomed) remove(doomed);
+}
+
+/** Tab would choose other parts on its way to the inspector. */
+function editTarget(): void {
+  const edited = target();
+  if (!edited) return;
+  select(edited);
+  requestAnimationFrame(() => focusOn("inspector"));
 }
 
 function selectedUid(): string | undefined {
@@ -62,8 +73,9 @@ function rotateSelection(): void {
 
 const PLAIN: Record<string, (() => void) | undefined> = {
   escape: backOut,
-  delete: deleteSelection,
-  backspace: deleteSelection,
+  delete: deleteTarget,
+  backspace: deleteTarget,
+  e: editTarget,
   r: rotateSelection,
   a: () => showPicker(true),
   "+": () => zoomStep(1),
