@@ -1,13 +1,13 @@
 // node scripts/run.mjs scripts/check-solver.ts [COUNT]: solves seeded random networks of resistors,
 // diodes and LEDs here and in ngspice, which must be on PATH, and compares the voltages.
 import { execFileSync } from "node:child_process";
+import { dice } from "@testing/dice";
 import type { Circuit } from "@uno/circuit/model";
 import { JUNCTIONS, type Junction, RATED_AMPS } from "@uno/circuit/solver/junction";
 import { OUTPUT_OHM, PULLUP_OHM, SUPPLY_VOLTS } from "@uno/circuit/uno";
 import { createElectronics } from "@uno/simulator/electronics/create";
 import { Drive } from "@uno/simulator/electronics/electronics";
 import { desk, part } from "@uno/simulator/electronics/testing/desk";
-import { seededDice } from "@uno/simulator/electronics/testing/tangle";
 import { LED_VOLTS } from "@uno/simulator/parts/light/led";
 
 const ALLOWED_VOLTS = 0.02 * SUPPLY_VOLTS;
@@ -24,7 +24,7 @@ function diodeModel(name: string, { slope, ohm }: Junction, rated: number): stri
 
 /** The same network for both. Node n is pin n - 1. */
 function network(seed: number): { circuit: Circuit; drives: Drive[]; cards: string[] } {
-  const roll = seededDice(seed);
+  const roll = dice(seed);
   const cards = ["V1 1 0 5", "V2 2 0 3.3", diodeModel("diode", JUNCTIONS.diode, 0.7)];
   cards.push(...COLOURS.map((colour) => diodeModel(colour, JUNCTIONS.led, LED_VOLTS[colour])));
   const wires: string[] = [];

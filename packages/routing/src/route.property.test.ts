@@ -1,6 +1,7 @@
+import { dice } from "@testing/dice";
 import { route } from "@uno/routing/route";
 import { audit } from "@uno/routing/testing/audit";
-import { dice, moveBody, randomScene, withPaths } from "@uno/routing/testing/scenes";
+import { moveBody, randomScene, withPaths } from "@uno/routing/testing/scenes";
 import { expect, it } from "vitest";
 
 // A wire may still touch a part's edge here: some gaps have fewer lanes than pins facing them.

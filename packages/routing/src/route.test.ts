@@ -108,6 +108,15 @@ describe("wires side by side", () => {
   });
 });
 
+it("runs two wires of a net as one trunk as far as they go the same way", () => {
+  const [near, far] = [resistor(400, 300), resistor(400, 360)];
+  const scene = sceneOf(
+    [uno, near, far],
+    [near, far].map(({ ends }): [End, End] => [ends[0], uno.ends[4]]),
+  );
+  expect(check(scene)).toMatchObject({ ...SOUND, bends: 4 });
+});
+
 describe("on a breadboard", () => {
   const holes = breadboard(0, 0);
   const across: [End, End] = [holeAt(holes, 20, 70), holeAt(holes, 200, 70)];

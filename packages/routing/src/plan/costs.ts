@@ -1,7 +1,9 @@
 /** What a route pays. One STEP is one lane's width of wire. */
 export const STEP = 2;
-export const BEND = 20;
-export const CROSSING = 20;
+/** A step on a wire of its own group saves this much, and a corner that they share is free. */
+export const ON_TRUNK = 1;
+export const BEND = 26;
+export const CROSSING = 30;
 export const IN_APPROACH = 4;
 export const OVER_FLAT = 1;
 export const ALONG_FLAT_EDGE = 4;

@@ -6,6 +6,7 @@ import {
   CROSSING,
   FLAW,
   ON_OTHER_WIRE,
+  ON_TRUNK,
   OVER_FLAT,
   OVER_PIN,
   SIDEWAYS_EXIT,
@@ -13,12 +14,12 @@ import {
   THROUGH_PART,
 } from "@uno/routing/plan/costs";
 import { ANY_HEADING, frontOf, headingOf, type Link, type Port } from "@uno/routing/plan/link";
+import { Occupancy } from "@uno/routing/plan/occupancy";
 import { type Body, type Box, LANE, type Point } from "@uno/routing/scene";
 
 /** The ring of cells around the grid, which spares the search its bounds checks. */
 export const FENCE = 0xffff;
 const APPROACH_STEPS = 8;
-const SEVERAL_GROUPS = -1;
 
 let memory = new Uint8Array(0);
 
@@ -47,10 +48,7 @@ export class Grid {
   readonly owners: Int16Array;
   /** By slot: how many pins that still wait for their wire face it. */
   readonly approaches: Int16Array;
-  /** By slot: the count, the sum and the sum of squares of the groups that run there. */
-  private readonly uses: Uint16Array;
-  private readonly sums: Int32Array;
-  private readonly squares: Int32Array;
+  private readonly occupancy: Occupancy;
   private readonly laid = new Set<Link>();
 
   constructor(
@@ -62,13 +60,11 @@ export class Grid {
     this.strides = [-this.columns, 1, this.columns, -1];
     const cells = this.columns * this.rows;
     const slots = cells * 2;
-    const buffer = blankMemory(slots * 15);
-    this.sums = new Int32Array(buffer, 0, slots);
-    this.squares = new Int32Array(buffer, slots * 4, slots);
-    this.owners = new Int16Array(buffer, slots * 8, slots);
-    this.approaches = new Int16Array(buffer, slots * 10, slots);
-    this.uses = new Uint16Array(buffer, slots * 12, slots);
-    this.terrain = new Uint16Array(buffer, slots * 14, cells).fill(FENCE);
+    const buffer = blankMemory(slots * 7);
+    this.owners = new Int16Array(buffer, 0, slots);
+    this.approaches = new Int16Array(buffer, slots * 2, slots);
+    this.occupancy = new Occupancy(this.owners, new Uint16Array(buffer, slots * 4, slots));
+    this.terrain = new Uint16Array(buffer, slots * 6, cells).fill(FENCE);
     this.paint(area, 1, 0);
     // Cheapest first, so that the dearer cost wins where bodies overlap.
     for (const body of bodies) if (body.flat) this.paint(body, 0, ALONG_FLAT_EDGE);
@@ -99,7 +95,7 @@ export class Grid {
     for (const port of [from, to]) {
       this.guard(port.pin);
       if (port.heading === ANY_HEADING) continue;
-      this.claim(this.cellAt(frontOf(port)) * 2 + (port.heading & 1), group, 1);
+      this.occupancy.claim(this.cellAt(frontOf(port)) * 2 + (port.heading & 1), group);
     }
   }
 
@@ -121,12 +117,12 @@ export class Grid {
 
   lay(link: Link): void {
     this.laid.add(link);
-    this.trace(link, 1);
+    this.trace(link, true);
   }
 
   lift(link: Link): void {
     this.laid.delete(link);
-    this.trace(link, -1);
+    this.trace(link, false);
   }
 
   /** What a link that is not laid would pay for this path. */
@@ -152,7 +148,8 @@ export class Grid {
         else fair += terrain[cell] * flatFactor;
         const along = owners[cell * 2 + (heading & 1)];
         const across = owners[cell * 2 + (~heading & 1)];
-        if (along && along !== group) flaws += ON_OTHER_WIRE;
+        if (along === group) fair -= cell === end && across === group ? ON_TRUNK + BEND : ON_TRUNK;
+        else if (along) flaws += ON_OTHER_WIRE;
         if (!across || across === group) continue;
         if (cell === end) flaws += ON_OTHER_WIRE;
         else if (!along) fair += CROSSING;
@@ -161,26 +158,18 @@ export class Grid {
     return { total: fair + flaws, flaws };
   }
 
-  private trace({ path, group }: Link, change: number): void {
+  private trace({ path, group }: Link, claims: boolean): void {
+    const { occupancy } = this;
     for (let i = 1; i < path.length; i++) {
       const heading = headingOf(path[i - 1], path[i]);
       const stride = this.strides[heading] * 2;
       const end = this.cellAt(path[i]) * 2 + (heading & 1);
       for (let slot = this.cellAt(path[i - 1]) * 2 + (heading & 1); ; slot += stride) {
-        this.claim(slot, group, change);
+        if (claims) occupancy.claim(slot, group);
+        else occupancy.release(slot, group);
         if (slot === end) break;
       }
     }
-  }
-
-  private claim(slot: number, group: number, change: number): void {
-    const { owners, uses, sums, squares } = this;
-    uses[slot] += change;
-    sums[slot] += change * group;
-    squares[slot] += change * group * group;
-    // Numbers are all equal exactly when they have no variance.
-    const oneGroup = uses[slot] * squares[slot] === sums[slot] * sums[slot];
-    owners[slot] = oneGroup ? sums[slot] / (uses[slot] || 1) : SEVERAL_GROUPS;
   }
 
   private guard(pin: Point): void {

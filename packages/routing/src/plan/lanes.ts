@@ -136,9 +136,8 @@ export function settle(grid: Grid, link: Link): void {
     let best = rate(path);
     for (let lane = Math.min(before, after) + LANE; lane < Math.max(before, after); lane += LANE) {
       const trial = shift(path, i, key, lane);
-      if (grid.price(link, trial).total > limit) continue;
       const rating = rate(trial);
-      if (rating <= best) continue;
+      if (rating <= best || grid.price(link, trial).total > limit) continue;
       best = rating;
       link.path = trial;
     }

@@ -1,4 +1,4 @@
-import { isRightAngled, simplify, snap } from "@uno/routing/path";
+import { distance, isRightAngled, simplify, snap } from "@uno/routing/path";
 import { PASSER_BY } from "@uno/routing/plan/costs";
 import { type End, LANE, type Point, type Scene } from "@uno/routing/scene";
 
@@ -86,6 +86,9 @@ export function linksOf({ bodies, connections }: Scene): Link[] {
   });
   return links;
 }
+
+export const shortestFirst = (a: Link, b: Link): number =>
+  distance(a.from.pin, a.to.pin) - distance(b.from.pin, b.to.pin);
 
 export const frontOf = ({ gate, heading }: Port): Point =>
   heading === ANY_HEADING ? gate : advance(gate, heading, LANE);

@@ -5,6 +5,7 @@ import {
   FLAW,
   IN_APPROACH,
   ON_OTHER_WIRE,
+  ON_TRUNK,
   SIDEWAYS_EXIT,
   STEP,
 } from "@uno/routing/plan/costs";
@@ -25,6 +26,8 @@ export interface Manner {
   overlap: number;
   /** The most that a cell's terrain costs. */
   terrainCap: number;
+  /** Sets out from the far end. A trunk is only found near the end where a search begins. */
+  backwards: boolean;
 }
 
 export const CAREFUL: Manner = {
@@ -34,6 +37,7 @@ export const CAREFUL: Manner = {
   crossing: CROSSING,
   overlap: ON_OTHER_WIRE,
   terrainCap: FENCE,
+  backwards: false,
 };
 
 export interface Outcome {
@@ -58,7 +62,7 @@ function prepare(slots: number): void {
   queue.clear();
 }
 
-/** The least that is left to pay, from `dx, dy` short of the goal, which faces `facing`. */
+/** The least that is left to pay without a trunk, from `dx, dy` short of the goal, which faces `facing`. */
 function estimate(dx: number, dy: number, axis: number, facing: number): number {
   if (facing === ANY_HEADING) {
     return (Math.abs(dx) + Math.abs(dy)) * STEP + ((axis ? dy : dx) ? BEND : 0);
@@ -104,7 +108,9 @@ function explore(grid: Grid, { from, to, group, flatFactor }: Link, manner: Mann
     const x = cell % columns;
     const y = (cell - x) / columns;
     const crossed = owners[slot ^ 1];
-    const turn = BEND + (crossed && crossed !== group ? overlap : 0);
+    let turn = BEND;
+    if (crossed && crossed !== group) turn += overlap;
+    else if (crossed && owners[slot] === group) turn = 0;
     for (let heading = 0; heading < 4; heading++) {
       const axis = heading & 1;
       const next = cell + strides[heading];
@@ -121,7 +127,7 @@ function explore(grid: Grid, { from, to, group, flatFactor }: Link, manner: Mann
         const across = owners[nextSlot ^ 1];
         if (ground) cost += ground < FLAW ? ground * flatFactor : Math.min(ground, terrainCap);
         if (approaches[nextSlot] && along !== group) cost += IN_APPROACH;
-        if (along) cost += along === group ? 0 : overlap;
+        if (along) cost += along === group ? -ON_TRUNK : overlap;
         else if (across && across !== group) cost += crossing;
         const dx = goalX - x - (axis ? 2 - heading : 0);
         const dy = goalY - y - (axis ? 0 : heading - 1);
@@ -140,9 +146,10 @@ function explore(grid: Grid, { from, to, group, flatFactor }: Link, manner: Mann
 /** The cheapest path for a link that is not laid. */
 export function search(grid: Grid, link: Link, manner: Manner): Outcome {
   const { from, to } = link;
+  const isWalledIn = (port: Port): boolean => grid.terrain[grid.cellAt(frontOf(port))] >= FLAW;
   // Breaking out of a wall is quick. Breaking in comes only after trying everything else.
-  const walledIn = grid.terrain[grid.cellAt(frontOf(to))] >= FLAW;
-  if (!walledIn) return explore(grid, link, manner);
+  const backwards = isWalledIn(to) || (manner.backwards && !isWalledIn(from));
+  if (!backwards) return explore(grid, link, manner);
   const outcome = explore(grid, { ...link, from: to, to: from }, manner);
   outcome.path?.reverse();
   return outcome;

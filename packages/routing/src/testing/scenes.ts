@@ -1,3 +1,4 @@
+import { dice } from "@testing/dice";
 import { distance } from "@uno/routing/path";
 import type { Body, Connection, End, Scene, Side } from "@uno/routing/scene";
 
@@ -41,15 +42,6 @@ export const sceneOf = (parts: Part[], wires: [End, End][]): Scene => ({
   bodies: parts.map(({ body }) => body),
   connections: wires.map(([from, to]) => ({ from, to, path: [] })),
 });
-
-/** Whole numbers below `limit`, the same for the same seed. */
-export function dice(seed: number): (limit: number) => number {
-  let state = Math.imul(seed + 1, 0x9e3779b1);
-  return (limit) => {
-    state = (Math.imul(state, 1664525) + 1013904223) | 0;
-    return Math.floor(((state >>> 8) / 2 ** 24) * limit);
-  };
-}
 
 const KINDS: ((x: number, y: number) => Part)[] = [
   (x, y) =>

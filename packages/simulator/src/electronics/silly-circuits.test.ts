@@ -1,6 +1,7 @@
+import { dice } from "@testing/dice";
 import { findFault } from "@uno/simulator/electronics/check";
 import { createElectronics } from "@uno/simulator/electronics/create";
-import { seededDice, tangle } from "@uno/simulator/electronics/testing/tangle";
+import { tangle } from "@uno/simulator/electronics/testing/tangle";
 import { PARTS } from "@uno/simulator/parts/registry";
 import { expect, it } from "vitest";
 
@@ -14,7 +15,7 @@ function numbersIn(data: unknown): number[] {
 it("gives finite numbers and a wire to blame, however any parts are wired", () => {
   for (let seed = 0; seed < 150; seed++) {
     const circuit = tangle(seed, KINDS, 8, 30);
-    const roll = seededDice(seed);
+    const roll = dice(seed);
     const electronics = createElectronics(circuit);
     for (let now = 0; now < 20; now++) {
       if (roll(4) === 0) electronics.pwm(roll(20), roll(256) / 255, now * 1000, 1);

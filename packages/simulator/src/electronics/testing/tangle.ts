@@ -1,16 +1,8 @@
+import { dice } from "@testing/dice";
 import { type Circuit, pinRef } from "@uno/circuit/model";
 import { desk, part } from "@uno/simulator/electronics/testing/desk";
 import type { PartDefinition } from "@uno/simulator/parts/definition";
 import { definitionOf } from "@uno/simulator/parts/registry";
-
-/** Whole numbers below a limit, the same for the same seed. */
-export function seededDice(seed: number): (below: number) => number {
-  let state = Math.imul(seed + 1, 0x9e3779b1);
-  return (below) => {
-    state = Math.imul(state, 1_664_525) + 1_013_904_223;
-    return Math.floor(((state >>> 0) / 2 ** 32) * below);
-  };
-}
 
 /** Parts of these kinds and the board, wired at random. Most modules get their supply. */
 export function tangle(
@@ -19,7 +11,7 @@ export function tangle(
   partCount: number,
   wireCount: number,
 ): Circuit {
-  const roll = seededDice(seed);
+  const roll = dice(seed);
   const parts = Array.from({ length: partCount }, (_, at) =>
     part(`p${at}`, kinds[roll(kinds.length)].id, {
       resistanceOhm: 10 ** roll(8),
