@@ -80,11 +80,12 @@ function rootsOf({ scope, globals }: Unit): Roots {
     findFunction(scope, "__serialWaiting"),
     findFunction(scope, "serialEvent"),
   ];
+  const main = findFunction(scope, "main");
   return {
     globals,
-    setup: required("setup"),
-    loop: required("loop"),
+    setup: main?.body ? main : required("setup"),
+    loop: required(main?.body ? "__afterMain" : "loop"),
     endOfLoop: required("__endOfLoop"),
-    serialEvent: isDue && handler?.body ? { isDue, handler } : null,
+    serialEvent: isDue && handler?.body && !main?.body ? { isDue, handler } : null,
   };
 }

@@ -139,6 +139,11 @@ export const checkingMessages = defineStrings("checking", {
       message: "This sketch is nested too deeply.",
       hint: "Split long calculations into several lines.",
     },
+    mainWithoutInit: {
+      message:
+        "A main() of your own must start the board with init(). Without that it is not supported in the simulator.",
+      hint: "Write init(); as its first line, or use setup() and loop() instead.",
+    },
   },
   de: {
     misspeltName: {
@@ -278,6 +283,11 @@ export const checkingMessages = defineStrings("checking", {
     tooComplex: {
       message: "Dieser Sketch ist zu tief verschachtelt.",
       hint: "Teile lange Rechnungen auf mehrere Zeilen auf.",
+    },
+    mainWithoutInit: {
+      message:
+        "Ein eigenes main() muss das Board mit init() starten. Ohne das wird es im Simulator nicht unterstützt.",
+      hint: "Schreibe init(); in seine erste Zeile oder nimm stattdessen setup() und loop().",
     },
   },
 });

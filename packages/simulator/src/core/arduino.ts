@@ -21,6 +21,12 @@ const IDENTITY = `
 #define E2END 0x3FF
 `;
 
+/** For a sketch with a main() of its own, which must start the board itself. */
+const OWN_MAIN = `
+void init() {}
+void __afterMain() { exit(0); }
+`;
+
 /** Files of the core that sketches sometimes name, though Arduino.h has included them. */
 const ALREADY_INCLUDED = [
   "HardwareSerial.h",
@@ -33,7 +39,7 @@ const ALREADY_INCLUDED = [
 export const arduino: Library = {
   headers: {
     ...Object.fromEntries(ALREADY_INCLUDED.map((name) => [name, ""])),
-    "Arduino.h": IDENTITY + SECTIONS.map(({ header }) => header).join(""),
+    "Arduino.h": IDENTITY + SECTIONS.map(({ header }) => header).join("") + OWN_MAIN,
   },
   natives: Object.assign({}, ...SECTIONS.map(({ natives }) => natives)),
 };

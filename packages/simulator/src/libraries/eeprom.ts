@@ -64,13 +64,26 @@ struct EERef {
   }
 };
 
+struct EEPtr {
+  int index;
+  EEPtr(int address) { index = address; }
+  operator int() const { return index; }
+  EERef operator*() { return EERef(index); }
+  bool operator!=(const EEPtr &other) { return index != other.index; }
+  EEPtr &operator=(int address) { index = address; return *this; }
+  EEPtr &operator++() { return *this = index + 1; }
+  EEPtr &operator--() { return *this = index - 1; }
+  EEPtr operator++(int) { return EEPtr(index++); }
+  EEPtr operator--(int) { return EEPtr(index--); }
+};
+
 struct EEPROMClass {
   EERef operator[](int address) { return EERef(address); }
   uint8_t read(int address) { return __eepromRead(address); }
   void write(int address, uint8_t value) { __eepromWrite(address, value); }
   void update(int address, uint8_t value) { EERef(address).update(value); }
-  int begin() { return 0; }
-  int end() { return length(); }
+  EEPtr begin() { return EEPtr(0); }
+  EEPtr end() { return EEPtr(length()); }
   uint16_t length() { return ${EEPROM_BYTES}; }
   ${numberGetters.join("\n  ")}
   void get(int address, __object value);

@@ -1,4 +1,5 @@
 import { LIBRARIES } from "@uno/simulator/libraries/registry";
+import { compileSketch } from "@uno/simulator/running/check-sketch";
 import { checkSketch } from "@uno/sketch/checker/check-sketch";
 import { Environment } from "@uno/sketch/runtime/environment";
 import { type FunctionSymbol, qualifiedName, type Scope } from "@uno/sketch/semantics/symbols";
@@ -32,4 +33,13 @@ test.each(Object.keys(headers))("each function of %s compiles or has a native", 
     (symbol) => !symbol.isPure && !symbol.body?.() && !environment.bind(symbol),
   );
   expect(missing.map(qualifiedName)).toEqual([]);
+});
+
+test.each([
+  ["Servo.h", "Servo arm; arm.attach(9, 600);"],
+  ["SPI.h", "SPISettings().order;"],
+  ["LiquidCrystal_I2C.h", "LiquidCrystal_I2C(0x27, 16, 2).setRowOffsets(0, 1, 2, 3);"],
+])("what the real %s refuses is refused: %s", (name, code) => {
+  const { errors } = compileSketch(`#include <${name}>\nvoid setup() { ${code} } void loop() {}`);
+  expect(errors).toMatchObject([{ line: 2 }]);
 });

@@ -16,8 +16,10 @@ const REPEAT = 0x100;
 /** The pins whose PWM runs on the timer that the library takes. */
 const TIMER_PINS = [3, 11];
 
-const PROTOCOLS =
-  "UNKNOWN PULSE_WIDTH PULSE_DISTANCE APPLE DENON JVC LG NEC NEC2 ONKYO PANASONIC KASEIKYO RC5 RC6 SAMSUNG SHARP SONY WHYNTER";
+/** In the library's order, since a sketch may print their numbers. */
+const PROTOCOLS = `
+  UNKNOWN, PULSE_WIDTH, PULSE_DISTANCE, APPLE, DENON, JVC, LG, NEC, NEC2, ONKYO, PANASONIC, KASEIKYO,
+  RC5 = 16, RC6, SAMSUNG = 19, SHARP = 22, SONY, WHYNTER = 28`;
 
 const HEADER = `
 #define VERSION_IRREMOTE "4.7.1"
@@ -31,7 +33,7 @@ const HEADER = `
 #define IRDATA_FLAGS_PARITY_FAILED 0x04
 #define IRDATA_FLAGS_WAS_OVERFLOW 0x40
 
-enum decode_type_t { ${PROTOCOLS.replace(/ /g, ", ")} };
+enum decode_type_t { ${PROTOCOLS} };
 typedef uint32_t IRRawDataType;
 
 struct IRData {

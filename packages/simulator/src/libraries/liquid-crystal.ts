@@ -32,9 +32,12 @@ protected:
   uint8_t _control, _entry, _lines, _rowStart[4];
 
   virtual void send(uint8_t value, bool isData) = 0;
+  void placeRows(int row0, int row1, int row2, int row3) {
+    _rowStart[0] = row0; _rowStart[1] = row1; _rowStart[2] = row2; _rowStart[3] = row3;
+  }
   void start(uint8_t columns, uint8_t lines) {
     _lines = lines;
-    setRowOffsets(0, 0x40, columns, 0x40 + columns);
+    placeRows(0, 0x40, columns, 0x40 + columns);
     command(lines > 1 ? 0x28 : 0x20);
     command(_control = 0x0C);
     clear();
@@ -50,12 +53,9 @@ public:
     if (row >= _lines) row = _lines - 1;
     command(0x80 | (column + _rowStart[row & 3]));
   }
-  void setRowOffsets(int row0, int row1, int row2, int row3) {
-    _rowStart[0] = row0; _rowStart[1] = row1; _rowStart[2] = row2; _rowStart[3] = row3;
-  }
   void scrollDisplayLeft() { command(0x18); }
   void scrollDisplayRight() { command(0x1C); }
-  void createChar(uint8_t number, const uint8_t rows[]) {
+  void createChar(uint8_t number, uint8_t rows[]) {
     command(0x40 | (number & 7) << 3);
     for (uint8_t i = 0; i < 8; i++) send(rows[i], true);
   }
@@ -101,6 +101,7 @@ public:
     delayMicroseconds(10000);
     start(columns, lines);
   }
+  void setRowOffsets(int row0, int row1, int row2, int row3) { placeRows(row0, row1, row2, row3); }
 };
 `;
 
@@ -144,7 +145,7 @@ public:
     _light = on ? ${PORT.backlight} : 0;
     __backpackSend(_address, _light, false);
   }
-  void createChar(uint8_t number, const uint8_t rows[]) { __CharacterLcd::createChar(number, rows); }
+  void createChar(uint8_t number, uint8_t rows[]) { __CharacterLcd::createChar(number, rows); }
   void createChar(uint8_t number, const char *rowsInFlash) {
     uint8_t rows[8];
     memcpy_P(rows, rowsInFlash, sizeof(rows));

@@ -22,6 +22,13 @@ it("travels 60 degrees in a tenth of a second", () => {
   expect(angleOf(bench.runFor(100))).toBe(0);
 });
 
+it("keeps its pulse limits in steps of 4 microseconds", () => {
+  const code = "Serial.begin(9600); arm.attach(6, 1001, 2001);";
+  const ends =
+    "for (int to = 0; to < 200; to += 180) { arm.write(to); Serial.println(arm.readMicroseconds()); }";
+  expect(linesOf(benchFor(code + ends).runFor(50))).toEqual(["1000", "2004"]);
+});
+
 it.each([0, 1, 45, 90, 137, 180])("reaches and reads back %i degrees", (angle) => {
   const bench = benchFor(
     `Serial.begin(9600); arm.write(${angle}); Serial.println(arm.read());`,

@@ -28,12 +28,14 @@ public:
     _longest = MAX_PULSE_WIDTH;
     _pulse = DEFAULT_PULSE_WIDTH + 2;
   }
-  uint8_t attach(int pin, int shortest = MIN_PULSE_WIDTH, int longest = MAX_PULSE_WIDTH) {
+  uint8_t attach(int pin) { return attach(pin, MIN_PULSE_WIDTH, MAX_PULSE_WIDTH); }
+  uint8_t attach(int pin, int shortest, int longest) {
     if (_number == INVALID_SERVO) return _number;
     if (_output != pin) detach();
     _output = pin;
-    _shortest = shortest;
-    _longest = longest;
+    // The library keeps each limit in steps of 4 from the usual one.
+    _shortest = shortest + (MIN_PULSE_WIDTH - shortest) % 4;
+    _longest = longest + (MAX_PULSE_WIDTH - longest) % 4;
     _attached = _everAttached = true;
     __servoPulse(_output, _pulse);
     return _number;

@@ -13,8 +13,10 @@ ${DIVIDERS.map((divider, code) => `#define SPI_CLOCK_DIV${divider} ${code}`).joi
 ${[0, 1, 2, 3].map((mode) => `#define SPI_MODE${mode} ${mode * 4}`).join("\n")}
 
 class SPISettings {
-public:
   uint8_t order;
+  friend class SPIClass;
+
+public:
   SPISettings() { order = MSBFIRST; }
   SPISettings(uint32_t clock, uint8_t bitOrder, uint8_t dataMode) { order = bitOrder; }
 };
@@ -38,6 +40,7 @@ public:
   void setDataMode(uint8_t dataMode) {}
   void setClockDivider(uint8_t divider) {}
   void usingInterrupt(uint8_t interrupt) {}
+  void notUsingInterrupt(uint8_t interrupt) {}
   uint8_t transfer(uint8_t value) { return __spiTransfer(value, lowBitFirst); }
   uint16_t transfer16(uint16_t value) {
     uint8_t first = lowBitFirst ? 0 : 8;

@@ -54,6 +54,8 @@ public:
   void end() {}
   void setClock(uint32_t hertz) {}
   void setWireTimeout(uint32_t timeout = 25000, bool reset = false) {}
+  bool getWireTimeoutFlag() { return false; }
+  void clearWireTimeoutFlag() {}
   void onReceive(void (*handler)(int)) {}
   void onRequest(void (*handler)()) {}
   void beginTransmission(int address) { target = address; written = 0; }

@@ -109,7 +109,12 @@ export function findFunction(scope: Scope, name: string): FunctionSymbol | undef
 
 function missingParts(unit: Unit, functions: FunctionDeclaration[]): Diagnostic[] {
   const errors: Diagnostic[] = [];
-  for (const name of ["setup", "loop"]) {
+  const main = findFunction(unit.scope, "main");
+  const init = findFunction(unit.scope, "init");
+  // Without init() no timer runs, so neither the clock nor Serial would work as they do here.
+  if (main?.body && !(init && unit.onlyCalls.has(init)))
+    errors.push({ code: "mainWithoutInit", line: main.line });
+  for (const name of main?.body ? [] : ["setup", "loop"]) {
     const found = findFunction(unit.scope, name);
     if (found?.body && found.type.returns.type.kind === "void") continue;
     const nearest = found?.body

@@ -22,6 +22,7 @@ const REFUSED: [string, string, string?][] = [
   ["tooFewArguments", "delay();"],
   ["tooManyArguments", "delay(1, 5);"],
   ["noMatchingCall", 'int n; Serial.print("n = ", n);'],
+  ["functionNotCalled", "Serial.print(next);", "int next() { return 1; }"],
   ["ambiguousCall", "f(1.5);", "void f(int) {} void f(long) {}"],
   ["notAFunction", "int delay = 5; delay(delay);"],
   ["noResult", "int n = delay(1);"],

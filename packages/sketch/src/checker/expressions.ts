@@ -190,7 +190,8 @@ function checkAssignment(c: Context, node: ExpressionOf<"assign">): TypedExpress
 
 function checkIndex(c: Context, node: ExpressionOf<"index">): TypedExpression {
   const operands = [checkExpression(c, node.target), checkExpression(c, node.index)];
-  const isReversed = operands[0].type.kind === "integer" && operands[1].type.kind === "array";
+  const isReversed =
+    operands[0].type.kind === "integer" && /^(?:array|pointer)$/.test(operands[1].type.kind);
   const [target, position] = isReversed ? operands.reverse() : operands;
   const called = target.type.kind === "record" && callOperator(c, "[]", target, position);
   if (called) return called;

@@ -17,7 +17,7 @@ const BARE_CHIP_NAME = /^(ISR|\w+_vect|__\w+)$/;
 
 /** Functions of the real core and C library that the runtime lacks. No global can have their names. */
 const REAL_FUNCTIONS = new Set(
-  "abort bsearch frexp getenv init main printf puts round scanf system".split(" "),
+  "abort bsearch frexp getenv main printf puts round scanf system".split(" "),
 );
 
 /** A variable may share its name with a class, which then stays known under this key. */

@@ -1,6 +1,6 @@
-import { assignCompound } from "@uno/sketch/checker/assignments";
+import { update } from "@uno/sketch/checker/assignments";
 import { type Context, fail } from "@uno/sketch/checker/context";
-import { convertFor, describeType } from "@uno/sketch/checker/conversions";
+import { asCondition, convertFor, describeType } from "@uno/sketch/checker/conversions";
 import { checkExpression } from "@uno/sketch/checker/expressions";
 import { declareLocal } from "@uno/sketch/checker/functions";
 import { findIn } from "@uno/sketch/checker/names";
@@ -8,23 +8,23 @@ import {
   addressOf,
   arithmetic,
   block,
-  comparison,
   constant,
   decay,
   dereference,
   materialise,
   variableNode,
 } from "@uno/sketch/checker/nodes";
+import { applyComparison, callOperator } from "@uno/sketch/checker/operators";
 import { callFunction, resolveOverload } from "@uno/sketch/checker/overloads";
 import { checkLoopBody } from "@uno/sketch/checker/statements";
 import { resolveType } from "@uno/sketch/checker/type-nodes";
 import { deduce } from "@uno/sketch/checker/variables";
 import { newVariable } from "@uno/sketch/semantics/symbols";
 import type { TypedExpression, TypedStatement } from "@uno/sketch/semantics/typed-tree";
-import { INT, isScalar, plain, sizeOf, UNSIGNED } from "@uno/sketch/semantics/types";
+import { isScalar, plain, sizeOf, UNSIGNED } from "@uno/sketch/semantics/types";
 import { HEADER_LINE, type StatementOf } from "@uno/sketch/syntax/tree";
 
-/** `for (int x : list)` becomes a loop that walks a hidden pointer. */
+/** `for (int x : list)` becomes a loop that walks a hidden pointer, or a class's own iterator. */
 export function checkRangeLoop(c: Context, node: StatementOf<"forEach">): TypedStatement {
   const { line } = node;
   const source = node.variable;
@@ -37,7 +37,7 @@ export function checkRangeLoop(c: Context, node: StatementOf<"forEach">): TypedS
   const start: TypedStatement[] = [];
   const keep = (value: TypedExpression, isReference = false): TypedExpression => {
     const variable = newVariable("", HEADER_LINE, { ...plain(value.type), isReference });
-    const stored = isReference ? addressOf(materialise(value)) : value;
+    const stored = isReference ? addressOf(materialise(value)) : convertFor(c, value, variable);
     start.push({ kind: "declare", line: HEADER_LINE, variable, value: stored });
     return variableNode(variable);
   };
@@ -45,8 +45,7 @@ export function checkRangeLoop(c: Context, node: StatementOf<"forEach">): TypedS
   const bound = (name: string): TypedExpression => {
     const entity = whole.type.kind === "record" ? findIn(whole.type.members, name) : undefined;
     if (entity?.kind !== "functions") return refuse();
-    const pointer = callFunction(c, resolveOverload(c, entity.overloads, whole, []), whole, []);
-    return pointer.type.kind === "pointer" ? pointer : refuse();
+    return callFunction(c, resolveOverload(c, entity.overloads, whole, []), whole, []);
   };
   const isArray = range.type.kind === "array";
   const cursor = keep(isArray ? decay(range) : bound("begin"));
@@ -54,7 +53,10 @@ export function checkRangeLoop(c: Context, node: StatementOf<"forEach">): TypedS
   const bytes = counted ? variableNode(counted) : constant(UNSIGNED, sizeOf(range.type));
   const end = keep(isArray ? arithmetic("+", cursor, bytes) : bound("end"));
 
-  const element = dereference(cursor);
+  const element =
+    cursor.type.kind === "pointer"
+      ? dereference(cursor)
+      : (callOperator(c, "*", cursor) ?? refuse());
   const declared = deduce(c, resolveType(c, source.type), element);
   const variable = newVariable(source.name, source.line, declared, source);
   declareLocal(c, variable);
@@ -63,8 +65,11 @@ export function checkRangeLoop(c: Context, node: StatementOf<"forEach">): TypedS
     { kind: "declare", line: HEADER_LINE, variable, value },
     checkLoopBody(c, node.body),
   ]);
-  const test = comparison("!=", cursor, end);
-  const step = assignCompound(c, "+", cursor, constant(INT, 1), "compound");
+  const test = asCondition(
+    c,
+    callOperator(c, "!=", cursor, end) ?? applyComparison(c, "!=", cursor, end),
+  );
+  const step = update(c, "++", true, cursor);
   return block([
     ...start,
     { kind: "loop", line, test, step, body, testsFirst: true, testLine: line },

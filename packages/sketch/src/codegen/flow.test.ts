@@ -3,6 +3,37 @@ import { expect, test } from "vitest";
 
 const CASES: Case[] = [
   {
+    name: "a range-for walks a class's own iterator",
+    top: `
+      struct Counter {
+        int at;
+        int operator*() const { return at; }
+        Counter &operator++() { at++; return *this; }
+        bool operator!=(const Counter &other) const { return at != other.at; }
+      };
+      struct Range {
+        int count;
+        Counter begin() { return Counter{0}; }
+        Counter end() { return Counter{count}; }
+      };`,
+    body: "for (int each : Range{3}) show(each);",
+    shows: "0 1 2",
+  },
+  {
+    name: "an index may stand before its array or pointer",
+    top: "int list[] = {4, 5, 6}, *start = list;",
+    body: "show(1[list]); show(2[start]);",
+    shows: "5 6",
+  },
+  {
+    name: 'extern "C" changes nothing',
+    top: `
+      extern "C" { int twice(int n); }
+      extern "C" int twice(int n) { return 2 * n; }`,
+    body: "show(twice(4));",
+    shows: "8",
+  },
+  {
     name: "arguments are worked out from right to left",
     top: `
       int count;

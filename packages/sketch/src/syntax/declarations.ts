@@ -38,6 +38,8 @@ export function startsDeclaration(cursor: Cursor): boolean {
 export function parseDeclaration(cursor: Cursor, place: Place): Declaration[] {
   if (cursor.at("using")) return parseUsing(cursor, place);
   if (cursor.at("namespace") && place === "file") return parseNamespace(cursor);
+  if (cursor.at("extern") && cursor.peek(1).kind === "string" && place === "file")
+    return parseLinkage(cursor);
   if (cursor.at("static_assert")) return [parseStaticAssert(cursor)];
 
   const className = typeof place === "object" ? place.className : undefined;
@@ -154,13 +156,30 @@ function parseNamespace(cursor: Cursor): Declaration[] {
   if (cursor.at("=")) throw unsupported(line, `namespace ${name} =`);
   // It can stand before `::` as a class can.
   if (name) cursor.typeNames.add(name);
+  const declarations = parseGroup(cursor);
+  return name ? [{ kind: "namespace", line, name, declarations }] : declarations;
+}
+
+/** `extern "C"` only matters between files, and a sketch is one file. */
+function parseLinkage(cursor: Cursor): Declaration[] {
+  cursor.moveTo(cursor.position + 2);
+  if (cursor.at("{")) return parseGroup(cursor);
+  cursor.enter();
+  const declarations = parseDeclaration(cursor, "file");
+  cursor.leave();
+  for (const each of declarations) if (each.kind === "variable") each.storage = "extern";
+  return declarations;
+}
+
+/** Declarations of the file between braces. */
+function parseGroup(cursor: Cursor): Declaration[] {
   const declarations: Declaration[] = [];
   cursor.enter();
   parseUntilClosed(cursor, () => {
     if (!cursor.accept(";")) declarations.push(...parseDeclaration(cursor, "file"));
   });
   cursor.leave();
-  return name ? [{ kind: "namespace", line, name, declarations }] : declarations;
+  return declarations;
 }
 
 function parseUsing(cursor: Cursor, place: Place): Declaration[] {

@@ -132,7 +132,7 @@ export function parseSpecifiers(cursor: Cursor, ownClass?: string): Specifiers {
   let definition: Specifiers["definition"] = null;
 
   for (;;) {
-    const { kind, text, line, startsLine } = cursor.token;
+    const { kind, text, startsLine } = cursor.token;
     const hasType: boolean = type !== null || words.length > 0;
     // A struct that lacks its semicolon must not swallow the next line's type.
     if (definition && startsLine && text !== "__attribute__") break;
@@ -167,8 +167,6 @@ export function parseSpecifiers(cursor: Cursor, ownClass?: string): Specifiers {
       cursor.leave();
     } else {
       flags.add(cursor.advance().text);
-      if (text === "extern" && cursor.token.kind === "string")
-        throw unsupported(line, 'extern "C"');
     }
   }
 
