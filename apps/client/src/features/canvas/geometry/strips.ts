@@ -6,7 +6,7 @@ import { roundedBoxPath } from "@/features/parts/kit/paths";
 const RIM = 4.5;
 
 /** The holes that are one piece of metal with this one. */
-export function stripOf(circuit: Circuit, hole: PinRef): ScenePin[] {
+function stripOf(circuit: Circuit, hole: PinRef): ScenePin[] {
   const { uid, pin } = splitPinRef(hole);
   const owner = findPart(circuit, uid);
   const ids = owner?.definition.shape.joined?.find((group) => group.includes(pin)) ?? [];
