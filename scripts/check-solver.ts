@@ -1,85 +1,86 @@
-// node scripts/run.mjs scripts/check-solver.ts [COUNT]: solves seeded random networks of resistors,
-// diodes and LEDs here and in ngspice, which must be on PATH, and compares the voltages.
-import { execFileSync } from "node:child_process";
+// node scripts/run.mjs scripts/check-solver.ts [COUNT] [FIRST_SEED]: solves seeded random networks
+// here and in ngspice, which must be on PATH, and compares the voltages.
 import { dice } from "@testing/dice";
 import type { Circuit } from "@uno/circuit/model";
-import { JUNCTIONS, type Junction, RATED_AMPS } from "@uno/circuit/solver/junction";
 import { OUTPUT_OHM, PULLUP_OHM, SUPPLY_VOLTS } from "@uno/circuit/uno";
 import { createElectronics } from "@uno/simulator/electronics/create";
 import { Drive } from "@uno/simulator/electronics/electronics";
 import { desk, part } from "@uno/simulator/electronics/testing/desk";
 import { LED_VOLTS } from "@uno/simulator/parts/light/led";
+import { SPICE_PARTS, type SpicePart, spiceVolts } from "./lib/ngspice";
 
 const ALLOWED_VOLTS = 0.02 * SUPPLY_VOLTS;
-const THERMAL_VOLTS = 0.025865;
 const OHMS = [100, 220, 470, 1000, 4700, 10_000, 100_000];
 const COLOURS = Object.keys(LED_VOLTS);
-/** Ground and the two supplies, then the I/O pins that serve as the other nodes. */
-const NODES = ["GND1", "5V", "3V3", ...Array.from({ length: 8 }, (_, at) => `D${at + 2}`)];
+const RAILS = ["GND1", "5V", "3V3"];
+const FIRST_PIN = 2;
+const PINS = Array.from({ length: 8 }, (_, at) => `D${FIRST_PIN + at}`);
+/** By the number of their node in ngspice. */
+const NODES = [...RAILS, ...PINS];
+const PASSIVES: SpicePart[] = ["resistor", "resistor", "diode", "led"];
+/** What each kind of network has besides passive parts. */
+const KINDS: Record<string, SpicePart[]> = {
+  "resistors, diodes and LEDs": [],
+  "with an NPN": ["npn"],
+  "with two NPNs": ["npn", "npn"],
+  "with a MOSFET": ["mosfet"],
+  "with an optocoupler": ["optocoupler"],
+};
 
-function diodeModel(name: string, { slope, ohm }: Junction, rated: number): string {
-  const saturation = RATED_AMPS * Math.exp((ohm * RATED_AMPS - rated) / slope);
-  return `.model ${name} D(IS=${saturation} N=${slope / THERMAL_VOLTS} RS=${ohm})`;
+interface Network {
+  circuit: Circuit;
+  drives: Drive[];
+  cards: string[];
 }
 
-/** The same network for both. Node n is pin n - 1. */
-function network(seed: number): { circuit: Circuit; drives: Drive[]; cards: string[] } {
+function network(seed: number, actives: SpicePart[]): Network {
   const roll = dice(seed);
-  const cards = ["V1 1 0 5", "V2 2 0 3.3", diodeModel("diode", JUNCTIONS.diode, 0.7)];
-  cards.push(...COLOURS.map((colour) => diodeModel(colour, JUNCTIONS.led, LED_VOLTS[colour])));
+  const pick = <T>(list: T[]): T => list[roll(list.length)];
+  const cards = ["V1 1 0 5", "V2 2 0 3.3"];
   const wires: string[] = [];
-  const parts = Array.from({ length: 8 + roll(12) }, (_, at) => {
-    const from = roll(NODES.length);
-    const to = 3 + ((from + 5 + 1 + roll(7)) % 8);
-    const [a, b] = roll(2) ? [from, to] : [to, from];
-    const [ohm, colour] = [OHMS[roll(OHMS.length)], COLOURS[roll(COLOURS.length)]];
-    const defId = ["resistor", "resistor", "diode", "led"][roll(4)];
-    const legs = defId === "resistor" ? "12" : "AK";
-    wires.push(`p${at}.${legs[0]} ${NODES[a]}`, `p${at}.${legs[1]} ${NODES[b]}`);
-    cards.push(
-      defId === "resistor"
-        ? `R${at} ${a} ${b} ${ohm}`
-        : `D${at} ${a} ${b} ${defId === "led" ? colour : defId}`,
-    );
-    return part(`p${at}`, defId, { resistanceOhm: ohm, colour });
+  const passives = Array.from({ length: 8 + roll(12) }, () => pick(PASSIVES));
+  const parts = [...actives, ...passives].map((defId, at) => {
+    const { legs, card } = SPICE_PARTS[defId];
+    // No leg shares a node, and at most one is on a rail, so that no part shorts the supply.
+    const nodes = new Set([roll(NODES.length)]);
+    while (nodes.size < legs.length) nodes.add(RAILS.length + roll(PINS.length));
+    const order = [...nodes];
+    order.push(...order.splice(0, roll(legs.length)));
+    const props = { resistanceOhm: pick(OHMS), colour: pick(COLOURS) };
+    wires.push(...legs.map((leg, index) => `p${at}.${leg} ${NODES[order[index]]}`));
+    cards.push(card(`${at} ${order.join(" ")}`, props));
+    return part(`p${at}`, defId, props);
   });
-  const drives = NODES.slice(3).map((_, at) => {
+  const drives = PINS.map((pin, at) => {
     const drive: Drive = roll(2) ? Drive.Input : roll(4);
     const ohm = drive === Drive.Pullup ? PULLUP_OHM : OUTPUT_OHM;
-    if (drive !== Drive.Input)
-      cards.push(`RP${at} ${at + 3} ${drive === Drive.Low ? 0 : 1} ${ohm}`);
+    const rail = drive === Drive.Low ? 0 : 1;
+    if (drive !== Drive.Input) cards.push(`RP${at} ${NODES.indexOf(pin)} ${rail} ${ohm}`);
     return drive;
   });
   return { circuit: desk(parts, ...wires), drives, cards };
 }
 
-function spiceVolts(cards: string[]): Map<number, number> {
-  const options = ".options rshunt=1e11 gmin=1e-16 reltol=1e-5 epsmin=1e-40";
-  const input = ["network", ...cards, options, ".op", ".end"].join("\n");
-  const output = execFileSync("ngspice", ["-b"], { input, encoding: "utf8", stdio: "pipe" });
-  return new Map(
-    [...output.matchAll(/^\s*V\((\d+)\)\s+(\S+)/gm)].map(([, node, volts]) => [
-      Number(node),
-      Number(volts),
-    ]),
-  );
+/** How far ngspice is from us at each node. One that floats has no voltage to agree on. */
+function gapsIn({ circuit, drives, cards }: Network): number[] {
+  const electronics = createElectronics(circuit);
+  for (const [at, drive] of drives.entries()) electronics.drive(FIRST_PIN + at, drive, 0, 1);
+  return [...spiceVolts(cards)].flatMap(([node, expected]) => {
+    const volts = electronics.voltsAt(`board.${NODES[node]}`);
+    return volts === null || node < RAILS.length ? [] : Math.abs(volts - expected);
+  });
 }
 
-const count = Number(process.argv[2] ?? 300);
-let [compared, worst, worstSeed] = [0, 0, 0];
-for (let seed = 0; seed < count; seed++) {
-  const { circuit, drives, cards } = network(seed);
-  const electronics = createElectronics(circuit);
-  for (const [at, drive] of drives.entries()) electronics.drive(at + 2, drive, 0, 1);
-  for (const [node, expected] of spiceVolts(cards)) {
-    const volts = electronics.voltsAt(`board.${NODES[node]}`);
-    // A floating node has no voltage to agree on.
-    if (volts === null || node < 3) continue;
-    compared++;
-    if (Math.abs(volts - expected) > worst) [worst, worstSeed] = [Math.abs(volts - expected), seed];
-  }
+const [count = 300, firstSeed = 0] = process.argv.slice(2).map(Number);
+for (const [name, actives] of Object.entries(KINDS)) {
+  const gaps = Array.from({ length: count }, (_, at) => gapsIn(network(firstSeed + at, actives)));
+  const widest = gaps.map((ofNodes) => Math.max(0, ...ofNodes));
+  const worst = Math.max(...widest);
+  const failed = widest.flatMap((gap, at) => (gap > ALLOWED_VOLTS ? firstSeed + at : []));
+  const nodes = gaps.flat().length;
+  console.log(
+    `${count} networks ${name}, ${nodes} nodes: at most ${(worst * 1000).toFixed(1)} mV from ngspice`,
+  );
+  if (failed.length > 0) console.log(`  ${failed.length} too far, seeds ${failed.join(" ")}`);
+  if (nodes === 0 || failed.length > 0) process.exitCode = 1;
 }
-console.log(
-  `${count} networks, ${compared} nodes: at most ${(worst * 1000).toFixed(2)} mV from ngspice (seed ${worstSeed})`,
-);
-if (compared === 0 || worst > ALLOWED_VOLTS) process.exitCode = 1;

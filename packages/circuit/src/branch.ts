@@ -10,10 +10,13 @@ export const PULLUP = -2;
 export const CONTACT_OHM = 0.1;
 
 const DRIVER_OHM = 3;
-const BASE_VOLTS = 0.85;
-const COUPLER_VOLTS = 1.25;
+/** From base to emitter, while the collector carries 20 mA. */
+const BASE_VOLTS = 0.738;
+/** A transistor's gain with its collector and emitter swapped. */
+const REVERSE_GAIN = 3;
+export const COUPLER_VOLTS = 1.25;
 
-/** Besides the elements: a transistor's base, what a module draws, and an I/O pin. */
+/** Besides the elements: a junction at a transistor's base, what a module draws, and an I/O pin. */
 export type BranchKind = Element<never>["kind"] | "base" | "supply" | "pin";
 
 /** What the solver needs. Current flows from the first node to the second; others control it. */
@@ -22,10 +25,8 @@ export interface Device {
   nodes: number[];
   /** In series with a source or output. */
   ohm: number;
-  /** An NPN's gain, or a MOSFET's threshold. */
+  /** A gain, or a MOSFET's threshold. */
   factor: number;
-  /** An NPN whose base is an LED. */
-  optical?: boolean;
 }
 
 /** One element of one placed part. Everything about it that can change is a single number. */
@@ -92,13 +93,17 @@ export function blueprintsOf<Part>(element: Element<Part>, supply?: Supply): Blu
       return [{ kind, id, pins, value: element.volts, ohm: element.ohm }];
     case "mosfet":
       return [{ kind, id, pins: [...pins, element.gate], value: 1, factor: element.threshold }];
-    case "npn": {
-      const optical = element.cathode !== undefined;
-      const input = [element.base, element.cathode ?? to];
-      const value = optical ? COUPLER_VOLTS : BASE_VOLTS;
+    case "npn":
       return [
-        { kind, id, pins: [...pins, ...input], value, factor: element.gain, optical },
-        { kind: optical ? "led" : "base", pins: input, value },
+        { kind, id, pins: [...pins, element.base], value: BASE_VOLTS },
+        { kind: "base", pins: [element.base, to], value: BASE_VOLTS, factor: element.gain },
+        { kind: "base", pins: [element.base, from], value: BASE_VOLTS, factor: REVERSE_GAIN },
+      ];
+    case "optocoupler": {
+      const input = [element.anode, element.cathode];
+      return [
+        { kind, id, pins: [...pins, ...input], value: COUPLER_VOLTS, factor: element.gain },
+        { kind: "led", pins: input, value: COUPLER_VOLTS },
       ];
     }
   }
@@ -115,3 +120,6 @@ export const isModuleOutput = ({ kind }: Device): boolean =>
 
 export const isJunction = (kind: BranchKind): kind is "led" | "diode" | "base" =>
   kind === "led" || kind === "diode" || kind === "base";
+
+export const isTransistor = (kind: BranchKind): boolean =>
+  kind === "npn" || kind === "mosfet" || kind === "optocoupler";

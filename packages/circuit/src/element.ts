@@ -32,8 +32,17 @@ export type Element<Part> = Named &
      * ground as `input` says. PWM on either passes through.
      */
     | { kind: "driver"; pin: string; input: string; enable: string; high: string }
-    /** From collector to emitter. With `cathode` it is an optocoupler whose LED starts at `base`. */
-    | { kind: "npn"; from: string; to: string; base: string; gain: number; cathode?: string }
+    /** From collector to emitter. */
+    | { kind: "npn"; from: string; to: string; base: string; gain: number }
+    /** From collector to emitter. It passes `gain` times the current of its LED. */
+    | {
+        kind: "optocoupler";
+        from: string;
+        to: string;
+        anode: string;
+        cathode: string;
+        gain: number;
+      }
     /** From drain to source. It conducts once the gate is `threshold` volts above the source. */
     | { kind: "mosfet"; from: string; to: string; gate: string; threshold: number }
   );

@@ -75,12 +75,11 @@ export class Island {
     this.network = {
       freeCount: free.length,
       fixedVolts: fixed.map((node) => rails.get(node)?.volts ?? 0),
-      devices: branches.map(({ kind, nodes, ohm, factor, optical }) => ({
+      devices: branches.map(({ kind, nodes, ohm, factor }) => ({
         kind,
         nodes: nodes.map((node) => places.get(node) ?? 0),
         ohm,
         factor,
-        optical,
       })),
     };
     for (const [slot, { kind, pin = 0 }] of branches.entries()) {

@@ -1,4 +1,10 @@
-import { type Branch, CONTACT_OHM, isJunction, isModuleOutput } from "@uno/circuit/branch";
+import {
+  type Branch,
+  CONTACT_OHM,
+  isJunction,
+  isModuleOutput,
+  isTransistor,
+} from "@uno/circuit/branch";
 import type { PinRef } from "@uno/circuit/model";
 import type { Netlist } from "@uno/circuit/netlist";
 import { JUNCTIONS, junctionVolts } from "@uno/circuit/solver/junction";
@@ -49,7 +55,7 @@ function ohmThrough({ values }: WorstCase, branch: Branch, forwards: boolean): n
   const { kind, index } = branch;
   if (kind === "resistor" || kind === "load") return Math.max(values[index], CONTACT_OHM);
   if (kind === "switch") return values[index] ? CONTACT_OHM : null;
-  const oneWay = kind === "led" || kind === "diode" || kind === "npn" || kind === "mosfet";
+  const oneWay = kind === "led" || kind === "diode" || isTransistor(kind);
   return oneWay && forwards ? CONTACT_OHM : null;
 }
 

@@ -99,12 +99,12 @@ export class Netlist<Part = never> {
     blueprint: Blueprint<Part>,
     pin?: number,
   ): void {
-    const { kind, id, value, optical, ohm = 0, factor = 0, needsSupply = false } = blueprint;
+    const { kind, id, value, ohm = 0, factor = 0, needsSupply = false } = blueprint;
     const { uid, defId } = part;
     const refs = blueprint.pins.map((name) => pinRef(uid, name));
     const nodes = refs.map((ref) => this.nodeOf(ref));
     const index = this.branches.length;
-    const device = { kind, nodes, ohm, factor, optical };
+    const device = { kind, nodes, ohm, factor };
     const ends = refs.slice(0, kind === "pin" || isModuleOutput(device) ? 1 : 2);
     const branch = { ...device, index, uid, defId, id, ends, value, needsSupply, pin };
     this.branches.push(branch);

@@ -1,4 +1,4 @@
-import type { Branch } from "@uno/circuit/branch";
+import { type Branch, isTransistor } from "@uno/circuit/branch";
 import { milliamps } from "@uno/circuit/finding";
 import { neighboursOf, uidOf, type WiringHint } from "@uno/circuit/hints/hint";
 import { type Loop, loopsThrough, type WorstCase } from "@uno/circuit/loops";
@@ -49,12 +49,12 @@ function looseLeg(
     shape.pins.filter(({ type }) => types.includes(type)).map(({ id }) => pinRef(uid, id));
   const leadsOn = (ref: PinRef): boolean => neighboursOf(netlist, ref).length > 0;
   if (branches.length === 0 || !shape.pins.some(({ id }) => leadsOn(pinRef(uid, id)))) return null;
-  const isTransistor = branches.some(({ kind }) => kind === "npn" || kind === "mosfet");
+  const needsAll = branches.some(({ kind }) => isTransistor(kind));
   const isCommon = (ref: PinRef): boolean => branches.every(({ ends }) => ends.includes(ref));
   const supplyPins = refsOf("power", "ground");
   const needed = shape.pins
     .map(({ id }) => pinRef(uid, id))
-    .filter((ref) => isTransistor || isCommon(ref) || supplyPins.includes(ref));
+    .filter((ref) => needsAll || isCommon(ref) || supplyPins.includes(ref));
   const pins = needed.filter((ref) => !leadsOn(ref));
   if (pins.length === 0) return null;
 

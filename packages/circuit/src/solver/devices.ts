@@ -1,27 +1,16 @@
-import { type BranchKind, CONTACT_OHM, type Device, OFF, PULLUP } from "@uno/circuit/branch";
-import type { Equations } from "@uno/circuit/solver/equations";
-import { JUNCTIONS, junctionAmps, junctionConductance } from "@uno/circuit/solver/junction";
+import { type BranchKind, CONTACT_OHM, OFF, PULLUP } from "@uno/circuit/branch";
+import {
+  JUNCTIONS,
+  type Junction,
+  junctionAmps,
+  junctionConductance,
+} from "@uno/circuit/solver/junction";
+import { HOLDING_AMPS, type Law, type Pass } from "@uno/circuit/solver/law";
+import { mosfet, npn, optocoupler } from "@uno/circuit/solver/transistors";
 import { HIGH_VOLTS, PULLUP_OHM, SUPPLY_VOLTS } from "@uno/circuit/uno";
 
 /** Beyond the supply by this much, the chip's protection diodes conduct. */
 export const CLAMP_VOLTS = 0.5;
-const KNEE_VOLTS = 0.1;
-const SATURATED_OHM = 1;
-const REVERSE_GAIN = 0.01;
-const MOSFET_SIEMENS_PER_SQUARE_VOLT = 1;
-/** Less than this does not hold a pin against noise. */
-const HOLDING_AMPS = 1e-6;
-
-/** One pass over the devices at the present voltages. */
-export interface Pass {
-  volts: Float64Array;
-  equations: Equations;
-  /** Told of each pair of nodes that a device holds together. */
-  hold(a: number, b: number): void;
-}
-
-/** Enters a device into the equations, and returns its current. */
-type Law = (pass: Pass, device: Device, value: number) => number;
 
 /** A resistance in series with a voltage by which `from` rests above `to`. */
 function conduct(pass: Pass, from: number, to: number, ohm: number, offset = 0): number {
@@ -35,14 +24,16 @@ function conduct(pass: Pass, from: number, to: number, ohm: number, offset = 0):
 
 const resistor: Law = (pass, { nodes }, ohm) => conduct(pass, nodes[0], nodes[1], ohm);
 
+/** A base draws only the share of the current that its gain leaves it. */
 const junction =
-  (kind: keyof typeof JUNCTIONS, holdingAmps: number): Law =>
-  (pass, { nodes: [from, to] }, rated) => {
-    const amps = junctionAmps(JUNCTIONS[kind], rated, pass.volts[from] - pass.volts[to]);
-    pass.equations.flow(from, to, amps);
-    pass.equations.slope(from, to, from, to, junctionConductance(JUNCTIONS[kind], amps));
-    if (amps > holdingAmps) pass.hold(from, to);
-    return amps;
+  (kind: Junction, holdingAmps: number): Law =>
+  (pass, { nodes: [from, to], factor }, rated) => {
+    const gain = factor || 1;
+    const amps = junctionAmps(kind, rated, pass.volts[from] - pass.volts[to]);
+    pass.equations.flow(from, to, amps / gain);
+    pass.equations.slope(from, to, from, to, junctionConductance(kind, amps) / gain);
+    if (amps / gain > holdingAmps) pass.hold(from, to);
+    return amps / gain;
   };
 
 const pin: Law = (pass, { nodes: [node, ground], ohm }, value) => {
@@ -68,46 +59,15 @@ const driver: Law = (pass, { nodes: [node, ground, high, input, enable], ohm }, 
   return conduct(pass, node, isHigh(input) ? high : ground, ohm);
 };
 
-const npn: Law = (pass, { nodes: [from, to, base, cathode], factor, optical }, rated) => {
-  const { volts, equations } = pass;
-  const input = optical ? JUNCTIONS.led : JUNCTIONS.base;
-  const baseAmps = junctionAmps(input, rated, volts[base] - volts[cathode]);
-  const across = volts[from] - volts[to];
-  const gain = across < 0 ? factor * REVERSE_GAIN : factor;
-  const most = gain * baseAmps;
-  // A smooth knee between the saturated switch and the current source.
-  const knee = KNEE_VOLTS + SATURATED_OHM * most;
-  const span = Math.abs(across) + knee;
-  const amps = (most * across) / span;
-  const byMost = (across * (Math.abs(across) + KNEE_VOLTS)) / span ** 2;
-  equations.flow(from, to, amps);
-  equations.slope(from, to, from, to, (most * knee) / span ** 2);
-  equations.slope(from, to, base, cathode, byMost * gain * junctionConductance(input, baseAmps));
-  if (baseAmps > HOLDING_AMPS) pass.hold(from, to);
-  return amps;
-};
-
-const mosfet: Law = (pass, { nodes: [from, to, gate], factor }) => {
-  const overdrive = pass.volts[gate] - pass.volts[to] - factor;
-  if (overdrive <= 0) return 0;
-  const siemens = MOSFET_SIEMENS_PER_SQUARE_VOLT * overdrive ** 2;
-  const across = pass.volts[from] - pass.volts[to];
-  pass.equations.flow(from, to, siemens * across);
-  pass.equations.slope(from, to, from, to, siemens);
-  pass.equations.slope(from, to, gate, to, (2 * siemens * across) / overdrive);
-  pass.hold(from, to);
-  return siemens * across;
-};
-
 export const LAWS: Record<BranchKind, Law> = {
   resistor,
   load: resistor,
   supply: resistor,
   switch: (pass, device, closed) => (closed ? resistor(pass, device, CONTACT_OHM) : 0),
-  led: junction("led", HOLDING_AMPS),
-  base: junction("base", HOLDING_AMPS),
+  led: junction(JUNCTIONS.led, HOLDING_AMPS),
+  base: junction(JUNCTIONS.base, HOLDING_AMPS),
   // A plain diode passes a level on to an input that draws nothing.
-  diode: junction("diode", 1e-11),
+  diode: junction(JUNCTIONS.diode, 1e-11),
   source: (pass, { nodes, ohm }, volts) => conduct(pass, nodes[0], nodes[1], ohm, -volts),
   voltage: (pass, { nodes, ohm }, volts) =>
     volts === OFF ? 0 : conduct(pass, nodes[0], nodes[1], ohm, volts),
@@ -115,5 +75,6 @@ export const LAWS: Record<BranchKind, Law> = {
   output,
   driver,
   npn,
+  optocoupler,
   mosfet,
 };

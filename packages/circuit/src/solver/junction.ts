@@ -2,7 +2,8 @@
 export const JUNCTIONS = {
   led: { slope: 0.05, ohm: 8 },
   diode: { slope: 0.026, ohm: 0.6 },
-  base: { slope: 0.026, ohm: 5 },
+  /** For the current that a junction of a transistor passes on. Its base draws a share of that. */
+  base: { slope: 0.026, ohm: 0.5 },
 };
 
 export type Junction = (typeof JUNCTIONS)["led"];

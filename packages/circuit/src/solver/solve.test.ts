@@ -1,4 +1,4 @@
-import type { BranchKind, Device } from "@uno/circuit/branch";
+import { type BranchKind, blueprintsOf, type Device } from "@uno/circuit/branch";
 import { type Solution, solve } from "@uno/circuit/solver/solve";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
@@ -17,10 +17,12 @@ function solved(entries: Entry[]): Solution {
   );
 }
 
-const npn = (collector: number, base: number, emitter: number): Entry[] => [
-  ["npn", [collector, emitter, base, emitter], 0.85, 150],
-  ["base", [base, emitter], 0.85],
-];
+function npn(collector: number, base: number, emitter: number): Entry[] {
+  const nodes: Record<string, number> = { C: collector, B: base, E: emitter };
+  return blueprintsOf({ kind: "npn", from: "C", to: "E", base: "B", gain: 150 }).map(
+    ({ kind, pins, value, factor }) => [kind, pins.map((pin) => nodes[pin]), Number(value), factor],
+  );
+}
 
 describe("the solver", () => {
   it("saturates a transistor with enough base current, and amplifies less", () => {
@@ -32,15 +34,28 @@ describe("the solver", () => {
       ]);
     expect(stage(1000).volts[A]).toBeLessThan(0.2);
     const { amps } = stage(1e6);
-    expect(amps[0] / amps[1]).toBeGreaterThan(140);
-    expect(amps[0] / amps[1]).toBeLessThan(150);
+    expect(amps[0] / amps[1]).toBeCloseTo(150, 0);
   });
 
   it("lets an emitter follow its base one diode lower", () => {
     expect(solved([...npn(FIVE, FIVE, A), ["resistor", [A, GROUND], 1000]]).volts[A]).toBeCloseTo(
-      4.4,
-      1,
+      4.31,
+      2,
     );
+  });
+
+  it("passes a base's current to a collector that lies lower", () => {
+    const { volts } = solved([...npn(GROUND, B, FIVE), ["resistor", [FIVE, B], 1000]]);
+    expect(volts[B]).toBeCloseTo(0.72, 2);
+  });
+
+  it("limits a MOSFET that is barely on to a current of its own", () => {
+    const { amps } = solved([
+      ["resistor", [FIVE, B], 2900],
+      ["resistor", [B, GROUND], 2100],
+      ["mosfet", [FIVE, GROUND, B], 1, 2],
+    ]);
+    expect(amps[2]).toBeCloseTo(0.05, 3);
   });
 
   it("switches a MOSFET by its gate", () => {

@@ -1,6 +1,7 @@
 import type { Device } from "@uno/circuit/branch";
-import { LAWS, type Pass } from "@uno/circuit/solver/devices";
+import { LAWS } from "@uno/circuit/solver/devices";
 import { Equations } from "@uno/circuit/solver/equations";
+import type { Pass } from "@uno/circuit/solver/law";
 import { UnionFind } from "@uno/circuit/union-find";
 
 /** From every node to ground, so that the equations have an answer however little is wired. */

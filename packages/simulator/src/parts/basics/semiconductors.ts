@@ -81,7 +81,9 @@ export const optocoupler = definePart<undefined, ConductingView>({
     ],
   },
   model: {
-    elements: [{ kind: "npn", id: "path", from: "C", to: "E", base: "A", cathode: "K", gain: 1 }],
+    elements: [
+      { kind: "optocoupler", id: "path", from: "C", to: "E", anode: "A", cathode: "K", gain: 1 },
+    ],
     view,
   },
 });
