@@ -54,5 +54,7 @@ export interface Simulation extends Check {
   /** In slow motion the sketch rests on each statement long enough to read it. */
   setSlowMotion(isOn: boolean): void;
   clearSerial(): void;
+  /** What the parts show, without the cost of a whole snapshot. The board is not among them. */
+  partViews(): Snapshot["parts"];
   snapshot(): Snapshot;
 }

@@ -54,7 +54,7 @@ function* play(
     for (const rule of rules) {
       const reading = readingOf(rule);
       if (!reading || reading === "pinLevel" || now < rule.fromMs || now > rule.atMs) continue;
-      const view = simulation.snapshot().parts[parts[rule.target].uid ?? ""];
+      const view = simulation.partViews()[parts[rule.target].uid ?? ""];
       recording.notePart(rule.target, reading, view, now);
     }
     if (now === endMs || rules.some(({ atMs }) => atMs === now)) {

@@ -215,6 +215,10 @@ export class LiveSimulation implements Simulation {
     this.history.disturb();
   }
 
+  partViews(): Snapshot["parts"] {
+    return this.observer.views(this.isStepping).parts;
+  }
+
   snapshot(): Snapshot {
     if (!this.isRunning) this.reachFirstStatement();
     const { statements } = this.executor.machine;

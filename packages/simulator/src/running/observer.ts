@@ -1,6 +1,7 @@
 import { BOARD_UID, pinRef } from "@uno/circuit/model";
 import { type LinePinCalls, microsOf } from "@uno/simulator/board/board";
 import type { ChipState } from "@uno/simulator/board/chip-state";
+import type { Views } from "@uno/simulator/electronics/electronics";
 import { copyData, sameData } from "@uno/simulator/electronics/plain-data";
 import { linePinsOf } from "@uno/simulator/running/check-sketch";
 import type { Executor } from "@uno/simulator/running/executor";
@@ -69,12 +70,17 @@ export class Observer {
     this.earlierValues = null;
   }
 
+  views(isStepping: boolean): Views {
+    const { machine, board } = this.executor;
+    return board.electronics.views(microsOf(machine), isStepping);
+  }
+
   snapshot({ status, canStepBack, lagging, isStepping }: Situation): Snapshot {
     const { last } = this;
     const { machine, board, isHeld } = this.executor;
     const { chip, electronics } = board;
     const isReadable = status === "paused" || isStepping;
-    const views = electronics.views(microsOf(machine), isStepping);
+    const views = this.views(isStepping);
     const log = board.monitor.read(isReadable ? 0 : bytesUnderWay(chip.serial, machine.cycles));
     const lights = share(last.parts[BOARD_UID], this.lights(views.pins[L_PIN]), 1);
     const hasLine = !isHeld && (isReadable || this.isInLongWait());

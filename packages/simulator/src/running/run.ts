@@ -40,6 +40,7 @@ function unpowered({ errors, warnings, linePins }: Check): Simulation {
     setBreakpoints: nothing,
     setSlowMotion: nothing,
     clearSerial: nothing,
+    partViews: () => snapshot.parts,
     snapshot: () => snapshot,
   };
 }

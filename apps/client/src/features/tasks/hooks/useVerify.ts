@@ -6,8 +6,8 @@ import { taskProgress } from "@/features/progress/stores/progressStore";
 import { verified } from "@/features/progress/taskChanges";
 import { projectStore } from "@/features/projects/stores/projectStore";
 
-/** Half a frame, after which the screen gets its turn. */
-const SLICE_MS = 8;
+/** Most checks end within one slice. After each, the screen gets its turn. */
+const SLICE_MS = 40;
 
 function record(task: TaskDef, attempt: Attempt, code: string): void {
   const items = itemsOf(checklist(task, "en", attempt));
@@ -33,6 +33,7 @@ export function useVerify(
       let step = steps.next();
       while (!step.done && performance.now() < until) step = steps.next();
       if (!step.done) {
+        setBusy(true);
         timer.current = setTimeout(work);
         return;
       }
@@ -42,8 +43,7 @@ export function useVerify(
       onDone(attempt);
     }
     clearTimeout(timer.current);
-    setBusy(true);
-    timer.current = setTimeout(work);
+    work();
   }
 
   return { isBusy, start };
