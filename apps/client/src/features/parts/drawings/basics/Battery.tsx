@@ -1,13 +1,15 @@
+import type { ReactNode } from "react";
 import { Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
+import { STEEL } from "@/features/parts/drawings/finishes";
 import { Label } from "@/features/parts/kit/Label";
 import { Legs } from "@/features/parts/kit/Legs";
 import { MATERIAL } from "@/features/parts/kit/materials";
 import { Plastic } from "@/features/parts/kit/Plastic";
 
-const TERMINAL = { radius: 2, colour: MATERIAL.metal, edge: MATERIAL.metalDark, y: 8, height: 12 };
+const TERMINAL = { radius: 2, ...STEEL, y: 8, height: 12 };
 
-export function Battery({ shape }: DrawingProps) {
+export function Battery({ shape }: DrawingProps): ReactNode {
   return (
     <>
       <Legs pins={shape.pins} />

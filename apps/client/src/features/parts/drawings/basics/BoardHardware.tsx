@@ -1,5 +1,6 @@
 import type { Point } from "@uno/circuit/model";
 import type { Rect as Box } from "@uno/circuit/shape";
+import type { ReactNode } from "react";
 import { Circle, G, Path, Rect } from "react-native-svg";
 import { BOARD_LAYOUT } from "@/features/parts/drawings/basics/board-layout";
 import { Label } from "@/features/parts/kit/Label";
@@ -21,7 +22,7 @@ const SMALL_PARTS: Point[] = [
 
 const at = ({ x, y }: Box) => `translate(${x} ${y})`;
 
-function Connectors() {
+function Connectors(): ReactNode {
   return (
     <>
       <G transform={at(BOARD_LAYOUT.usb)}>
@@ -67,7 +68,7 @@ function Connectors() {
   );
 }
 
-function Chips() {
+function Chips(): ReactNode {
   const legs = pointRow({ x: 6, y: 17 }, 14, 10);
   return (
     <>
@@ -106,7 +107,7 @@ function Chips() {
   );
 }
 
-function Passives() {
+function Passives(): ReactNode {
   const cans = pointRow({ x: 11.5, y: 12 }, 2, 25);
   return (
     <>
@@ -138,7 +139,7 @@ function Passives() {
 }
 
 /** Everything that is soldered onto the Uno, but for its pin headers and lights. */
-export function BoardHardware() {
+export function BoardHardware(): ReactNode {
   return (
     <>
       <Passives />

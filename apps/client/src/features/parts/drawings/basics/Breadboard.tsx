@@ -1,7 +1,8 @@
+import type { ReactNode } from "react";
 import { Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
+import { WHITE } from "@/features/parts/drawings/finishes";
 import { Label } from "@/features/parts/kit/Label";
-import { MATERIAL } from "@/features/parts/kit/materials";
 import { Plastic } from "@/features/parts/kit/Plastic";
 import { boxesPath } from "@/features/parts/kit/paths";
 
@@ -15,19 +16,11 @@ function railPath(y: number, signY: number, plus: boolean): string {
   return `M16 ${y}H314${signs.join("")}`;
 }
 
-export function Breadboard({ shape }: DrawingProps) {
+export function Breadboard({ shape }: DrawingProps): ReactNode {
   const { width, height, pins } = shape;
   return (
     <>
-      <Plastic
-        x={0}
-        y={0}
-        width={width}
-        height={height}
-        radius={4}
-        colour={MATERIAL.white}
-        edge={MATERIAL.whiteEdge}
-      />
+      <Plastic x={0} y={0} width={width} height={height} radius={4} {...WHITE} />
       <Rect x={0.4} y={100} width={width - 0.8} height={10} fill="#dedbd1" />
       <Path d={`M0 32H${width}M0 178H${width}`} stroke="#dedbd1" />
       <Path

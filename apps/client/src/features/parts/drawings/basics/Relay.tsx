@@ -1,6 +1,8 @@
 import type { RelayView } from "@uno/simulator/parts/basics/relay";
+import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
+import { GREEN } from "@/features/parts/drawings/finishes";
 import { StatusLight } from "@/features/parts/kit/Glow";
 import { Label } from "@/features/parts/kit/Label";
 import { Legs } from "@/features/parts/kit/Legs";
@@ -12,14 +14,14 @@ import { behindPin, dotsPath, pointRow } from "@/features/parts/kit/paths";
 
 const CONTACTS = [...pointRow({ x: 26, y: 78 }, 2, 28), { x: 40, y: 100 }];
 
-export function Relay({ shape, view }: DrawingProps<RelayView>) {
+export function Relay({ shape, view }: DrawingProps<RelayView>): ReactNode {
   const terminals = shape.pins.filter((pin) => pin.exit === "up");
   const screws = terminals.map((pin) => behindPin(pin, 20));
   return (
     <>
       <Legs pins={terminals} />
       <ModuleBoard y={6} width={80} height={144} colour="black" holes="none" />
-      <Plastic x={9} y={8} width={62} height={24} colour="#3d7f57" edge="#27563a" />
+      <Plastic x={9} y={8} width={62} height={24} {...GREEN} />
       <Path
         d={dotsPath(screws, 6.5)}
         fill={MATERIAL.metal}

@@ -1,4 +1,5 @@
 import { type Band, resistorBands } from "@uno/content/resistance";
+import type { ReactNode } from "react";
 import { Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { Legs } from "@/features/parts/kit/Legs";
@@ -28,7 +29,7 @@ const BAND_PLACES = [
 
 const BODY = "M13 10q0-6 4-6h4l2 1.2h14l2-1.2h4q4 0 4 6t-4 6h-4l-2-1.2H23L21 16h-4q-4 0-4-6z";
 
-export function Resistor({ shape, props }: DrawingProps) {
+export function Resistor({ shape, props }: DrawingProps): ReactNode {
   const bands = resistorBands(Number(props.resistanceOhm));
   return (
     <>

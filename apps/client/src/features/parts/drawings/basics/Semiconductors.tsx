@@ -1,11 +1,13 @@
+import type { ReactNode } from "react";
 import { Circle, Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
+import { SmallCase } from "@/features/parts/drawings/SmallCase";
 import { Label } from "@/features/parts/kit/Label";
 import { Lead, Legs } from "@/features/parts/kit/Legs";
 import { MATERIAL } from "@/features/parts/kit/materials";
 import { Plastic } from "@/features/parts/kit/Plastic";
 
-export function Diode({ shape }: DrawingProps) {
+export function Diode({ shape }: DrawingProps): ReactNode {
   return (
     <>
       <Legs pins={shape.pins} length={17} />
@@ -19,7 +21,7 @@ export function Diode({ shape }: DrawingProps) {
 }
 
 /** The letter of each leg, on the body above it. */
-function LegLetters({ shape, y }: Pick<DrawingProps, "shape"> & { y: number }) {
+function LegLetters({ shape, y }: Pick<DrawingProps, "shape"> & { y: number }): ReactNode {
   return shape.pins.map((pin) => (
     <Label key={pin.id} x={pin.x} y={y} size={7}>
       {pin.label}
@@ -27,17 +29,11 @@ function LegLetters({ shape, y }: Pick<DrawingProps, "shape"> & { y: number }) {
   ));
 }
 
-export function Transistor({ shape }: DrawingProps) {
+export function Transistor({ shape }: DrawingProps): ReactNode {
   return (
     <>
       <Lead d="M10 50V40l3-4v-6M20 50V30M30 50V40l-3-4v-6" />
-      <Path
-        d="M5 11a15 9 0 0 1 30 0z"
-        fill={MATERIAL.plasticLight}
-        stroke={MATERIAL.plasticEdge}
-        strokeWidth={0.7}
-      />
-      <Plastic x={5} y={10} width={30} height={22} radius={1} />
+      <SmallCase />
       <Label x={20} y={16} size={6} colour={MATERIAL.metal}>
         PN2222
       </Label>
@@ -46,7 +42,7 @@ export function Transistor({ shape }: DrawingProps) {
   );
 }
 
-export function Mosfet({ shape }: DrawingProps) {
+export function Mosfet({ shape }: DrawingProps): ReactNode {
   return (
     <>
       <Legs pins={shape.pins} length={30} width={2.2} />
@@ -67,7 +63,7 @@ export function Mosfet({ shape }: DrawingProps) {
   );
 }
 
-export function Optocoupler({ shape }: DrawingProps) {
+export function Optocoupler({ shape }: DrawingProps): ReactNode {
   return (
     <>
       <Legs pins={shape.pins} length={6} width={3} />

@@ -1,22 +1,17 @@
 import { KEYS, type KeypadView } from "@uno/simulator/parts/controls/keypad";
+import type { ReactNode } from "react";
 import { G, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
+import { WHITE } from "@/features/parts/drawings/finishes";
 import { Label } from "@/features/parts/kit/Label";
 import { BOARD_COLOUR, MATERIAL } from "@/features/parts/kit/materials";
 import { PinHeader } from "@/features/parts/kit/PinHeader";
 import { Plastic } from "@/features/parts/kit/Plastic";
 
-export function Keypad({ shape, view }: DrawingProps<KeypadView>) {
+export function Keypad({ shape, view }: DrawingProps<KeypadView>): ReactNode {
   return (
     <>
-      <Plastic
-        x={43}
-        y={165}
-        width={84}
-        height={35}
-        colour={MATERIAL.white}
-        edge={MATERIAL.whiteEdge}
-      />
+      <Plastic x={43} y={165} width={84} height={35} {...WHITE} />
       <PinHeader pins={shape.pins} labelColour={MATERIAL.ink} labelSize={7} />
       <Plastic x={1} y={1} width={168} height={168} radius={8} />
       <Rect

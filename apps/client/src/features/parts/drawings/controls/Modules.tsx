@@ -2,9 +2,11 @@ import { ANALOG_MAX } from "@uno/circuit/uno";
 import type { EncoderView } from "@uno/simulator/parts/controls/encoder";
 import { type JoystickView, STICK_REST } from "@uno/simulator/parts/controls/joystick";
 import { SLIDE_TRACK, type SlidePotView } from "@uno/simulator/parts/controls/slide-pot";
+import type { ReactNode } from "react";
 import { Circle, Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { Grip } from "@/features/parts/drawings/controls/Grip";
+import { GREEN, STEEL } from "@/features/parts/drawings/finishes";
 import { Label } from "@/features/parts/kit/Label";
 import { ModuleBoard } from "@/features/parts/kit/ModuleBoard";
 import { MATERIAL } from "@/features/parts/kit/materials";
@@ -12,13 +14,11 @@ import { PinHeader } from "@/features/parts/kit/PinHeader";
 import { Plastic } from "@/features/parts/kit/Plastic";
 import { pointRow } from "@/features/parts/kit/paths";
 
-const STEEL = { colour: MATERIAL.metal, edge: MATERIAL.metalDark };
-
 const SCALE = pointRow({ x: SLIDE_TRACK.x, y: 47 }, 11, SLIDE_TRACK.width / 10)
   .map(({ x, y }) => `M${x} ${y}v-4`)
   .join("");
 
-export function SlidePot({ shape, props, view }: DrawingProps<SlidePotView>) {
+export function SlidePot({ shape, props, view }: DrawingProps<SlidePotView>): ReactNode {
   const x =
     SLIDE_TRACK.x + (SLIDE_TRACK.width * (view?.value ?? Number(props.position ?? 0))) / ANALOG_MAX;
   return (
@@ -40,7 +40,7 @@ export function SlidePot({ shape, props, view }: DrawingProps<SlidePotView>) {
 const DEGREES_PER_CLICK = 18;
 const TURN_ARROWS = "M25 27q-12 12-2 26m-8-2l8 2l1-8M95 27q12 12 2 26m8-2l-8 2l-1-8";
 
-export function Encoder({ shape, view }: DrawingProps<EncoderView>) {
+export function Encoder({ shape, view }: DrawingProps<EncoderView>): ReactNode {
   return (
     <>
       <ModuleBoard width={120} height={100} colour="black" />
@@ -69,13 +69,13 @@ const STICK_TRAVEL = 16;
 const stickAt = (value = STICK_REST): number =>
   50 + (STICK_TRAVEL * (value - STICK_REST)) / STICK_REST;
 
-export function Joystick({ shape, view }: DrawingProps<JoystickView>) {
+export function Joystick({ shape, view }: DrawingProps<JoystickView>): ReactNode {
   const stick = { cx: stickAt(view?.x), cy: stickAt(view?.y) };
   return (
     <>
       <ModuleBoard width={120} height={120} colour="black" />
-      <Plastic x={80} y={30} width={18} height={40} colour="#3d7f57" edge="#27563a" />
-      <Plastic x={30} y={4} width={40} height={18} colour="#3d7f57" edge="#27563a" />
+      <Plastic x={80} y={30} width={18} height={40} {...GREEN} />
+      <Plastic x={30} y={4} width={40} height={18} {...GREEN} />
       <Plastic x={16} y={16} width={68} height={68} radius={5} {...STEEL} />
       <Circle
         cx={50}

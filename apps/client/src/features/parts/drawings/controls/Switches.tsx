@@ -4,8 +4,10 @@ import {
   type DipSwitchView,
   type SwitchView,
 } from "@uno/simulator/parts/controls/switches";
+import type { ReactNode } from "react";
 import { Circle, G, Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
+import { STEEL } from "@/features/parts/drawings/finishes";
 import { StatusLight } from "@/features/parts/kit/Glow";
 import { Label } from "@/features/parts/kit/Label";
 import { Lead, Legs } from "@/features/parts/kit/Legs";
@@ -15,10 +17,9 @@ import { PinHeader } from "@/features/parts/kit/PinHeader";
 import { Plastic } from "@/features/parts/kit/Plastic";
 import { dotsPath, pointRow } from "@/features/parts/kit/paths";
 
-const STEEL = { colour: MATERIAL.metal, edge: MATERIAL.metalDark };
 const RIVETS = [7.5, 22.5].flatMap((y) => pointRow({ x: 9.5, y }, 2, 21));
 
-export function PushButton({ shape, view }: DrawingProps<ButtonView>) {
+export function PushButton({ shape, view }: DrawingProps<ButtonView>): ReactNode {
   const down = view?.pressed ?? false;
   return (
     <>
@@ -47,7 +48,7 @@ export function PushButton({ shape, view }: DrawingProps<ButtonView>) {
   );
 }
 
-export function SlideSwitch({ shape, props, view }: DrawingProps<SwitchView>) {
+export function SlideSwitch({ shape, props, view }: DrawingProps<SwitchView>): ReactNode {
   const x = (view?.on ?? props.right === 1) ? 30 : 14;
   return (
     <>
@@ -62,7 +63,7 @@ export function SlideSwitch({ shape, props, view }: DrawingProps<SwitchView>) {
   );
 }
 
-export function DipSwitch({ shape, props, view }: DrawingProps<DipSwitchView>) {
+export function DipSwitch({ shape, props, view }: DrawingProps<DipSwitchView>): ReactNode {
   return (
     <>
       <Legs pins={shape.pins} length={7} width={3} />
@@ -92,7 +93,7 @@ export function DipSwitch({ shape, props, view }: DrawingProps<DipSwitchView>) {
 }
 
 /** Drawn cut open, so that the ball shows. */
-export function TiltSwitch({ props, view }: DrawingProps<SwitchView>) {
+export function TiltSwitch({ props, view }: DrawingProps<SwitchView>): ReactNode {
   const tilted = view?.on ?? props.tilted === 1;
   return (
     <>
@@ -121,7 +122,7 @@ export function TiltSwitch({ props, view }: DrawingProps<SwitchView>) {
   );
 }
 
-export function ReedSwitch({ props, view }: DrawingProps<SwitchView>) {
+export function ReedSwitch({ props, view }: DrawingProps<SwitchView>): ReactNode {
   const near = view?.on ?? props.magnet === 1;
   return (
     <>
@@ -160,7 +161,7 @@ export function ReedSwitch({ props, view }: DrawingProps<SwitchView>) {
   );
 }
 
-export function TouchSensor({ shape, view }: DrawingProps<SwitchView>) {
+export function TouchSensor({ shape, view }: DrawingProps<SwitchView>): ReactNode {
   const pad = { x: 40, y: 37 };
   return (
     <>

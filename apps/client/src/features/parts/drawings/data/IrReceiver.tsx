@@ -1,7 +1,9 @@
 import type { IrReceiverView } from "@uno/simulator/parts/data/ir-receiver";
 import { REMOTE_KEYS } from "@uno/simulator/parts/data/remote";
+import type { ReactNode } from "react";
 import { Circle, Path } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
+import { STEEL } from "@/features/parts/drawings/finishes";
 import { StatusLight } from "@/features/parts/kit/Glow";
 import { Label } from "@/features/parts/kit/Label";
 import { Lead } from "@/features/parts/kit/Legs";
@@ -20,21 +22,14 @@ const KEYS = REMOTE_KEYS.map(({ id, label, area }) => ({
 const KEY_RADIUS = 10;
 const KEYS_PATH = dotsPath(KEYS, KEY_RADIUS);
 
-export function IrReceiver({ shape, view }: DrawingProps<IrReceiverView>) {
+export function IrReceiver({ shape, view }: DrawingProps<IrReceiverView>): ReactNode {
   const sent = KEYS.filter((key) => key.id === view?.sending);
   return (
     <>
       <ModuleBoard x={6} y={122} width={48} height={58} colour="black" holes="none" />
       <PinHeader pins={shape.pins} />
       <Lead d="M23 120v14M30 120v14M37 120v14" />
-      <Plastic
-        x={17}
-        y={96}
-        width={26}
-        height={28}
-        colour={MATERIAL.metal}
-        edge={MATERIAL.metalDark}
-      />
+      <Plastic x={17} y={96} width={26} height={28} {...STEEL} />
       <Circle cx={30} cy={110} r={9} fill={MATERIAL.hole} />
       <Path d="M21 101l18 18M39 101l-18 18" stroke={MATERIAL.metal} strokeWidth={1.6} />
       <StatusLight x={30} y={147} colour={LIGHT_COLOUR.orange} brightness={sent.length} />

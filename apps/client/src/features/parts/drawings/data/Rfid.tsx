@@ -1,4 +1,5 @@
 import type { RfidView } from "@uno/simulator/parts/data/rfid";
+import type { ReactNode } from "react";
 import { Circle, G, Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { Chip } from "@/features/parts/kit/Chip";
@@ -13,7 +14,7 @@ const ANTENNA_PATH = "M53 8h84v74h-84zM57 12h76v66h-76z";
 const WAVES_PATH =
   "M86 37a12 12 0 0 0 0 16M79 31a21 21 0 0 0 0 28M104 37a12 12 0 0 1 0 16M111 31a21 21 0 0 1 0 28";
 
-export function Rfid({ shape, view }: DrawingProps<RfidView>) {
+export function Rfid({ shape, view }: DrawingProps<RfidView>): ReactNode {
   return (
     <>
       <ModuleBoard x={45} width={100} height={140} holes="none" />

@@ -1,4 +1,7 @@
+import type { ReactNode } from "react";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { DipChip } from "@/features/parts/kit/Chip";
 
-export const ShiftRegister = ({ shape }: DrawingProps) => <DipChip shape={shape} label="74HC595" />;
+export const ShiftRegister = ({ shape }: DrawingProps): ReactNode => (
+  <DipChip shape={shape} label="74HC595" />
+);

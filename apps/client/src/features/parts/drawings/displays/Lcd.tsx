@@ -2,6 +2,7 @@ import type { Point } from "@uno/circuit/model";
 import { GLYPH_WIDTH } from "@uno/simulator/parts/displays/dot-font";
 import { LCD_COLUMNS } from "@uno/simulator/parts/displays/hd44780";
 import type { LcdView } from "@uno/simulator/parts/displays/lcd";
+import type { ReactNode } from "react";
 import { Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { Chip } from "@/features/parts/kit/Chip";
@@ -42,7 +43,7 @@ function litDots(cells: string[]): Point[] {
   return dots;
 }
 
-export function Lcd({ shape, view }: DrawingProps<LcdView>) {
+export function Lcd({ shape, view }: DrawingProps<LcdView>): ReactNode {
   return (
     <>
       <ModuleBoard y={10} width={shape.width} height={110} colour="green" />
@@ -59,7 +60,7 @@ export function Lcd({ shape, view }: DrawingProps<LcdView>) {
 }
 
 /** The backpack sits behind the real display. Here it peeps out beside the pins. */
-export function LcdI2c(props: DrawingProps<LcdView>) {
+export function LcdI2c(props: DrawingProps<LcdView>): ReactNode {
   return (
     <>
       <Lcd {...props} />

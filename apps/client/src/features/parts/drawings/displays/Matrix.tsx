@@ -1,4 +1,5 @@
 import type { MatrixView } from "@uno/simulator/parts/displays/matrix";
+import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { perceived } from "@/features/parts/kit/Glow";
@@ -14,7 +15,7 @@ const DOTS = Array.from({ length: 8 }, (_, row) =>
 ).flat();
 const DARK_PATH = dotsPath(DOTS, 4.2);
 
-export function Matrix({ shape, view }: DrawingProps<MatrixView>) {
+export function Matrix({ shape, view }: DrawingProps<MatrixView>): ReactNode {
   const lit = DOTS.filter((_, dot) => (view?.rows[dot >> 3] ?? 0) & (0x80 >> (dot & 7)));
   return (
     <>

@@ -1,5 +1,6 @@
 import type { OledView } from "@uno/simulator/parts/displays/oled";
 import { OLED_HEIGHT, OLED_WIDTH } from "@uno/simulator/parts/displays/ssd1306";
+import type { ReactNode } from "react";
 import { Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { Label } from "@/features/parts/kit/Label";
@@ -22,7 +23,7 @@ function pixelsPath(rows: string[]): string {
   return path;
 }
 
-export function Oled({ shape, view }: DrawingProps<OledView>) {
+export function Oled({ shape, view }: DrawingProps<OledView>): ReactNode {
   return (
     <>
       <ModuleBoard y={10} width={150} height={110} />

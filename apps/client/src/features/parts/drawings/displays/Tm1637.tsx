@@ -1,4 +1,5 @@
 import type { Tm1637View } from "@uno/simulator/parts/displays/tm1637";
+import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { Label } from "@/features/parts/kit/Label";
@@ -18,7 +19,7 @@ const COLON_PATH = dotsPath(
   2,
 );
 
-export function Tm1637({ shape, view }: DrawingProps<Tm1637View>) {
+export function Tm1637({ shape, view }: DrawingProps<Tm1637View>): ReactNode {
   const segmentsOf = (digit: number) =>
     view &&
     Array.from({ length: 7 }, (_, bit) => ((view.segments[digit] >> bit) & 1) * view.brightness);

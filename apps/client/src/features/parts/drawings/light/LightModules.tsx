@@ -1,6 +1,7 @@
 import type { Point } from "@uno/circuit/model";
 import { BAR_COLOURS, type LightsView } from "@uno/simulator/parts/light/led-groups";
 import { RING_PIXELS, type RingView } from "@uno/simulator/parts/light/neopixel-ring";
+import type { ReactNode } from "react";
 import { Circle, G, Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { mixLight, type Rgb, UNLIT } from "@/features/parts/drawings/light/colours";
@@ -19,7 +20,7 @@ interface LampProps extends Point {
 }
 
 /** The light of a round LED seen from above. */
-function Lamp({ x, y, radius, colour, brightness }: LampProps) {
+function Lamp({ x, y, radius, colour, brightness }: LampProps): ReactNode {
   if (brightness <= 0) return null;
   return (
     <>
@@ -34,7 +35,7 @@ function Lamp({ x, y, radius, colour, brightness }: LampProps) {
 
 const SIGNALS = ["red", "yellow", "green"] as const;
 
-export function TrafficLight({ shape, view }: DrawingProps<LightsView>) {
+export function TrafficLight({ shape, view }: DrawingProps<LightsView>): ReactNode {
   return (
     <>
       <ModuleBoard width={50} height={140} colour="black" holes="none" />
@@ -71,7 +72,7 @@ export function TrafficLight({ shape, view }: DrawingProps<LightsView>) {
   );
 }
 
-export function LedBar({ shape, view }: DrawingProps<LightsView>) {
+export function LedBar({ shape, view }: DrawingProps<LightsView>): ReactNode {
   return (
     <>
       <Legs pins={shape.pins} length={8} />
@@ -101,7 +102,7 @@ const channelsOf = (pixel: number): Rgb => [
   (pixel & 255) / 255,
 ];
 
-export function NeopixelRing({ shape, view }: DrawingProps<RingView>) {
+export function NeopixelRing({ shape, view }: DrawingProps<RingView>): ReactNode {
   return (
     <>
       <ModuleBoard x={42} y={116} width={46} height={34} colour="black" holes="none" />

@@ -1,4 +1,5 @@
 import { type LightsView, SEGMENTS } from "@uno/simulator/parts/light/led-groups";
+import type { ReactNode } from "react";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { Legs } from "@/features/parts/kit/Legs";
 import { MATERIAL } from "@/features/parts/kit/materials";
@@ -9,7 +10,7 @@ import { SegmentDigit } from "@/features/parts/kit/SegmentDigit";
 const DIGIT_PITCH = 44;
 
 /** As many digits as its width holds. */
-export function SegmentDisplay({ shape, view }: DrawingProps<LightsView>) {
+export function SegmentDisplay({ shape, view }: DrawingProps<LightsView>): ReactNode {
   const digits = Math.floor(shape.width / DIGIT_PITCH);
   const left = (shape.width - digits * DIGIT_PITCH) / 2 + 4;
   return (

@@ -1,4 +1,5 @@
 import type { BuzzerView } from "@uno/simulator/parts/motion/buzzers";
+import type { ReactNode } from "react";
 import { Circle, Path } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { Label } from "@/features/parts/kit/Label";
@@ -8,7 +9,11 @@ import { LIGHT_COLOUR, MATERIAL } from "@/features/parts/kit/materials";
 const WAVES_PATH =
   "M5 18a29 29 0 0 0 0 28M0 13a36 36 0 0 0 0 38M55 18a29 29 0 0 1 0 28M60 13a36 36 0 0 1 0 38";
 
-function Buzzer({ shape, view, sealed }: DrawingProps<BuzzerView> & { sealed: boolean }) {
+function Buzzer({
+  shape,
+  view,
+  sealed,
+}: DrawingProps<BuzzerView> & { sealed: boolean }): ReactNode {
   const pitch = view?.pitch ?? 0;
   const ink = sealed ? MATERIAL.ink : MATERIAL.silk;
   return (
@@ -49,8 +54,10 @@ function Buzzer({ shape, view, sealed }: DrawingProps<BuzzerView> & { sealed: bo
 }
 
 /** Active buzzers are sold with a white sticker over the sound hole. */
-export const ActiveBuzzer = (props: DrawingProps<BuzzerView>) => <Buzzer {...props} sealed />;
+export const ActiveBuzzer = (props: DrawingProps<BuzzerView>): ReactNode => (
+  <Buzzer {...props} sealed />
+);
 
-export const PassiveBuzzer = (props: DrawingProps<BuzzerView>) => (
+export const PassiveBuzzer = (props: DrawingProps<BuzzerView>): ReactNode => (
   <Buzzer {...props} sealed={false} />
 );

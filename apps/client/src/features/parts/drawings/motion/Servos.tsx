@@ -1,6 +1,7 @@
 import type { PartShape } from "@uno/circuit/shape";
 import type { RotorView } from "@uno/simulator/parts/motion/rotor";
 import type { ServoView } from "@uno/simulator/parts/motion/servos";
+import type { ReactNode } from "react";
 import { Circle, G, Path } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { Label } from "@/features/parts/kit/Label";
@@ -22,7 +23,7 @@ interface ServoBodyProps {
   caption: string;
 }
 
-function ServoBody({ shape, colour, caption }: ServoBodyProps) {
+function ServoBody({ shape, colour, caption }: ServoBodyProps): ReactNode {
   return (
     <>
       {shape.pins.map(({ x }, index) => (
@@ -56,7 +57,7 @@ function ServoBody({ shape, colour, caption }: ServoBodyProps) {
   );
 }
 
-export function Servo({ shape, view }: DrawingProps<ServoView>) {
+export function Servo({ shape, view }: DrawingProps<ServoView>): ReactNode {
   const angle = view?.angle ?? 90;
   return (
     <>
@@ -72,7 +73,7 @@ export function Servo({ shape, view }: DrawingProps<ServoView>) {
   );
 }
 
-export function ContinuousServo({ shape, view }: DrawingProps<RotorView>) {
+export function ContinuousServo({ shape, view }: DrawingProps<RotorView>): ReactNode {
   return (
     <>
       <ServoBody

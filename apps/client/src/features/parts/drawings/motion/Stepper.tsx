@@ -1,6 +1,8 @@
 import type { StepperView } from "@uno/simulator/parts/motion/stepper";
+import type { ReactNode } from "react";
 import { Circle, G, Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
+import { WHITE } from "@/features/parts/drawings/finishes";
 import { Chip } from "@/features/parts/kit/Chip";
 import { StatusLight } from "@/features/parts/kit/Glow";
 import { Label } from "@/features/parts/kit/Label";
@@ -13,7 +15,7 @@ import { dotsPath, pointRing, pointRow } from "@/features/parts/kit/paths";
 const STRANDS = ["#4a76b8", "#d98aa6", "#e3c23c", "#e08a2b", "#b5402f"];
 const METAL = { stroke: MATERIAL.metalDark, strokeWidth: 0.8 };
 
-export function Stepper({ shape, view }: DrawingProps<StepperView>) {
+export function Stepper({ shape, view }: DrawingProps<StepperView>): ReactNode {
   return (
     <>
       <ModuleBoard x={10} y={104} width={90} height={76} colour="green" />
@@ -21,14 +23,7 @@ export function Stepper({ shape, view }: DrawingProps<StepperView>) {
       {STRANDS.map((colour, index) => (
         <Rect key={colour} x={45 + 4 * index} y={86} width={3.6} height={24} fill={colour} />
       ))}
-      <Plastic
-        x={40}
-        y={107}
-        width={30}
-        height={10}
-        colour={MATERIAL.white}
-        edge={MATERIAL.whiteEdge}
-      />
+      <Plastic x={40} y={107} width={30} height={10} {...WHITE} />
       <Chip x={30} y={124} width={50} height={13} label="ULN2003" />
       {pointRow({ x: 34, y: 149 }, 4, 14).map((point, coil) => (
         <StatusLight

@@ -1,4 +1,5 @@
 import type { AccelerometerView } from "@uno/simulator/parts/sensors/accelerometer";
+import type { ReactNode } from "react";
 import { Circle, Path } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { Chip } from "@/features/parts/kit/Chip";
@@ -10,7 +11,7 @@ const LEVEL = { x: 30, y: 19 };
 const UNITS_PER_DEGREE = 0.09;
 
 /** The ring is a spirit level, whose bubble shows the tilt. */
-export function Accelerometer({ shape, props, view }: DrawingProps<AccelerometerView>) {
+export function Accelerometer({ shape, props, view }: DrawingProps<AccelerometerView>): ReactNode {
   const { tiltX, tiltY } = view ?? props;
   return (
     <>

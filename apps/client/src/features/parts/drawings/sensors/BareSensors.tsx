@@ -1,6 +1,8 @@
 import type { SensorView } from "@uno/simulator/parts/sensors/sensed";
+import type { ReactNode } from "react";
 import { Circle, Path } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
+import { SmallCase } from "@/features/parts/drawings/SmallCase";
 import { Glow } from "@/features/parts/kit/Glow";
 import { Label } from "@/features/parts/kit/Label";
 import { Lead, Legs } from "@/features/parts/kit/Legs";
@@ -8,7 +10,7 @@ import { LIGHT_COLOUR, MATERIAL } from "@/features/parts/kit/materials";
 import { Plastic } from "@/features/parts/kit/Plastic";
 import { dotsPath } from "@/features/parts/kit/paths";
 
-export function Photoresistor({ shape, props, view }: DrawingProps<SensorView>) {
+export function Photoresistor({ shape, props, view }: DrawingProps<SensorView>): ReactNode {
   const light = view?.value ?? Number(props.light);
   return (
     <>
@@ -46,7 +48,7 @@ export function Photoresistor({ shape, props, view }: DrawingProps<SensorView>) 
   );
 }
 
-export function Thermistor(_: DrawingProps) {
+export function Thermistor(_: DrawingProps): ReactNode {
   return (
     <>
       <Lead d="M10 50V38L17 22M30 50V38L23 22" />
@@ -63,17 +65,11 @@ export function Thermistor(_: DrawingProps) {
   );
 }
 
-export function Tmp36({ shape }: DrawingProps) {
+export function Tmp36({ shape }: DrawingProps): ReactNode {
   return (
     <>
       <Legs pins={shape.pins} length={22} />
-      <Path
-        d="M5 10a15 8 0 0 1 30 0z"
-        fill={MATERIAL.plasticLight}
-        stroke={MATERIAL.plasticEdge}
-        strokeWidth={0.7}
-      />
-      <Plastic x={5} y={10} width={30} height={21} radius={1} />
+      <SmallCase />
       <Label x={20} y={20.5} size={8} colour={MATERIAL.metalLight}>
         TMP36
       </Label>
@@ -88,7 +84,7 @@ const TRACKS_PATH = [-12, -8, -4, 0, 4, 8, 12]
   })
   .join("");
 
-export function Force({ props, view }: DrawingProps<SensorView>) {
+export function Force({ props, view }: DrawingProps<SensorView>): ReactNode {
   const weight = view?.value ?? Number(props.weight);
   return (
     <>

@@ -1,4 +1,5 @@
 import type { SensorModuleView } from "@uno/simulator/parts/sensors/modules";
+import type { ReactNode } from "react";
 import { Circle, Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { Chip } from "@/features/parts/kit/Chip";
@@ -18,7 +19,7 @@ function ComparatorBoard({
   view,
   top,
   colour,
-}: ModuleProps & { top: number; colour: "red" | "blue" }) {
+}: ModuleProps & { top: number; colour: "red" | "blue" }): ReactNode {
   const middle = shape.width / 2;
   const bottom = shape.height - 10;
   return (
@@ -38,7 +39,7 @@ function ComparatorBoard({
   );
 }
 
-export function Sound(props: ModuleProps) {
+export function Sound(props: ModuleProps): ReactNode {
   const loudness = props.view?.value ?? Number(props.props.loudness);
   return (
     <>
@@ -68,7 +69,7 @@ export function Sound(props: ModuleProps) {
 
 const PRONGS_PATH = "M6 72V14l6-12l6 12v46h14V14l6-12l6 12v58z";
 
-export function Soil(props: ModuleProps) {
+export function Soil(props: ModuleProps): ReactNode {
   const moisture = props.view?.value ?? Number(props.props.moisture);
   return (
     <>
@@ -87,7 +88,7 @@ export function Soil(props: ModuleProps) {
   );
 }
 
-export function IrObstacle(props: ModuleProps) {
+export function IrObstacle(props: ModuleProps): ReactNode {
   const distance = props.view?.value ?? Number(props.props.distance);
   return (
     <>

@@ -1,4 +1,5 @@
 import type { Dht11View } from "@uno/simulator/parts/sensors/dht11";
+import type { ReactNode } from "react";
 import { Path } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { StatusLight } from "@/features/parts/kit/Glow";
@@ -15,7 +16,7 @@ const VENTS_PATH = boxesPath(
   5.5,
 );
 
-export function Dht11({ shape, props, view }: DrawingProps<Dht11View>) {
+export function Dht11({ shape, props, view }: DrawingProps<Dht11View>): ReactNode {
   const { temperature, humidity } = view ?? props;
   return (
     <>

@@ -1,6 +1,8 @@
 import type { PirView } from "@uno/simulator/parts/sensors/pir";
+import type { ReactNode } from "react";
 import { Circle, Path } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
+import { WHITE } from "@/features/parts/drawings/finishes";
 import { Glow } from "@/features/parts/kit/Glow";
 import { ModuleBoard } from "@/features/parts/kit/ModuleBoard";
 import { LIGHT_COLOUR, MATERIAL } from "@/features/parts/kit/materials";
@@ -12,19 +14,12 @@ import { Trimmer } from "@/features/parts/kit/Trimmer";
 const DOME = { x: 50, y: 38 };
 const FACETS_PATH = dotsPath([DOME, ...pointRing(DOME, 6, 11), ...pointRing(DOME, 12, 22)], 5.5);
 
-export function Pir({ shape, view }: DrawingProps<PirView>) {
+export function Pir({ shape, view }: DrawingProps<PirView>): ReactNode {
   return (
     <>
       <ModuleBoard width={100} height={100} colour="green" />
       <PinHeader pins={shape.pins} />
-      <Plastic
-        x={17}
-        y={5}
-        width={66}
-        height={66}
-        colour={MATERIAL.white}
-        edge={MATERIAL.whiteEdge}
-      />
+      <Plastic x={17} y={5} width={66} height={66} {...WHITE} />
       <Circle
         cx={DOME.x}
         cy={DOME.y}

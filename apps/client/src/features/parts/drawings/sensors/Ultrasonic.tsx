@@ -1,4 +1,5 @@
 import type { SensorView } from "@uno/simulator/parts/sensors/sensed";
+import type { ReactNode } from "react";
 import { Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { Label } from "@/features/parts/kit/Label";
@@ -12,7 +13,7 @@ const EYES = [
   { x: 121, y: 33 },
 ];
 
-export function Ultrasonic({ shape, props, view }: DrawingProps<SensorView>) {
+export function Ultrasonic({ shape, props, view }: DrawingProps<SensorView>): ReactNode {
   return (
     <>
       <ModuleBoard width={150} height={70} holes="all" />

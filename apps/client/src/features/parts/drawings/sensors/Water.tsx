@@ -1,4 +1,5 @@
 import type { SensorModuleView } from "@uno/simulator/parts/sensors/modules";
+import type { ReactNode } from "react";
 import { Path, Rect } from "react-native-svg";
 import type { DrawingProps } from "@/features/parts/drawing";
 import { StatusLight } from "@/features/parts/kit/Glow";
@@ -12,7 +13,7 @@ const TRACKS_PATH = boxesPath(pointRow({ x: 7.5, y: 46 }, 10, 5), 2.4, 80);
 const UNITS_PER_MM = 2;
 
 /** The tracks point up here, so the water comes in from the top. */
-export function Water({ shape, props, view }: DrawingProps<SensorModuleView>) {
+export function Water({ shape, props, view }: DrawingProps<SensorModuleView>): ReactNode {
   const depth = view?.value ?? Number(props.depth);
   return (
     <>
