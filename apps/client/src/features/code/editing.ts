@@ -19,7 +19,8 @@ const lineStart = (text: string, at: number) => (at === 0 ? 0 : text.lastIndexOf
 const indentAt = (text: string, at: number) =>
   /^[ \t]*/.exec(text.slice(lineStart(text, at), at))?.[0] ?? "";
 
-export const columnsOf = (line: string): number => line.replace(/\t/g, INDENT).length;
+export const columnsOf = (line: string): number =>
+  (line.includes("\t") ? line.replace(/\t/g, INDENT) : line).length;
 
 /** The line counts from 1, the column from 0. */
 export function placeOf(text: string, offset: number): { line: number; column: number } {

@@ -1,8 +1,9 @@
 /** Where these lines, counted from 1, are after an edit. Lines that it removed are left out. */
 export function shiftLines(lines: number[], before: string, after: string): number[] {
+  if (lines.length === 0) return lines;
   const [old, next] = [before.split("\n"), after.split("\n")];
   const added = next.length - old.length;
-  if (added === 0 || lines.length === 0) return lines;
+  if (added === 0) return lines;
   const shared = Math.min(old.length, next.length);
   let head = 0;
   while (head < shared && old[head] === next[head]) head++;

@@ -1,6 +1,6 @@
-import { colourLines } from "@uno/sketch/syntax/colouring";
-import { type ReactNode, useEffect, useRef } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { Platform, Text, TextInput } from "react-native";
+import { createColourer } from "@/features/code/colourer";
 import { Spans } from "@/features/code/components/Spans";
 import { type CodeFieldProps, useFieldProps } from "@/features/code/field";
 
@@ -10,6 +10,7 @@ export function CodeField(props: CodeFieldProps): ReactNode {
   const { text, placed, actions } = editing;
   const input = useRef<TextInput>(null);
   const typed = useRef(text);
+  const [colour] = useState(createColourer);
   const lines = text.split("\n");
 
   useEffect(() => {
@@ -25,6 +26,7 @@ export function CodeField(props: CodeFieldProps): ReactNode {
       {...useFieldProps(props)}
       // Keyboards for plain ASCII do not curl quotes, and one for passwords suggests no words.
       keyboardType={Platform.OS === "ios" ? "ascii-capable" : "visible-password"}
+      disableFullscreenUI
       smartInsertDelete={false}
       scrollEnabled={false}
       allowFontScaling={false}
@@ -36,7 +38,7 @@ export function CodeField(props: CodeFieldProps): ReactNode {
     >
       <Text>
         {firstLine > 1 && `${lines.slice(0, firstLine - 1).join("\n")}\n`}
-        <Spans lines={colourLines(text, firstLine, lastLine)} />
+        <Spans lines={colour(text, firstLine, lastLine)} />
         {lastLine < lines.length && `\n${lines.slice(lastLine).join("\n")}`}
       </Text>
     </TextInput>

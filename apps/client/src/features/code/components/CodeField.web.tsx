@@ -1,6 +1,7 @@
-import { colourLines, type Span } from "@uno/sketch/syntax/colouring";
-import { type KeyboardEvent, memo, type ReactNode, useLayoutEffect, useRef } from "react";
+import type { Span } from "@uno/sketch/syntax/colouring";
+import { type KeyboardEvent, memo, type ReactNode, useLayoutEffect, useRef, useState } from "react";
 import { Text, TextInput, type TextStyle, View } from "react-native";
+import { createColourer } from "@/features/code/colourer";
 import { Spans } from "@/features/code/components/Spans";
 import { INDENT } from "@/features/code/editing";
 import { type CodeFieldProps, useFieldProps } from "@/features/code/field";
@@ -42,8 +43,9 @@ export function CodeField(props: CodeFieldProps): ReactNode {
   const shared = useFieldProps(props);
   const { gray } = useTheme();
   const input = useRef<TextInput>(null);
+  const [colour] = useState(createColourer);
   const lastKey = useRef("");
-  const lines = colourLines(text, firstLine, lastLine).map((spans, index) => ({
+  const lines = colour(text, firstLine, lastLine).map((spans, index) => ({
     spans,
     line: firstLine + index,
   }));
