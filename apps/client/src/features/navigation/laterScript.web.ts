@@ -5,6 +5,9 @@ import { projectStore } from "@/features/projects/stores/projectStore";
 const compiler = (): typeof import("@uno/simulator/running/check-sketch") =>
   require("@uno/simulator/running/check-sketch");
 
+const rehearsal = (): typeof import("@/features/navigation/rehearsal") =>
+  require("@/features/navigation/rehearsal");
+
 export const laterScreens = (): LaterScreens =>
   require("@/features/navigation/laterScreens").LATER_SCREENS;
 
@@ -15,5 +18,7 @@ export const WARM_UP_STEPS: (() => unknown)[] = [
   compiler,
   laterScreens,
   () => compiler().readCoreHeader(),
+  () => rehearsal().rehearseRouting(),
+  () => rehearsal().rehearseRunning(),
   () => compiler().checkSketch(projectStore.getState().project.code),
 ];
