@@ -46,30 +46,36 @@ export class App {
     }, records);
   }
 
-  /** Opens the workbench on a saved project. Wires are pairs of pins, and the app routes them. */
+  /** Opens the workbench on a saved project: a whole circuit, or parts and pairs of pins to wire. */
   async openProject({
     parts = [],
     wires = [],
+    circuit = {
+      components: parts.map((part) => ({ props: {}, ...part })),
+      wires: wires.map(([fromPin, toPin], index) => ({
+        id: `w${index}`,
+        fromPin,
+        toPin,
+        path: [],
+      })),
+    },
     code = "",
+    taskId,
   }: {
     parts?: object[];
     wires?: string[][];
+    circuit?: { components: object[]; wires: object[] };
     code?: string;
+    taskId?: string;
   }) {
     await this.seed({
       "resume:last": { version: 1, projectId: "seeded" },
       "project:seeded": {
         version: 1,
         id: "seeded",
-        kind: "free",
-        taskId: null,
-        components: parts.map((part) => ({ props: {}, ...part })),
-        wires: wires.map(([fromPin, toPin], index) => ({
-          id: `w${index}`,
-          fromPin,
-          toPin,
-          path: [],
-        })),
+        kind: taskId ? "task" : "free",
+        taskId: taskId ?? null,
+        ...circuit,
         code,
         updatedAt: "2027-01-01T00:00:00.000Z",
       },
