@@ -146,3 +146,35 @@ test("with the tutorial off, the workbench shows no assistant hint", async ({ ap
   await app.openTab("Workbench");
   await expect(learner.rings).toHaveCount(2);
 });
+
+test("an exercise goes on at its step after a restart, and after Repeat is taken back", async ({
+  app,
+  page,
+}) => {
+  const learner = new Learner(app);
+  await learner.open("The button");
+  await learner.followUntil(/^Tap Run/);
+  const reason = page.getByTestId("guide-reason");
+  const step = await reason.innerText();
+  await page.reload();
+  await expect(reason).toHaveText(step);
+
+  await app.openTab("Learn");
+  await app.pressButton("Repeat: The button");
+  await expect(learner.instruction).toHaveText(/^Make a wire/);
+  await app.pressButton("Bring back");
+  await expect(reason).toHaveText(step);
+  await learner.followUntil();
+});
+
+test("an exercise that was saved without its step catches up with its wires", async ({
+  app,
+  page,
+}) => {
+  const learner = new Learner(app);
+  await learner.open("The button");
+  await learner.followUntil(/Tap Step/);
+  await app.seed({ "exercise:button": { version: 1, exerciseId: "button", done: false } });
+  await page.goto("/workbench");
+  await expect(learner.instruction).toHaveText(/Tap Step/);
+});

@@ -13,11 +13,27 @@ const channels = (hex: string): string =>
 const variables = (palette: Palette): Record<string, string> =>
   Object.fromEntries(swatches(palette).map(([name, hex]) => [`--${name}`, channels(hex)]));
 
+/** Even unused, these make every element, each shape of a drawing too, set fifty variables. */
+const COSTLY_PLUGINS = [
+  "backdropFilter",
+  "borderSpacing",
+  "boxShadow",
+  "contain",
+  "filter",
+  "fontVariantNumeric",
+  "gradientColorStops",
+  "ringWidth",
+  "scrollSnapType",
+  "touchAction",
+  "transform",
+];
+
 export default {
   presets: [nativewind],
   content: ["./src/**/*.{ts,tsx}"],
-  // Otherwise every element, each shape of a drawing too, sets fifty variables whenever it is styled.
-  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: Object.fromEntries(COSTLY_PLUGINS.map((name) => [name, false])),
+  // A touch screen keeps "hovering" over whatever was tapped last.
+  future: { hoverOnlyWhenSupported: process.env.NATIVEWIND_OS === "web" },
   theme: {
     colors: {
       transparent: "transparent",

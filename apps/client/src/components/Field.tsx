@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { Text } from "@/components/Text";
 import { TYPEFACE } from "@/lib/theme/fonts";
@@ -20,9 +20,13 @@ export function Field({
   leading,
   trailing,
   className = "",
+  onFocus,
+  onBlur,
   ...props
 }: Props): ReactNode {
-  const { gray } = useTheme();
+  const { gray, accent } = useTheme();
+  const [isFocused, setFocused] = useState(false);
+  const edge = error ? "border-status-error" : isFocused ? "border-accent-11" : "border-gray-9";
   return (
     <View className={`gap-1 ${className}`}>
       {!hideLabel && (
@@ -31,7 +35,8 @@ export function Field({
         </Text>
       )}
       <View
-        className={`bg-gray-1 flex-row items-center rounded-lg border ${error ? "border-status-error" : "border-gray-9"}`}
+        className={`bg-gray-1 flex-row items-center rounded-lg border ${edge}`}
+        style={{ outlineColor: accent[11], outlineStyle: "solid", outlineWidth: isFocused ? 1 : 0 }}
       >
         {leading && <View className="pl-3">{leading}</View>}
         <TextInput
@@ -39,10 +44,21 @@ export function Field({
           aria-invalid={Boolean(error)}
           autoCapitalize="none"
           autoCorrect={false}
+          // Android would cover the app with a field of its own on a phone on its side.
+          disableFullscreenUI
           placeholderTextColor={gray[10]}
           // Under 16 px, Safari zooms the page when the field is touched.
           className="text-gray-12 min-h-11 min-w-0 flex-1 rounded-lg px-3 text-[16px]"
-          style={TYPEFACE.regular}
+          // The box shows the focus, around the icons too.
+          style={[TYPEFACE.regular, { outlineWidth: 0 }]}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
           {...props}
         />
         {trailing}

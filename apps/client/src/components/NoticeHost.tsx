@@ -8,7 +8,7 @@ import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { type Notice, useNoticeSpot } from "@/lib/notify";
-import { useFormFactor } from "@/lib/useFormFactor";
+import { useFormFactor, useIsSideways } from "@/lib/useFormFactor";
 
 function NoticeCard({ text, tone = "info", action }: Notice): ReactNode {
   return (
@@ -54,11 +54,13 @@ const config: ToastConfig = {
   notice: ({ props, isVisible }) => isVisible && <PlacedNotice {...props} />,
 };
 
-/** The tabs, and on a phone the run buttons. A notice sits above them. */
-const BARS_HEIGHT = { phone: 120, tablet: 54, desktop: 54 };
+/** A notice sits above the tabs, and on an upright phone above the run buttons too. */
+const BARS_HEIGHT = { tabs: 54, withRunBar: 120 };
 
 export function NoticeHost(): ReactNode {
-  const offset = useSafeAreaInsets().bottom + BARS_HEIGHT[useFormFactor()];
+  const isSideways = useIsSideways();
+  const bars = useFormFactor() === "phone" && !isSideways ? "withRunBar" : "tabs";
+  const offset = useSafeAreaInsets().bottom + BARS_HEIGHT[bars];
   const spot = useNoticeSpot((state) => state.spot);
   return (
     <Toast

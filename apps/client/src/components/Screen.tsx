@@ -6,6 +6,7 @@ import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
 import { KeyboardScroll } from "@/lib/keyboardViews";
 import { commonStrings } from "@/lib/strings";
+import { useIsSideways } from "@/lib/useFormFactor";
 import { useStrings } from "@/lib/useStrings";
 
 interface Props {
@@ -24,10 +25,13 @@ const COLUMN = "w-full max-w-5xl self-center";
 
 export function Screen({ title, subtitle, back, action, fixed, children }: Props): ReactNode {
   const t = useStrings(commonStrings);
+  const isSideways = useIsSideways();
   return (
     <View className="bg-gray-2 flex-1">
       <View className="border-gray-6 border-b">
-        <View className={`${COLUMN} min-h-16 flex-row items-center gap-2 px-4 py-2`}>
+        <View
+          className={`${COLUMN} flex-row items-center gap-2 px-4 ${isSideways ? "min-h-12 py-0.5" : "min-h-16 py-2"}`}
+        >
           {back && (
             <Button
               label={t("back")}
@@ -38,7 +42,9 @@ export function Screen({ title, subtitle, back, action, fixed, children }: Props
               onPress={() => router.dismissTo(back)}
             />
           )}
-          <View className="flex-1">
+          <View
+            className={`flex-1 ${isSideways ? "flex-row flex-wrap items-baseline gap-x-3" : "flex-col"}`}
+          >
             <Text variant="title" role="heading" aria-level={1}>
               {title}
             </Text>

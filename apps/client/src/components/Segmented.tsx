@@ -9,7 +9,7 @@ interface Props<T> {
   onChange: (value: T) => void;
 }
 
-/** One choice out of a few. It wraps when the labels do not fit. */
+/** One choice out of a few. It wraps when the labels do not fit, and four make two even rows. */
 export function Segmented<T extends string | number>({
   label,
   options,
@@ -25,7 +25,7 @@ export function Segmented<T extends string | number>({
           aria-checked={option.value === value}
           label={option.label}
           look={option.value === value ? "selected" : "secondary"}
-          className="grow"
+          className={options.length === 4 ? "grow basis-2/5 md:basis-auto" : "grow"}
           onPress={() => onChange(option.value)}
         />
       ))}

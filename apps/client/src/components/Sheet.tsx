@@ -10,9 +10,9 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/Button";
-import { Text } from "@/components/Text";
+import { Heading } from "@/components/Heading";
 import { commonStrings } from "@/lib/strings";
-import { useFormFactor } from "@/lib/useFormFactor";
+import { useFormFactor, useIsSideways } from "@/lib/useFormFactor";
 import { useStrings } from "@/lib/useStrings";
 
 interface Props {
@@ -36,9 +36,27 @@ export function Sheet({ title, onClose, footer, tall, low, wide, children }: Pro
   const insets = useSafeAreaInsets();
   const phone = useFormFactor() === "phone";
   const { width, height } = useWindowDimensions();
-  const cornered = low && !phone && width > height;
-  const maxWidth = wide ? "max-w-4xl" : "max-w-2xl";
-  const shape = phone ? "rounded-t-xl" : `m-4 rounded-xl ${cornered ? "max-w-[40%]" : maxWidth}`;
+  const isSideways = useIsSideways();
+  const isDocked = phone && !isSideways;
+  const cornered = low && !isDocked && width > height;
+  const maxWidth = cornered
+    ? isSideways
+      ? "max-w-[48%]"
+      : "max-w-[40%]"
+    : wide
+      ? "max-w-4xl"
+      : "max-w-2xl";
+  const margin = isSideways ? 4 : 16;
+  // A sheet that floats keeps clear of the notch and the home bar as a whole.
+  const room = isDocked
+    ? { paddingTop: insets.top + 24 }
+    : {
+        paddingTop: insets.top + margin,
+        paddingRight: insets.right + margin,
+        paddingBottom: insets.bottom + margin,
+        paddingLeft: insets.left + margin,
+      };
+  const shape = isDocked ? "rounded-t-xl" : `rounded-xl ${maxWidth}`;
   return (
     <Modal
       transparent
@@ -46,12 +64,12 @@ export function Sheet({ title, onClose, footer, tall, low, wide, children }: Pro
       onRequestClose={onClose}
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={["portrait", "landscape"]}
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
-          className={`flex-1 ${cornered ? "items-end" : "items-center"} ${phone || low ? "justify-end" : "justify-center"}`}
-          style={{ paddingTop: insets.top + 24 }}
+          className={`flex-1 ${cornered ? "items-end" : "items-center"} ${isDocked || low ? "justify-end" : "justify-center"}`}
+          style={room}
         >
           <Pressable
             aria-hidden
@@ -62,12 +80,12 @@ export function Sheet({ title, onClose, footer, tall, low, wide, children }: Pro
           />
           <View
             className={`border-gray-6 bg-gray-2 w-full shrink border ${shape} ${tall ? "grow" : ""}`}
-            style={{ paddingBottom: insets.bottom }}
+            style={{ paddingBottom: isDocked ? insets.bottom : 0 }}
           >
-            <View className="border-gray-6 min-h-14 flex-row items-center gap-2 border-b py-1.5 pr-2 pl-4">
-              <Text variant="heading" role="heading" aria-level={2} className="flex-1">
-                {title}
-              </Text>
+            <View
+              className={`border-gray-6 flex-row items-center gap-2 border-b pr-2 pl-4 ${isSideways ? "min-h-11" : "min-h-14 py-1.5"}`}
+            >
+              <Heading className="flex-1">{title}</Heading>
               {onClose && (
                 <Button
                   label={t("close")}
@@ -86,7 +104,9 @@ export function Sheet({ title, onClose, footer, tall, low, wide, children }: Pro
               </ScrollView>
             )}
             {footer && (
-              <View className="border-gray-6 flex-row flex-wrap justify-end gap-2 border-t p-3">
+              <View
+                className={`border-gray-6 flex-row flex-wrap justify-end gap-2 border-t ${isSideways ? "p-1.5" : "p-3"}`}
+              >
                 {footer}
               </View>
             )}

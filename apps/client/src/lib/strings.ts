@@ -8,6 +8,7 @@ export const commonStrings = defineStrings("common", {
     close: "Close",
     undo: "Undo",
     clearSearch: "Clear search",
+    openOnWorkbench: "Open on workbench",
     photoCredit: "Photo: {{credit}}",
   },
   de: {
@@ -16,6 +17,7 @@ export const commonStrings = defineStrings("common", {
     close: "Schließen",
     undo: "Rückgängig",
     clearSearch: "Suche leeren",
+    openOnWorkbench: "Auf der Werkbank öffnen",
     photoCredit: "Foto: {{credit}}",
   },
 });

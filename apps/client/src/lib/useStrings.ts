@@ -1,5 +1,5 @@
 import type { Language, Strings, Translate } from "@uno/content/language";
-import { currentSettings, useSettings } from "@/features/settings/stores/settingsStore";
+import { currentSettings, useSettings } from "@/lib/settings/settingsStore";
 
 export const useLanguage = (): Language => useSettings((settings) => settings.language);
 

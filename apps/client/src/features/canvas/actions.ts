@@ -22,9 +22,9 @@ import { makeRoomFor, openView, reveal } from "@/features/canvas/stores/cameraSt
 import { currentCircuit, select, useCanvas } from "@/features/canvas/stores/canvasStore";
 import { canvasStrings } from "@/features/canvas/strings";
 import { projectActions } from "@/features/projects/stores/projectStore";
-import { currentSettings } from "@/features/settings/stores/settingsStore";
 import { simulationStore } from "@/features/simulation/stores/simulationStore";
 import { dismissNotice, notify } from "@/lib/notify";
+import { currentSettings } from "@/lib/settings/settingsStore";
 import { stringsNow } from "@/lib/useStrings";
 
 /** In canvas units: what is shown around a thing that is brought into view. */

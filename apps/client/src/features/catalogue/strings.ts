@@ -26,7 +26,6 @@ export const catalogueStrings = defineStrings("catalogue", {
     tryIt: "Try it on the workbench:",
     starterCode: "Starter code",
     restoreCode: "Undo my changes",
-    open: "Open on workbench",
   },
   de: {
     title: "Katalog",
@@ -58,6 +57,5 @@ export const catalogueStrings = defineStrings("catalogue", {
     tryIt: "Probiere es auf der Werkbank:",
     starterCode: "Startcode",
     restoreCode: "Änderungen verwerfen",
-    open: "Auf der Werkbank öffnen",
   },
 });

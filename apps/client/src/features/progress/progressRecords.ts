@@ -3,6 +3,7 @@ import * as z from "zod/mini";
 import { projectSchema } from "@/features/projects/projectRecord";
 
 const { components, wires, code } = projectSchema.shape;
+const count = z.int().check(z.nonnegative());
 
 const solutionSchema: z.ZodMiniType<Solution> = z.object({
   components,
@@ -14,16 +15,21 @@ const solutionSchema: z.ZodMiniType<Solution> = z.object({
 export const taskProgressSchema = z.object({
   taskId: z.string(),
   state: z.enum(["notStarted", "inProgress", "solved"]),
-  attempts: z.int().check(z.nonnegative()),
+  attempts: count,
   lastResult: z.array(z.object({ rule: z.string(), passed: z.boolean() })),
-  hintsShown: z.optional(z.int().check(z.nonnegative())),
+  hintsShown: z.optional(count),
   /** The latest circuit and code that passed. */
   solution: z.optional(solutionSchema),
   /** The solution as it was when the task was last repeated. */
   earlier: z.optional(solutionSchema),
 });
 
-export const exerciseProgressSchema = z.object({ exerciseId: z.string(), done: z.boolean() });
+export const exerciseProgressSchema = z.object({
+  exerciseId: z.string(),
+  done: z.boolean(),
+  /** How far the guide has come in this project. */
+  step: z.optional(z.object({ projectId: z.string(), passed: count, seen: count })),
+});
 
 export type Solution = Circuit & { code: string; solvedAt: string };
 export type TaskProgress = z.infer<typeof taskProgressSchema>;

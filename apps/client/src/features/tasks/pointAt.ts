@@ -2,8 +2,7 @@ import type { PinRef } from "@uno/circuit/model";
 import { revealPins } from "@/features/canvas/actions";
 import { highlightPins } from "@/features/canvas/stores/canvasStore";
 import { projectStore } from "@/features/projects/stores/projectStore";
-import { simulationActions } from "@/features/simulation/stores/simulationStore";
-import { setCodeEnlarged, showPanel } from "@/features/workbench/stores/panelStore";
+import { setCodeEnlarged } from "@/features/workbench/stores/panelStore";
 
 /** Rings the pins until the circuit next changes. */
 export function pointAtPins(pins: PinRef[]): void {
@@ -16,9 +15,4 @@ export function pointAtPins(pins: PinRef[]): void {
     highlightPins("hint", []);
     stop();
   });
-}
-
-export function pointAtCode(): void {
-  showPanel("code");
-  simulationActions.check();
 }

@@ -3,7 +3,7 @@ import { starterSchema } from "@/features/catalogue/starterRecord";
 import { exerciseProgressSchema, taskProgressSchema } from "@/features/progress/progressRecords";
 import { toRecord } from "@/features/projects/projectRecord";
 import { startApp } from "@/features/projects/testing/appWindow";
-import { settingsSchema } from "@/features/settings/settingsRecord";
+import { settingsSchema } from "@/lib/settings/settingsRecord";
 import format1 from "@/lib/storage/testing/format-1.json";
 import { memoryStore } from "@/lib/storage/testing/memoryStore";
 

@@ -74,3 +74,22 @@ test("clearing removes its own keys only, and keeps a later change", async () =>
   expect([...store.data.keys()].sort()).toEqual(["progress:a", "project:p"]);
   expect(stored(store, "a")).toBe(1);
 });
+
+test("a table of one record leaves alone a foreign key that starts like its own", async () => {
+  const store = memoryStore({ settings: { on: true }, "settings-x": "not ours" });
+  const told = [];
+  const table = createRecordTable(
+    createArchive(store, (trouble) => told.push(trouble)),
+    {
+      prefix: "settings",
+      isSingle: true,
+      schema: z.object({ on: z.boolean() }),
+      initial: () => ({ on: false }),
+    },
+  );
+  await table.load();
+  expect(table.getState().records).toEqual({ "": { on: true } });
+  await table.clear();
+  expect([...store.data]).toEqual([["settings-x", "not ours"]]);
+  expect(told).toEqual([]);
+});

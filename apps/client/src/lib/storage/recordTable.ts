@@ -5,12 +5,13 @@ import { type Archive, encodeRecord } from "@/lib/storage/archive";
 interface Options<T> {
   /** A record's key is this followed by its id. */
   prefix: string;
+  /** It has one record, with an empty id. A longer key is not its own. */
+  isSingle?: boolean;
   schema: z.ZodMiniType<T>;
   initial(id: string): T;
 }
 
 export interface TableState<T> {
-  loaded: boolean;
   records: Partial<Record<string, T>>;
 }
 
@@ -24,11 +25,13 @@ export interface RecordTable<T> extends StoreApi<TableState<T>> {
 
 export function createRecordTable<T extends object>(
   archive: Archive,
-  { prefix, schema, initial }: Options<T>,
+  { prefix, isSingle, schema, initial }: Options<T>,
 ): RecordTable<T> {
-  const table = createStore<TableState<T>>(() => ({ loaded: false, records: {} }));
+  const table = createStore<TableState<T>>(() => ({ records: {} }));
   const unsaved = new Map<string, ((record: T) => T)[]>();
   let writes = 0;
+
+  const owns = (key: string): boolean => (isSingle ? key === prefix : key.startsWith(prefix));
 
   const withUnsaved = (id: string, stored: T): T =>
     (unsaved.get(id) ?? []).reduce((record, change) => change(record), stored);
@@ -48,16 +51,17 @@ export function createRecordTable<T extends object>(
   async function load(): Promise<void> {
     const writesBefore = writes;
     const stored: Record<string, T> = {};
-    for (const key of await archive.keys(prefix)) {
-      const reading = await archive.read(key, schema);
-      if (reading.state === "found") stored[key.slice(prefix.length)] = reading.value;
+    const keys = (await archive.keys(prefix)).filter(owns);
+    const readings = await Promise.all(keys.map((key) => archive.read(key, schema)));
+    for (const [index, reading] of readings.entries()) {
+      if (reading.state === "found") stored[keys[index].slice(prefix.length)] = reading.value;
     }
     // A save overtook a slow read, so what was read is out of date.
     if (writes !== writesBefore) return load();
     for (const [id, changes] of unsaved) {
       if (changes.length > 0) stored[id] = withUnsaved(id, stored[id] ?? initial(id));
     }
-    table.setState({ loaded: true, records: stored });
+    table.setState({ records: stored });
   }
 
   return {
@@ -76,8 +80,7 @@ export function createRecordTable<T extends object>(
       unsaved.clear();
       table.setState({ records: {} });
       archive.saveSoon(prefix, async () => {
-        for (const key of await archive.store.keys()) {
-          if (!key.startsWith(prefix)) continue;
+        for (const key of (await archive.store.keys()).filter(owns)) {
           // A change made since the reset is written after this, on a fresh record.
           if ((await archive.read(key, schema)).state === "found") await archive.store.remove(key);
         }

@@ -4,6 +4,7 @@ import { describeBands } from "@uno/content/resistance";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Card } from "@/components/Card";
+import { Heading } from "@/components/Heading";
 import { Text } from "@/components/Text";
 import { PartPicture } from "@/features/parts/components/PartPicture";
 import { useLanguage, useStrings } from "@/lib/useStrings";
@@ -34,7 +35,7 @@ export function AnswerCard({ answer }: { answer: Answer }): ReactNode {
           </Text>
         </View>
       )}
-      <Text variant="heading">{t("working")}</Text>
+      <Heading>{t("working")}</Heading>
       {steps.map(({ why, sum }, index) => (
         <View key={why} className="flex-row gap-2">
           <Text tone="muted">{`${index + 1}.`}</Text>

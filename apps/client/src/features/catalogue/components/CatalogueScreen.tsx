@@ -1,5 +1,6 @@
 import { COMPONENTS } from "@uno/content/components/catalogue";
 import { router } from "expo-router";
+import type { ReactNode } from "react";
 import { Screen } from "@/components/Screen";
 import { PartList } from "@/features/catalogue/components/PartList";
 import { catalogueStrings } from "@/features/catalogue/strings";
@@ -7,7 +8,7 @@ import { useStrings } from "@/lib/useStrings";
 
 const openInfo = (defId: string) => router.navigate(`/catalogue/${defId}`);
 
-export function CatalogueScreen() {
+export function CatalogueScreen(): ReactNode {
   const t = useStrings(catalogueStrings);
   return (
     <Screen title={t("title")} subtitle={t("subtitle", { count: COMPONENTS.length })} fixed>

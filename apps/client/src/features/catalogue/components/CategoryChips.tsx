@@ -1,4 +1,5 @@
 import { CATEGORIES, type Category } from "@uno/content/components/catalogue";
+import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Button } from "@/components/Button";
 import { catalogueStrings } from "@/features/catalogue/strings";
@@ -10,7 +11,7 @@ interface Props {
   onChoose: (category: Category | null) => void;
 }
 
-export function CategoryChips({ chosen, onChoose }: Props) {
+export function CategoryChips({ chosen, onChoose }: Props): ReactNode {
   const t = useStrings(catalogueStrings);
   const language = useLanguage();
   return (

@@ -1,8 +1,9 @@
 import { breadboard } from "@uno/simulator/parts/basics/breadboard";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Path } from "react-native-svg";
+import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
-import { InfoCard } from "@/features/catalogue/components/InfoCard";
 import { catalogueStrings } from "@/features/catalogue/strings";
 import { PartDrawing } from "@/features/parts/components/PartDrawing";
 import { Picture } from "@/features/parts/components/Picture";
@@ -23,12 +24,12 @@ for (const group of shape.joined ?? []) {
   STRIPS.set(colour, `${STRIPS.get(colour) ?? ""}M${first.x} ${first.y}L${last.x} ${last.y}`);
 }
 
-export function JoinedHoles() {
+export function JoinedHoles(): ReactNode {
   const t = useStrings(catalogueStrings);
   const [width, onLayout] = useWidth();
   const bounds = { x: 0, y: 0, width: shape.width, height: shape.height };
   return (
-    <InfoCard title={t("holes.title")}>
+    <Card title={t("holes.title")}>
       <View
         accessible
         role="img"
@@ -56,6 +57,6 @@ export function JoinedHoles() {
         </Picture>
       </View>
       <Text>{t("holes.text")}</Text>
-    </InfoCard>
+    </Card>
   );
 }

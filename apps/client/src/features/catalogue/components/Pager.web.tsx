@@ -1,9 +1,10 @@
+import type { ReactNode } from "react";
 import { useEffect, useRef } from "react";
 import { ScrollView } from "react-native";
 import type { PagerProps } from "@/features/catalogue/pagerProps";
 
 /** pager-view has no web build, so a snapping scroll view stands in for it. */
-export function Pager({ width, page, onPage, children }: PagerProps) {
+export function Pager({ width, page, onPage, children }: PagerProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const swipedTo = useRef(0);
   useEffect(() => {

@@ -68,7 +68,7 @@ function slidesOf(entry: ComponentEntry, size: PictureSize): Slide[] {
 }
 
 /** The pictures of a part: a photo where the build has one, its drawing, its pins and its example. */
-export function PartCarousel({ entry }: { entry: ComponentEntry }) {
+export function PartCarousel({ entry }: { entry: ComponentEntry }): ReactNode {
   const t = useStrings(catalogueStrings);
   const common = useStrings(commonStrings);
   const name = entry.name[useLanguage()];

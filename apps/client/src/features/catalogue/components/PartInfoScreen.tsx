@@ -1,14 +1,13 @@
 import { buildCircuit } from "@uno/content/circuit-plan";
 import { categoryOf, findComponent } from "@uno/content/components/catalogue";
 import type { ComponentEntry } from "@uno/content/components/entry";
-import { router, useLocalSearchParams } from "expo-router";
-import { CircuitryIcon } from "phosphor-react-native/src/icons/Circuitry";
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { OpenOnWorkbench } from "@/components/OpenOnWorkbench";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
-import { InfoCard } from "@/features/catalogue/components/InfoCard";
 import { JoinedHoles } from "@/features/catalogue/components/JoinedHoles";
 import { PartCarousel } from "@/features/catalogue/components/PartCarousel";
 import { StarterCode } from "@/features/catalogue/components/StarterCode";
@@ -17,27 +16,24 @@ import { catalogueStrings } from "@/features/catalogue/strings";
 import { NotFoundScreen } from "@/features/navigation/components/DeadEnds";
 import { projectActions } from "@/features/projects/stores/projectStore";
 import { KeyboardScroll } from "@/lib/keyboardViews";
-import { useFormFactor } from "@/lib/useFormFactor";
+import { useFormFactor, useIsSideways } from "@/lib/useFormFactor";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
-function OpenButton({ entry }: { entry: ComponentEntry }) {
-  const t = useStrings(catalogueStrings);
+function OpenButton({ entry }: { entry: ComponentEntry }): ReactNode {
   const language = useLanguage();
-  const open = () => {
+  const open = (): void =>
     projectActions.create({
       name: entry.name[language],
       circuit: buildCircuit(entry.example),
       code: starterEdits.getState().records[entry.id]?.code ?? entry.starterCode[language],
     });
-    router.navigate("/workbench");
-  };
-  return <Button label={t("open")} icon={CircuitryIcon} look="primary" onPress={open} />;
+  return <OpenOnWorkbench prepare={open} />;
 }
 
-function WiringNotes({ notes }: { notes: string[] }) {
+function WiringNotes({ notes }: { notes: string[] }): ReactNode {
   const t = useStrings(catalogueStrings);
   return (
-    <InfoCard title={t("wiring")}>
+    <Card title={t("wiring")}>
       <View role="list" className="gap-2">
         {notes.map((note) => (
           <View key={note} role="listitem" className="flex-row gap-3">
@@ -46,29 +42,33 @@ function WiringNotes({ notes }: { notes: string[] }) {
           </View>
         ))}
       </View>
-    </InfoCard>
+    </Card>
   );
 }
 
 /** One above the other where the screen is narrow. */
-function SideBySide({ left, right }: { left: ReactNode; right: ReactNode }) {
+function SideBySide({ left, right }: { left: ReactNode; right: ReactNode }): ReactNode {
+  const isSideways = useIsSideways();
+  const isWide = useFormFactor() === "desktop" || isSideways;
+  const column = `gap-4 ${isWide ? "flex-1" : "flex-none"}`;
   return (
-    <View className="gap-4 lg:flex-row">
-      <View className="gap-4 lg:flex-1">{left}</View>
-      <View className="gap-4 lg:flex-1">{right}</View>
+    <View className={`gap-4 ${isWide ? "flex-row" : "flex-col"}`}>
+      <View className={column}>{left}</View>
+      <View className={column}>{right}</View>
     </View>
   );
 }
 
-function PartInfo({ entry }: { entry: ComponentEntry }) {
+function PartInfo({ entry }: { entry: ComponentEntry }): ReactNode {
   const t = useStrings(catalogueStrings);
   const language = useLanguage();
-  const phone = useFormFactor() === "phone";
+  const isSideways = useIsSideways();
+  const opensByThumb = useFormFactor() === "phone" && !isSideways;
   const carousel = <PartCarousel entry={entry} />;
   const whatItDoes = (
-    <InfoCard title={t("whatItDoes")}>
+    <Card title={t("whatItDoes")}>
       <Text>{entry.info[language]}</Text>
-    </InfoCard>
+    </Card>
   );
   const wiring = <WiringNotes notes={entry.wiringNotes[language]} />;
   return (
@@ -76,7 +76,7 @@ function PartInfo({ entry }: { entry: ComponentEntry }) {
       title={entry.name[language]}
       subtitle={categoryOf(entry)?.name[language]}
       back="/catalogue"
-      action={!phone && <OpenButton entry={entry} />}
+      action={!opensByThumb && <OpenButton entry={entry} />}
       fixed
     >
       <KeyboardScroll keyboardShouldPersistTaps="handled" style={{ flex: 1 }}>
@@ -100,7 +100,7 @@ function PartInfo({ entry }: { entry: ComponentEntry }) {
           <StarterCode entry={entry} />
         </View>
       </KeyboardScroll>
-      {phone && (
+      {opensByThumb && (
         <View className="border-gray-6 border-t px-4 py-2">
           <OpenButton entry={entry} />
         </View>
@@ -109,7 +109,7 @@ function PartInfo({ entry }: { entry: ComponentEntry }) {
   );
 }
 
-export function PartInfoScreen() {
+export function PartInfoScreen(): ReactNode {
   const { defId } = useLocalSearchParams<{ defId: string }>();
   const entry = findComponent(defId);
   return entry ? <PartInfo key={entry.id} entry={entry} /> : <NotFoundScreen />;

@@ -9,6 +9,7 @@ import { SearchField } from "@/components/SearchField";
 import { CategoryChips } from "@/features/catalogue/components/CategoryChips";
 import { PartTile } from "@/features/catalogue/components/PartTile";
 import { catalogueStrings } from "@/features/catalogue/strings";
+import { useIsSideways } from "@/lib/useFormFactor";
 import { useStrings } from "@/lib/useStrings";
 import { useWidth } from "@/lib/useWidth";
 
@@ -26,7 +27,9 @@ const DISMISS_KEYBOARD = Platform.OS === "web" ? "none" : "on-drag";
 const columnsIn = (width: number): number =>
   Math.max(2, Math.floor((width + GAP) / (MIN_TILE_WIDTH + GAP)));
 
-const tileWidthIn = (width: number): number => Math.floor((width + GAP) / columnsIn(width)) - GAP;
+/** A browser rounds the width that it reports, so a pixel is kept spare. */
+const tileWidthIn = (width: number): number =>
+  Math.floor((width - 1 + GAP) / columnsIn(width)) - GAP;
 
 interface Props {
   /** Keep its identity, or every tile is drawn again. */
@@ -41,7 +44,13 @@ interface Props {
 }
 
 /** The searchable grid of parts, for the Catalogue and the workbench's picker. It fills its parent. */
-export function PartList({ onPick, wrap = (_, tile) => tile, without, first, tileTestId }: Props) {
+export function PartList({
+  onPick,
+  wrap = (_, tile) => tile,
+  without,
+  first,
+  tileTestId,
+}: Props): ReactNode {
   const t = useStrings(catalogueStrings);
   const [width, onLayout] = useWidth();
   const scroller = useRef<ScrollView>(null);
@@ -68,18 +77,22 @@ export function PartList({ onPick, wrap = (_, tile) => tile, without, first, til
   const rowsInView = Math.ceil((useWindowDimensions().height - ABOVE_GRID) / MIN_ROW_HEIGHT);
   const shown =
     useDeferredValue(width > 0 ? found : null) ?? found.slice(0, rowsInView * columnsIn(width));
+  // Where height is scarce, they scroll away with the tiles.
+  const isSideways = useIsSideways();
+  const chips = <CategoryChips chosen={category} onChoose={(chosen) => filterBy("", chosen)} />;
 
   return (
     <View className="flex-1">
       <View className="px-4 pt-3 pb-2">
         <SearchField label={t("search")} value={query} onChange={(text) => filterBy(text, null)} />
       </View>
-      <CategoryChips chosen={category} onChoose={(chosen) => filterBy("", chosen)} />
+      {!isSideways && chips}
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={DISMISS_KEYBOARD}
       >
+        {isSideways && chips}
         <View className="mx-4 mb-4 flex-row flex-wrap" style={{ gap: GAP }} onLayout={onLayout}>
           {width > 0 &&
             shown.map((entry) => (

@@ -1,4 +1,5 @@
 import type { ComponentEntry } from "@uno/content/components/entry";
+import type { ReactNode } from "react";
 import { memo } from "react";
 import { Pressable, View } from "react-native";
 import { Text } from "@/components/Text";
@@ -15,7 +16,7 @@ interface Props {
   onPick: (defId: string) => void;
 }
 
-export const PartTile = memo(function PartTile({ entry, width, testID, onPick }: Props) {
+export const PartTile = memo(function PartTile({ entry, width, testID, onPick }: Props): ReactNode {
   const name = entry.name[useLanguage()];
   return (
     <Pressable

@@ -1,5 +1,6 @@
 import type { PartShape } from "@uno/circuit/shape";
 import type { ComponentEntry } from "@uno/content/components/entry";
+import type { ReactNode } from "react";
 import Svg, { G, Path } from "react-native-svg";
 import { type Callout, layOutPins, NAME_SIZE } from "@/features/catalogue/pinLayout";
 import { PartDrawing } from "@/features/parts/components/PartDrawing";
@@ -23,7 +24,7 @@ export function PinPicture({
   entry,
   shape,
   ...size
-}: PictureSize & { entry: ComponentEntry; shape: PartShape }) {
+}: PictureSize & { entry: ComponentEntry; shape: PartShape }): ReactNode {
   const { gray, accent } = useTheme();
   const language = useLanguage();
   const pins = shape.pins.map((pin) => ({

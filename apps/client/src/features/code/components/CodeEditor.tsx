@@ -10,17 +10,12 @@ interface Props {
   code: string;
   onChange(code: string): void;
   /** A longer sketch scrolls. */
-  maxLines?: number;
-  testID?: string;
+  maxLines: number;
+  testID: string;
 }
 
 /** The editor without the simulation, as a box in a page. */
-export function CodeEditor({
-  code,
-  onChange,
-  maxLines = 18,
-  testID = "starter-code",
-}: Props): ReactNode {
+export function CodeEditor({ code, onChange, maxLines, testID }: Props): ReactNode {
   const editing = useEditing(code, onChange);
   const viewport = useViewport();
   const lines = Math.min(maxLines, code.split("\n").length);

@@ -83,7 +83,6 @@ export function gutterWidthFor(lineCount: number, { columnWidth }: CodeMetrics):
 interface Props {
   firstLine: number;
   lastLine: number;
-
   marks: Marks;
   breakpoints?: readonly number[];
   metrics: CodeMetrics;

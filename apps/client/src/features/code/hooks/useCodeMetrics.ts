@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { Platform, type TextStyle, useWindowDimensions } from "react-native";
 import { TYPEFACE } from "@/lib/theme/fonts";
-import { useFormFactor } from "@/lib/useFormFactor";
+import { useIsSmall } from "@/lib/useFormFactor";
 
 /** Room between the code and the edges of its field. */
 export const PADDING = 8;
@@ -23,7 +23,7 @@ export interface CodeMetrics {
 
 export function useCodeMetrics(): CodeMetrics {
   const { fontScale } = useWindowDimensions();
-  const isPhone = useFormFactor() === "phone";
+  const isPhone = useIsSmall();
   return useMemo(() => {
     const fontSize = Math.round((zoomsSmallFields() ? 16 : isPhone ? 14 : 15) * fontScale);
     const lineHeight = Math.round(26 * Math.max(1, fontScale));

@@ -22,7 +22,6 @@ export interface Editing {
   /** Where the last edit wants the selection. A new object for each edit, null before the first. */
   placed: Draft | null;
   isFocused: boolean;
-  history: TypingHistory;
   actions: EditingActions;
 }
 
@@ -69,5 +68,5 @@ export function useEditing(
     };
   }, [history]);
 
-  return { text, placed, isFocused, history, actions };
+  return { text, placed, isFocused, actions };
 }

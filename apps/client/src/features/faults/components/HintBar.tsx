@@ -4,7 +4,7 @@ import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { LightbulbIcon } from "phosphor-react-native/src/icons/Lightbulb";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import { type ReactNode, useEffect, useState } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
@@ -13,10 +13,8 @@ import { highlightPins } from "@/features/canvas/stores/canvasStore";
 import { useFault } from "@/features/faults/stores/faultStore";
 import { faultStrings } from "@/features/faults/strings";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
-import { formFactorOf } from "@/lib/useFormFactor";
+import { useIsSmall } from "@/lib/useFormFactor";
 import { useLanguage, useStrings } from "@/lib/useStrings";
-
-const LOW_WINDOW = 500;
 
 const keyOf = ({ code, pins }: Hint): string => `${code} ${pins.join(" ")}`;
 
@@ -25,9 +23,7 @@ function HintText({ hint }: { hint: Hint }): ReactNode {
   const language = useLanguage();
   const { message, hint: advice } = explain(hint, language);
   const t = faultStrings(language);
-  const { width, height } = useWindowDimensions();
-  // A phone on its side has no more room than an upright one.
-  const phone = formFactorOf(width) === "phone" || height < LOW_WINDOW;
+  const phone = useIsSmall();
   const [isUnfolded, setUnfolded] = useState(false);
   const isFolded = phone && !isUnfolded && advice !== "";
   useEffect(() => {

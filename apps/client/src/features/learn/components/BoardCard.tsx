@@ -2,6 +2,7 @@ import type { LegendEntry } from "@uno/content/legend/entry";
 import { type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Card } from "@/components/Card";
+import { Heading } from "@/components/Heading";
 import { Text } from "@/components/Text";
 import { Hotspots } from "@/features/learn/components/Hotspots";
 import { learnStrings } from "@/features/learn/strings";
@@ -17,9 +18,7 @@ export function BoardCard(): ReactNode {
     <Card>
       {/* Room for the longest explanation, so that the picture stays under the finger. */}
       <View testID="hotspot-note" aria-live="polite" className="min-h-[92px]">
-        <Text variant="heading" role="heading" aria-level={2}>
-          {part?.name[language] ?? t("explore.title")}
-        </Text>
+        <Heading>{part?.name[language] ?? t("explore.title")}</Heading>
         <Text>{part?.text[language] ?? t("explore.text")}</Text>
       </View>
       <BoardFigure

@@ -1,7 +1,13 @@
 import { partName } from "@uno/content/components/catalogue";
 import { exerciseById } from "@uno/content/tutorial/course";
 import type { Exercise } from "@uno/content/tutorial/exercise";
-import { type Advice, adviceFor, BEGINNING, stepCount } from "@uno/content/tutorial/guide";
+import {
+  type Advice,
+  adviceFor,
+  BEGINNING,
+  type Progress,
+  stepCount,
+} from "@uno/content/tutorial/guide";
 import { ArrowCounterClockwiseIcon } from "phosphor-react-native/src/icons/ArrowCounterClockwise";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
@@ -18,13 +24,12 @@ import { repeatExercise, useIsDone } from "@/features/learn/stores/courseStore";
 import { learnStrings } from "@/features/learn/strings";
 import { pinTitle } from "@/features/markers/pinTitle";
 import { projectActions, useProject } from "@/features/projects/stores/projectStore";
-import { useSettings } from "@/features/settings/stores/settingsStore";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
 import { favourCircuit, showPanel, usePanels } from "@/features/workbench/stores/panelStore";
-import { useFormFactor } from "@/lib/useFormFactor";
+import { unbroken } from "@/lib/unbroken";
+import { useIsSmall } from "@/lib/useFormFactor";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
-const NO_BREAK = "\u00a0";
 const OFFER = { layout: "stacked", look: "selected", className: "h-14 min-w-16" } as const;
 
 /** Rings the pins and opens the panel, once for each piece of advice: the learner may close it. */
@@ -71,10 +76,9 @@ function Offer({ advice: { adds, place, removes } }: { advice: Advice }): ReactN
   );
 }
 
-function NextStep({ exercise }: { exercise: Exercise }): ReactNode {
+function NextStep({ exercise, progress }: { exercise: Exercise; progress: Progress }): ReactNode {
   const language = useLanguage();
-  const hasRoom = useFormFactor() !== "phone";
-  const progress = useProgress(exercise);
+  const hasRoom = !useIsSmall();
   const circuit = useProject(({ project }) => project.circuit);
   const status = useSnapshot((snapshot) => snapshot.status);
   const isTyping = usePanels((panels) => panels.isTyping);
@@ -84,7 +88,7 @@ function NextStep({ exercise }: { exercise: Exercise }): ReactNode {
   );
   useStage(advice);
   const text = advice.text[language].replace(/{{(from|to)}}/g, (_, end) =>
-    pinTitle(circuit, advice.pins[end === "from" ? 0 : 1], language).replace(/ /g, NO_BREAK),
+    unbroken(pinTitle(circuit, advice.pins[end === "from" ? 0 : 1], language)),
   );
   return (
     <GuideFrame count={stepCount(exercise, progress)} text={text} reason={advice.reason[language]}>
@@ -92,6 +96,11 @@ function NextStep({ exercise }: { exercise: Exercise }): ReactNode {
       {hasRoom && <RepeatButton exercise={exercise} />}
     </GuideFrame>
   );
+}
+
+function Unfinished({ exercise }: { exercise: Exercise }): ReactNode {
+  const progress = useProgress(exercise);
+  return progress && <NextStep exercise={exercise} progress={progress} />;
 }
 
 function RepeatButton({ exercise }: { exercise: Exercise }): ReactNode {
@@ -124,12 +133,11 @@ function Finished({ exercise }: { exercise: Exercise }): ReactNode {
   );
 }
 
-/** The workbench's guided mode. With the tutorial off, it neither shows nor rings anything. */
+/** The workbench's guided mode. */
 export function ExerciseGuide(): ReactNode {
   const exercise = exerciseById(useProject(({ project }) => project.taskId));
-  const isOn = useSettings(({ tutorialOn }) => tutorialOn);
   const isDone = useIsDone();
-  if (!exercise || !isOn) return null;
-  const Stage = isDone(exercise.id) ? Finished : NextStep;
+  if (!exercise) return null;
+  const Stage = isDone(exercise.id) ? Finished : Unfinished;
   return <Stage key={exercise.id} exercise={exercise} />;
 }

@@ -4,6 +4,7 @@ import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
+import { Heading } from "@/components/Heading";
 import { Icon } from "@/components/Icon";
 import { Row } from "@/components/Row";
 import { Text } from "@/components/Text";
@@ -41,9 +42,7 @@ export function ExerciseList(): ReactNode {
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-baseline justify-between">
-        <Text variant="heading" role="heading" aria-level={2}>
-          {t("exercises")}
-        </Text>
+        <Heading>{t("exercises")}</Heading>
         <Text variant="caption" tone="muted">
           {t("count", count)}
         </Text>

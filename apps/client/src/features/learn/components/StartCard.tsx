@@ -10,7 +10,7 @@ import { openExercise, useIsDone } from "@/features/learn/stores/courseStore";
 import { learnStrings } from "@/features/learn/strings";
 import { Picture } from "@/features/parts/components/Picture";
 import { Led } from "@/features/parts/drawings/light/Leds";
-import { useSettings } from "@/features/settings/stores/settingsStore";
+import { useSettings } from "@/lib/settings/settingsStore";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
 /** Drawn directly, so that the first screen need not load the drawings of all parts. */

@@ -12,14 +12,14 @@ import { StepBar } from "@/features/learn/components/StepBar";
 import { closeTour, setDone } from "@/features/learn/stores/courseStore";
 import { learnStrings } from "@/features/learn/strings";
 import { BoardFigure } from "@/features/legend/components/BoardFigure";
-import { useSettings } from "@/features/settings/stores/settingsStore";
+import { useSettings } from "@/lib/settings/settingsStore";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
 const { id, title, lesson, riddles } = BOARD_TOUR;
 /** After so many wrong taps, the part that is asked for is marked. */
 const PATIENCE = 2;
-/** What the sheet needs besides the picture. */
-const ROOM_FOR_WORDS = 440;
+/** What the sheet's height needs besides the picture, with the words above it or beside it. */
+const ROOM_FOR_WORDS = { above: 440, beside: 150 };
 
 function Question({ riddle }: { riddle?: Riddle }): ReactNode {
   const t = useStrings(learnStrings);
@@ -52,7 +52,7 @@ function Answer({ part, isRight }: { part: LegendEntry; isRight: boolean }): Rea
 export function TourSheet(): ReactNode {
   const language = useLanguage();
   const helps = useSettings(({ tutorialOn }) => tutorialOn);
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const [{ found, misses, tapped }, setTour] = useState<{
     found: number;
     misses: number;
@@ -69,19 +69,43 @@ export function TourSheet(): ReactNode {
 
   const givesAway = helps && misses >= PATIENCE;
   const marked = givesAway ? BOARD_PARTS.find((part) => part.id === riddle?.part) : tapped;
-  return (
-    <Sheet title={title[language]} onClose={closeTour}>
+  const isWide = width > height;
+  const question = (
+    <>
       <StepBar done={found} total={riddles.length} />
       <Question riddle={riddle} />
-      <BoardFigure
-        marked={marked?.spots ?? []}
-        maxHeight={Math.max(height - ROOM_FOR_WORDS, 240)}
-        overlay={(figure) => <Hotspots figure={figure} onPick={pick} />}
-      />
-      <View aria-live="polite" className="min-h-[78px] justify-center">
-        {tapped && riddle && <Answer part={tapped} isRight={misses === 0} />}
-        {!riddle && <NextButton afterId={id} />}
-      </View>
+    </>
+  );
+  const board = (
+    <BoardFigure
+      marked={marked?.spots ?? []}
+      maxHeight={Math.max(height - ROOM_FOR_WORDS[isWide ? "beside" : "above"], 220)}
+      overlay={(figure) => <Hotspots figure={figure} onPick={pick} />}
+    />
+  );
+  const outcome = (
+    <View aria-live="polite" className="min-h-[78px] justify-center">
+      {tapped && riddle && <Answer part={tapped} isRight={misses === 0} />}
+      {!riddle && <NextButton afterId={id} />}
+    </View>
+  );
+  return (
+    <Sheet title={title[language]} wide={isWide} onClose={closeTour}>
+      {isWide ? (
+        <View className="flex-row gap-4">
+          <View className="flex-[3]">{board}</View>
+          <View className="flex-[2] gap-3">
+            {question}
+            {outcome}
+          </View>
+        </View>
+      ) : (
+        <>
+          {question}
+          {board}
+          {outcome}
+        </>
+      )}
     </Sheet>
   );
 }

@@ -7,8 +7,8 @@ import { learnStrings } from "@/features/learn/strings";
 import { exerciseProgress } from "@/features/progress/stores/progressStore";
 import type { Draft, Lesson } from "@/features/projects/project";
 import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
-import { currentSettings } from "@/features/settings/stores/settingsStore";
 import { notify } from "@/lib/notify";
+import { currentSettings } from "@/lib/settings/settingsStore";
 import { stringsNow } from "@/lib/useStrings";
 
 /** The first exercise is played in a sheet over the Learn tab. */
@@ -26,8 +26,9 @@ export function useIsBegun(): (id: string) => boolean {
   return (id) => id in records;
 }
 
+/** Either way, the guide has no step to come back to. */
 export const setDone = (id: string, done: boolean): void =>
-  exerciseProgress.update(id, (record) => ({ ...record, done }));
+  exerciseProgress.update(id, ({ exerciseId }) => ({ exerciseId, done }));
 
 const lessonOf = ({ id }: Exercise): Lesson => ({ kind: "exercise", taskId: id });
 
@@ -49,7 +50,8 @@ export async function openExercise(id: string): Promise<void> {
 }
 
 /** A fresh project takes the place of the earlier one, which a notice offers to bring back. */
-async function startAfresh(exercise: Exercise, wasDone: boolean): Promise<void> {
+async function startAfresh(exercise: Exercise): Promise<void> {
+  const progress = exerciseProgress.getState().records[exercise.id];
   await projectActions.openLesson(lessonOf(exercise), draftOf(exercise));
   const earlier = projectStore.getState().project;
   if (earlier.kind !== "exercise" || earlier.taskId !== exercise.id) return;
@@ -58,8 +60,8 @@ async function startAfresh(exercise: Exercise, wasDone: boolean): Promise<void> 
   projectActions.remove(earlier.id);
   const bringBack = async (): Promise<void> => {
     projectActions.putBack(earlier);
-    setDone(exercise.id, wasDone);
     await projectActions.open(earlier.id);
+    exerciseProgress.update(exercise.id, (record) => progress ?? record);
     await projectActions.remove(fresh.id);
   };
   const t = stringsNow(learnStrings);
@@ -68,7 +70,7 @@ async function startAfresh(exercise: Exercise, wasDone: boolean): Promise<void> 
 
 export async function repeatExercise(id: string): Promise<void> {
   const exercise = exerciseById(id);
-  if (exercise) await startAfresh(exercise, exerciseProgress.getState().records[id]?.done ?? false);
+  if (exercise) await startAfresh(exercise);
   setDone(id, false);
   await openExercise(id);
 }

@@ -9,7 +9,8 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { navigationStrings } from "@/features/navigation/strings";
-import { useFormFactor } from "@/lib/useFormFactor";
+import { useKeyboardCover } from "@/lib/keyboard";
+import { useFormFactor, useIsSideways } from "@/lib/useFormFactor";
 import { useStrings } from "@/lib/useStrings";
 
 const TABS = [
@@ -20,9 +21,20 @@ const TABS = [
   { name: "tools", icon: WrenchIcon },
 ] as const;
 
+const SHAPES = {
+  phone: "min-h-14 gap-0.5",
+  sideways: "min-h-11 flex-row gap-1.5",
+  roomy: "min-h-12 flex-row gap-2",
+};
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const t = useStrings(navigationStrings);
   const phone = useFormFactor() === "phone";
+  const isSideways = useIsSideways();
+  const shape = isSideways ? "sideways" : phone ? "phone" : "roomy";
+  const keyboard = useKeyboardCover();
+  // A browser that shrinks for its keyboard would keep the tabs above it, in the little room left.
+  if (keyboard.isOpen && keyboard.height === 0) return null;
 
   function press(name: string): void {
     const target = state.routes.find((route) => route.name === name)?.key;
@@ -43,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               role="tab"
               aria-selected={selected}
               onPress={() => press(name)}
-              className={`hover:bg-gray-3 active:bg-gray-4 flex-1 items-center justify-center border-t-2 ${phone ? "min-h-14 gap-0.5" : "min-h-12 flex-row gap-2"} ${selected ? "border-accent-9" : "border-transparent"}`}
+              className={`hover:bg-gray-3 active:bg-gray-4 flex-1 items-center justify-center border-t-2 ${SHAPES[shape]} ${selected ? "border-accent-9" : "border-transparent"}`}
             >
               <Icon glyph={icon} tone={tone} weight={selected ? "fill" : "regular"} />
               <Text

@@ -1,27 +1,27 @@
 import { usePathname } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { starterEdits } from "@/features/catalogue/stores/starterEdits";
 import { exerciseProgress, taskProgress } from "@/features/progress/stores/progressStore";
-import { settingsTable } from "@/features/settings/stores/settingsStore";
 import { notify } from "@/lib/notify";
 import { watchPresence } from "@/lib/presence";
+import { settingsTable } from "@/lib/settings/settingsStore";
 import { archive, troubles } from "@/lib/storage/deviceArchive";
 import { storageStrings } from "@/lib/storage/strings";
 import { stringsNow } from "@/lib/useStrings";
 
-function loadTables(): void {
-  for (const table of [settingsTable, taskProgress, exerciseProgress, starterEdits]) table.load();
-}
+const TABLES = [settingsTable, taskProgress, exerciseProgress, starterEdits];
+
+const loadTables = (): Promise<unknown> => Promise.all(TABLES.map((table) => table.load()));
 
 /** Loads settings and progress, saves on leaving, and tells of trouble. True once screens can show. */
 export function useSavedWork(): boolean {
-  const ready = useStore(settingsTable, ({ loaded }) => loaded);
+  const [ready, setReady] = useState(false);
   const waiting = useStore(troubles);
   const screen = usePathname();
 
   useEffect(() => {
-    loadTables();
+    loadTables().then(() => setReady(true));
     return watchPresence(archive.saveNow, loadTables);
   }, []);
 

@@ -27,10 +27,10 @@ export function ProjectButton(): ReactNode {
       <Pressable
         role="button"
         onPress={() => setSheet("projects")}
-        className={`hover:bg-gray-3 active:bg-gray-5 min-h-12 shrink items-center rounded-lg px-2 ${phone ? "justify-center gap-0.5" : "flex-row gap-2"}`}
+        className={`hover:bg-gray-3 active:bg-gray-5 min-h-12 shrink items-center rounded-lg ${phone ? "justify-center gap-0.5 px-1" : "flex-row gap-2 px-2"}`}
       >
         <Icon glyph={failing ? WarningIcon : FolderOpenIcon} tone={failing ? "error" : "normal"} />
-        <View className="shrink">
+        <View className="max-w-full shrink">
           {!phone && (
             <Text variant="strong" numberOfLines={1}>
               {name}

@@ -9,6 +9,7 @@ import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
+import { Heading } from "@/components/Heading";
 import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { useProject } from "@/features/projects/stores/projectStore";
@@ -62,13 +63,13 @@ export function RealBuildSheet({ onClose }: { onClose: () => void }): ReactNode 
       {fault && (
         <Text tone="error">{t("fault", { problem: explain(fault, language).message })}</Text>
       )}
-      <Text variant="heading">{t("parts")}</Text>
+      <Heading>{t("parts")}</Heading>
       <View className="gap-1">
         {parts.map(({ count, name }) => (
           <Text key={name}>{`${count} × ${name}`}</Text>
         ))}
       </View>
-      <Text variant="heading">{t("connections")}</Text>
+      <Heading>{t("connections")}</Heading>
       <Text tone="muted">{t(connections.length > 0 ? "unplugFirst" : "noConnections")}</Text>
       {connections.length > 0 && (
         <View role="table">
@@ -79,7 +80,7 @@ export function RealBuildSheet({ onClose }: { onClose: () => void }): ReactNode 
           ))}
         </View>
       )}
-      <Text variant="heading">{t("sketch")}</Text>
+      <Heading>{t("sketch")}</Heading>
       <Text>{t("upload")}</Text>
       {headers !== "" && <Text tone="muted">{t("libraries", { headers })}</Text>}
     </Sheet>

@@ -8,10 +8,10 @@ import { Segmented } from "@/components/Segmented";
 import { Text } from "@/components/Text";
 import { resetAllProgress } from "@/features/progress/stores/progressStore";
 import { TutorialSwitch } from "@/features/settings/components/TutorialSwitch";
-import { changeSettings } from "@/features/settings/stores/settingsStore";
 import { settingsStrings } from "@/features/settings/strings";
 import { notify } from "@/lib/notify";
 import { PHOTOS } from "@/lib/photos/photos";
+import { changeSettings } from "@/lib/settings/settingsStore";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
 // Each language is named in itself, so that anyone can find theirs.
@@ -24,8 +24,7 @@ function ProgressCard(): ReactNode {
   const t = useStrings(settingsStrings);
   const [asking, setAsking] = useState(false);
   return (
-    <Card>
-      <Text variant="heading">{t("progress.title")}</Text>
+    <Card title={t("progress.title")}>
       <Text tone="muted">{t("progress.text")}</Text>
       <Button
         label={t("progress.reset")}
@@ -50,8 +49,7 @@ function CreditsCard(): ReactNode {
   const t = useStrings(settingsStrings);
   const photos = (["board", "breadboard"] as const).filter((name) => PHOTOS[name].source !== null);
   return (
-    <Card>
-      <Text variant="heading">{t("credits.title")}</Text>
+    <Card title={t("credits.title")}>
       <Text>{t("credits.privacy")}</Text>
       {photos.map((name) => (
         <Text key={name} tone="muted">
@@ -68,8 +66,7 @@ export function SettingsScreen(): ReactNode {
   const t = useStrings(settingsStrings);
   return (
     <Screen title={t("title")} back="/tools">
-      <Card>
-        <Text variant="heading">{t("language")}</Text>
+      <Card title={t("language")}>
         <Segmented
           label={t("language")}
           options={LANGUAGE_OPTIONS}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { SwitchRow } from "@/components/SwitchRow";
-import { changeSettings, useSettings } from "@/features/settings/stores/settingsStore";
 import { settingsStrings } from "@/features/settings/strings";
+import { changeSettings, useSettings } from "@/lib/settings/settingsStore";
 import { useStrings } from "@/lib/useStrings";
 
 export function TutorialSwitch(): ReactNode {

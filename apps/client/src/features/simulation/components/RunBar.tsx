@@ -98,7 +98,7 @@ function whileInView(): () => void {
 export function RunBar(): ReactNode {
   useFocusEffect(whileInView);
   return (
-    <View className="flex-row flex-wrap items-center justify-center lg:gap-1.5">
+    <View className="shrink flex-row flex-wrap items-center justify-center lg:gap-1.5">
       <Command name="run" />
       <Command name="pause" />
       <Command name="stop" />

@@ -1,6 +1,6 @@
 import type { Variable } from "@uno/simulator/snapshot";
 import { SparkleIcon } from "phosphor-react-native/src/icons/Sparkle";
-import { type ReactNode, useRef } from "react";
+import { memo, type ReactNode, useDeferredValue, useRef } from "react";
 import { type LayoutChangeEvent, ScrollView, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
@@ -11,15 +11,15 @@ import { useStrings } from "@/lib/useStrings";
 
 /** How much stays in view before a variable that is scrolled to. */
 const PEEK = 64;
+/** More than fit in view. Any others follow without holding up the step. */
+const DRAWN_FIRST = 16;
 
-interface ChipProps {
-  variable: Variable;
+interface ChipProps extends Variable {
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-function Chip({ variable, onLayout }: ChipProps): ReactNode {
+const Chip = memo(function Chip({ name, type, value, changed, onLayout }: ChipProps): ReactNode {
   const t = useStrings(simulationStrings);
-  const { name, type, value, changed } = variable;
   const look = changed ? "border-accent-7 bg-accent-3" : "border-gray-6 bg-gray-2";
   return (
     <View
@@ -37,12 +37,13 @@ function Chip({ variable, onLayout }: ChipProps): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
 /** Its height is fixed, so that the circuit above it does not jump at each step. */
 export function Variables(): ReactNode {
   const t = useStrings(simulationStrings);
   const variables = useSnapshot((snapshot) => snapshot.variables);
+  const drawn = useDeferredValue(Number.POSITIVE_INFINITY, DRAWN_FIRST);
   const isOneRow = useFormFactor() !== "desktop";
   const scroller = useRef<ScrollView>(null);
   const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
@@ -61,12 +62,12 @@ export function Variables(): ReactNode {
             aria-label={t("variables")}
             className={`flex-row items-start gap-1 ${isOneRow ? "flex-nowrap" : "flex-wrap"}`}
           >
-            {variables.map((variable, index) => (
+            {variables.slice(0, drawn).map((variable, index) => (
               <Chip
                 // The first that changed is mounted anew, so that it reports its place.
                 // biome-ignore lint/suspicious/noArrayIndexKey: a local may have the name of a global
                 key={`${index} ${index === firstChanged}`}
-                variable={variable}
+                {...variable}
                 onLayout={index === firstChanged ? reveal : undefined}
               />
             ))}

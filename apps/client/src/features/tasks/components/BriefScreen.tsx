@@ -1,14 +1,14 @@
 import type { TaskDef } from "@uno/content/tasks/task";
 import { ArrowCounterClockwiseIcon } from "phosphor-react-native/src/icons/ArrowCounterClockwise";
 import { ColumnsIcon } from "phosphor-react-native/src/icons/Columns";
-import { WrenchIcon } from "phosphor-react-native/src/icons/Wrench";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { OpenOnWorkbench } from "@/components/OpenOnWorkbench";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
-import { Checked } from "@/features/tasks/components/Checked";
+import { BriefRules } from "@/features/tasks/components/BriefRules";
 import { CompareSheet } from "@/features/tasks/components/CompareSheet";
 import { Hints } from "@/features/tasks/components/Hints";
 import { RequiredParts } from "@/features/tasks/components/RequiredParts";
@@ -28,13 +28,7 @@ function Goal({ task }: { task: TaskDef }): ReactNode {
         {t("newIdea", { idea: task.idea[language] })}
       </Text>
       <Text>{task.goal[language]}</Text>
-      <Button
-        label={t("open")}
-        icon={WrenchIcon}
-        look="primary"
-        className="min-h-14"
-        onPress={() => openTask(task)}
-      />
+      <OpenOnWorkbench className="min-h-14" prepare={() => openTask(task)} />
       {state !== "notStarted" && (
         <View className="flex-row flex-wrap gap-2">
           <Button
@@ -79,7 +73,7 @@ export function BriefScreen({ task }: { task: TaskDef }): ReactNode {
           <Hints task={task} />
         </View>
         <View className="md:flex-1">
-          <Checked task={task} ticked={ticked} />
+          <BriefRules task={task} ticked={ticked} />
         </View>
       </View>
     </Screen>

@@ -3,9 +3,9 @@ import type { TaskDef } from "@uno/content/tasks/task";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
 import { Emblem } from "@/features/tasks/components/Emblem";
-import { Section } from "@/features/tasks/components/Section";
 import { taskStrings } from "@/features/tasks/strings";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 

@@ -17,9 +17,10 @@ import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { Cheer } from "@/features/learn/components/Cheer";
+import { showMistakes } from "@/features/simulation/showMistakes";
 import { simulationActions } from "@/features/simulation/stores/simulationStore";
 import { CheckList } from "@/features/tasks/components/CheckList";
-import { pointAtCode, pointAtPins } from "@/features/tasks/pointAt";
+import { pointAtPins } from "@/features/tasks/pointAt";
 import { showBrief, useSolvedCount, useTaskProgress } from "@/features/tasks/stores/taskStore";
 import { taskStrings } from "@/features/tasks/strings";
 import { useLanguage, useStrings } from "@/lib/useStrings";
@@ -86,7 +87,7 @@ function Solved({ task, attempt, onClose, onCompare }: Props): ReactNode {
       }
     >
       <View className="items-center gap-2 pb-2">
-        <View className="h-28 scale-125 justify-center">
+        <View className="h-28 justify-center" style={{ transform: [{ scale: 1.25 }] }}>
           <Cheer />
         </View>
         <Text variant="heading" className="text-center">
@@ -114,7 +115,7 @@ function NotYet({ task, attempt, onClose, onHint }: Props): ReactNode {
     const show = (): void => {
       onClose();
       if (pins) pointAtPins(pins);
-      else pointAtCode();
+      else showMistakes();
     };
     return (
       <Button

@@ -1,5 +1,4 @@
 import { type Attempt, buildingItems } from "@uno/content/tasks/checklist";
-import { findTask } from "@uno/content/tasks/course";
 import type { TaskDef } from "@uno/content/tasks/task";
 import { ClipboardTextIcon } from "phosphor-react-native/src/icons/ClipboardText";
 import { ColumnsIcon } from "phosphor-react-native/src/icons/Columns";
@@ -11,15 +10,15 @@ import { Button } from "@/components/Button";
 import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { useProject } from "@/features/projects/stores/projectStore";
-import { useSettings } from "@/features/settings/stores/settingsStore";
-import { Checked } from "@/features/tasks/components/Checked";
+import { BriefRules } from "@/features/tasks/components/BriefRules";
 import { CompareSheet } from "@/features/tasks/components/CompareSheet";
 import { Hints } from "@/features/tasks/components/Hints";
 import { ResultSheet } from "@/features/tasks/components/ResultSheet";
 import { useVerify } from "@/features/tasks/hooks/useVerify";
-import { showHints, useTaskProgress } from "@/features/tasks/stores/taskStore";
+import { showHints, useOpenTask, useTaskProgress } from "@/features/tasks/stores/taskStore";
 import { taskStrings } from "@/features/tasks/strings";
-import { useFormFactor } from "@/lib/useFormFactor";
+import { useSettings } from "@/lib/settings/settingsStore";
+import { useIsSmall } from "@/lib/useFormFactor";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
 /** The bar keeps one height whatever it says, so that no pin moves between two taps. */
@@ -30,7 +29,7 @@ type OpenSheet = "brief" | "compare" | Attempt | null;
 function Bar({ task }: { task: TaskDef }): ReactNode {
   const t = useStrings(taskStrings);
   const language = useLanguage();
-  const isPhone = useFormFactor() === "phone";
+  const isPhone = useIsSmall();
   const { fontScale } = useWindowDimensions();
   const circuit = useProject(({ project }) => project.circuit);
   const assists = useSettings(({ tutorialOn }) => tutorialOn);
@@ -93,7 +92,10 @@ function Bar({ task }: { task: TaskDef }): ReactNode {
         >
           <Text>{task.goal[language]}</Text>
           <Hints task={task} />
-          <Checked task={task} ticked={built.filter(({ passed }) => passed).map(({ id }) => id)} />
+          <BriefRules
+            task={task}
+            ticked={built.filter(({ passed }) => passed).map(({ id }) => id)}
+          />
         </Sheet>
       )}
       {sheet === "compare" && <CompareSheet task={task} onClose={close} />}
@@ -112,7 +114,7 @@ function Bar({ task }: { task: TaskDef }): ReactNode {
 
 /** The open task on the workbench: its goal, the way to its brief, and Verify. */
 export function TaskBar(): ReactNode {
-  const task = findTask(useProject(({ project }) => project.taskId));
+  const task = useOpenTask();
   const opening = useProject((state) => state.opening);
   return task ? <Bar key={opening} task={task} /> : null;
 }

@@ -1,3 +1,4 @@
+import { findTask } from "@uno/content/tasks/course";
 import type { TaskDef } from "@uno/content/tasks/task";
 import { router } from "expo-router";
 import { useStore } from "zustand";
@@ -5,17 +6,20 @@ import type { TaskProgress } from "@/features/progress/progressRecords";
 import { taskProgress } from "@/features/progress/stores/progressStore";
 import { begun, repeated, withHints } from "@/features/progress/taskChanges";
 import type { Draft, Lesson } from "@/features/projects/project";
-import { projectActions } from "@/features/projects/stores/projectStore";
-import { currentSettings } from "@/features/settings/stores/settingsStore";
+import { projectActions, useProject } from "@/features/projects/stores/projectStore";
 import { taskStrings } from "@/features/tasks/strings";
 import { favourCircuit } from "@/features/workbench/stores/panelStore";
 import { notify } from "@/lib/notify";
+import { currentSettings } from "@/lib/settings/settingsStore";
 import { stringsNow } from "@/lib/useStrings";
 
 export type TaskState = TaskProgress["state"];
 
 export const useTaskProgress = ({ id }: TaskDef): TaskProgress | undefined =>
   useStore(taskProgress, ({ records }) => records[id]);
+
+export const useOpenTask = (): TaskDef | undefined =>
+  useProject(({ project }) => (project.kind === "task" ? findTask(project.taskId) : undefined));
 
 export function useStateOf(): (task: TaskDef) => TaskState {
   const records = useStore(taskProgress, (table) => table.records);
@@ -43,7 +47,6 @@ export async function openTask(task: TaskDef): Promise<void> {
   }
   taskProgress.update(task.id, begun);
   await projectActions.openLesson(lessonOf(task), draftOf(task));
-  router.navigate("/workbench");
 }
 
 /** Starts from the starter code in a new project, so that nothing is lost. */

@@ -11,14 +11,22 @@ import { ConfirmDialog } from "@/components/ConfirmDialog";
 import { projectActions, useProject } from "@/features/projects/stores/projectStore";
 import { type Panel, showPanel, usePanels } from "@/features/workbench/stores/panelStore";
 import { workbenchStrings } from "@/features/workbench/strings";
+import { useFormFactor, useIsSideways } from "@/lib/useFormFactor";
 import { useStrings } from "@/lib/useStrings";
+
+interface ToolProps {
+  layout: "stacked" | "icon";
+}
 
 const HISTORY = {
   undo: { icon: ArrowUUpLeftIcon, steps: "past" },
   redo: { icon: ArrowUUpRightIcon, steps: "future" },
 } as const;
 
-function HistoryButton({ action }: { action: keyof typeof HISTORY }): ReactNode {
+function HistoryButton({
+  action,
+  layout,
+}: ToolProps & { action: keyof typeof HISTORY }): ReactNode {
   const t = useStrings(workbenchStrings);
   const { icon, steps } = HISTORY[action];
   const disabled = useProject((state) => state[steps].length === 0);
@@ -27,7 +35,7 @@ function HistoryButton({ action }: { action: keyof typeof HISTORY }): ReactNode 
       label={t(`${action}.label`)}
       caption={t(`${action}.caption`)}
       icon={icon}
-      layout="stacked"
+      layout={layout}
       look="quiet"
       disabled={disabled}
       onPress={projectActions[action]}
@@ -35,7 +43,7 @@ function HistoryButton({ action }: { action: keyof typeof HISTORY }): ReactNode 
   );
 }
 
-function ResetButton(): ReactNode {
+function ResetButton({ layout }: ToolProps): ReactNode {
   const t = useStrings(workbenchStrings);
   const [asking, setAsking] = useState(false);
   return (
@@ -44,7 +52,7 @@ function ResetButton(): ReactNode {
         label={t("reset.label")}
         caption={t("reset.caption")}
         icon={BroomIcon}
-        layout="stacked"
+        layout={layout}
         look="quiet"
         onPress={() => setAsking(true)}
       />
@@ -63,14 +71,14 @@ function ResetButton(): ReactNode {
 
 const PANEL_ICONS = { code: CodeIcon, serial: TerminalWindowIcon };
 
-function PanelToggle({ panel }: { panel: Panel }): ReactNode {
+function PanelToggle({ panel, layout }: ToolProps & { panel: Panel }): ReactNode {
   const t = useStrings(workbenchStrings);
   const open = usePanels((panels) => panels[panel]);
   return (
     <Button
       label={t(panel)}
       icon={PANEL_ICONS[panel]}
-      layout="stacked"
+      layout={layout}
       look={open ? "selected" : "quiet"}
       aria-expanded={open}
       onPress={() => showPanel(panel, !open)}
@@ -79,13 +87,16 @@ function PanelToggle({ panel }: { panel: Panel }): ReactNode {
 }
 
 export function EditBar(): ReactNode {
+  const isNarrow = useFormFactor() === "phone";
+  // There it shares its row with the run buttons.
+  const layout = useIsSideways() && isNarrow ? "icon" : "stacked";
   return (
     <View className="flex-row gap-0.5">
-      <HistoryButton action="undo" />
-      <HistoryButton action="redo" />
-      <ResetButton />
-      <PanelToggle panel="code" />
-      <PanelToggle panel="serial" />
+      <HistoryButton layout={layout} action="undo" />
+      <HistoryButton layout={layout} action="redo" />
+      <ResetButton layout={layout} />
+      <PanelToggle layout={layout} panel="code" />
+      <PanelToggle layout={layout} panel="serial" />
     </View>
   );
 }

@@ -1,14 +1,11 @@
 import { Dimensions } from "react-native";
 import { create } from "zustand";
-import { type FormFactor, formFactorOf } from "@/lib/useFormFactor";
+import { layoutOf } from "@/features/workbench/layout";
+import { formFactorOf, isSmall, type WindowSize } from "@/lib/useFormFactor";
 
 export type Panel = "code" | "serial";
 
-const formFactor = (): FormFactor => formFactorOf(Dimensions.get("window").width);
-
-/** Whether a window of this size has the panels beside the circuit, rather than under it. */
-export const standsBeside = (width: number, height: number): boolean =>
-  formFactorOf(width) !== "phone" && (width > height || width >= 1000);
+const windowSize = (): WindowSize => Dimensions.get("window");
 
 interface Panels extends Record<Panel, boolean> {
   isCodeEnlarged: boolean;
@@ -20,8 +17,8 @@ interface Panels extends Record<Panel, boolean> {
 export const usePanels = create<Panels>(() => ({
   isCodeEnlarged: false,
   isTyping: false,
-  code: formFactor() !== "phone",
-  serial: formFactor() === "desktop",
+  code: !isSmall(windowSize()),
+  serial: formFactorOf(windowSize().width) === "desktop",
 }));
 
 export const setCodeEnlarged = (isCodeEnlarged: boolean): void =>
@@ -29,12 +26,11 @@ export const setCodeEnlarged = (isCodeEnlarged: boolean): void =>
 
 export function showPanel(panel: Panel, open = true): void {
   // A phone has room for one panel beside the circuit.
-  const others = open && formFactor() === "phone" ? { code: false, serial: false } : {};
+  const others = open && isSmall(windowSize()) ? { code: false, serial: false } : {};
   usePanels.setState({ ...others, [panel]: open });
 }
 
-/** Closes the panels where they take their room from the circuit's height. */
+/** Closes the panels where they crowd the circuit. */
 export function favourCircuit(): void {
-  const { width, height } = Dimensions.get("window");
-  if (!standsBeside(width, height)) usePanels.setState({ code: false, serial: false });
+  if (layoutOf(windowSize()) !== "beside") usePanels.setState({ code: false, serial: false });
 }

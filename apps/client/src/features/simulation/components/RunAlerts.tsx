@@ -1,21 +1,19 @@
 import { explain } from "@uno/content/messages/explain";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { type ReactNode, useEffect } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
-import { useProject } from "@/features/projects/stores/projectStore";
-import { Variables } from "@/features/simulation/components/Variables";
+import { showMistakes } from "@/features/simulation/showMistakes";
 import {
-  isFollowingLines,
   simulationActions,
   useSimulation,
   useSnapshot,
 } from "@/features/simulation/stores/simulationStore";
 import { simulationStrings } from "@/features/simulation/strings";
-import { showPanel } from "@/features/workbench/stores/panelStore";
 import { dismissNotice } from "@/lib/notify";
+import { useIsSmall } from "@/lib/useFormFactor";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
 interface AlertProps {
@@ -28,10 +26,11 @@ interface AlertProps {
 function Alert({ text, detail, children }: AlertProps): ReactNode {
   // A notice could lie over this alert and its button.
   useEffect(dismissNotice, []);
+  const isSmall = useIsSmall();
   return (
     <View className="border-accent-7 bg-accent-2 flex-row flex-wrap items-center justify-end gap-2 border-t px-3 py-2">
       <View role="alert" className="min-w-56 flex-1 flex-row gap-2">
-        <Icon glyph={WarningIcon} tone="warning" />
+        {!isSmall && <Icon glyph={WarningIcon} tone="warning" />}
         <View className="flex-1">
           <Text>{text}</Text>
           {detail ? (
@@ -60,11 +59,6 @@ function Halt(): ReactNode {
   );
 }
 
-function showMistake(): void {
-  showPanel("code");
-  simulationActions.check();
-}
-
 function Trouble(): ReactNode {
   const t = useStrings(simulationStrings);
   const outdated = useSimulation((state) => state.outdated);
@@ -72,40 +66,23 @@ function Trouble(): ReactNode {
   if (!outdated) return lagging ? <Alert text={t("lagging")} /> : null;
   return (
     <Alert text={t("outdated")}>
-      <Button label={t("showMistake")} onPress={showMistake} />
+      <Button label={t("showMistake")} onPress={showMistakes} />
     </Alert>
   );
 }
 
-/** The line is repeated here, so that stepping makes sense with the code panel closed. */
-function NextLine(): ReactNode {
-  const t = useStrings(simulationStrings);
-  const line = useSnapshot(({ currentLine, halted }) => (halted ? null : currentLine));
-  const code = useProject(({ project }) => project.code);
-  if (line === null) return null;
-  return (
-    <Text variant="caption" numberOfLines={1} testID="next-line" aria-live="polite">
-      <Text variant="caption" tone="accent">
-        {t("next", { line })}
-      </Text>
-      {`  ${code.split("\n", line)[line - 1]?.trim() ?? ""}`}
-    </Text>
+export const useHasRunAlert = (): boolean =>
+  useSimulation(
+    ({ outdated, snapshot }) => outdated || snapshot.lagging || snapshot.halted !== null,
   );
-}
 
-export function RunStatus(): ReactNode {
-  const isFollowing = useSimulation(isFollowingLines);
-  const isBare = useSnapshot(({ halted, variables }) => halted !== null && variables.length === 0);
+/** Why the board has halted, lags or runs an older sketch. They scroll where room is scarce. */
+export function RunAlerts(): ReactNode {
+  if (!useHasRunAlert()) return null;
   return (
-    <>
+    <ScrollView className="grow-0" tabIndex={0}>
       <Halt />
       <Trouble />
-      {isFollowing && !isBare && (
-        <View className="border-gray-6 bg-gray-1 gap-1.5 border-t px-3 py-2">
-          <NextLine />
-          <Variables />
-        </View>
-      )}
-    </>
+    </ScrollView>
   );
 }

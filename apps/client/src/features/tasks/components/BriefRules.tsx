@@ -1,14 +1,14 @@
 import { type Checklist, checklist } from "@uno/content/tasks/checklist";
 import type { TaskDef } from "@uno/content/tasks/task";
 import type { ReactNode } from "react";
+import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
 import { CheckList } from "@/features/tasks/components/CheckList";
-import { Section } from "@/features/tasks/components/Section";
 import { taskStrings } from "@/features/tasks/strings";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
 /** The brief's list of all that is checked, with a tick on the items of these ids. */
-export function Checked({ task, ticked }: { task: TaskDef; ticked: string[] }): ReactNode {
+export function BriefRules({ task, ticked }: { task: TaskDef; ticked: string[] }): ReactNode {
   const t = useStrings(taskStrings);
   const list = checklist(task, useLanguage());
   const withTicks = (section: keyof Checklist) =>

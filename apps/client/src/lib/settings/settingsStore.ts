@@ -1,7 +1,7 @@
 import { LANGUAGES } from "@uno/content/language";
 import { getLocales } from "expo-localization";
 import { useStore } from "zustand";
-import { type Settings, settingsSchema } from "@/features/settings/settingsRecord";
+import { type Settings, settingsSchema } from "@/lib/settings/settingsRecord";
 import { archive } from "@/lib/storage/deviceArchive";
 import { createRecordTable, type TableState } from "@/lib/storage/recordTable";
 
@@ -10,9 +10,9 @@ const [deviceLanguage = "en"] = getLocales().flatMap(({ languageCode }) =>
 );
 const DEFAULTS: Settings = { language: deviceLanguage, tutorialOn: true };
 
-// One record with an empty id, so that its key is just "settings".
 export const settingsTable = createRecordTable(archive, {
   prefix: "settings",
+  isSingle: true,
   schema: settingsSchema,
   initial: () => DEFAULTS,
 });

@@ -1,13 +1,11 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Text } from "@/components/Text";
+import { Heading } from "@/components/Heading";
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
     <View className="gap-2">
-      <Text variant="heading" role="heading" aria-level={2}>
-        {title}
-      </Text>
+      <Heading>{title}</Heading>
       {children}
     </View>
   );

@@ -1,0 +1,2 @@
+/** The same words, kept together on one line. */
+export const unbroken = (text: string): string => text.replace(/ /g, "\u00a0");
