@@ -35,7 +35,7 @@ const refuse = <Host>(errors: Diagnostic[]): Compiled<Host> => ({
   program: null,
 });
 
-const WARM_UP_CYCLES = 400_000;
+const WARM_UP_CYCLES = 600_000;
 let isWarm = false;
 
 function warmUp<Host>(environment: Environment<Host>): void {

@@ -27,6 +27,7 @@ export function updatePin(call: Call, pin: number, line: number): boolean {
   if (!changed && line === chip.lines[pin]) return false;
   chip.signals[pin] = signal;
   chip.lines[pin] = line;
+  call.touched();
 
   const now = microsOf(call);
   if (signal < Wave.Pwm) electronics.drive(pin, signal, now, line);
@@ -46,7 +47,8 @@ export function updatePin(call: Call, pin: number, line: number): boolean {
 }
 
 /** Remembers the pin for the chip beside the line, if the line does not name it. */
-export function notePinUse({ host }: Call, pin: number, line: number): void {
+export function notePinUse(call: Call, pin: number, line: number): void {
+  const { host } = call;
   const calls = host.pinCalls[line];
   if (calls === undefined || calls.unknown === 0) return;
   const { usedPins } = host.chip;
@@ -56,5 +58,6 @@ export function notePinUse({ host }: Call, pin: number, line: number): void {
   else if (!used.includes(pin) && !calls.named.includes(pin)) {
     if (used.length === calls.unknown) used.shift();
     used.push(pin);
+    call.touched();
   }
 }

@@ -63,6 +63,14 @@ const CASES: Case[] = [
     says: "0 1 1",
   },
   {
+    name: "detachInterrupt drops an edge that is waiting",
+    globals: COUNTER,
+    setup: `attachInterrupt(0, count, RISING); noInterrupts(); delayMicroseconds(10000);
+      detachInterrupt(0); interrupts(); delay(5); say(n);`,
+    inputs: flips(2, 5),
+    says: "0",
+  },
+  {
     name: "a LOW level keeps calling its handler",
     globals: COUNTER,
     setup: "attachInterrupt(1, count, LOW); delay(50); say(n > 100);",
@@ -140,7 +148,7 @@ const CASES: Case[] = [
 
 function logOf({ globals = "", setup, inputs = [] }: Omit<Case, "name" | "says">): EventLog {
   const code = `${globals}
-    #define say(value) (Serial.print(value), Serial.print(' '))
+    #define say(...) (Serial.print(__VA_ARGS__), Serial.print(' '))
     void setup() { Serial.begin(9600); ${setup} }
     void loop() {}`;
   const log = new EventLog();
@@ -155,6 +163,25 @@ const dutiesOf = ({ pins }: EventLog, pin: number) => pins[pin].map(([, duty]) =
 describe("as on a real Uno", () => {
   it.each(CASES)("$name", (example) => {
     expect(logOf(example).serial.trim()).toBe(example.says);
+  });
+
+  it.each([
+    'F("flash")',
+    'String("object")',
+    '"text"',
+    "(char *)0",
+    "'c'",
+    "(byte)200, BIN",
+    "-5, HEX",
+    "65, 0",
+    "40000U",
+    "-2147483647L",
+    "4000000000UL",
+    "-1.005, 3",
+  ])("Serial prints %s as any Print does", (value) => {
+    const printedBy = (port: string) =>
+      logOf({ setup: `say(${port}.print(${value})); say(${port}.println(${value}));` }).serial;
+    expect(printedBy("Serial")).toBe(printedBy("((Print &)Serial)"));
   });
 
   it("keeps the low byte of a duty, and ends PWM on a read", () => {

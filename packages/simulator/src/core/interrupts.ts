@@ -90,7 +90,9 @@ void detachInterrupt(uint8_t interrupt);
     },
     detachInterrupt(call, source) {
       call.cycles += 15;
-      if (source < SOURCES) call.host.chip.handlers[source] = 0;
+      if (source >= SOURCES) return;
+      call.host.chip.handlers[source] = 0;
+      call.cancelInterrupt(source);
     },
     cli(call) {
       const { chip } = call.host;

@@ -8,6 +8,7 @@ import {
   SEND_CAPACITY,
 } from "@uno/simulator/serial/uart";
 import { CYCLES_PER_MILLISECOND } from "@uno/sketch/machine/native";
+import { directPrinting } from "@uno/sketch/runtime/direct-printing";
 
 const enum Cost {
   Begin = 20,
@@ -32,9 +33,12 @@ function look(call: Call): number[] {
   return bytes;
 }
 
-/** Accounts for bytes that the monitor has been handed, and waits until they all fit the buffer. */
-function transmit(call: Call, count: number): number {
+/** Hands bytes to the monitor, and waits until they all fit the buffer. */
+function transmit(call: Call, bytes: string): number {
   const { serial } = call.host.chip;
+  const count = bytes.length;
+  if (serial.baud === null) return count;
+  call.host.monitor.receive(bytes);
   serial.sentAt = Math.max(serial.sentAt, call.cycles) + count * serial.sendFrame;
   call.cycles += count * Cost.Byte;
   const fitsAt = serial.sentAt - SEND_CAPACITY * serial.sendFrame;
@@ -46,6 +50,8 @@ function flush(call: Call): void {
   const { sentAt } = call.host.chip.serial;
   if (sentAt > call.cycles) call.sleepUntil(sentAt);
 }
+
+const printing = directPrinting("HardwareSerial", transmit);
 
 const FORMATS = ["N", "", "E", "O"].flatMap((parity, mode) =>
   (parity ? [0, 1, 2, 3, 4, 5, 6, 7] : []).map(
@@ -76,6 +82,7 @@ public:
   size_t write(unsigned int value) { return write((uint8_t)value); }
   size_t write(long value) { return write((uint8_t)value); }
   size_t write(unsigned long value) { return write((uint8_t)value); }
+${printing.declarations}
   operator bool() { return true; }
 
 protected:
@@ -88,6 +95,7 @@ HardwareSerial Serial;
 bool __serialWaiting();
 `,
   natives: {
+    ...printing.natives,
     "HardwareSerial::begin"(call, _self, baud) {
       const { serial } = call.host.chip;
       call.cycles += Cost.Begin;
@@ -126,17 +134,9 @@ bool __serialWaiting();
       return SEND_CAPACITY - Math.max(1, bytesUnderWay(call.host.chip.serial, call.cycles));
     },
     "HardwareSerial::flush": flush,
-    "HardwareSerial::write/1"(call, _self, byte) {
-      if (call.host.chip.serial.baud === null) return 1;
-      call.host.monitor.receive(byte);
-      return transmit(call, 1);
-    },
-    "HardwareSerial::write/2"(call, _self, address, count) {
-      const { host, memory } = call;
-      if (host.chip.serial.baud === null) return count;
-      for (let i = 0; i < count; i++) host.monitor.receive(memory.readByte(address + i));
-      return transmit(call, count);
-    },
+    "HardwareSerial::write/1": (call, _self, byte) => transmit(call, String.fromCharCode(byte)),
+    "HardwareSerial::write/2": (call, _self, address, count) =>
+      transmit(call, call.memory.readBytes(address, count)),
     __serialWaiting: (call) => look(call).length > 0,
   },
 };

@@ -43,7 +43,6 @@ unsigned long millis();
 unsigned long micros();
 void delay(unsigned long ms);
 void delayMicroseconds(unsigned int us);
-void yield();
 void exit(int code) {
   for (int source = 0; source < 2; source++) detachInterrupt(source);
   while (true) yield();
@@ -76,6 +75,5 @@ void exit(int code) {
       const stretch = call.interruptsEnabled ? TICK_OVERHEAD : 1;
       call.sleepUntil(call.cycles + Math.round(cycles * stretch));
     },
-    yield: (call) => call.observed(NEVER),
   },
 };

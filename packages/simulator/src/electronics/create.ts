@@ -37,7 +37,7 @@ class WiredElectronics extends ChipSide implements Electronics {
   }
 
   voltsAt(ref: PinRef): number | null {
-    return this.built().probeAt(ref).volts();
+    return this.bench?.probeAt(ref).volts() ?? null;
   }
 
   setControl(uid: string, control: string, value: number, now: number): void {

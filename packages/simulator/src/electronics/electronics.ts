@@ -50,7 +50,7 @@ export interface Electronics {
   readVolts(pin: number, now: number): number;
   /** Until when reading the pin gives the same answer, unless something acts on the circuit. */
   steadyUntil(pin: number, now: number): number;
-  /** Any pin, such as "board.AREF". Null while it floats. */
+  /** An input of the board, such as "board.AREF". Null while it floats. */
   voltsAt(ref: PinRef): number | null;
   /** Holds a pin at a voltage from outside while it is not an output. Null lets go. */
   force(pin: number, volts: number | null, now: number): void;

@@ -1,8 +1,9 @@
+import { SEND_CAPACITY } from "@uno/simulator/serial/uart";
 import { decodeUtf8 } from "@uno/simulator/serial/utf8";
 
 export const MAX_LINES = 500;
 export const MAX_LINE_LENGTH = 200;
-const PENDING_BYTES = 2048;
+const PENDING_BYTES = 8192;
 
 /** The monitor's text. It is never changed in place, so a checkpoint can share it. */
 export interface Log {
@@ -15,7 +16,7 @@ export interface Log {
 
 export interface MonitorState {
   log: Log;
-  pending: Uint8Array;
+  pending: string;
 }
 
 function append({ lines: before, open, dropped }: Log, text: string): Log {
@@ -39,24 +40,24 @@ function append({ lines: before, open, dropped }: Log, text: string): Log {
 /** The computer's end of the serial cable. Bytes become lines only when somebody looks. */
 export class Monitor {
   private log: Log = { lines: [], open: false, dropped: 0 };
-  private readonly pending = new Uint8Array(PENDING_BYTES);
-  private length = 0;
+  /** Bytes, one in each character. */
+  private pending = "";
 
   /** `onText` hears all text, with its line endings, as it is decoded. */
   constructor(private readonly onText?: (text: string) => void) {}
 
-  receive(byte: number): void {
-    if (this.length === PENDING_BYTES) this.read(PENDING_BYTES / 4);
-    this.pending[this.length++] = byte;
+  receive(bytes: string): void {
+    if (this.pending.length >= PENDING_BYTES) this.read(SEND_CAPACITY);
+    this.pending += bytes;
   }
 
   /** The log without the last bytes that are still `underWay`. */
   read(underWay: number): Log {
-    if (this.length <= underWay) return this.log;
-    const { text, used } = decodeUtf8(this.pending, this.length - underWay);
+    const { pending } = this;
+    if (pending.length <= underWay) return this.log;
+    const { text, used } = decodeUtf8(pending.slice(0, pending.length - underWay));
     if (used === 0) return this.log;
-    this.pending.copyWithin(0, used, this.length);
-    this.length -= used;
+    this.pending = pending.slice(used);
     this.log = append(this.log, text);
     this.onText?.(text);
     return this.log;
@@ -68,12 +69,11 @@ export class Monitor {
   }
 
   save(): MonitorState {
-    return { log: this.log, pending: this.pending.slice(0, this.length) };
+    return { log: this.log, pending: this.pending };
   }
 
   restore({ log, pending }: MonitorState): void {
     this.log = log;
-    this.pending.set(pending);
-    this.length = pending.length;
+    this.pending = pending;
   }
 }

@@ -5,7 +5,7 @@ import { describe, expect, it } from "vitest";
 
 function monitorWith(text: string): Monitor {
   const monitor = new Monitor();
-  for (const byte of encodeUtf8(text)) monitor.receive(byte);
+  for (const byte of encodeUtf8(text)) monitor.receive(String.fromCharCode(byte));
   return monitor;
 }
 
@@ -20,9 +20,8 @@ describe("UTF-8", () => {
   it("decodes any bytes as the platform does", () => {
     const byte = fc.oneof(fc.nat(255), fc.constantFrom(0x80, 0x9f, 0xa0, 0xe0, 0xed, 0xf0, 0xf4));
     const agrees = (list: number[]) => {
-      const bytes = Uint8Array.from(list);
-      const expected = new TextDecoder().decode(bytes, { stream: true });
-      expect(decodeUtf8(bytes, bytes.length).text).toBe(expected);
+      const expected = new TextDecoder().decode(Uint8Array.from(list), { stream: true });
+      expect(decodeUtf8(String.fromCharCode(...list)).text).toBe(expected);
     };
     fc.assert(fc.property(fc.array(byte), agrees), { seed: 1, numRuns: 3000 });
   });

@@ -23,16 +23,18 @@ function continues(byte: number, code: number, position: number, following: numb
 }
 
 /**
- * Reads the first `length` bytes as a browser would, with a replacement mark for what is no text.
- * `used` leaves out a character whose last bytes are still to come.
+ * Reads bytes, one in each character, as a browser would, with a replacement mark for what is no
+ * text. `used` leaves out a character whose last bytes are still to come.
  */
-export function decodeUtf8(bytes: Uint8Array, length: number): { text: string; used: number } {
-  const codes: number[] = [];
+export function decodeUtf8(bytes: string): { text: string; used: number } {
+  const { length } = bytes;
+  if (!/[\x80-\xff]/.test(bytes)) return { text: bytes, used: length };
+  let text = "";
   let used = 0;
   while (used < length) {
-    const lead = bytes[used];
+    const lead = bytes.charCodeAt(used);
     if (lead < 0xc2 || lead > 0xf4) {
-      codes.push(lead < 0x80 ? lead : REPLACEMENT);
+      text += String.fromCharCode(lead < 0x80 ? lead : REPLACEMENT);
       used++;
       continue;
     }
@@ -40,12 +42,12 @@ export function decodeUtf8(bytes: Uint8Array, length: number): { text: string; u
     let code = lead & (63 >> following);
     let position = 1;
     while (position <= following && used + position < length) {
-      if (!continues(bytes[used + position], code, position, following)) break;
-      code = (code << 6) | (bytes[used + position++] & 63);
+      if (!continues(bytes.charCodeAt(used + position), code, position, following)) break;
+      code = (code << 6) | (bytes.charCodeAt(used + position++) & 63);
     }
     if (position <= following && used + position === length) break;
-    codes.push(position > following ? code : REPLACEMENT);
+    text += String.fromCodePoint(position > following ? code : REPLACEMENT);
     used += position;
   }
-  return { text: String.fromCodePoint(...codes), used };
+  return { text, used };
 }

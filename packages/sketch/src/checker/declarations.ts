@@ -38,7 +38,11 @@ export function checkDeclaration(c: Context, node: Declaration): TypedStatement[
     case "alias": {
       const declared =
         node.name === OBJECT_SPAN.name ? plain(OBJECT_SPAN) : resolveType(c, node.type);
-      declare(c, node.name, { kind: "type", declared });
+      const isVolatile = "isVolatile" in node.type && node.type.isVolatile;
+      declare(c, node.name, {
+        kind: "type",
+        declared: isVolatile ? { ...declared, isVolatile } : declared,
+      });
       break;
     }
     case "namespace":

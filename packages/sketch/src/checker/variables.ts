@@ -53,7 +53,7 @@ function describe(c: Context, node: VariableDeclaration, declared: Declared) {
     declared.type === AUTO ? checkExpression(c, given ?? fail(c, "autoNeedsValue")) : null;
   const settled = deduced ? deduce(c, declared, deduced) : declared;
   const variable = newVariable(node.name, node.line, settled, node);
-  variable.isVolatile = "isVolatile" in node.type && node.type.isVolatile;
+  variable.isVolatile ||= "isVolatile" in node.type && node.type.isVolatile;
   if (node.inFlash && !settled.isConst) fail(c, "flashNeedsConst", { name: node.name });
   const isSizedLater =
     settled.type.kind === "array" && (node.initialiser || node.storage === "extern");

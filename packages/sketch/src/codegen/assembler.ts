@@ -18,13 +18,24 @@ export interface Instruction {
   target: Label | null;
 }
 
+/** Until all functions have their registers, those of globals and constants are numbered from here. */
+export const LATE_REGISTERS = 1 << 24;
+
 const ENDS_STRAIGHT_RUN = new Set([Op.Jump, Op.Call, Op.CallPointer, Op.Return, Op.EndHandler]);
 
-const STEP_MASKS = new Map([
-  [Op.AddInt, null],
-  [Op.AddUnsigned, 0xffff],
-  [Op.AddLong, -1],
-]);
+/** Makes the Jump at that place a LeapToStep, if it leads to the step of a loop. */
+function leapToStep(code: Int32Array, at: number): void {
+  const step = code[at + 3];
+  if (code[step] < Op.StepJumpLess || code[step] > Op.MaskedStepJumpLess) return;
+  const cycles = code[at + 4];
+  const statements = code[at + 5];
+  code.copyWithin(at, step, step + 8);
+  code[at] = Op.LeapToStep;
+  code[at + 4] += cycles;
+  code[at + 5] += statements;
+  if (code[step] !== Op.MaskedStepJumpLess) code[at + 7] = 0x7fff;
+  code[at + 8] = step;
+}
 
 type Code = Pick<
   Program<unknown>,
@@ -41,7 +52,7 @@ export class Assembler {
   pendingMovable = 0;
   statementCount = 0;
   private readonly instructions: Instruction[] = [];
-  private readonly references: [number, Label][] = [];
+  private readonly references: { at: number; entry: Label }[] = [];
   private lastLabelAt = -1;
 
   constructor() {
@@ -83,53 +94,35 @@ export class Assembler {
 
   /** Makes the last instruction's second operand the place of a function. */
   referTo(entry: Label): void {
-    this.references.push([this.last.at + 2, entry]);
+    this.references.push({ at: this.last.at + 2, entry });
   }
 
   jump(target: Label): void {
-    this.emit(Op.Jump, 1, 0, 0, 0, 0, 0).target = target;
+    // With room to become a LeapToStep.
+    this.emit(Op.Jump, 1, 0, 0, 0, 0, 0, 0, 0, 0).target = target;
   }
 
   jumpIf(op: Op, cycles: number, left: number, right: number, target: Label): void {
-    const step = op === Op.JumpLess || op === Op.JumpAtMost ? this.stepBefore(left) : null;
-    if (!step || (step.mask !== null && op === Op.JumpAtMost)) {
-      this.emit(op, cycles, left, right, 0, 0, 0).target = target;
-      return;
-    }
-    // The step and the test become one instruction, which begins where the step did.
-    const [first, ...others] = this.instructions.splice(-step.count);
-    this.words.length = first.at;
-    this.boundary = first.boundary;
-    this.pendingCycles += others.reduce(
-      (sum, other) => sum + other.cycles,
-      first.cycles - first.movable,
-    );
-    this.pendingMovable += first.movable;
-    const forInt = op === Op.JumpLess ? Op.StepJumpLess : Op.StepJumpAtMost;
-    this.emit(
-      step.mask === null ? forInt : Op.MaskedStepJumpLess,
-      cycles,
-      left,
-      right,
-      0,
-      0,
-      0,
-      step.by,
-    );
-    if (step.mask !== null) this.words.push(step.mask);
-    this.last.target = target;
-    if (op === Op.JumpLess && step.mask === null) this.noteFill(left, right, step.by, target);
+    this.emit(op, cycles, left, right, 0, 0, 0).target = target;
   }
 
-  /** A loop that only stores one value along an array gets an instruction that does many passes. */
-  private noteFill(counter: number, limit: number, step: number, top: Label): void {
-    const { words } = this;
-    const { at } = this.instructions[this.instructions.length - 2];
-    const isStore = at === top.at && words[at] >= Op.Store8At && words[at] <= Op.Store32At;
-    const others = [words[at + 1], words[at + 2], limit, step];
-    if (isStore && words[at + 3] === counter && !others.includes(counter)) {
-      words[at] += Op.Fill8At - Op.Store8At;
-    }
+  /** The place of the instruction so many from the end, or -1 if anything leads to one after it. */
+  straightFrom(count: number): number {
+    const { instructions } = this;
+    const { at } = instructions[instructions.length - count];
+    const isEntered = count > 1 && this.last.boundary !== Boundary.None;
+    return isEntered || this.boundary !== Boundary.None || this.lastLabelAt > at ? -1 : at;
+  }
+
+  /** Takes back the last instruction, and hands its costs and its boundary to the next. */
+  takeBack(): void {
+    const { at, cycles, movable, boundary } = this.last;
+    this.instructions.pop();
+    this.words.length = at;
+    this.boundary = boundary;
+    this.pendingCycles += cycles - movable;
+    this.pendingMovable += movable;
+    if (boundary === Boundary.Statement) this.statementCount--;
   }
 
   /** Takes back a last jump to what comes next, unless it is a statement or a label's place. */
@@ -155,53 +148,57 @@ export class Assembler {
     return label;
   }
 
+  /** `placeRegister` gives its final number to each register from `LATE_REGISTERS` on. */
   finish(placeRegister: (word: number) => number): Code {
-    const { instructions } = this;
+    const { instructions, words } = this;
     // The hot loop reads two operands ahead, also at the last instruction.
-    const length = this.here + 2;
+    const length = words.length + 2;
     const code = new Int32Array(length);
     const cyclesAhead = new Int32Array(length);
     const statementsAhead = new Int32Array(length);
     const boundaries = new Uint8Array(length);
     const stops: number[] = [];
     const lines = new Int32Array(length);
-    for (let i = 0; i < this.here; i++) code[i] = placeRegister(this.words[i]);
-    for (const [at, label] of this.references) code[at] = label.at;
+    code.set(words);
 
-    const following = (i: number) =>
-      ENDS_STRAIGHT_RUN.has(code[instructions[i].at]) ? length - 1 : instructions[i + 1].at;
-    for (let i = instructions.length - 1, end = length; i >= 0; end = instructions[i--].at) {
-      const { at, cycles, line, boundary } = instructions[i];
-      const next = following(i);
+    const jumps: Instruction[] = [];
+    let cycles = 0;
+    let statements = 0;
+    for (let i = instructions.length - 1, end = length; i >= 0; i--) {
+      const instruction = instructions[i];
+      const { at, boundary, target } = instruction;
+      const op = words[at];
+      const literalsFrom = op === Op.TakeBits ? at + 3 : end;
+      for (let word = at + 1; word < literalsFrom; word++) {
+        if (code[word] >= LATE_REGISTERS) code[word] = placeRegister(code[word]);
+      }
+      if (ENDS_STRAIGHT_RUN.has(op)) cycles = statements = 0;
+      if (target) {
+        // A jump that is taken takes a cycle more, and refunds the rest of its straight run.
+        code[at + 4] = 1 - cycles;
+        code[at + 5] = -statements;
+        jumps.push(instruction);
+      }
       // No two places where the machine can stop share a time.
-      cyclesAhead[at] = Math.max(cycles, Math.sign(boundary)) + cyclesAhead[next];
-      statementsAhead[at] = Number(boundary === Boundary.Statement) + statementsAhead[next];
-      boundaries[at] = boundary;
-      if (boundary !== Boundary.None) stops.push(at);
-      for (let word = at; word < end; word++) lines[word] = line;
+      cycles += Math.max(instruction.cycles, Math.sign(boundary));
+      if (boundary !== Boundary.None) {
+        if (boundary === Boundary.Statement) statements++;
+        boundaries[at] = boundary;
+        stops.push(at);
+      }
+      cyclesAhead[at] = cycles;
+      statementsAhead[at] = statements;
+      lines.fill(instruction.line, at, end);
+      end = at;
     }
-    instructions.forEach(({ at, target }, i) => {
-      if (!target) return;
-      const [to, next] = [target.at, following(i)];
+    for (const { at, target } of jumps) {
+      const to = target?.at ?? 0;
       code[at + 3] = to;
-      code[at + 4] = cyclesAhead[to] - cyclesAhead[next] + 1;
-      code[at + 5] = statementsAhead[to] - statementsAhead[next];
-    });
+      code[at + 4] += cyclesAhead[to];
+      code[at + 5] += statementsAhead[to];
+    }
+    for (const { at } of jumps) if (code[at] === Op.Jump) leapToStep(code, at);
+    for (const { at, entry } of this.references) code[at] = entry.at;
     return { code, cyclesAhead, statementsAhead, boundaries, stops, lines };
-  }
-
-  /** How the last one or two instructions add to a register, if nothing else leads between them. */
-  private stepBefore(register: number): { by: number; mask: number | null; count: number } | null {
-    const { words, instructions, last } = this;
-    const isCut = words[last.at] === Op.ToByte && last.boundary === Boundary.None;
-    const { at } = isCut ? instructions[instructions.length - 2] : last;
-    const isStep =
-      this.lastLabelAt <= at &&
-      this.boundary === Boundary.None &&
-      words[last.at + 1] === register &&
-      words[at + 2] === register &&
-      (!isCut || (words[at] === Op.AddInt && words[last.at + 2] === words[at + 1]));
-    const mask = isCut ? 0xff : STEP_MASKS.get(words[at]);
-    return isStep && mask !== undefined ? { by: words[at + 3], mask, count: isCut ? 2 : 1 } : null;
   }
 }

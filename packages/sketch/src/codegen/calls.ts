@@ -3,12 +3,12 @@ import type { Frame } from "@uno/sketch/codegen/frame";
 import { bodyToInline, emitInline } from "@uno/sketch/codegen/inlining";
 import type { InMemory } from "@uno/sketch/codegen/linker";
 import { addressIn, move } from "@uno/sketch/codegen/places";
-import { emitBefore, emitValue, narrow } from "@uno/sketch/codegen/values";
+import { emitBefore, emitValue } from "@uno/sketch/codegen/values";
 import { DISCARD, RESULT_HIGH } from "@uno/sketch/machine/layout";
 import { Op } from "@uno/sketch/machine/opcodes";
 import type { FunctionSymbol } from "@uno/sketch/semantics/symbols";
 import type { TypedExpression, TypedOf } from "@uno/sketch/semantics/typed-tree";
-import { isWide, storedType } from "@uno/sketch/semantics/types";
+import { isWide } from "@uno/sketch/semantics/types";
 
 /** From right to left, as avr-gcc does. */
 export function emitArguments(f: Frame, args: TypedExpression[]): number[] {
@@ -37,7 +37,6 @@ export function callWithRegisters(
     asm.referTo(linked.entry);
   } else {
     asm.emit(Op.CallNative, CYCLES.call, result, linker.native(target), args.length, ...args);
-    if (result !== DISCARD) narrow(f, result, storedType(target.type.returns), result);
   }
 }
 

@@ -1,5 +1,6 @@
+import type { Variable } from "@uno/sketch/semantics/symbols";
 import type { TypedExpression, TypedOf } from "@uno/sketch/semantics/typed-tree";
-import { sizeOf, type Type } from "@uno/sketch/semantics/types";
+import { isSigned, sizeOf } from "@uno/sketch/semantics/types";
 
 // What avr-gcc's code takes on the board, in cycles, as measured on typical values.
 
@@ -34,17 +35,32 @@ export function significantBytes(value: TypedExpression): number {
   return Math.min(sizeOf(value.type), isWidened ? significantBytes(value.operand) : 8);
 }
 
-const isSigned = (type: Type): boolean => type.kind === "integer" && type.signed;
+/** Whether gcc can tell that a value is never negative, and so divides it more cheaply. */
+function isNatural(value: TypedExpression, counters: readonly Variable[]): boolean {
+  if (value.constant !== undefined) return value.constant >= 0;
+  if (!isSigned(value.type)) return true;
+  if (value.kind === "variable") return counters.includes(value.variable);
+  if (value.kind === "convert") {
+    const from = value.operand.type;
+    const isWidened = from.kind === "integer" && from.size < sizeOf(value.type);
+    return isWidened && isNatural(value.operand, counters);
+  }
+  if (value.kind !== "arithmetic" || value.operator === "-") return false;
+  return isNatural(value.left, counters) && isNatural(value.right, counters);
+}
 
-const isUnsigned = (value: TypedExpression): boolean =>
-  value.constant === undefined
-    ? !isSigned(value.type) ||
-      (value.kind === "convert" &&
-        !isSigned(value.operand.type) &&
-        sizeOf(value.operand.type) < sizeOf(value.type))
-    : value.constant >= 0;
+/** The variable that a loop's step counts upwards, if it starts at zero or more. */
+export function risingCounter(step: TypedExpression | null): Variable | null {
+  if (step?.kind !== "assign" || step.target.kind !== "variable") return null;
+  const { value, target } = step;
+  const isRising =
+    value.kind === "arithmetic" && value.operator === "+" && (value.right.constant ?? 0) > 0;
+  const { initial, isVolatile, storage } = target.variable;
+  const startsNatural = storage === "local" && !isVolatile && (initial?.constant ?? -1) >= 0;
+  return isRising && startsNatural ? target.variable : null;
+}
 
-const powerOfTwo = (value: number | undefined): number | undefined =>
+export const powerOfTwo = (value: number | undefined): number | undefined =>
   value !== undefined && value > 0 && Number.isInteger(Math.log2(value))
     ? Math.log2(value)
     : undefined;
@@ -56,7 +72,11 @@ function shiftCycles(size: number, count: number | undefined): number {
   return count <= 2 ? count * size : size <= 2 ? Math.min(count * 4, 12) : count * (size + 3);
 }
 
-export function arithmeticCycles({ operator, type, left, right }: TypedOf<"arithmetic">): number {
+/** `counters` are the rising counters of the loops around it. */
+export function arithmeticCycles(
+  { operator, type, left, right }: TypedOf<"arithmetic">,
+  counters: readonly Variable[],
+): number {
   const power = powerOfTwo(right.constant);
   if (type.kind === "float") {
     const isReciprocal = operator === "/" && power !== undefined;
@@ -64,7 +84,6 @@ export function arithmeticCycles({ operator, type, left, right }: TypedOf<"arith
   }
   const size = sizeOf(type);
   const needed = Math.max(significantBytes(left), significantBytes(right));
-  const unsigned = isUnsigned(left) && isUnsigned(right);
   switch (operator) {
     case "<<":
     case ">>":
@@ -74,7 +93,7 @@ export function arithmeticCycles({ operator, type, left, right }: TypedOf<"arith
       return size === 4 && needed <= 2 ? WIDENING_MULTIPLY : MULTIPLY[size === 2 ? needed : size];
     case "/":
     case "%":
-      if (!unsigned) {
+      if (!isNatural(left, counters) || !isNatural(right, counters)) {
         const isShifted = operator === "/" && size === 2 && power !== undefined;
         return isShifted ? 3 + shiftCycles(size, power) : DIVIDE[size] + SIGNED_DIVIDE_EXTRA[size];
       }

@@ -26,6 +26,8 @@ export class Frame {
   /** Each writes the code that ends the life of a variable or temporary. */
   readonly cleanups: (() => void)[] = [];
   readonly labels = new Map<JumpTarget, Exit>();
+  /** Of the loops around the code that is being written, those that count upwards. */
+  readonly counters: Variable[] = [];
   breakTo: Exit | null = null;
   continueTo: Exit | null = null;
   /** Where `return` goes while a function is written into this one. */

@@ -1,4 +1,10 @@
-import { Assembler, type Instruction, type Label, newLabel } from "@uno/sketch/codegen/assembler";
+import {
+  Assembler,
+  type Instruction,
+  LATE_REGISTERS,
+  type Label,
+  newLabel,
+} from "@uno/sketch/codegen/assembler";
 import { plainSettings } from "@uno/sketch/codegen/plain-constructors";
 import { constantBits, StaticData } from "@uno/sketch/codegen/static-data";
 import type { Diagnostic } from "@uno/sketch/diagnostic";
@@ -44,9 +50,8 @@ export interface LinkedFunction {
   pointer: number;
 }
 
-/** Until all functions have their registers, those of globals and constants are numbered from here. */
-const GLOBALS = 1 << 24;
-const CONSTANTS = 1 << 25;
+const GLOBALS = LATE_REGISTERS;
+const CONSTANTS = 2 * LATE_REGISTERS;
 
 export const isGlobalRegister = (register: number): boolean =>
   register >= GLOBALS && register < CONSTANTS;

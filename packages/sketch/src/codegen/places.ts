@@ -5,7 +5,7 @@ import { destroyLater, emitInto } from "@uno/sketch/codegen/objects";
 import { emitValue } from "@uno/sketch/codegen/values";
 import { Op } from "@uno/sketch/machine/opcodes";
 import type { TypedExpression, TypedOf } from "@uno/sketch/semantics/typed-tree";
-import { INT, isWide, sizeOf, type Type } from "@uno/sketch/semantics/types";
+import { INT, isSigned, isWide, sizeOf, type Type } from "@uno/sketch/semantics/types";
 import { HEADER_LINE } from "@uno/sketch/syntax/tree";
 
 export const at = (base: number, offset = 0, bits?: InMemory["bits"]): InMemory => ({
@@ -130,7 +130,7 @@ export function move(f: Frame, from: number, into: number | undefined, type?: Ty
 function loadKind(type: Type): number {
   const size = sizeOf(type);
   if (size >= 4) return Op.LoadLong - Op.LoadChar;
-  return 2 * (size - 1) + (type.kind === "integer" && type.signed ? 0 : 1);
+  return 2 * (size - 1) + (isSigned(type) ? 0 : 1);
 }
 
 const storeKind = (size: number): number => Math.min(size >> 1, 2);

@@ -1,6 +1,6 @@
 import { type Label, newLabel } from "@uno/sketch/codegen/assembler";
 import { emitBranch, jumpOnComparison } from "@uno/sketch/codegen/branches";
-import { CYCLES } from "@uno/sketch/codegen/costs";
+import { CYCLES, risingCounter } from "@uno/sketch/codegen/costs";
 import type { Exit, Frame } from "@uno/sketch/codegen/frame";
 import { emitDeclaration } from "@uno/sketch/codegen/locals";
 import { emitInto } from "@uno/sketch/codegen/objects";
@@ -109,7 +109,8 @@ export function endHead({ asm }: Frame): void {
 
 function emitIf(f: Frame, { test, whenTrue, whenFalse }: TypedStatementOf<"if">): void {
   const { asm } = f;
-  const [otherwise, end] = [newLabel(), newLabel()];
+  const otherwise = newLabel();
+  const end = newLabel();
   emitBranch(f, test, false, otherwise);
   endHead(f);
   emitStatement(f, whenTrue);
@@ -123,15 +124,21 @@ function emitIf(f: Frame, { test, whenTrue, whenFalse }: TypedStatementOf<"if">)
 function emitLoop(f: Frame, node: TypedStatementOf<"loop">): void {
   const { asm, linker, breakTo, continueTo, calls } = f;
   const { line, test, step } = node;
-  const [done, again] = [exitHere(f), exitHere(f)];
+  const done = exitHere(f);
+  const again = exitHere(f);
   const info = { line, from: asm.here, to: 0 };
   if (line !== HEADER_LINE) asm.emit(Op.EnterLoop, 0, linker.loops.push(info) - 1);
   if (test && node.testsFirst) emitBranch(f, test, false, done.label);
 
   const top = asm.bind(newLabel());
-  [f.breakTo, f.continueTo] = [done, again];
+  const counter = risingCounter(step);
+  f.breakTo = done;
+  f.continueTo = again;
+  if (counter) f.counters.push(counter);
   emitStatement(f, node.body);
-  [f.breakTo, f.continueTo] = [breakTo, continueTo];
+  if (counter) f.counters.pop();
+  f.breakTo = breakTo;
+  f.continueTo = continueTo;
 
   asm.bind(again.label);
   asm.boundary = Boundary.Hidden;
@@ -151,7 +158,14 @@ function emitSwitch(f: Frame, node: TypedStatementOf<"switch">): void {
   const value = f.register();
   f.scoped(() => emitValue(f, node.value, value));
   const compare = (operator: "==" | "<" | "<=", bound: number, cycles: number, target: Label) =>
-    jumpOnComparison(f, type, [value, operator, linker.constant(bound | 0)], true, cycles, target);
+    jumpOnComparison(
+      f,
+      type,
+      { left: value, operator, right: linker.constant(bound | 0) },
+      true,
+      cycles,
+      target,
+    );
   for (const [i, { low, high, target }] of node.cases.entries()) {
     const { label } = exitFor(f, target);
     // The board finds a case by halving or by a table, so further cases cost little.

@@ -1,9 +1,11 @@
 import type { Message } from "@uno/sketch/diagnostic";
 import { IdleSkipper } from "@uno/sketch/machine/idle-skipper";
 import type { NativeCall } from "@uno/sketch/machine/native";
+import type { NativeEntry } from "@uno/sketch/machine/native-entries";
 import type { Program } from "@uno/sketch/machine/program";
 import { Fault } from "@uno/sketch/machine/run-faults";
 import { SketchMemory } from "@uno/sketch/machine/sketch-memory";
+import { forgetCalls, isMetAgain, keepCall } from "@uno/sketch/machine/steady-calls";
 import { workspace } from "@uno/sketch/machine/workspace";
 
 /** Statements that may run without a delay or a look at the outside world. */
@@ -38,6 +40,7 @@ export abstract class Core<Host> implements NativeCall<Host> {
   readonly arrayEnds = workspace.arrayEnds;
   readonly stack = workspace.stack;
   readonly memory: SketchMemory;
+  readonly natives: NativeEntry<Host>[];
   pc: number;
   top = 0;
   cycles: number;
@@ -60,6 +63,8 @@ export abstract class Core<Host> implements NativeCall<Host> {
   protected isRetrying = false;
   protected queue: QueuedHandler[] = [];
   protected readonly idle: IdleSkipper<Host>;
+  /** Before when the answer of the call that runs holds. */
+  private answerHoldsUntil: number;
   private conduct = Conduct.HasEffect;
 
   constructor(
@@ -68,11 +73,18 @@ export abstract class Core<Host> implements NativeCall<Host> {
   ) {
     // Set here and not where they are declared, an engine lets these hold small and large numbers
     // alike, without boxing the small ones or changing the object's shape for the large.
-    this.cycles = this.startedAt = this.wakeAt = this.until = this.lastCycle = 0;
+    this.cycles =
+      this.startedAt =
+      this.wakeAt =
+      this.until =
+      this.lastCycle =
+      this.answerHoldsUntil =
+        0;
     this.statements = this.lastStatement = this.progress = 0;
     this.statementLimit = Number.POSITIVE_INFINITY;
     this.guardAt = GUARD_STATEMENTS;
     this.memory = new SketchMemory(this.ram, this.registers, program);
+    this.natives = program.natives;
     this.pc = program.start;
     this.idle = new IdleSkipper(this);
   }
@@ -109,7 +121,7 @@ export abstract class Core<Host> implements NativeCall<Host> {
 
   observed(validUntil: number): void {
     this.conduct = Conduct.Observed;
-    if (validUntil < this.idle.validUntil) this.idle.validUntil = validUntil;
+    if (validUntil < this.answerHoldsUntil) this.answerHoldsUntil = validUntil;
     this.resetGuard();
   }
 
@@ -123,6 +135,10 @@ export abstract class Core<Host> implements NativeCall<Host> {
     if (this.conduct === Conduct.HasEffect) this.conduct = Conduct.Unchanged;
   }
 
+  touched(): void {
+    forgetCalls();
+  }
+
   resetGuard(): void {
     this.guardAt = this.statements + GUARD_STATEMENTS;
     this.lastStatement = Math.min(this.guardAt, this.statementLimit);
@@ -132,6 +148,7 @@ export abstract class Core<Host> implements NativeCall<Host> {
     if (cycles >= this.until) return;
     this.until = Math.ceil(cycles);
     this.lastCycle = Math.min(this.lastCycle, this.until - 1);
+    forgetCalls();
   }
 
   interrupt(source: number, handler: number): void {
@@ -139,28 +156,36 @@ export abstract class Core<Host> implements NativeCall<Host> {
     this.queue = [...this.queue, { source, handler }].sort((a, b) => a.source - b.source);
   }
 
+  cancelInterrupt(source: number): void {
+    this.queue = this.queue.filter((queued) => queued.source !== source);
+  }
+
   fault(message: Message): never {
     throw new Fault(message);
   }
 
-  beginCall(pc: number): this {
+  beginCall(pc: number): void {
     this.callPc = pc;
     this.conduct = Conduct.HasEffect;
+    this.answerHoldsUntil = Number.POSITIVE_INFINITY;
     if (!this.isRetrying) {
       this.startedAt = this.cycles;
       this.progress = 0;
     }
-    return this;
   }
 
   /** False where the hot loop cannot simply go on. */
   endCall(isPure: boolean): boolean {
-    const { conduct, idle } = this;
+    const { conduct, idle, callPc } = this;
     const cycles = Math.ceil(this.cycles);
     this.cycles = cycles;
     if (this.wait !== Wait.None) return this.beginWait();
     this.callPc = -1;
-    if (conduct === Conduct.HasEffect && !isPure) idle.validUntil = 0;
+    if (conduct === Conduct.HasEffect) {
+      if (!isPure) idle.disturb();
+    } else if (conduct !== Conduct.EndedPass) {
+      this.noteSteadyCall(callPc);
+    }
     if (cycles > this.lastCycle || (this.queue.length > 0 && this.isHandlerDue())) return false;
     if (conduct === Conduct.Observed) idle.poll();
     else if (conduct === Conduct.EndedPass) idle.endPass();
@@ -171,9 +196,18 @@ export abstract class Core<Host> implements NativeCall<Host> {
     return this.queue.length > 0 && this.interruptsEnabled;
   }
 
+  private noteSteadyCall(pc: number): void {
+    const { answerHoldsUntil: end, idle, program } = this;
+    if (end < idle.validUntil) idle.validUntil = end;
+    // A header's call stands for whichever line led to it, so it is never the same twice.
+    if (!isMetAgain(pc) || program.lines[pc] === 0) return;
+    const fuelAtEnd = this.lastCycle - end - program.cyclesAhead[this.pc];
+    keepCall(pc, this.cycles - this.startedAt, this.conduct === Conduct.Observed, end, fuelAtEnd);
+  }
+
   /** A sleep that ends within this run passes at once. */
   private beginWait(): boolean {
-    this.idle.validUntil = 0;
+    this.idle.disturb();
     const wakeAt = Math.max(this.wakeAt, this.cycles);
     if (this.wait === Wait.Retry || wakeAt > this.lastCycle || this.isHandlerDue()) return false;
     this.wait = Wait.None;

@@ -1,21 +1,26 @@
 import type { Core } from "@uno/sketch/machine/core";
 import { cursor, Exit, runHotLoop } from "@uno/sketch/machine/hot-loop";
+import { callNative } from "@uno/sketch/machine/native-entries";
 import { Op } from "@uno/sketch/machine/opcodes";
 import { isInRam } from "@uno/sketch/machine/sketch-memory";
+import { forgetCalls } from "@uno/sketch/machine/steady-calls";
 import { executeWide } from "@uno/sketch/machine/wide";
 import { OPCODE, workspace } from "@uno/sketch/machine/workspace";
 
 /** Runs until a stop that the mask lets through, a limit or a failure. */
 export function execute<Host>(core: Core<Host>, mask: number): Exit {
-  const { code, cyclesAhead, statementsAhead } = workspace;
-  const { natives } = core.program;
+  const { code, cyclesAhead, statementsAhead, steady } = workspace;
+  // Their records count in fuel, which is measured anew for each run.
+  forgetCalls();
+  // A pass that has begun unwatched may have come to wait in a loop of its own.
+  cursor.unwatchedPasses = 0;
   let { pc } = core;
   let op = code[pc] & OPCODE;
   let fuel = (core.lastCycle - core.cycles - cyclesAhead[pc]) | 0;
   let allowance = (core.lastStatement - core.statements - statementsAhead[pc]) | 0;
   while (op <= OPCODE) {
     let exit = Exit.Handover;
-    if (op !== Op.CallNative) {
+    if (op !== Op.CallNative || steady[pc] !== 0) {
       cursor.pc = pc;
       cursor.top = core.top;
       cursor.fuel = fuel;
@@ -37,7 +42,7 @@ export function execute<Host>(core: Core<Host>, mask: number): Exit {
     core.statements = core.lastStatement - allowance - statementsAhead[pc];
     if (exit !== Exit.Handover) return exit;
     if (op === Op.CallNative) {
-      if (!natives[code[at + 2]](core, at)) break;
+      if (!callNative(core, at)) break;
       fuel = (core.lastCycle - core.cycles - cyclesAhead[pc]) | 0;
       allowance = (core.lastStatement - core.statements - statementsAhead[pc]) | 0;
       if ((fuel | allowance) < 0) break;

@@ -22,6 +22,8 @@ export const cursor = {
   allowance: 0,
   /** Passes of `loop()` that may end without a look at whether the sketch is idle. */
   unwatchedPasses: 0,
+  /** Polls to ignore likewise, so that a busy sketch does not pay for looks that lead nowhere. */
+  unwatchedPolls: 0,
 };
 
 /**
@@ -35,9 +37,10 @@ export const runHotLoop = createHotLoop(workspace, cursor);
 function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
   // Constants of this closure are built into compiled code, and copies of them are quick without it.
   const { code: CODE, registers: REGISTERS, floats: FLOATS, ram: RAM, stack: STACK } = arrays;
-  const { cyclesAhead, statementsAhead, entries, methods, arrayEnds, loopStarts } = arrays;
+  const { cyclesAhead, statementsAhead, entries, methods, arrayEnds, loopStarts, steady } = arrays;
   const stackPointer = STACK_POINTER;
   const heapEnd = HEAP_END;
+  const { imul, min } = Math;
   return (opcodeMask: number, lastStatement: number): Exit => {
     const code = CODE;
     const r = REGISTERS;
@@ -93,11 +96,11 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             pc = (pc + 4) | 0;
             continue;
           case 8 satisfies Op.MultiplyUnsigned:
-            r[a] = Math.imul(r[b], r[code[pc + 3]]) & 0xffff;
+            r[a] = imul(r[b], r[code[pc + 3]]) & 0xffff;
             pc = (pc + 4) | 0;
             continue;
           case 9 satisfies Op.MultiplyLong:
-            r[a] = Math.imul(r[b], r[code[pc + 3]]);
+            r[a] = imul(r[b], r[code[pc + 3]]);
             pc = (pc + 4) | 0;
             continue;
           case 10 satisfies Op.Divide:
@@ -154,95 +157,99 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             r[a] = x > 31 ? 0 : r[b] >>> x;
             pc = (pc + 4) | 0;
             continue;
-          case 20 satisfies Op.ToChar:
+          case 20 satisfies Op.TakeBits:
+            r[a] = ((r[b] >> code[pc + 3]) & code[pc + 4]) ^ code[pc + 5];
+            pc = (pc + 6) | 0;
+            continue;
+          case 21 satisfies Op.ToChar:
             r[a] = (r[b] << 24) >> 24;
             pc = (pc + 3) | 0;
             continue;
-          case 21 satisfies Op.ToByte:
+          case 22 satisfies Op.ToByte:
             r[a] = r[b] & 0xff;
             pc = (pc + 3) | 0;
             continue;
-          case 22 satisfies Op.ToInt:
+          case 23 satisfies Op.ToInt:
             r[a] = (r[b] << 16) >> 16;
             pc = (pc + 3) | 0;
             continue;
-          case 23 satisfies Op.ToUnsigned:
+          case 24 satisfies Op.ToUnsigned:
             r[a] = r[b] & 0xffff;
             pc = (pc + 3) | 0;
             continue;
-          case 24 satisfies Op.IsZero:
+          case 25 satisfies Op.IsZero:
             r[a] = r[b] === 0 ? 1 : 0;
             pc = (pc + 3) | 0;
             continue;
-          case 25 satisfies Op.AddFloat:
+          case 26 satisfies Op.AddFloat:
             f[a] = f[b] + f[code[pc + 3]];
             pc = (pc + 4) | 0;
             continue;
-          case 26 satisfies Op.SubtractFloat:
+          case 27 satisfies Op.SubtractFloat:
             f[a] = f[b] - f[code[pc + 3]];
             pc = (pc + 4) | 0;
             continue;
-          case 27 satisfies Op.MultiplyFloat:
+          case 28 satisfies Op.MultiplyFloat:
             f[a] = f[b] * f[code[pc + 3]];
             pc = (pc + 4) | 0;
             continue;
-          case 28 satisfies Op.DivideFloat:
+          case 29 satisfies Op.DivideFloat:
             f[a] = f[b] / f[code[pc + 3]];
             pc = (pc + 4) | 0;
             continue;
-          case 29 satisfies Op.SignedToFloat:
+          case 30 satisfies Op.SignedToFloat:
             f[a] = r[b];
             pc = (pc + 3) | 0;
             continue;
-          case 30 satisfies Op.UnsignedToFloat:
+          case 31 satisfies Op.UnsignedToFloat:
             f[a] = r[b] >>> 0;
             pc = (pc + 3) | 0;
             continue;
-          case 31 satisfies Op.FloatToSigned:
+          case 32 satisfies Op.FloatToSigned:
             r[a] = f[b] > -2147483648 && f[b] < 2147483648 ? f[b] : -2147483648;
             pc = (pc + 3) | 0;
             continue;
-          case 32 satisfies Op.FloatToUnsigned:
+          case 33 satisfies Op.FloatToUnsigned:
             r[a] = f[b] > -4294967296 && f[b] < 4294967296 ? f[b] : 0;
             pc = (pc + 3) | 0;
             continue;
-          case 34 satisfies Op.LoadChar:
+          case 35 satisfies Op.LoadChar:
             x = r[b] + code[pc + 3];
             if (x < 0x100 || x > 0x8ff) break failing;
             r[a] = (ram[x] << 24) >> 24;
             pc = (pc + 4) | 0;
             continue;
-          case 35 satisfies Op.LoadByte:
+          case 36 satisfies Op.LoadByte:
             x = r[b] + code[pc + 3];
             if (x < 0x100 || x > 0x8ff) break failing;
             r[a] = ram[x];
             pc = (pc + 4) | 0;
             continue;
-          case 36 satisfies Op.LoadInt:
+          case 37 satisfies Op.LoadInt:
             x = r[b] + code[pc + 3];
             if (x < 0x100 || x > 0x8fe) break failing;
             r[a] = ram[x] | ((ram[x + 1] << 24) >> 16);
             pc = (pc + 4) | 0;
             continue;
-          case 37 satisfies Op.LoadUnsigned:
+          case 38 satisfies Op.LoadUnsigned:
             x = r[b] + code[pc + 3];
             if (x < 0x100 || x > 0x8fe) break failing;
             r[a] = ram[x] | (ram[x + 1] << 8);
             pc = (pc + 4) | 0;
             continue;
-          case 38 satisfies Op.LoadLong:
+          case 39 satisfies Op.LoadLong:
             x = r[b] + code[pc + 3];
             if (x < 0x100 || x > 0x8fc) break failing;
             r[a] = ram[x] | (ram[x + 1] << 8) | (ram[x + 2] << 16) | (ram[x + 3] << 24);
             pc = (pc + 4) | 0;
             continue;
-          case 39 satisfies Op.Store8:
+          case 40 satisfies Op.Store8:
             x = r[b] + code[pc + 3];
             if (x < 0x100 || x > 0x8ff) break failing;
             ram[x] = r[a];
             pc = (pc + 4) | 0;
             continue;
-          case 40 satisfies Op.Store16:
+          case 41 satisfies Op.Store16:
             x = r[b] + code[pc + 3];
             if (x < 0x100 || x > 0x8fe) break failing;
             y = r[a];
@@ -250,7 +257,7 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             ram[x + 1] = y >> 8;
             pc = (pc + 4) | 0;
             continue;
-          case 41 satisfies Op.Store32:
+          case 42 satisfies Op.Store32:
             x = r[b] + code[pc + 3];
             if (x < 0x100 || x > 0x8fc) break failing;
             y = r[a];
@@ -260,49 +267,49 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             ram[x + 3] = y >> 24;
             pc = (pc + 4) | 0;
             continue;
-          case 42 satisfies Op.LoadCharAt:
+          case 43 satisfies Op.LoadCharAt:
             x = r[code[pc + 3]] + code[pc + 5];
             if (x < 0 || x >= code[pc + 4]) break failing;
             x += r[b];
             r[a] = (ram[x] << 24) >> 24;
             pc = (pc + 6) | 0;
             continue;
-          case 43 satisfies Op.LoadByteAt:
+          case 44 satisfies Op.LoadByteAt:
             x = r[code[pc + 3]] + code[pc + 5];
             if (x < 0 || x >= code[pc + 4]) break failing;
             x += r[b];
             r[a] = ram[x];
             pc = (pc + 6) | 0;
             continue;
-          case 44 satisfies Op.LoadIntAt:
+          case 45 satisfies Op.LoadIntAt:
             x = r[code[pc + 3]] + code[pc + 5];
             if (x < 0 || x >= code[pc + 4]) break failing;
             x = r[b] + (x << 1);
             r[a] = ram[x] | ((ram[x + 1] << 24) >> 16);
             pc = (pc + 6) | 0;
             continue;
-          case 45 satisfies Op.LoadUnsignedAt:
+          case 46 satisfies Op.LoadUnsignedAt:
             x = r[code[pc + 3]] + code[pc + 5];
             if (x < 0 || x >= code[pc + 4]) break failing;
             x = r[b] + (x << 1);
             r[a] = ram[x] | (ram[x + 1] << 8);
             pc = (pc + 6) | 0;
             continue;
-          case 46 satisfies Op.LoadLongAt:
+          case 47 satisfies Op.LoadLongAt:
             x = r[code[pc + 3]] + code[pc + 5];
             if (x < 0 || x >= code[pc + 4]) break failing;
             x = r[b] + (x << 2);
             r[a] = ram[x] | (ram[x + 1] << 8) | (ram[x + 2] << 16) | (ram[x + 3] << 24);
             pc = (pc + 6) | 0;
             continue;
-          case 47 satisfies Op.Store8At:
+          case 48 satisfies Op.Store8At:
             x = r[code[pc + 3]] + code[pc + 5];
             if (x < 0 || x >= code[pc + 4]) break failing;
             x += r[b];
             ram[x] = r[a];
             pc = (pc + 6) | 0;
             continue;
-          case 48 satisfies Op.Store16At:
+          case 49 satisfies Op.Store16At:
             x = r[code[pc + 3]] + code[pc + 5];
             if (x < 0 || x >= code[pc + 4]) break failing;
             x = r[b] + (x << 1);
@@ -311,7 +318,7 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             ram[x + 1] = y >> 8;
             pc = (pc + 6) | 0;
             continue;
-          case 49 satisfies Op.Store32At:
+          case 50 satisfies Op.Store32At:
             x = r[code[pc + 3]] + code[pc + 5];
             if (x < 0 || x >= code[pc + 4]) break failing;
             x = r[b] + (x << 2);
@@ -322,137 +329,165 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             ram[x + 3] = y >> 24;
             pc = (pc + 6) | 0;
             continue;
-          case 50 satisfies Op.Fill8At:
-          case 51 satisfies Op.Fill16At:
-          case 52 satisfies Op.Fill32At: {
-            const size = 1 << (op - (50 satisfies Op.Fill8At));
+          case 51 satisfies Op.Fill8At:
+          case 52 satisfies Op.Fill16At:
+          case 53 satisfies Op.Fill32At: {
+            const size = 1 << (op - (51 satisfies Op.Fill8At));
             const index = code[pc + 3];
-            const length = code[pc + 4];
-            const bias = code[pc + 5];
-            const start = r[b];
+            const first = r[index] + code[pc + 5];
+            if (first < 0 || first >= code[pc + 4]) break failing;
             const step = r[code[pc + 12]];
             const cycles = code[pc + 10];
             const statements = code[pc + 11];
             const mayStop = ((code[pc] | code[pc + 6]) & mask) > 0xff;
-            const limit = mayStop || step <= 0 ? -0x20000 : r[code[pc + 8]];
-            let i = r[index];
+            // How far the index may go. Each pass but the last also does the work of the jump.
+            y = min(code[pc + 4] - first, min(r[code[pc + 8]], 0x8000) - r[index]) - 1;
+            let passes = mayStop || step <= 0 || y < 0 ? 0 : (y / step) | 0;
+            if (passes * cycles > fuel || passes * statements > allowance) passes = 0;
+            r[index] += passes * step;
+            fuel = (fuel - passes * cycles) | 0;
+            allowance = (allowance - passes * statements) | 0;
             y = r[a];
-            // Each pass but the last also does the work of the jump.
-            for (x = i + bias; x >= 0 && x < length; x = i + bias) {
-              ram[start + x * size] = y;
-              for (let byte = 1; byte < size; byte++)
-                ram[start + x * size + byte] = y >> (8 * byte);
-              if (i + step >= limit || i + step > 0x7fff || fuel < cycles || allowance < statements)
-                break;
-              i += step;
-              fuel = (fuel - cycles) | 0;
-              allowance = (allowance - statements) | 0;
+            const stride = (step * size) | 0;
+            for (let byte = 0; byte < size; byte++, y >>= 8) {
+              x = r[b] + first * size + byte;
+              for (let left = passes; left >= 0; left--, x = (x + stride) | 0) ram[x] = y;
             }
-            r[index] = i;
-            if (x < 0 || x >= length) break failing;
             pc = (pc + 6) | 0;
             continue;
           }
-          case 53 satisfies Op.Element:
+          case 54 satisfies Op.Element:
             x = r[code[pc + 3]] + code[pc + 5];
             if (x < 0 || x >= code[pc + 4]) break failing;
             r[a] = r[b] + x * code[pc + 6];
             pc = (pc + 7) | 0;
             continue;
-          case 54 satisfies Op.PointerElement:
+          case 55 satisfies Op.PointerElement:
             y = r[b];
-            x = (y + Math.imul(r[code[pc + 3]], code[pc + 4])) & 0xffff;
+            x = (y + imul(r[code[pc + 3]], code[pc + 4])) & 0xffff;
             if (x > y && y < 0x900 && arrayEnds[y] !== 0 && x >= arrayEnds[y]) break failing;
             r[a] = x;
             pc = (pc + 5) | 0;
             continue;
-          case 58 satisfies Op.Reserve:
+          case 59 satisfies Op.Reserve:
             x = r[stackPointer] - r[b];
             if (x < r[heapEnd]) break failing;
             r[stackPointer] = x;
             r[a] = x;
             pc = (pc + 3) | 0;
             continue;
-          case 59 satisfies Op.Jump:
+          case 60 satisfies Op.Jump:
             break;
-          case 60 satisfies Op.JumpEqual:
+          case 61 satisfies Op.JumpEqual:
             if (r[a] === r[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 61 satisfies Op.JumpNotEqual:
+          case 62 satisfies Op.JumpNotEqual:
             if (r[a] !== r[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 62 satisfies Op.JumpLess:
+          case 63 satisfies Op.JumpLess:
             if (r[a] < r[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 63 satisfies Op.JumpAtMost:
+          case 64 satisfies Op.JumpAtMost:
             if (r[a] <= r[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 64 satisfies Op.JumpAnyBit:
+          case 65 satisfies Op.JumpAnyBit:
             if ((r[a] & r[b]) !== 0) break;
             pc = (pc + 6) | 0;
             continue;
-          case 65 satisfies Op.JumpNoBit:
+          case 66 satisfies Op.JumpNoBit:
             if ((r[a] & r[b]) === 0) break;
             pc = (pc + 6) | 0;
             continue;
-          case 66 satisfies Op.JumpLessUnsigned:
+          case 67 satisfies Op.JumpLessUnsigned:
             if (r[a] >>> 0 < r[b] >>> 0) break;
             pc = (pc + 6) | 0;
             continue;
-          case 67 satisfies Op.JumpAtMostUnsigned:
+          case 68 satisfies Op.JumpAtMostUnsigned:
             if (r[a] >>> 0 <= r[b] >>> 0) break;
             pc = (pc + 6) | 0;
             continue;
-          case 68 satisfies Op.JumpEqualFloat:
+          case 69 satisfies Op.JumpEqualFloat:
             if (f[a] === f[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 69 satisfies Op.JumpNotEqualFloat:
+          case 70 satisfies Op.JumpNotEqualFloat:
             if (f[a] !== f[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 70 satisfies Op.JumpLessFloat:
+          case 71 satisfies Op.JumpLessFloat:
             if (f[a] < f[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 71 satisfies Op.JumpAtMostFloat:
+          case 72 satisfies Op.JumpAtMostFloat:
             if (f[a] <= f[b]) break;
             pc = (pc + 6) | 0;
             continue;
-          case 72 satisfies Op.JumpNotLessFloat:
+          case 73 satisfies Op.JumpNotLessFloat:
             if (!(f[a] < f[b])) break;
             pc = (pc + 6) | 0;
             continue;
-          case 73 satisfies Op.JumpNotAtMostFloat:
+          case 74 satisfies Op.JumpNotAtMostFloat:
             if (!(f[a] <= f[b])) break;
             pc = (pc + 6) | 0;
             continue;
-          case 74 satisfies Op.StepJumpLess:
+          case 75 satisfies Op.StepJumpLess:
             x = ((r[a] + r[code[pc + 6]]) << 16) >> 16;
             r[a] = x;
             if (x < r[b]) break;
             pc = (pc + 7) | 0;
             continue;
-          case 75 satisfies Op.StepJumpAtMost:
+          case 76 satisfies Op.StepJumpAtMost:
             x = ((r[a] + r[code[pc + 6]]) << 16) >> 16;
             r[a] = x;
             if (x <= r[b]) break;
             pc = (pc + 7) | 0;
             continue;
-          case 76 satisfies Op.MaskedStepJumpLess:
+          case 77 satisfies Op.MaskedStepJumpLess:
             x = (r[a] + r[code[pc + 6]]) & code[pc + 7];
             r[a] = x;
             if (x < r[b]) break;
             pc = (pc + 8) | 0;
             continue;
-          case 77 satisfies Op.Call:
-          case 78 satisfies Op.CallPointer: {
+          case 78 satisfies Op.LeapToStep:
+            x = (r[a] + r[code[pc + 6]]) | 0;
+            if (
+              x < r[b] &&
+              (x & code[pc + 7]) === x &&
+              mask === 0xff &&
+              fuel > 0 &&
+              allowance > 0
+            ) {
+              r[a] = x;
+              break;
+            }
+            y = code[pc + 8];
+            fuel = (fuel - code[pc + 4] + code[y + 4]) | 0;
+            allowance = (allowance - code[pc + 5] + code[y + 5]) | 0;
+            pc = y;
+            if ((fuel | allowance) < 0) break running;
+            continue;
+          case 79 satisfies Op.JumpByByteAt:
+            x = r[code[pc + 6]] + code[pc + 8];
+            if (x < 0 || x >= code[pc + 7]) break failing;
+            if (((ram[r[b] + x] - r[a] - code[pc + 9]) & 0xfffff) < code[pc + 10]) break;
+            pc = (pc + 11) | 0;
+            continue;
+          case 80 satisfies Op.JumpByIntAt:
+            x = r[code[pc + 6]] + code[pc + 8];
+            if (x < 0 || x >= code[pc + 7]) break failing;
+            x = r[b] + (x << 1);
+            y = ram[x] | ((ram[x + 1] << 24) >> 16);
+            if (((y - r[a] - code[pc + 9]) & 0xfffff) < code[pc + 10]) break;
+            pc = (pc + 11) | 0;
+            continue;
+          case 81 satisfies Op.Call:
+          case 82 satisfies Op.CallPointer: {
             const entry =
-              op === (77 satisfies Op.Call) ? b : r[b] < entries.length ? entries[r[b]] : 0;
+              op === (81 satisfies Op.Call) ? b : r[b] < entries.length ? entries[r[b]] : 0;
             if (entry === 0) break failing;
             const first = code[entry - 3];
             const count = code[pc + 3];
@@ -483,12 +518,30 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             if ((fuel | allowance) < 0) break running;
             continue;
           }
-          case 80 satisfies Op.FindMethod:
+          case 83 satisfies Op.CallNative: {
+            const next = pc + 4 + code[pc + 3];
+            const leastFuel = steady[pc];
+            x = pc + 4;
+            while (x < next && steady[x] === r[code[x]]) x++;
+            y = (fuel - steady[pc + 2]) | 0;
+            if (x < next || leastFuel === 0 || y < leastFuel || at.unwatchedPolls <= 1) {
+              exit = Exit.Handover;
+              break running;
+            }
+            fuel = y;
+            r[a] = steady[pc + 1];
+            y = steady[pc + 3];
+            if (y !== 0) loopStarts[0] = lastStatement - allowance - statementsAhead[next];
+            at.unwatchedPolls -= at.unwatchedPasses > 0 ? 0 : y;
+            pc = next;
+            continue;
+          }
+          case 84 satisfies Op.FindMethod:
             x = r[b] + code[pc + 3];
             r[a] = x < methods.length ? methods[x] : 0;
             pc = (pc + 4) | 0;
             continue;
-          case 81 satisfies Op.Return: {
+          case 85 satisfies Op.Return: {
             const first = code[b - 3];
             x = r[a];
             r[stackPointer] = r[first] + code[b - 1];
@@ -505,11 +558,11 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             if ((fuel | allowance) < 0) break running;
             continue;
           }
-          case 82 satisfies Op.EnterLoop:
+          case 86 satisfies Op.EnterLoop:
             loopStarts[a] = lastStatement - allowance;
             pc = (pc + 2) | 0;
             continue;
-          case 83 satisfies Op.EndPass:
+          case 87 satisfies Op.EndPass:
             loopStarts[0] = lastStatement - allowance;
             pc = (pc + (at.unwatchedPasses > 0 ? 5 : 1)) | 0;
             if (at.unwatchedPasses > 0) at.unwatchedPasses--;

@@ -7,12 +7,13 @@ import {
   RAM_START,
   STACK_POINTER,
 } from "@uno/sketch/machine/layout";
+import { forgetCalls, steadyUntil } from "@uno/sketch/machine/steady-calls";
 
 /** Polls within one pass of `loop()`, after which it counts as waiting in a loop of its own. */
 const POLLS_OF_A_PASS = 48;
 const FIRST_PATIENCE = 4;
 const LONGEST_PATIENCE = 256;
-const LONGEST_REST = 63;
+const LONGEST_REST = 511;
 const END_OF_PASS = -1;
 
 /**
@@ -35,8 +36,6 @@ export class IdleSkipper<Host> {
   private restless = 0;
   private polls = 0;
   private patience = FIRST_PATIENCE;
-  /** Polls to ignore, so that a busy sketch does not pay for marks that lead nowhere. */
-  private resting = POLLS_OF_A_PASS;
   private nextRest = 0;
 
   constructor(private readonly core: Core<Host>) {
@@ -46,11 +45,23 @@ export class IdleSkipper<Host> {
     this.ram = new Int32Array(core.ram.buffer);
   }
 
+  /** Nothing that was said before a run holds in it. */
+  beginRun(): void {
+    this.validUntil = this.quietUntil = 0;
+    cursor.unwatchedPolls = Math.min(cursor.unwatchedPolls, POLLS_OF_A_PASS);
+  }
+
+  /** Something has happened outside the machine. */
+  disturb(): void {
+    this.validUntil = 0;
+    forgetCalls();
+  }
+
   /** Between passes no function is running, so only the globals count. */
   endPass(): void {
     const { core } = this;
     const isMarked = this.place === END_OF_PASS;
-    this.resting = POLLS_OF_A_PASS;
+    cursor.unwatchedPolls = POLLS_OF_A_PASS;
     if (isMarked && core.cycles < this.validUntil && this.isAsMarked(core.program.firstGlobal)) {
       this.skip();
       return;
@@ -66,19 +77,20 @@ export class IdleSkipper<Host> {
    * moved, ever more rarely (Brent's way of finding a cycle).
    */
   poll(): void {
-    if (this.resting > 0) {
+    if (cursor.unwatchedPolls > 0) {
       // Passes that end unseen are not one long wait.
-      if (cursor.unwatchedPasses === 0 && --this.resting === 0) this.mark(this.placeOfCall());
+      if (cursor.unwatchedPasses === 0 && --cursor.unwatchedPolls === 0)
+        this.mark(this.placeOfCall());
     } else if (this.core.cycles >= this.validUntil) {
-      this.resting = this.lengthenRest();
-      if (this.resting === 0) this.mark(this.placeOfCall());
+      cursor.unwatchedPolls = this.lengthenRest();
+      if (cursor.unwatchedPolls === 0) this.mark(this.placeOfCall());
     } else if (this.placeOfCall() === this.place && this.isAsMarked(0)) {
       this.patience = this.polls + 1;
       this.skip();
     } else if (++this.polls >= this.patience) {
       // A sketch that keeps on counting is left alone for a while.
-      if (this.patience >= LONGEST_PATIENCE) this.resting = 8 * LONGEST_PATIENCE;
-      this.patience = this.resting > 0 ? FIRST_PATIENCE : this.patience * 2;
+      if (this.patience >= LONGEST_PATIENCE) cursor.unwatchedPolls = 8 * LONGEST_PATIENCE;
+      this.patience = cursor.unwatchedPolls > 0 ? FIRST_PATIENCE : this.patience * 2;
       this.mark(this.placeOfCall());
     }
   }
@@ -100,7 +112,7 @@ export class IdleSkipper<Host> {
     this.cycles = this.core.cycles;
     this.statements = this.core.statements;
     this.polls = 0;
-    this.validUntil = Number.POSITIVE_INFINITY;
+    this.validUntil = steadyUntil(this.cycles);
   }
 
   private skip(): void {

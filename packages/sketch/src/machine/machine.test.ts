@@ -75,6 +75,7 @@ describe("halting", () => {
   test.each([
     ["indexOutside", "int list[3];\nfor (int i = 0; i < 3; i++) list[i + 1] = 0;"],
     ["indexOutside", "byte list[3];\nfor (int i = 0; i < 9; i++) list[i] = 0;"],
+    ["indexOutside", "int list[3] = {};\nfor (int i = 0; i < 3; i++) if (list[i + 1] > 5) break;"],
     ["indexOutside", "int list[3], *p = list;\np[3] = 0;"],
     ["indexOutside", "int *p = new int[2];\np[2] = 0;"],
     ["divisionByZero", "long zero = 0;\nshow(5 % zero);"],
@@ -136,6 +137,49 @@ describe("waiting", () => {
   });
 });
 
+describe("a call that gives the same answer", () => {
+  const counting = (body: string) =>
+    start(`long passes, sum; void setup() {} void loop() { ${body} }`);
+
+  test("is repeated without being made, though the sketch is busy", () => {
+    const machine = counting("passes++; sum += digitalRead(2);");
+    machine.run(100 * MS);
+    expect(machine.statements).toBeGreaterThan(50_000);
+    expect(machine.host.reads).toBeLessThan(100);
+  });
+
+  test("is made for each new argument", () => {
+    const machine = counting("digitalRead(++passes & 1);");
+    machine.run(FOR_EVER, 500);
+    expect(machine.host.reads).toBe(500);
+  });
+
+  test("keeps the loop guard at rest", () => {
+    expect(counting("while (!digitalRead(2)) passes++;").run(2000 * MS)).toBe("time");
+  });
+});
+
+test.each([
+  "passes++; sum += millis() + digitalRead(2);",
+  "while (millis() < passes) sum++; passes += 2;",
+  "for (int i = 0; i < 40; i++) { if (list[i] == 3) continue; if (list[i] < i) sum++; else list[i]--; }",
+  "for (byte i = 250; i < 300; i++) { if (i == 9) break; sum = sum & 1 ? (sum >> 1) ^ 0xA001 : sum + i; }",
+  "for (int i = passes++ % 7; i < 37; i += 3) list[i + 1] = passes;",
+])("a run ends where single steps do, which take no short cuts: %s", (body) => {
+  const code = `long passes, sum; int list[40] = {3, 9, 3, 50}; void setup() {} void loop() { ${body} }`;
+  const summaryAt = (machine: Machine<Desk>, statements: number) => {
+    machine.run(FOR_EVER, statements);
+    return [machine.cycles, machine.line, watched(machine)];
+  };
+  const [whole, stepped] = [start(code), start(code)];
+  const ends = [1234, 2001, 6000];
+  const reached = ends.map((end) => summaryAt(whole, end));
+  for (let statements = 0; statements <= 6000; statements++) {
+    if (!ends.includes(statements)) stepped.run(FOR_EVER, statements);
+    else expect(summaryAt(stepped, statements)).toEqual(reached.shift());
+  }
+});
+
 describe("replay", () => {
   const code = `unsigned long last; int turns, marks[300]; String text;
   int depth(int n) { return n ? depth(n - 1) + 1 : 0; }
@@ -187,11 +231,15 @@ describe("replay", () => {
 
 test.each([
   ["result = a / 1000;", 650],
+  ["for (Count j = 0; j < 50; j++);", 1787],
+  ["result = (i + 100) % 8;", 21],
+  ["if (a % 4) result = a / 1000;", 651],
   ["real = real / 1023.0;", 502],
   ["real = sin(i * 0.05);", 1968],
   ["for (volatile int j = 0; j < 50; j++);", 970],
 ])("%s takes about as long as on the board", (statement, cycles) => {
-  const top = "volatile long a = 123456789, result; volatile float real = 1.5;";
+  const top =
+    "typedef volatile long Count; Count a = 123456789, result; volatile float real = 1.5;";
   const machine = start(sketchOf(`for (int i = 0; i < 100; i++) ${statement}\ndelay(1000);`, top));
   machine.setBreakpoints([3]);
   machine.run(FOR_EVER);

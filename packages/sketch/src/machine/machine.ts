@@ -1,10 +1,12 @@
 import type { Diagnostic, Message } from "@uno/sketch/diagnostic";
 import { Core, GUARD_STATEMENTS, type QueuedHandler, Wait } from "@uno/sketch/machine/core";
 import { execute } from "@uno/sketch/machine/execute";
-import { cursor, Exit } from "@uno/sketch/machine/hot-loop";
+import { Exit } from "@uno/sketch/machine/hot-loop";
 import { HANDLER } from "@uno/sketch/machine/layout";
+import { callNative } from "@uno/sketch/machine/native-entries";
 import { Boundary } from "@uno/sketch/machine/program";
 import { explainFailure, Fault } from "@uno/sketch/machine/run-faults";
+import { forgetCalls } from "@uno/sketch/machine/steady-calls";
 import { type VariableView, viewVariables } from "@uno/sketch/machine/variables";
 import {
   AT_BOUNDARY,
@@ -88,9 +90,7 @@ export class Machine<Host> extends Core<Host> {
     this.isRetrying = false;
     this.until = Math.ceil(until);
     this.statementLimit = statements;
-    this.idle.validUntil = 0;
-    this.idle.quietUntil = 0;
-    cursor.unwatchedPasses = 0;
+    this.idle.beginRun();
     try {
       while (!this.failure) {
         const stop = this.advance();
@@ -164,6 +164,7 @@ export class Machine<Host> extends Core<Host> {
     if (active === this) return;
     active?.park();
     active = this;
+    forgetCalls();
     loadProgram(this.program);
     if (this.parked) loadContents(this.parked);
     this.markBreakpoints();
@@ -206,7 +207,8 @@ export class Machine<Host> extends Core<Host> {
     // With no time left, every jump and call returns here, so a due handler is not kept waiting.
     if (this.isHandlerDue()) this.lastCycle = this.cycles - 1;
     const isCareful = isNearLimit || this.isHandlerDue();
-    const exit = execute(this, OPCODE | AT_BREAKPOINT | (isCareful ? AT_BOUNDARY : 0));
+    const stops = (this.breakpoints.size > 0 ? AT_BREAKPOINT : 0) | (isCareful ? AT_BOUNDARY : 0);
+    const exit = execute(this, OPCODE | stops);
     if (exit === Exit.HandlerEnded) this.leaveHandler();
     if (exit === Exit.Failed) this.fail(explainFailure(this));
     return null;
@@ -238,7 +240,7 @@ export class Machine<Host> extends Core<Host> {
     } else {
       this.cycles += RETRY_CYCLES;
       this.isRetrying = true;
-      this.program.natives[this.code[this.callPc + 2]](this, this.callPc);
+      callNative(this, this.callPc);
       this.isRetrying = false;
     }
     return null;

@@ -1,5 +1,7 @@
 import type { Core } from "@uno/sketch/machine/core";
 import type { Native } from "@uno/sketch/machine/native";
+import { noteArguments } from "@uno/sketch/machine/steady-calls";
+import { workspace } from "@uno/sketch/machine/workspace";
 
 /** How a value passes between a register and a native function. */
 export enum Passing {
@@ -8,71 +10,54 @@ export enum Passing {
   Float,
 }
 
-/** Makes the native call at `pc`. False where the hot loop cannot simply go on. */
-export type NativeEntry<Host> = (core: Core<Host>, pc: number) => boolean;
-
-export interface NativeSignature {
+/** A native function, and how to call it. */
+export interface NativeEntry<Host> {
+  run: Native<Host>;
   parameters: Passing[];
-  returnsFloat: boolean;
+  /** Every parameter is an `Integer`, as for most calls. */
+  isPlain: boolean;
+  result: Passing;
+  /** The bits of a register above those of the result's type. */
+  spareBits: number;
+  isSigned: boolean;
   /** Touches nothing outside the machine. */
   isPure: boolean;
+  /** Gets no address, so its arguments are all that it knows of the sketch. */
+  isSelfContained: boolean;
 }
 
-/** Most calls take a few plain integers, and get an entry that does no more than they need. */
-export function entryFor<Host>(run: Native<Host>, signature: NativeSignature): NativeEntry<Host> {
-  const { parameters, returnsFloat, isPure } = signature;
-  if (returnsFloat || parameters.some((passing) => passing !== Passing.Integer)) {
-    return generalEntry(run, signature);
-  }
-  switch (parameters.length) {
-    case 0:
-      return (core, pc) => {
-        const { registers: r, code } = core.beginCall(pc);
-        r[code[pc + 1]] = +(run(core) ?? 0);
-        return core.endCall(isPure);
-      };
-    case 1:
-      return (core, pc) => {
-        const { registers: r, code } = core.beginCall(pc);
-        r[code[pc + 1]] = +(run(core, r[code[pc + 4]]) ?? 0);
-        return core.endCall(isPure);
-      };
-    case 2:
-      return (core, pc) => {
-        const { registers: r, code } = core.beginCall(pc);
-        r[code[pc + 1]] = +(run(core, r[code[pc + 4]], r[code[pc + 5]]) ?? 0);
-        return core.endCall(isPure);
-      };
-    case 3:
-      return (core, pc) => {
-        const { registers: r, code } = core.beginCall(pc);
-        r[code[pc + 1]] = +(run(core, r[code[pc + 4]], r[code[pc + 5]], r[code[pc + 6]]) ?? 0);
-        return core.endCall(isPure);
-      };
-    default:
-      return generalEntry(run, signature);
-  }
+const { code, registers, floats } = workspace;
+
+function argumentAt(word: number, passing: Passing | undefined): number {
+  const register = code[word];
+  if (passing === Passing.Float) return floats[register];
+  return passing === Passing.UnsignedLong ? registers[register] >>> 0 : registers[register];
 }
 
-function generalEntry<Host>(
-  run: Native<Host>,
-  { parameters, returnsFloat, isPure }: NativeSignature,
-): NativeEntry<Host> {
-  const args = parameters.map(() => 0);
-  return (core, pc) => {
-    const { registers, floats, code } = core.beginCall(pc);
-    for (let i = 0; i < args.length; i++) {
-      const register = code[pc + 4 + i];
-      if (parameters[i] === Passing.Float) args[i] = floats[register];
-      else
-        args[i] =
-          parameters[i] === Passing.Integer ? registers[register] : registers[register] >>> 0;
-    }
-    const result = +(
-      (args.length > 4 ? run(core, ...args) : run(core, args[0], args[1], args[2], args[3])) ?? 0
-    );
-    if (returnsFloat) floats[code[pc + 1]] = result;
-    else registers[code[pc + 1]] = result;
-    return core.endCall(isPure);
-  };
+function invoke<Host>(core: Core<Host>, pc: number, entry: NativeEntry<Host>) {
+  const { run, parameters, isPlain } = entry;
+  const count = parameters.length;
+  if (count === 0) return run(core);
+  const first = isPlain ? registers[code[pc + 4]] : argumentAt(pc + 4, parameters[0]);
+  if (count === 1) return run(core, first);
+  const second = isPlain ? registers[code[pc + 5]] : argumentAt(pc + 5, parameters[1]);
+  if (count === 2) return run(core, first, second);
+  if (count === 3) return run(core, first, second, argumentAt(pc + 6, parameters[2]));
+  return invokeWithMany(core, pc, entry);
+}
+
+const invokeWithMany = <Host>(core: Core<Host>, pc: number, entry: NativeEntry<Host>) =>
+  entry.run(core, ...entry.parameters.map((passing, i) => argumentAt(pc + 4 + i, passing)));
+
+/** Makes the native call at `pc`. False where the hot loop cannot simply go on. */
+export function callNative<Host>(core: Core<Host>, pc: number): boolean {
+  const entry = core.natives[code[pc + 2]];
+  if (entry.isSelfContained && !entry.isPure) noteArguments(pc);
+  core.beginCall(pc);
+  const value = +(invoke(core, pc, entry) ?? 0);
+  const { spareBits } = entry;
+  if (entry.result === Passing.Float) floats[code[pc + 1]] = value;
+  else if (entry.isSigned) registers[code[pc + 1]] = (value << spareBits) >> spareBits;
+  else registers[code[pc + 1]] = value & (-1 >>> spareBits);
+  return core.endCall(entry.isPure);
 }

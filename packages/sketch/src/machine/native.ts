@@ -67,12 +67,19 @@ export interface NativeCall<Host> {
   observed(validUntil: number): void;
   /** Says that the call changed nothing outside the machine, like writing HIGH to a HIGH pin. */
   unchanged(): void;
+  /**
+   * A call that says `observed` or `unchanged` may be repeated without being made. Say this on
+   * changing something too slight to end a skip, which such a call would change back.
+   */
+  touched(): void;
   /** Resets the loop guard, and says nothing else. */
   resetGuard(): void;
   /** Brings forward the time at which the current `run` returns. */
   stopAt(cycles: number): void;
   /** Queues a handler (a function pointer), once for each source. The lowest source goes first. */
   interrupt(source: number, handler: number): void;
+  /** Takes that source's handler out of the queue. */
+  cancelInterrupt(source: number): void;
   /** Halts the sketch on the calling line. */
   fault(message: Message): never;
 }

@@ -24,6 +24,8 @@ export enum Op {
   ShiftLeft,
   ShiftRight,
   ShiftRightUnsigned,
+  /** result, value, and literally a count to shift right by, a mask, and bits to flip after that */
+  TakeBits,
   ToChar,
   ToByte,
   ToInt,
@@ -95,6 +97,17 @@ export enum Op {
   StepJumpAtMost,
   /** The same for a byte, an unsigned int or a long, whose literal mask is the seventh operand. */
   MaskedStepJumpLess,
+  /**
+   * A jump to one of those three that takes the step too, where nothing stops there. Its operands
+   * are the step's, with both charges, and the eighth is the step's place.
+   */
+  LeapToStep,
+  /**
+   * Jumps by how an element differs from `left`. `right` is the array's address. After the charges
+   * come the last three operands of a load, and a window on WINDOW_CIRCLE.
+   */
+  JumpByByteAt,
+  JumpByIntAt,
   /** result, a literal entry, a literal argument count, the arguments */
   Call,
   /** The same with a function pointer as the entry. */
@@ -111,6 +124,12 @@ export enum Op {
   EndPass,
   EndHandler,
 }
+
+/**
+ * The differences of 16-bit values for which a jump is taken: the lowest, and how many there are
+ * from there on, counted round a circle of this size.
+ */
+export const WINDOW_CIRCLE = 0x100000;
 
 export enum WideOp {
   Add,

@@ -27,6 +27,11 @@ export function explainFailure<Host>(core: Core<Host>): Message {
   if (op >= Op.LoadChar && op <= Op.Store32) return addressFault(registers[b] + c);
   if (op >= Op.LoadCharAt && op <= Op.Element) return outside(registers[c] + bias, d);
   switch (op) {
+    case Op.JumpByByteAt:
+    case Op.JumpByIntAt: {
+      const [index, length, added] = program.code.subarray(pc + 6, pc + 9);
+      return outside(registers[index] + added, length);
+    }
     case Op.PointerElement:
       return outside(registers[c], Math.ceil((core.arrayEnds[registers[b]] - registers[b]) / d));
     case Op.Copy:

@@ -24,6 +24,8 @@ export const workspace = {
   code: new Int32Array(MOST_CODE_WORDS),
   cyclesAhead: new Int32Array(MOST_CODE_WORDS),
   statementsAhead: new Int32Array(MOST_CODE_WORDS),
+  /** Parallel to the code: what `steady-calls.ts` knows of each native call. */
+  steady: new Int32Array(MOST_CODE_WORDS),
   entries: new Int32Array(MOST_FUNCTIONS),
   methods: new Int32Array(MOST_FUNCTIONS),
   registers,
@@ -59,6 +61,7 @@ export function loadProgram<Host>(program: Program<Host>): void {
   const { code, entries, methods } = workspace;
   code.set(program.code);
   for (const pc of program.stops) code[pc] |= AT_BOUNDARY;
+  workspace.steady.fill(0, 0, program.code.length);
   workspace.cyclesAhead.set(program.cyclesAhead);
   workspace.statementsAhead.set(program.statementsAhead);
   workspace.registers.set(program.registers);

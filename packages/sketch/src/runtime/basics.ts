@@ -91,6 +91,7 @@ uint16_t makeWord(uint16_t value) { return value; }
 uint16_t makeWord(byte high, byte low) { return high << 8 | low; }
 #define word(...) makeWord(__VA_ARGS__)
 
+void yield();
 void __endOfLoop();
 `,
   natives: {

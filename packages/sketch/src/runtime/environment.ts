@@ -1,5 +1,5 @@
 import type { Native, Natives } from "@uno/sketch/machine/native";
-import { entryFor, type NativeEntry, Passing } from "@uno/sketch/machine/native-entries";
+import { type NativeEntry, Passing } from "@uno/sketch/machine/native-entries";
 import { allocation } from "@uno/sketch/runtime/allocation";
 import { basics } from "@uno/sketch/runtime/basics";
 import { cStrings } from "@uno/sketch/runtime/c-strings";
@@ -9,7 +9,16 @@ import { maths } from "@uno/sketch/runtime/maths";
 import { printClass } from "@uno/sketch/runtime/print-class";
 import { stringClass } from "@uno/sketch/runtime/string-class";
 import { type FunctionSymbol, qualifiedName } from "@uno/sketch/semantics/symbols";
-import { type Declared, storedType, typeName } from "@uno/sketch/semantics/types";
+import {
+  type Declared,
+  isNumber,
+  isScalar,
+  isSigned,
+  OBJECT_SPAN,
+  sizeOf,
+  storedType,
+  typeName,
+} from "@uno/sketch/semantics/types";
 import { HeaderTable } from "@uno/sketch/syntax/headers";
 import { HEADER_LINE } from "@uno/sketch/syntax/tree";
 
@@ -35,6 +44,12 @@ function passingOf(parameter: Declared): Passing {
   return isUnsignedLong ? Passing.UnsignedLong : Passing.Integer;
 }
 
+const isPlainNumber = ({ type, isReference }: Declared): boolean =>
+  !isReference && isNumber(type) && type !== OBJECT_SPAN;
+
+/** Counts as a look at the outside world, on any host. */
+const awaitWorld: Native<unknown> = (call) => call.observed(Number.POSITIVE_INFINITY);
+
 /** What a host offers to sketches. Make one and keep it: it holds its checked headers. */
 export class Environment<Host> {
   readonly headers: HeaderTable;
@@ -46,7 +61,7 @@ export class Environment<Host> {
 
   /** `headers` holds C++ text by name. The runtime's own declarations go before "Arduino.h". */
   constructor(headers: Record<string, string>, natives: Natives<Host>) {
-    this.hostNatives = new Map(Object.entries(natives));
+    this.hostNatives = new Map(Object.entries(natives)).set("yield", awaitWorld);
     this.headers = new HeaderTable({
       ...Object.fromEntries(STANDARD_HEADERS.split(" ").map((name) => [`${name}.h`, ""])),
       ...headers,
@@ -77,7 +92,16 @@ export class Environment<Host> {
     ];
     // The machine is the only caller, and it is all that a runtime native asks for.
     const run = this.hostNatives.get(key) ?? (this.runtimeNatives.get(key) as Native<Host>);
-    const returnsFloat = passingOf(returns) === Passing.Float;
-    return entryFor(run, { parameters: passing, returnsFloat, isPure: !this.hostNatives.has(key) });
+    const result = storedType(returns);
+    return {
+      run,
+      parameters: passing,
+      isPlain: passing.every((each) => each === Passing.Integer),
+      result: passingOf(returns),
+      spareBits: isScalar(result) ? Math.max(32 - 8 * sizeOf(result), 0) : 0,
+      isSigned: isSigned(result),
+      isPure: !this.hostNatives.has(key),
+      isSelfContained: !symbol.hasThis && !variadic && parameters.every(isPlainNumber),
+    };
   }
 }

@@ -88,6 +88,14 @@ const CASES: Case[] = [
     shows: "16807 49 -2 894 16807",
   },
   {
+    name: "joining Strings leaves nothing on the heap",
+    body: `
+      void *before = malloc(99); free(before);
+      for (int i = 0; i < 3; i++) String line = "row " + String(i) + ": " + 0.5;
+      show(malloc(99) == before);`,
+    shows: "1",
+  },
+  {
     name: "qsort and map",
     top: "int falling(const void *a, const void *b) { return *(int *)b - *(int *)a; }",
     body: `

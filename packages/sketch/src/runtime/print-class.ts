@@ -1,4 +1,4 @@
-import type { RuntimeCall, RuntimeModule } from "@uno/sketch/runtime/module";
+import type { RuntimeCall, RuntimeModule, RuntimeNative } from "@uno/sketch/runtime/module";
 import { printedFloat, printedInteger } from "@uno/sketch/runtime/number-text";
 
 /** Print divides a long for each digit, whatever the base. */
@@ -7,29 +7,30 @@ const FLOAT_CYCLES = 950;
 const CYCLES_PER_DECIMAL = 945;
 const MOST_DECIMALS = 28;
 
-function put(call: RuntimeCall, to: number, text: string, cycles: number): number {
-  call.cycles += cycles + CYCLES_PER_DIGIT * text.length;
-  call.memory.writeBytes(to, text);
-  return text.length;
+/** Each of these two gives a number's text, and charges the time that Print takes to find it. */
+export function spellInteger(call: RuntimeCall, value: number, base: number): string {
+  const text = base === 0 ? String.fromCharCode(value & 0xff) : printedInteger(value, base & 0xff);
+  call.cycles += CYCLES_PER_DIGIT * (value < 0 && base === 10 ? text.length - 1 : text.length);
+  return text;
 }
 
-function spell(call: RuntimeCall, to: number, value: number, base: number): number {
-  if (base === 0) return put(call, to, String.fromCharCode(value & 0xff), 0);
-  return put(
-    call,
-    to,
-    printedInteger(value, base & 0xff),
-    value < 0 && base === 10 ? -CYCLES_PER_DIGIT : 0,
-  );
+export function spellFloat(call: RuntimeCall, value: number, wanted: number): string {
+  const decimals = Math.min(wanted & 0xff, MOST_DECIMALS);
+  const text = printedFloat(value, decimals);
+  const digits = text.length - Number(value < 0) - Number(decimals > 0);
+  call.cycles += FLOAT_CYCLES + CYCLES_PER_DECIMAL * decimals + CYCLES_PER_DIGIT * digits;
+  return text;
 }
 
-const NUMBERS: [string, string][] = [
-  ["unsigned char", "Unsigned"],
-  ["int", "Signed"],
-  ["unsigned int", "Unsigned"],
-  ["long", "Signed"],
-  ["unsigned long", "Unsigned"],
-];
+const intoBuffer =
+  (spell: typeof spellInteger): RuntimeNative =>
+  (call, to, value, option) => {
+    const text = spell(call, value, option);
+    call.memory.writeBytes(to, text);
+    return text.length;
+  };
+
+export const PRINTED_INTEGERS = ["unsigned char", "int", "unsigned int", "long", "unsigned long"];
 
 const printAndPrintln = (parameters: string, args: string, body: string): string => `
   size_t print(${parameters}) { ${body} }
@@ -81,11 +82,11 @@ ${printAndPrintln(
 ${printAndPrintln("const String &text", "text", "return write((const uint8_t *)text.c_str(), text.length());")}
 ${printAndPrintln("const char *text", "text", "return write(text);")}
 ${printAndPrintln("char character", "character", "return write((uint8_t)character);")}
-${NUMBERS.map(([type, kind]) =>
+${PRINTED_INTEGERS.map((type) =>
   printAndPrintln(
     `${type} value, int base = DEC`,
     "value, base",
-    `uint8_t text[33]; return write((const uint8_t *)text, __spell${kind}(text, value, base));`,
+    `uint8_t text[33]; return write((const uint8_t *)text, __spell${type.startsWith("unsigned") ? "Unsigned" : "Signed"}(text, value, base));`,
   ),
 ).join("")}
 ${printAndPrintln(
@@ -97,13 +98,8 @@ ${printAndPrintln("const Printable &thing", "thing", "return thing.printTo(*this
 };
 `,
   natives: {
-    __spellSigned: spell,
-    __spellUnsigned: spell,
-    __spellFloat: (call, to, value, wanted) => {
-      const decimals = Math.min(wanted, MOST_DECIMALS);
-      const notDigits = Number(value < 0) + Number(decimals > 0);
-      const cycles = FLOAT_CYCLES + CYCLES_PER_DECIMAL * decimals - CYCLES_PER_DIGIT * notDigits;
-      return put(call, to, printedFloat(value, decimals), cycles);
-    },
+    __spellSigned: intoBuffer(spellInteger),
+    __spellUnsigned: intoBuffer(spellInteger),
+    __spellFloat: intoBuffer(spellFloat),
   },
 };

@@ -83,7 +83,7 @@ export const newScope = (parent: Scope | null, names: Scope["names"] = new Map()
 export const newVariable = (
   name: string,
   line: number,
-  { type, isConst, isReference }: Declared,
+  { type, isConst, isReference, isVolatile = false }: Declared,
   source: Variable["source"] = null,
 ): Variable => ({
   kind: "variable",
@@ -98,7 +98,7 @@ export const newVariable = (
   initial: null,
   isAddressed: false,
   isAssigned: false,
-  isVolatile: false,
+  isVolatile: isVolatile && !isReference,
   byteCount: null,
   source,
 });

@@ -83,6 +83,8 @@ export interface Declared {
   type: Type;
   isConst: boolean;
   isReference: boolean;
+  /** Set where a typedef brings it along. */
+  isVolatile?: boolean;
 }
 
 const integer = (name: string, size: IntegerType["size"], signed: boolean): IntegerType => ({
@@ -158,6 +160,8 @@ export const isNumber = (type: Type): type is IntegerType | FloatType =>
 
 /** A value that lives in registers, as opposed to an array or an object. */
 export const isScalar = (type: Type): boolean => isNumber(type) || type.kind === "pointer";
+
+export const isSigned = (type: Type): boolean => type.kind === "integer" && type.signed;
 
 export const isWide = (type: Type): boolean => type.kind === "integer" && type.size === 8;
 

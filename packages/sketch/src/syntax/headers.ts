@@ -1,6 +1,7 @@
 import { Cursor } from "@uno/sketch/syntax/cursor";
 import type { Macro } from "@uno/sketch/syntax/macros";
 import { Preprocessor } from "@uno/sketch/syntax/preprocessor";
+import { copyToken, type Token } from "@uno/sketch/syntax/token";
 import { tokenise } from "@uno/sketch/syntax/tokenise";
 import { parseFile } from "@uno/sketch/syntax/top-level";
 import { type Declaration, HEADER_LINE } from "@uno/sketch/syntax/tree";
@@ -22,6 +23,12 @@ export function typeNamesOf(headers: Header[]): Set<string> {
   const names = new Set<string>();
   for (const header of headers) for (const name of header.typeNames) names.add(name);
   return names;
+}
+
+function withoutLine(token: Token): Token {
+  const copy = copyToken(token);
+  copy.line = HEADER_LINE;
+  return copy;
 }
 
 /** The headers that `#include` can name. Make one and keep it: it holds what it has parsed. */
@@ -66,10 +73,7 @@ export class HeaderTable {
       const preprocessor = this.startFile();
       const tokens = preprocessor.run(tokenise(this.sources[name]).tokens);
       const typeNames = typeNamesOf(preprocessor.headers);
-      const cursor = new Cursor(
-        tokens.map((token) => ({ ...token, line: HEADER_LINE })),
-        typeNames,
-      );
+      const cursor = new Cursor(tokens.map(withoutLine), typeNames);
       const declarations = parseFile(cursor);
       if (preprocessor.errors.length + cursor.errors.length > 0) {
         // Read again with its own line numbers, so that the header's author can find the place.

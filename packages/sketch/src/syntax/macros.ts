@@ -1,6 +1,6 @@
 import { fallsApart } from "@uno/sketch/syntax/bare-sums";
 import { LIMITS, Mistake, mistake, pastLimit } from "@uno/sketch/syntax/mistake";
-import { type Expansion, isWord, type Token, tokenAt } from "@uno/sketch/syntax/token";
+import { copyToken, type Expansion, isWord, type Token, tokenAt } from "@uno/sketch/syntax/token";
 import { tokenise } from "@uno/sketch/syntax/tokenise";
 
 export interface Macro {
@@ -96,7 +96,9 @@ export class MacroExpander {
     if (fallsApart(before, replacement, next)) expansion.lacksBrackets ??= macro.name;
     if (replacement.length === 0 && next?.text === ";") {
       // What is left of a switched-off `DEBUG(…);` is not a stray semicolon.
-      input[input.length - 1] = { ...next, expansion: { name: macro.name } };
+      const marked = copyToken(next);
+      marked.expansion = { name: macro.name };
+      input[input.length - 1] = marked;
     }
     this.active.add(macro);
     input.push(macro);
@@ -191,7 +193,10 @@ export class MacroExpander {
     }
 
     if (result.length > 0 && !this.spent.has(result[0])) {
-      result[0] = { ...result[0], startsLine: use.startsLine, spaced: use.spaced };
+      const first = copyToken(result[0]);
+      first.startsLine = use.startsLine;
+      first.spaced = use.spaced;
+      result[0] = first;
     }
     return result;
   }

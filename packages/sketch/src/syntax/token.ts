@@ -56,6 +56,13 @@ export const KEYWORDS = new Set([
 
 export const isWord = (token: Token): boolean => token.kind === "name" || token.kind === "keyword";
 
+/** Like a spread, but with the lexer's shape, so that the parser meets only one. */
+export function copyToken(token: Token): Token {
+  const copy = tokenAt(token, token.kind, token.text);
+  copy.flaw = token.flaw;
+  return copy;
+}
+
 /** A token in the place of another, with the same fields in the same order as the lexer's. */
 export function tokenAt(place: Token, kind: TokenKind, text: string): Token {
   return {

@@ -93,8 +93,8 @@ export function tokenise(source: string): Tokenised {
       if (operator) [kind, text] = ["symbol", operator];
       else if (KEYWORDS.has(text)) kind = "keyword";
     }
-    const prefix =
-      !spaced && /^(?:string|character)$/.test(kind) ? tokens[tokens.length - 1] : null;
+    const isQuoted = kind === "string" || kind === "character";
+    const prefix = isQuoted && !spaced ? tokens[tokens.length - 1] : null;
     if (prefix?.text === "u8" && kind === "string") {
       // Every text is UTF-8 already.
       Object.assign(prefix, { kind, text });
