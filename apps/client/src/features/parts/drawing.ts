@@ -16,7 +16,7 @@ export interface DrawingProps<View = never> {
   props: PartProps;
   /** Undefined while the board is stopped. */
   view: View | undefined;
-  /** While the board is on, what the drawing's `glideOf` picks from each frame's view. */
+  /** What the drawing's `glideOf` picks from each frame's view, or where a stopped part's dial stands. */
   glide?: Signal<number>;
 }
 

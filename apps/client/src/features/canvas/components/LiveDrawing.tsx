@@ -1,6 +1,10 @@
-import type { PlacedComponent } from "@uno/circuit/model";
 import { type ReactNode, useMemo } from "react";
-import { useControls } from "@/features/controls/stores/controlStore";
+import type { ScenePart } from "@/features/canvas/geometry/scene";
+import {
+  useControls,
+  useReadableControls,
+  valueSignal,
+} from "@/features/controls/stores/controlStore";
 import { PartDrawing } from "@/features/parts/components/PartDrawing";
 import { DRAWINGS } from "@/features/parts/drawings/drawings";
 import {
@@ -9,23 +13,27 @@ import {
   useSnapshot,
 } from "@/features/simulation/stores/simulationStore";
 
-/** A placed part's drawing, as the board or the learner's hand has it now. */
-export function LiveDrawing({ part: { uid, defId, props } }: { part: PlacedComponent }): ReactNode {
+/** A placed part's drawing, as the board has it now. A stopped board leaves that to the controls. */
+export function LiveDrawing({ item }: { item: ScenePart }): ReactNode {
+  const { uid, defId, props } = item.part;
   const glideOf = DRAWINGS[defId]?.glideOf;
   const useViews = glideOf ? useReadableSnapshot : useSnapshot;
+  const useValues = glideOf ? useReadableControls : useControls;
   const view = useViews(({ parts }) => parts[uid]);
-  const glide = useMemo(
-    () => glideOf && snapshotSignal(({ parts }) => (parts[uid] ? glideOf(parts[uid] as never) : 0)),
-    [glideOf, uid],
-  );
-  // A stopped board has no views, so there the drawing follows the control itself.
-  const worked = useControls(({ values }) => (view ? undefined : values[uid]));
+  const worked = useValues(({ values }) => (view ? undefined : values[uid]));
+  const isOn = view !== undefined;
+  const glide = useMemo(() => {
+    if (!glideOf) return;
+    if (isOn) return snapshotSignal(({ parts }) => (parts[uid] ? glideOf(parts[uid] as never) : 0));
+    const control = item.definition.controls?.find(({ kind }) => kind === "dial");
+    return control && valueSignal({ part: item.part, control });
+  }, [glideOf, isOn, item, uid]);
   return (
     <PartDrawing
       defId={defId}
       props={worked ? { ...props, ...worked } : props}
       view={view}
-      glide={view && glide}
+      glide={glide}
     />
   );
 }

@@ -52,7 +52,7 @@ export function PartBody({ item }: { item: ScenePart }): ReactNode {
       >
         <Surface region={grow(box, DRAWING_BLEED)} origin={grow(box, -INSET)}>
           <G transform={placementOf(inFrame, definition.shape)}>
-            <LiveDrawing part={part} />
+            <LiveDrawing item={item} />
           </G>
           <ResistanceLabel part={inFrame} />
         </Surface>

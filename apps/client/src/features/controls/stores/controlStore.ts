@@ -1,6 +1,6 @@
 import type { PlacedComponent } from "@uno/circuit/model";
 import { type Control, restingValue } from "@uno/simulator/parts/definition";
-import { create } from "zustand";
+import { create, useStore } from "zustand";
 import { sceneOf } from "@/features/canvas/geometry/scene";
 import { useTurning } from "@/features/controls/stores/turningStore";
 import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
@@ -36,11 +36,17 @@ export const isWorked = ({ part, control }: Handle): boolean =>
 export const useControlValue = (handle: Handle): number =>
   useControls(({ values }) => valueIn(values, handle));
 
+export const valueSignal = (handle: Handle): Signal<number> =>
+  signalOf(useControls, ({ values }) => valueIn(values, handle));
+
 const readableControls = paced(useControls, () => useTurning.getState().dials.length === 0);
 
 /** For text: under a finger, a dial's value changes only as fast as one can read. */
 export const readableValue = (handle: Handle): Signal<number> =>
   signalOf(readableControls, ({ values }) => valueIn(values, handle));
+
+export const useReadableControls = <T>(select: (state: { values: Values }) => T): T =>
+  useStore(readableControls, select);
 
 /** Tells the board at once. `letGo` must follow. */
 export function work({ part: { uid }, control }: Handle, value: number): void {
