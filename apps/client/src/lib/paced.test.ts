@@ -6,7 +6,8 @@ beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
 /** Sets one value each quarter of the pace, and lists those that the copy shows. */
-function shownOf(values: number[]): number[] {
+function shownOf(values: number[], frameMs = 10): number[] {
+  vi.stubGlobal("requestAnimationFrame", (next) => setTimeout(next, frameMs));
   const source = createStore(() => ({ value: 0 }));
   const shown: number[] = [];
   paced(source, ({ value }) => value < 0).subscribe(({ value }) => shown.push(value));
@@ -24,4 +25,9 @@ test("of quick changes it shows the first, one at each pace, and the last", () =
 
 test("an urgent change is never skipped", () => {
   expect(shownOf([1, -2, 3, -4])).toEqual([1, -2, -4]);
+});
+
+test("where a frame with new text is slow, text changes less often", () => {
+  const values = Array.from({ length: 14 }, (_, index) => index + 1);
+  expect(shownOf(values, 24)).toEqual([1, 7, 13, 14]);
 });

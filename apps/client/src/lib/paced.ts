@@ -2,6 +2,8 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 /** Nobody reads a number that changes more often. */
 export const READING_PACE_MS = 100;
+/** A slow device waits so many times as long as the frame with the last text took, up to a limit. */
+const BACK_OFF = { times: 6, limitMs: 300 };
 
 /**
  * A copy of a store for what is shown in words, which is dear to draw. It skips states that come
@@ -13,6 +15,7 @@ export function paced<T extends object>(
 ): StoreApi<T> {
   const copy = createStore<T>(() => source.getState());
   let shownAt = -Infinity;
+  let paceMs = READING_PACE_MS;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function show(): void {
@@ -22,9 +25,18 @@ export function paced<T extends object>(
     copy.setState(source.getState(), true);
   }
 
+  function timeFrame(): void {
+    const fitting = BACK_OFF.times * (performance.now() - shownAt);
+    paceMs = Math.max(READING_PACE_MS, Math.min(BACK_OFF.limitMs, fitting));
+  }
+
   source.subscribe((next) => {
-    if (performance.now() - shownAt >= READING_PACE_MS || isUrgent(next, copy.getState())) show();
-    else timer ??= setTimeout(show, READING_PACE_MS);
+    if (isUrgent(next, copy.getState())) show();
+    else if (performance.now() - shownAt < paceMs) timer ??= setTimeout(show, paceMs);
+    else {
+      show();
+      requestAnimationFrame(timeFrame);
+    }
   });
   return copy;
 }

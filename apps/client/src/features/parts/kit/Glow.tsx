@@ -7,8 +7,12 @@ import type { Changing } from "@/lib/live/signal";
 
 const RINGS = [1, 0.86, 0.72, 0.58, 0.44];
 
+/** Finer than this, a change of light cannot be seen and need not be drawn. */
+const LIGHT_STEPS = 64;
+
 /** The eye sees a quarter of the light as about half as bright. */
-export const perceived = (brightness: number): number => Math.sqrt(Math.min(1, brightness));
+export const perceived = (brightness: number): number =>
+  Math.ceil(Math.sqrt(Math.min(1, brightness)) * LIGHT_STEPS) / LIGHT_STEPS;
 
 interface LightProps extends Point {
   colour?: string;
