@@ -59,6 +59,19 @@ export const libraryTrapMessages = defineStrings("libraryTraps", {
       message: "The LCD has no row {{row}}. Its rows are numbered from 0 to {{last}}.",
       hint: "The column comes first, then the row: setCursor(5, 0)",
     },
+    serialStartedEachPass: {
+      message: "Serial is started again each time loop() starts, which can spoil the text.",
+      hint: "Move this line into setup().",
+    },
+    readTooSoon: {
+      message: "Only one character is sure to be there, so this second read may give -1.",
+      hint: "Wait for both: if (Serial.available() >= 2)",
+    },
+    eepromWearsOut: {
+      message:
+        "A place in the EEPROM wears out after about 100,000 writes, and loop() writes this one again and again.",
+      hint: "Use EEPROM.update, which only writes when the value has changed.",
+    },
   },
   de: {
     serialPinInUse: {
@@ -118,6 +131,19 @@ export const libraryTrapMessages = defineStrings("libraryTraps", {
     lcdLacksRow: {
       message: "Das LCD hat keine Zeile {{row}}. Seine Zeilen haben die Nummern 0 bis {{last}}.",
       hint: "Zuerst kommt die Spalte, dann die Zeile: setCursor(5, 0)",
+    },
+    serialStartedEachPass: {
+      message: "Serial wird bei jedem loop() neu gestartet. Das kann den Text verderben.",
+      hint: "Verschiebe diese Zeile in setup().",
+    },
+    readTooSoon: {
+      message: "Sicher ist nur ein Zeichen da. Dieses zweite read liefert darum vielleicht -1.",
+      hint: "Warte auf beide: if (Serial.available() >= 2)",
+    },
+    eepromWearsOut: {
+      message:
+        "Ein Platz im EEPROM ist nach etwa 100.000-mal Schreiben abgenutzt, und loop() beschreibt diesen immer wieder.",
+      hint: "Nimm EEPROM.update. Das schreibt nur, wenn sich der Wert geändert hat.",
     },
   },
 });

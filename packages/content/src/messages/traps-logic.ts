@@ -72,11 +72,6 @@ export const logicTrapMessages = defineStrings("logicTraps", {
       message: "The sketch may miss the one moment when millis() is exactly this.",
       hint: "Ask whether the time has passed, with >=",
     },
-    floatsRarelyEqual: {
-      message:
-        "Decimal numbers are slightly rounded, so adding them up rarely hits a number exactly.",
-      hint: "Compare with < or > instead.",
-    },
     negativeBesideUnsigned: {
       message:
         "Unsigned numbers are never below 0, so a negative number counts as a huge one here.",
@@ -125,6 +120,14 @@ export const logicTrapMessages = defineStrings("logicTraps", {
     timeNeverNoted: {
       message: "{{name}} stays 0, so after the first wait this test is always true.",
       hint: "Note the time when the wait is over: {{name}} = millis();",
+    },
+    maskNeedsOneSign: {
+      message: "&& only asks whether both sides are not 0. It does not pick out bits.",
+      hint: "To pick out bits, write one &",
+    },
+    floatsRarelyEqual: {
+      message: "Decimal numbers are slightly rounded, so they rarely hit a number exactly.",
+      hint: "Compare with < or > instead.",
     },
   },
   de: {
@@ -199,11 +202,6 @@ export const logicTrapMessages = defineStrings("logicTraps", {
         "Den einen Moment, in dem millis() genau diesen Wert hat, kann der Sketch verpassen.",
       hint: "Frage mit >=, ob die Zeit schon um ist.",
     },
-    floatsRarelyEqual: {
-      message:
-        "Kommazahlen sind leicht gerundet. Beim Zusammenzählen treffen sie eine Zahl selten genau.",
-      hint: "Vergleiche lieber mit < oder >.",
-    },
     negativeBesideUnsigned: {
       message:
         "Zahlen mit unsigned sind nie kleiner als 0. Eine negative Zahl zählt hier darum als riesig.",
@@ -253,6 +251,14 @@ export const logicTrapMessages = defineStrings("logicTraps", {
     timeNeverNoted: {
       message: "{{name}} bleibt 0. Nach dem ersten Warten ist diese Bedingung darum immer wahr.",
       hint: "Merke dir die Zeit, wenn das Warten vorbei ist: {{name}} = millis();",
+    },
+    maskNeedsOneSign: {
+      message: "&& fragt nur, ob beide Seiten nicht 0 sind. Es wählt keine Bits aus.",
+      hint: "Um Bits auszuwählen, schreibe ein einzelnes &",
+    },
+    floatsRarelyEqual: {
+      message: "Kommazahlen sind leicht gerundet. Sie treffen eine Zahl darum selten genau.",
+      hint: "Vergleiche lieber mit < oder >.",
     },
   },
 });

@@ -93,6 +93,14 @@ export const valueTrapMessages = defineStrings("valueTraps", {
       message: "sin, cos and tan do not count angles in degrees.",
       hint: "Turn the degrees into radians first: sin(radians(90))",
     },
+    remainderBelowZero: {
+      message: "Below 0, % gives a negative number. It does not start again at the top.",
+      hint: "Add the length first, like this: (n + 4 - 1) % 4",
+    },
+    sameSeedEachPass: {
+      message: "With the same seed each time loop() starts, random always gives the same numbers.",
+      hint: "Move randomSeed into setup().",
+    },
   },
   de: {
     tooBigForType: {
@@ -188,6 +196,14 @@ export const valueTrapMessages = defineStrings("valueTraps", {
     angleInDegrees: {
       message: "sin, cos und tan rechnen Winkel nicht in Grad.",
       hint: "Rechne die Gradzahl zuerst ins Bogenmaß um: sin(radians(90))",
+    },
+    remainderBelowZero: {
+      message: "Unter 0 liefert % eine negative Zahl. Es fängt nicht wieder oben an.",
+      hint: "Zähle zuerst die Länge dazu, so: (n + 4 - 1) % 4",
+    },
+    sameSeedEachPass: {
+      message: "Mit demselben Startwert bei jedem loop() liefert random immer dieselben Zahlen.",
+      hint: "Verschiebe randomSeed in setup().",
     },
   },
 });

@@ -1,5 +1,5 @@
 import type { Statement } from "@uno/sketch/syntax/tree";
-import { childrenOf, type Node } from "@uno/sketch/warnings/nodes";
+import { childrenOf, isFork, type Node } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 
 /** The statement can end in the ordinary way, so that the next one runs. */
@@ -44,6 +44,10 @@ export function completes(survey: Survey, statement: Statement): boolean {
       return true;
   }
 }
+
+/** It stands in loop() itself, outside any branch or inner loop. */
+export const runsEachPass = (survey: Survey, node: Node): boolean =>
+  survey.functionNameAround(node) === "loop" && !survey.around(node, isFork);
 
 export const isLabel = ({ kind }: Statement): boolean => kind === "case" || kind === "default";
 

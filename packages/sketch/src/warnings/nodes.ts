@@ -56,6 +56,10 @@ export const targetOf = (node: Node | undefined): Expression | undefined =>
 export const writtenNumber = (node: Expression): number | undefined =>
   node.kind === "integer" && node.radix === 10 && !node.macro ? Number(node.value) : undefined;
 
+/** "table" for `table[1][2]`. */
+export const wholeNameOf = (node: Expression): string | undefined =>
+  node.kind === "index" ? wholeNameOf(node.target) : "name" in node ? node.name : undefined;
+
 export const textOf = ({ bytes }: NodeOf<"string">): string =>
   bytes.map((byte) => String.fromCharCode(byte)).join("");
 

@@ -193,8 +193,16 @@ export class Values {
       survey.isInside(node, counting.loop.body) && survey.parentOf(node) !== counting.change;
     const mayGuard = (test: Expression) => {
       const branch = survey.around(test, (node) => node.kind === "if" || node.kind === "block");
+      if (branch?.kind !== "if" || survey.hasJump(counting.loop)) return true;
+      // In `if (i < lit) … else …`, the `else` gets the high values, whatever `lit` is.
+      const { test: asked, whenFalse } = branch;
+      const letsRestPass =
+        isComparison(asked) &&
+        asked.left === test &&
+        /^(?:<=?|==)$/.test(asked.operator) &&
+        !this.of(asked.right);
       return (
-        branch?.kind !== "if" || survey.isInside(mention, branch) || survey.hasJump(counting.loop)
+        survey.isInside(mention, branch) && !(letsRestPass && survey.isInside(mention, whenFalse))
       );
     };
     return changes.some(isInBody) || tests.filter(isInBody).some(mayGuard)

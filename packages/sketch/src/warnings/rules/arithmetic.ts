@@ -1,6 +1,6 @@
 import { rangeOf } from "@uno/sketch/semantics/arithmetic";
 import { type Expression, HEADER_LINE } from "@uno/sketch/syntax/tree";
-import { isSame, type NodeOf, writtenNumber } from "@uno/sketch/warnings/nodes";
+import { isSame, type NodeOf, targetOf, writtenNumber } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 import type { Values } from "@uno/sketch/warnings/values";
 import { wantedType } from "@uno/sketch/warnings/wanted-type";
@@ -34,12 +34,23 @@ function checkDivision(survey: Survey, values: Values, node: NodeOf<"binary">): 
     if (!isGuarded) survey.warn(line, "dividesByZero");
     return;
   }
+  if (operator === "%") {
+    if (countsBackInRing(survey, values, node)) survey.warn(line, "remainderBelowZero");
+    return;
+  }
   const isExact =
     divisor === 1 || (values.only(left) ?? Number.NaN) % (divisor ?? Number.NaN) === 0;
   // Half of an echo's time is still exact enough.
-  if (operator === "%" || isExact || survey.readerOf(left) === "pulseIn") return;
+  if (isExact || survey.readerOf(left) === "pulseIn") return;
   if (wantsDecimals(survey, node) || isLostFactor(survey, values, node))
     survey.warn(line, "wholeDivision");
+}
+
+/** `at = (at - 1) % 4;`, with no test that catches the -1. */
+function countsBackInRing(survey: Survey, values: Values, node: NodeOf<"binary">): boolean {
+  const { left } = node;
+  const target = left.kind === "binary" && left.operator === "-" && targetOf(survey.parentOf(node));
+  return !!target && isSame(target, left.left) && !values.isTested(target);
 }
 
 /** The sum that this is a part of goes on with decimals. */

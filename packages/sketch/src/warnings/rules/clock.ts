@@ -13,7 +13,7 @@ import type { Values } from "@uno/sketch/warnings/values";
 /** Waiting that goes wrong: tests of the clock, and pauses that are missing. */
 export function checkClock(survey: Survey, values: Values): void {
   if (survey.coreCalls("millis").length > 0) {
-    for (const node of survey.binaries("==", "!=", ">", ">=")) checkTimeTest(survey, node);
+    for (const node of survey.binaries("==", "!=", ">", ">=")) checkTimeTest(survey, values, node);
   }
   for (const call of survey.coreCalls("tone")) {
     const next = expressionOf(survey.neighbourOf(call, 1));
@@ -27,12 +27,21 @@ export function checkClock(survey: Survey, values: Values): void {
   }
 }
 
-function checkTimeTest(survey: Survey, { operator, left, right, line }: NodeOf<"binary">): void {
+function checkTimeTest(
+  survey: Survey,
+  values: Values,
+  { operator, left, right, line }: NodeOf<"binary">,
+): void {
   const isTime = (node: Expression) => survey.readerOf(node) === "millis";
   const span = left.kind === "binary" && left.operator === "-" ? left : undefined;
-  const isWait = (survey.facts.constantOf(right) ?? 0) > 0;
+  const isWait = (values.only(right) ?? 0) > 0;
   if (operator[0] !== ">") {
-    if (isWait && survey.coreFunctionOf(span?.left ?? left) === "millis")
+    const isBeat =
+      left.kind === "binary" &&
+      left.operator === "%" &&
+      isTime(left.left) &&
+      (values.only(left.right) ?? 0) > 2;
+    if ((isBeat && operator === "==") || (isWait && isTime(span?.left ?? left)))
       survey.warn(line, "momentMayBeMissed");
     return;
   }

@@ -6,10 +6,14 @@ import {
   isLogical,
   isSame,
   type NodeOf,
+  wholeNameOf,
   writtenNumber,
 } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 import type { Values } from "@uno/sketch/warnings/values";
+
+/** A reading does hit both its ends exactly. */
+const FULL_VOLTS = 5;
 
 /** Comparisons that do not compare what they seem to. */
 export function checkComparisons(survey: Survey, values: Values): void {
@@ -47,7 +51,8 @@ function checkOperands(
 
   const kinds = [facts.typeOf(left)?.kind, facts.typeOf(right)?.kind];
   const besideText = left.kind === "string" ? kinds[1] : right.kind === "string" && kinds[0];
-  if (besideText === "array" || besideText === "pointer") survey.warn(line, "textsComparedByPlace");
+  if (besideText === "array" || besideText === "pointer")
+    survey.warn(line, "textsComparedByPlace", {}, wholeNameOf(left));
   if (besideText === "integer") survey.warn(line, "textForCharacter");
   if (kinds[0] === "array" && kinds[1] === "array") survey.warn(line, "arraysComparedByPlace");
   // A float differs from itself where it is no number, and a macro may get one value twice.
@@ -82,6 +87,11 @@ function checkHalfComparison(
 const isRounded = (node: Expression): boolean =>
   node.kind === "float" && Math.fround(node.value) !== node.value;
 
+function isScaledReading(survey: Survey, node: Expression): boolean {
+  if (node.kind !== "binary") return survey.readerOf(node) === "analogRead";
+  return isScaledReading(survey, node.left) || isScaledReading(survey, node.right);
+}
+
 /** Values that move in uneven steps may pass a number without ever being it. */
 function checkExactHit(survey: Survey, { left, right, line }: NodeOf<"binary">): void {
   if (right.macro === "HIGH" && survey.readerOf(left) === "analogRead")
@@ -99,7 +109,9 @@ function checkExactHit(survey: Survey, { left, right, line }: NodeOf<"binary">):
     source.kind === "binary" &&
     /^[-+]$/.test(source.operator) &&
     [source.left, source.right].some((part) => isRounded(survey.sourceOf(part)));
-  if (addsUp || isSum) survey.warn(line, "floatsRarelyEqual");
+  const isMeasured =
+    right.kind === "float" && right.value % FULL_VOLTS !== 0 && isScaledReading(survey, source);
+  if (addsUp || isSum || isMeasured) survey.warn(line, "floatsRarelyEqual");
 }
 
 /** Beside an unsigned number a negative one turns huge, and a difference cannot be below 0. */

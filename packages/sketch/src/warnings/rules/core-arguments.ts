@@ -1,4 +1,5 @@
 import type { Expression } from "@uno/sketch/syntax/tree";
+import { runsEachPass } from "@uno/sketch/warnings/flow";
 import type { Survey } from "@uno/sketch/warnings/survey";
 import type { Values } from "@uno/sketch/warnings/values";
 
@@ -31,6 +32,10 @@ export function checkCoreArguments(survey: Survey, values: Values): void {
       macro === "constrain" && whenFalse.kind === "conditional" ? whenFalse.whenTrue : null;
     if (high && given(whenTrue) > given(high))
       survey.warn(line, "limitsSwapped", { name: "constrain" });
+  }
+  for (const call of survey.coreCalls("randomSeed")) {
+    if (!Number.isNaN(given(call.args[0])) && runsEachPass(survey, call))
+      survey.warn(call.line, "sameSeedEachPass");
   }
   for (const call of survey.coreCalls("random")) {
     const [high, low = 0] = call.args.map(given).reverse();

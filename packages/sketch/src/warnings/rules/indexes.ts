@@ -1,7 +1,14 @@
 import { sizeOf, VOID } from "@uno/sketch/semantics/types";
 import type { Expression, VariableDeclaration } from "@uno/sketch/syntax/tree";
 import { amountOf, MOST_VALUES, stepOf } from "@uno/sketch/warnings/counting";
-import { isComparison, isFork, isLoop, type Node, type NodeOf } from "@uno/sketch/warnings/nodes";
+import { runsEachPass } from "@uno/sketch/warnings/flow";
+import {
+  isComparison,
+  isLoop,
+  type Node,
+  type NodeOf,
+  wholeNameOf,
+} from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 import type { Values } from "@uno/sketch/warnings/values";
 
@@ -40,9 +47,7 @@ function checkIndex(survey: Survey, values: Values, node: NodeOf<"index">, lengt
   const loop = survey.around(node, isLoop);
   if (isGuarded || (outside.length > 1 && loop && survey.hasJump(loop))) return;
 
-  let array = node.target;
-  while (array.kind === "index") array = array.target;
-  const name = "name" in array ? array.name : "[…]";
+  const name = wholeNameOf(node) ?? "[…]";
   const shown = { name, index: outside[0], length, last: length - 1 };
   if (indexes.length > 1 && values.countingOf(loop))
     survey.warn(node.line, "loopPastArrayEnd", shown, loop?.line);
@@ -90,13 +95,11 @@ function growsForEver(
   counter: VariableDeclaration,
   ...uses: Expression[]
 ): boolean {
-  const isEveryPass = (node: Node) =>
-    survey.functionNameAround(node) === "loop" && !survey.around(node, isFork);
   const mayStop = (exit: Node) => survey.functionNameAround(exit) === "loop";
   return (
     !survey.parentOf(counter) &&
     sizeOf(survey.facts.declaredType(counter) ?? VOID) > 1 &&
-    uses.every(isEveryPass) &&
+    uses.every((use) => runsEachPass(survey, use)) &&
     ![...survey.all("return"), ...survey.all("while")].some(mayStop)
   );
 }

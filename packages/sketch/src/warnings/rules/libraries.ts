@@ -1,3 +1,4 @@
+import { runsEachPass } from "@uno/sketch/warnings/flow";
 import { dims, type PinCall } from "@uno/sketch/warnings/pin-calls";
 import { requirePins } from "@uno/sketch/warnings/rules/pins";
 import type { MethodCall, Survey } from "@uno/sketch/warnings/survey";
@@ -79,16 +80,12 @@ function checkLcds(survey: Survey, values: Values): void {
 }
 
 function checkEeprom(survey: Survey, values: Values): void {
-  for (const { args, line } of survey.methodCalls(
-    "EEPROM",
-    "read",
-    "write",
-    "update",
-    "get",
-    "put",
-  )) {
+  for (const call of survey.methodCalls("EEPROM", "read", "write", "update", "get", "put")) {
+    const { args, callee, line } = call;
     const index = values.of(args[0])?.find((address) => address >= EEPROM_BYTES);
     const shown = { name: "EEPROM", length: EEPROM_BYTES, last: EEPROM_BYTES - 1 };
     if (index) survey.warn(line, "pastArrayEnd", { ...shown, index });
+    const wearsOneCell = callee.name === "write" && values.only(args[0]) !== undefined;
+    if (wearsOneCell && runsEachPass(survey, call)) survey.warn(line, "eepromWearsOut");
   }
 }

@@ -16,9 +16,15 @@ export function checkOperators(survey: Survey): void {
     const isSum = right.kind === "binary" && right.operator === "+" && !right.parenthesised;
     if (isSum && writtenNumber(right.left) === 8) survey.warn(line, "sumBindsFirst");
   }
+  for (const { right, line } of survey.binaries("&&")) {
+    if (right.kind === "integer" && right.value > 1 && (right.radix === 2 || right.radix === 16))
+      survey.warn(line, "maskNeedsOneSign");
+  }
   checkPowers(survey);
   for (const { operator, operand, line } of survey.all("unary")) {
-    if (operator === "~" && typeOf(operand) === BOOL && operand.kind === "name")
+    if (operator !== "~") continue;
+    const isTruth = operand.kind === "name" && typeOf(operand) === BOOL;
+    if (isTruth || survey.coreFunctionOf(operand) === "digitalRead")
       survey.warn(line, "tildeForNot");
   }
 }

@@ -18,7 +18,15 @@ const isReading = ({ name }: PinCall): boolean => /Read$|^pulseIn/.test(name);
 
 /** Pins that are used in another way than `pinMode` set them up for. */
 export function checkPinModes(survey: Survey, values: Values, calls: PinCall[]): void {
-  if (survey.coreCalls("digitalWrite").length > 0) checkWrittenPins(survey, values, calls);
+  // shiftOut only writes to its two pins, as digitalWrite would.
+  const shifted = survey
+    .coreCalls("shiftOut")
+    .flatMap(({ args, line }) =>
+      args
+        .slice(0, 2)
+        .map((pin) => ({ name: "digitalWrite", line, args: [pin, args[3]], pins: values.of(pin) })),
+    );
+  checkWrittenPins(survey, values, [...calls, ...shifted]);
   if (survey.coreCalls("digitalRead").length > 0) checkReadPins(survey, values, calls);
 }
 
@@ -37,6 +45,8 @@ function pinsGivenToLibraries(survey: Survey, values: Values): number[] {
 }
 
 function checkWrittenPins(survey: Survey, values: Values, calls: PinCall[]): void {
+  const writes = calls.filter(({ name }) => name === "digitalWrite");
+  if (writes.length === 0) return;
   const isInputMode = ({ name, args }: PinCall) =>
     name === "pinMode" && (values.only(args[1]) ?? OUTPUT) !== OUTPUT;
   const outputs = new Set(pinsGivenToLibraries(survey, values));
@@ -48,7 +58,6 @@ function checkWrittenPins(survey: Survey, values: Values, calls: PinCall[]): voi
     for (const pin of call.pins) outputs.add(pin);
   }
 
-  const writes = calls.filter(({ name }) => name === "digitalWrite");
   const inputs = pinsOf(calls.filter(isInputMode));
   const lowered = pinsOf(writes.filter(({ args }) => values.only(args[1]) !== HIGH));
   const read = pinsOf(calls.filter(isReading));

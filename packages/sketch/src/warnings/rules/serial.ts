@@ -1,5 +1,13 @@
 import type { Expression, Statement } from "@uno/sketch/syntax/tree";
-import { isComparison, type Node, writtenNumber } from "@uno/sketch/warnings/nodes";
+import { runsEachPass } from "@uno/sketch/warnings/flow";
+import {
+  childrenOf,
+  isComparison,
+  type Node,
+  type NodeOf,
+  statementsOf,
+  writtenNumber,
+} from "@uno/sketch/warnings/nodes";
 import type { PinCall } from "@uno/sketch/warnings/pin-calls";
 import { isSerialRead, serialCalls } from "@uno/sketch/warnings/serial-calls";
 import type { MethodCall, Survey } from "@uno/sketch/warnings/survey";
@@ -13,7 +21,10 @@ const SERIAL_PINS = [0, 1];
 export function checkSerial(survey: Survey, values: Values, pinCalls: PinCall[]): void {
   const starts = serialCalls(survey, "begin").filter((call) => !survey.neverRuns(call));
   checkStart(survey, starts[0]);
-  for (const { args, line } of starts) {
+  for (const start of starts) {
+    const { args, line } = start;
+    if (runsEachPass(survey, start) && serialCalls(survey, "end").length === 0)
+      survey.warn(line, "serialStartedEachPass");
     const value = values.only(args[0]);
     if (value && BAUD_FACTORS.every((factor) => value % factor > 0))
       survey.warn(line, "unusualBaud", { value });
@@ -80,6 +91,8 @@ function checkReading(survey: Survey): void {
       if (label.kind === "case") checkDigit(label.value);
   }
 
+  for (const node of survey.all("if")) checkSecondRead(survey, node);
+
   const takesCharacter = (node: Statement | null | undefined) =>
     node?.kind === "if" &&
     isComparison(node.test) &&
@@ -89,4 +102,19 @@ function checkReading(survey: Survey): void {
     const next = node.whenFalse ?? survey.neighbourOf(node, 1);
     if (next && takesCharacter(next)) survey.warn(next.line, "readTwice", {}, "serial");
   }
+}
+
+/** `if (Serial.available()) { a = Serial.read(); b = Serial.read(); }` */
+function checkSecondRead(survey: Survey, { test, whenTrue }: NodeOf<"if">): void {
+  const isAboveZero =
+    isComparison(test) && test.operator === ">" && survey.facts.constantOf(test.right) === 0;
+  const asked = isAboveZero ? test.left : test;
+  if (!serialCalls(survey, "available").some((call) => call === asked)) return;
+  const [, second] = statementsOf(whenTrue)
+    .slice(0, 2)
+    .filter((statement) => {
+      const [stored] = childrenOf(childrenOf(statement)[0] ?? statement);
+      return stored?.kind === "call" && isSerialRead(survey, stored);
+    });
+  if (second) survey.warn(second.line, "readTooSoon");
 }

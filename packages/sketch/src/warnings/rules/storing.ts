@@ -26,7 +26,11 @@ export function checkStoring(survey: Survey, values: Values): void {
     const isOwn = survey.facts.declarationOf(call)?.line !== HEADER_LINE;
     for (const argument of call.args) {
       const value = survey.facts.constantOf(argument);
-      if (value === undefined ? isOwn : !isHarmless(survey, call, value)) store(argument);
+      const matters =
+        value === undefined
+          ? isOwn || argument.kind === "string"
+          : !isHarmless(survey, call, value);
+      if (matters) store(argument);
     }
   }
   for (const { args } of survey.methodCalls("EEPROM", "write", "update")) store(args[1]);
@@ -65,10 +69,10 @@ function checkStored(survey: Survey, values: Values, value: Expression): void {
     (reader === "analogRead" || (reader === "pulseIn" && type !== BOOL))
   ) {
     survey.warn(line, "readingInSmallType", { name: reader, type: name });
-  } else if (type === BOOL) {
-    return;
   } else if (value.kind === "string") {
     survey.warn(line, "textForCharacter");
+  } else if (type === BOOL) {
+    return;
   } else if (value.kind === "float" && !Number.isInteger(value.value)) {
     const shown = { value: value.value, kept: Math.trunc(value.value), type: name };
     survey.warn(line, "fractionLost", shown, value.macro);

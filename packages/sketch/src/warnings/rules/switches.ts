@@ -28,7 +28,7 @@ function checkFallThrough(survey: Survey, { line, body }: NodeOf<"switch">): voi
   const labels = statements.flatMap((each) =>
     each.kind === "case" ? [survey.facts.constantOf(each.value) ?? 0] : [],
   );
-  const countsDown = labels.length > 1 && labels[0] > labels[1];
+  const countsDown = labels[0] - labels[1] === 1;
   const isExplained = survey.sketch.fallThroughNotes.some((at) => at >= line - 2 && at <= endLine);
   const lastDeed = statements
     .map((each) => !isLabel(each) && each.kind !== "break")
