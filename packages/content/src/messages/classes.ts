@@ -63,6 +63,10 @@ export const classMessages = defineStrings("classes", {
       message: ".{{name}} comes too early: .{{expected}} is next.",
       hint: "Name the parts in the same order as in the struct, and leave none out in between.",
     },
+    objectWithBrackets: {
+      message: "With empty round brackets, {{name}} is a function and not an object.",
+      hint: "Take away the ( ) after {{name}}.",
+    },
   },
   de: {
     notAnObject: {
@@ -124,6 +128,10 @@ export const classMessages = defineStrings("classes", {
     fieldOrder: {
       message: ".{{name}} kommt zu früh: Als Nächstes ist .{{expected}} dran.",
       hint: "Nenne die Teile in derselben Reihenfolge wie im struct und lass dazwischen keines aus.",
+    },
+    objectWithBrackets: {
+      message: "Mit leeren runden Klammern ist {{name}} eine Funktion und kein Objekt.",
+      hint: "Lösche die ( ) hinter {{name}}.",
     },
   },
 });

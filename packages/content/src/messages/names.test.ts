@@ -12,6 +12,7 @@ it.each([
   ["int pins = {2, 3};\ndelay(pins[0]);", "make it an array"],
   ["EEPROM.read(0);", "#include <EEPROM.h>"],
   ["int pins[2]; delay(pins.length);", "sizeof(list) / sizeof(list[0])"],
+  ["String text();\ntext.trim();", "Take away the ( ) after text."],
   ["delay(1000 / millis);", "Write millis()"],
 ])("says how to mend %s", (line, advice) => {
   const { errors } = checkSketch(`void setup() {\n${line}\n}\nvoid loop() {}`);

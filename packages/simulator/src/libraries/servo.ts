@@ -1,6 +1,7 @@
 import { servoPulse } from "@uno/simulator/core/pins";
 import { type Library, raiseHint } from "@uno/simulator/libraries/library";
 
+/** A servo's pulses are a width on its pin, which the part turns into an angle. */
 export const servoLibrary: Library = {
   headers: {
     "Servo.h": `

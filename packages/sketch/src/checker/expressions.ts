@@ -3,7 +3,7 @@ import { checkCall, checkConstruction } from "@uno/sketch/checker/calls";
 import { type Context, fail } from "@uno/sketch/checker/context";
 import { asCondition, asOperand, cast, describeType } from "@uno/sketch/checker/conversions";
 import { checkDelete, checkNew } from "@uno/sketch/checker/dynamic-memory";
-import { checkLambda } from "@uno/sketch/checker/functions";
+import { checkLambda } from "@uno/sketch/checker/function-bodies";
 import { characterLiteral, integerLiteral, textLiteral } from "@uno/sketch/checker/literals";
 import { checkMember, checkName, selfPointer } from "@uno/sketch/checker/members";
 import {

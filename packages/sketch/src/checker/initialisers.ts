@@ -6,11 +6,11 @@ import {
   implicitConstructor,
   implicitCopy,
 } from "@uno/sketch/checker/implicit-methods";
-import { failUnknownMember } from "@uno/sketch/checker/names";
 import { addressOf, constant, dereference, materialise } from "@uno/sketch/checker/nodes";
 import { constructWith, resolveOverload } from "@uno/sketch/checker/overloads";
 import type { Argument } from "@uno/sketch/checker/ranking";
 import { requireComplete } from "@uno/sketch/checker/type-nodes";
+import { failUnknownMember } from "@uno/sketch/checker/unknown-names";
 import { wrap } from "@uno/sketch/semantics/arithmetic";
 import { isPlace, type Part, type TypedExpression } from "@uno/sketch/semantics/typed-tree";
 import {

@@ -2,7 +2,7 @@ import { CheckError, type Context, fail, noteUse } from "@uno/sketch/checker/con
 import { describeType, requireValue } from "@uno/sketch/checker/conversions";
 import { checkExpression } from "@uno/sketch/checker/expressions";
 import { textLiteral } from "@uno/sketch/checker/literals";
-import { failUnknownMember, findIn, lookUp, requireAccess } from "@uno/sketch/checker/names";
+import { findIn, lookUp, requireAccess } from "@uno/sketch/checker/names";
 import {
   constant,
   decay,
@@ -14,6 +14,7 @@ import {
   variableNode,
 } from "@uno/sketch/checker/nodes";
 import { callOperator } from "@uno/sketch/checker/operators";
+import { failUnknownMember } from "@uno/sketch/checker/unknown-names";
 import type { Entity, Variable } from "@uno/sketch/semantics/symbols";
 import type { TypedExpression } from "@uno/sketch/semantics/typed-tree";
 import { distanceToBase, type RecordType } from "@uno/sketch/semantics/types";
@@ -48,6 +49,16 @@ export function resolveMember(c: Context, node: ExpressionOf<"member">): Named {
   const object = node.arrow ? pointee(c, node) : checkExpression(c, node.target);
   const { type } = object;
   requireValue(c, object);
+  // `Servo arm();` announces a function, and only fails where it is used as an object.
+  const announced = object.kind === "function" && !object.target.body && object.target;
+  if (
+    announced &&
+    announced.line !== HEADER_LINE &&
+    announced.type.returns.type.kind === "record"
+  ) {
+    c.line = announced.line;
+    fail(c, "objectWithBrackets", { name: announced.name });
+  }
   if (type.kind === "pointer" && type.to.kind === "record") fail(c, "arrowNeeded", { name });
   if (type.kind === "array" && /^(?:length|size|len|count)$/i.test(name))
     fail(c, "arrayHasNoLength", { name });

@@ -1,4 +1,10 @@
-import { CheckError, type Context, fail, unsupported } from "@uno/sketch/checker/context";
+import { CheckError, type Context, fail } from "@uno/sketch/checker/context";
+import {
+  failMissingMember,
+  failUnknownMember,
+  failUnknownName,
+  REGISTER_NAME,
+} from "@uno/sketch/checker/unknown-names";
 import type { Entity, Scope } from "@uno/sketch/semantics/symbols";
 import {
   type Declared,
@@ -6,14 +12,7 @@ import {
   type RecordType,
   sameType,
 } from "@uno/sketch/semantics/types";
-import { explainBoardWord } from "@uno/sketch/syntax/board-words";
-import { closestName } from "@uno/sketch/syntax/spelling";
 import { type Access, HEADER_LINE, type Path } from "@uno/sketch/syntax/tree";
-
-/** The chip's registers and their bits. They are macros, so nothing else can have their names. */
-const REGISTER_NAME =
-  /^((PORT|DDR|PIN)[B-D]\d?|(P|DD)[B-D]\d|(TCCR|TCNT|OCR|ICR|TIMSK|TIFR|UCSR|UBRR|UDR|PCMSK|DIDR)\d[A-CHL]?|ADC(SR[AB]|[HLW])?|ADMUX|SREG|SP[CSD]R|TW[BCSDA]R|EI(CRA|MSK|FR)|PC(ICR|IFR)|MCU[CS]R|WDTCSR|EE[CDA]R|PRR|ACSR|SMCR|CLKPR|S[EP]|(PIN|PORT)[0-7])$/;
-const BARE_CHIP_NAME = /^(ISR|\w+_vect|__\w+)$/;
 
 /** Functions of the real core and C library that the runtime lacks. No global can have their names. */
 const REAL_FUNCTIONS = new Set(
@@ -78,55 +77,6 @@ export function lookUp(c: Context, name: string, path: Path, isCalled: boolean):
   if (!isMember) return failUnknownName(c, name, isCalled);
   if (scope.record) return failUnknownMember(c, scope.record, name);
   return failMissingMember(c, [...scope.names.keys()], path[path.length - 1], name, false);
-}
-
-function namesIn(scope: Scope): string[] {
-  const inherited = scope.record?.base ? namesIn(scope.record.base.members) : [];
-  return [...scope.names.keys(), ...inherited].filter((name) => /^[A-Za-z]\w*$/.test(name));
-}
-
-function failUnknownName(c: Context, name: string, isCalled: boolean): never {
-  const { unknownNames, localNames, globalNames } = c.unit;
-  if (unknownNames.has(name)) throw new CheckError(null);
-  unknownNames.add(name);
-  if (REGISTER_NAME.test(name) || BARE_CHIP_NAME.test(name)) unsupported(c, name);
-  if (/^Serial[1-3]$/.test(name)) fail(c, "onlyOneSerial", { name });
-  const later = globalNames.get(name);
-  if (later && later >= c.line) fail(c, "declaredLater", { name, line: later });
-  const elsewhere = localNames.get(name);
-  if (elsewhere && c.unit.emptyLoops.has(elsewhere)) {
-    c.line = elsewhere;
-    fail(c, "semicolonEndsBlock", { keyword: "for" });
-  }
-  if (elsewhere && !isCalled) fail(c, "outOfScope", { name, line: elsewhere });
-
-  const library = c.unit.libraryOf(name);
-  if (library) fail(c, "missingInclude", { name, library });
-  const slip = explainBoardWord(name, isCalled);
-  if (slip) fail(c, slip.code, slip.values);
-
-  const known = ["break", "continue", "return", "true", "false", "sizeof"];
-  for (let scope: Scope | null = c.scope; scope; scope = scope.parent)
-    known.push(...namesIn(scope));
-  const suggestion = closestName(name, [...known, ...c.unit.macroNames()]);
-  if (suggestion) fail(c, isCalled ? "misspeltFunction" : "misspeltName", { name, suggestion });
-  return fail(c, isCalled ? "unknownFunction" : "unknownVariable", { name });
-}
-
-export function failUnknownMember(c: Context, record: RecordType, name: string): never {
-  return failMissingMember(c, namesIn(record.members), record.name, name, record.fromHeader);
-}
-
-function failMissingMember(
-  c: Context,
-  known: string[],
-  owner: string,
-  name: string,
-  isLibrary: boolean,
-): never {
-  const suggestion = closestName(name, known);
-  if (suggestion) fail(c, isLibrary ? "misspeltFunction" : "misspeltName", { name, suggestion });
-  return fail(c, isLibrary ? "unsupportedMember" : "unknownMember", { name, owner });
 }
 
 const isClassNamed = (entity: Entity, name: string): boolean =>

@@ -24,7 +24,7 @@ import {
 } from "@uno/sketch/checker/overloads";
 import { type Argument, isNull, isScopedEnum } from "@uno/sketch/checker/ranking";
 import { foldArithmetic } from "@uno/sketch/semantics/arithmetic";
-import type { Entity } from "@uno/sketch/semantics/symbols";
+import type { Entity, FunctionSymbol } from "@uno/sketch/semantics/symbols";
 import { isPlace, type TypedExpression } from "@uno/sketch/semantics/typed-tree";
 import {
   BOOL,
@@ -54,7 +54,7 @@ const isOperand = (value: Argument): boolean =>
   value.kind !== "list" &&
   (value.type.kind !== "record" || value.type.conversions.some(({ isExplicit }) => !isExplicit));
 
-const overloadsOf = (entity: Entity | undefined) =>
+const overloadsOf = (entity: Entity | undefined): FunctionSymbol[] =>
   entity?.kind === "functions" ? entity.overloads : [];
 
 /** The call of an `operator+` or the like, where one fits these operands. */

@@ -2,7 +2,7 @@ import { update } from "@uno/sketch/checker/assignments";
 import { type Context, fail } from "@uno/sketch/checker/context";
 import { asCondition, convertFor, describeType } from "@uno/sketch/checker/conversions";
 import { checkExpression } from "@uno/sketch/checker/expressions";
-import { declareLocal } from "@uno/sketch/checker/functions";
+import { declareLocal } from "@uno/sketch/checker/function-bodies";
 import { findIn } from "@uno/sketch/checker/names";
 import {
   addressOf,

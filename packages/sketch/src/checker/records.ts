@@ -1,11 +1,7 @@
 import { attempt, type Context, fail, inScope, unsupported } from "@uno/sketch/checker/context";
 import { checkDeclaration } from "@uno/sketch/checker/declarations";
-import {
-  announceFunction,
-  declareMethod,
-  defineBody,
-  hasSameSignature,
-} from "@uno/sketch/checker/functions";
+import { defineBody } from "@uno/sketch/checker/function-bodies";
+import { announceFunction, declareMethod, hasSameSignature } from "@uno/sketch/checker/functions";
 import { completeDestructor } from "@uno/sketch/checker/implicit-methods";
 import { requireConcrete } from "@uno/sketch/checker/initialisers";
 import { declare, findClash, findType } from "@uno/sketch/checker/names";

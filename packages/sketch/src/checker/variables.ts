@@ -1,11 +1,12 @@
 import { type Context, fail, inScope, unsupported } from "@uno/sketch/checker/context";
 import { convert, convertFor, requireValue } from "@uno/sketch/checker/conversions";
 import { checkExpression, checkValue } from "@uno/sketch/checker/expressions";
-import { declareLocal } from "@uno/sketch/checker/functions";
+import { declareLocal } from "@uno/sketch/checker/function-bodies";
 import { initialise, requireConcrete } from "@uno/sketch/checker/initialisers";
-import { declare, failUnknownMember, findClash, scopeOf } from "@uno/sketch/checker/names";
+import { declare, findClash, scopeOf } from "@uno/sketch/checker/names";
 import { arithmetic, constant, decay, isReadonly } from "@uno/sketch/checker/nodes";
 import { AUTO, arrayOf, requireComplete, resolveType } from "@uno/sketch/checker/type-nodes";
+import { failUnknownMember } from "@uno/sketch/checker/unknown-names";
 import { newVariable, type Variable } from "@uno/sketch/semantics/symbols";
 import type { TypedExpression, TypedStatement } from "@uno/sketch/semantics/typed-tree";
 import {

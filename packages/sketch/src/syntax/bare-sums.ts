@@ -1,6 +1,7 @@
 import type { Token } from "@uno/sketch/syntax/token";
 
-const endsValue = ({ kind, text }: Token) => kind !== "symbol" || text === ")" || text === "]";
+const endsValue = ({ kind, text }: Token): boolean =>
+  kind !== "symbol" || text === ")" || text === "]";
 
 /** A macro pastes text, so `1 + 2` falls apart when it lands beside a `*`. */
 export function fallsApart(

@@ -73,7 +73,7 @@ function cannotBeInside({ head }: Pair, open: Pair[], name: string): boolean {
 }
 
 /** The `{` is a bare block or a row of a table, and belongs to no line above. */
-const opensAlone = (tokens: Token[], index: number) =>
+const opensAlone = (tokens: Token[], index: number): boolean =>
   /^[;,{}]$/.test(tokens[index - 1]?.text ?? ";");
 
 function lineStart(tokens: Token[], index: number): number {
@@ -97,7 +97,7 @@ function ownIndent(tokens: Token[], { open, head }: Pair): number {
   return isIndented ? Math.max(brace.indent, head.indent) : head.indent;
 }
 
-const closerIndent = (tokens: Token[], pair: Pair) =>
+const closerIndent = (tokens: Token[], pair: Pair): number =>
   pair.close === null ? ownIndent(tokens, pair) : tokens[pair.close].indent;
 
 /** `unclosed` is still open at the token `end`, perhaps because a block inside it took its `}`. */
@@ -132,7 +132,6 @@ function missingClose(tokens: Token[], unclosed: Pair, end: number): Diagnostic 
   let after = pair.open + 1;
   for (; after < limit; after = (children.get(after) ?? after) + 1) {
     const { startsLine, indent, text } = tokens[after];
-
     if (mayEndEarly && startsLine && indent <= pair.head.indent && !LABEL.test(text)) break;
   }
   return {
@@ -194,7 +193,6 @@ function findHeaderWithoutBrace(
   isFlat: boolean,
 ): Token | null {
   const { indent } = tokens[closer];
-
   let hasBrace = false;
   let lineEnd = tokens[closer - 1];
   for (let index = closer - 1; index > from; index--) {

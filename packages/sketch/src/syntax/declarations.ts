@@ -9,7 +9,6 @@ import {
   expectMemberName,
   expectNewName,
   expectSemicolon,
-  missingType,
 } from "@uno/sketch/syntax/expectations";
 import {
   parseAssignment,
@@ -17,6 +16,7 @@ import {
   parseValue,
 } from "@uno/sketch/syntax/expressions";
 import { parseFunction, parseSpecialMethod } from "@uno/sketch/syntax/functions";
+import { missingType } from "@uno/sketch/syntax/gaps";
 import { mistake, unsupported } from "@uno/sketch/syntax/mistake";
 import { parseUntilClosed } from "@uno/sketch/syntax/recovery";
 import {
@@ -85,7 +85,7 @@ export function parseDeclaration(cursor: Cursor, place: Place): Declaration[] {
 }
 
 /** `a;` or `a, b[2];` on the line after a struct's brace, as against a new declaration or statement. */
-const startsPlainName = (cursor: Cursor) =>
+const startsPlainName = (cursor: Cursor): boolean =>
   cursor.token.kind === "name" &&
   /^[;,=[]$/.test(cursor.peek(1).text) &&
   !cursor.valueNames.has(cursor.token.text);
@@ -109,7 +109,7 @@ export function variableFrom(
     line,
     name,
     scope,
-    type: flags.has("constexpr") ? constant(type) : type,
+    type: flags.has("constexpr") ? asConstant(type) : type,
     storage: flags.has("static") ? "static" : flags.has("extern") ? "extern" : null,
     inFlash: inFlash || flags.has("progmem"),
     bitWidth: null,
@@ -117,8 +117,8 @@ export function variableFrom(
   };
 }
 
-function constant(type: TypeNode): TypeNode {
-  if (type.kind === "array") return { ...type, of: constant(type.of) };
+function asConstant(type: TypeNode): TypeNode {
+  if (type.kind === "array") return { ...type, of: asConstant(type.of) };
   return "isConst" in type ? { ...type, isConst: true } : type;
 }
 

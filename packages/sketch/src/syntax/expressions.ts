@@ -1,11 +1,7 @@
 import type { Cursor } from "@uno/sketch/syntax/cursor";
 import { parseAbstractType, parseParameters } from "@uno/sketch/syntax/declarators";
-import {
-  expect,
-  expectMemberName,
-  missingValue,
-  numberBeforeBracket,
-} from "@uno/sketch/syntax/expectations";
+import { expect, expectMemberName } from "@uno/sketch/syntax/expectations";
+import { missingValue, numberBeforeBracket } from "@uno/sketch/syntax/gaps";
 import { readNumber, readQuoted } from "@uno/sketch/syntax/literals";
 import { mistake, unsupported } from "@uno/sketch/syntax/mistake";
 import {
@@ -25,6 +21,7 @@ import type {
   TypeNode,
   UnaryOperator,
 } from "@uno/sketch/syntax/tree";
+import { builtinType, pointerType } from "@uno/sketch/syntax/type-builders";
 
 const PRECEDENCE = new Map(
   ["||", "&&", "|", "^", "&", "== !=", "< <= > >=", "<< >>", "+ -", "* / %"].flatMap(
@@ -187,7 +184,7 @@ function parseNew(cursor: Cursor, line: number): Expression {
   let type = parsePlainType(cursor);
   while (cursor.accept("*")) {
     cursor.link();
-    type = { kind: "pointer", to: type, isConst: false, isVolatile: false };
+    type = pointerType(type);
   }
   const count = cursor.at("[") ? parseSubscript(cursor) : null;
   if (cursor.at("[")) throw unsupported(line, "new […][…]");
@@ -309,9 +306,7 @@ function parseLambda(cursor: Cursor): Expression {
   const scope = cursor.openScope();
   cursor.moveTo(cursor.position + 2);
   const signature = cursor.at("(") ? parseParameters(cursor) : { parameters: [], variadic: false };
-  const returns: TypeNode = cursor.accept("->")
-    ? parseAbstractType(cursor)
-    : { kind: "builtin", name: "auto", isConst: false, isVolatile: false };
+  const returns = cursor.accept("->") ? parseAbstractType(cursor) : builtinType("auto");
   const body = parseBlock(cursor);
   cursor.closeScope(scope);
   return { kind: "lambda", line, type: { kind: "function", returns, ...signature }, body };

@@ -5,8 +5,9 @@ import {
   parseAbstractType,
   parseParameters,
 } from "@uno/sketch/syntax/declarators";
-import { expectMemberName, expectSemicolon, unexpected } from "@uno/sketch/syntax/expectations";
+import { expectMemberName, expectSemicolon } from "@uno/sketch/syntax/expectations";
 import { parseDirectInitialiser } from "@uno/sketch/syntax/expressions";
+import { unexpected } from "@uno/sketch/syntax/gaps";
 import { Mistake, mistake, unsupported } from "@uno/sketch/syntax/mistake";
 import { parseAttributes, parsePlainType, parseScope } from "@uno/sketch/syntax/specifiers";
 import { parseBlock } from "@uno/sketch/syntax/statements";
@@ -14,8 +15,8 @@ import type {
   FunctionDeclaration,
   FunctionTypeNode,
   MemberInitialiser,
-  TypeNode,
 } from "@uno/sketch/syntax/tree";
+import { builtinType, pointerType } from "@uno/sketch/syntax/type-builders";
 
 type Head = Pick<Declarator, "name" | "scope" | "line"> & { type: FunctionTypeNode };
 
@@ -29,14 +30,13 @@ export function parseSpecialMethod(
   const { line } = cursor.token;
   const scope = parseScope(cursor);
   const owner = scope[scope.length - 1] ?? className;
-  let returns: TypeNode = { kind: "builtin", name: "void", isConst: false, isVolatile: false };
+  let returns = builtinType("void");
   let role: FunctionDeclaration["role"];
   let name: string;
 
   if (owner && cursor.accept("operator")) {
     [role, name, returns] = ["conversion", "operator", parsePlainType(cursor)];
-    if (cursor.accept("*"))
-      returns = { kind: "pointer", to: returns, isConst: false, isVolatile: false };
+    if (cursor.accept("*")) returns = pointerType(returns);
   } else if (owner && cursor.at("~") && cursor.peek(1).text === owner) {
     [role, name] = ["destructor", cursor.advance().text + cursor.advance().text];
   } else if (owner && cursor.at(owner)) {

@@ -1,11 +1,13 @@
 import type { Cursor } from "@uno/sketch/syntax/cursor";
 import { parseAbstractType } from "@uno/sketch/syntax/declarators";
-import { expect, missingType } from "@uno/sketch/syntax/expectations";
+import { expect } from "@uno/sketch/syntax/expectations";
 import { parseExpression } from "@uno/sketch/syntax/expressions";
+import { missingType } from "@uno/sketch/syntax/gaps";
 import { mistake, unsupported } from "@uno/sketch/syntax/mistake";
 import { parseEnum, parseRecord } from "@uno/sketch/syntax/records";
 import { SPECIFIERS, TYPE_KEYWORDS } from "@uno/sketch/syntax/token";
 import type { BuiltinName, Declaration, Path, TypeNode } from "@uno/sketch/syntax/tree";
+import { builtinType, namedType } from "@uno/sketch/syntax/type-builders";
 
 /** What stands before the declared names: `static const unsigned int`. */
 export interface Specifiers {
@@ -140,7 +142,7 @@ export function parseSpecifiers(cursor: Cursor, ownClass?: string): Specifiers {
     if (kind === "name") {
       const length = hasType ? 0 : typeLength(cursor, 0);
       if (length === 0 || (text === ownClass && length === 1 && cursor.peek(1).text === "(")) break;
-      type = named([...parseScope(cursor), cursor.advance().text]);
+      type = namedType([...parseScope(cursor), cursor.advance().text]);
     } else if (TYPE_KEYWORDS.has(text)) {
       if (hasType && (type || !BUILTINS.has([...words, text].sort().join(" ")))) break;
       words.push(cursor.advance().text);
@@ -162,7 +164,7 @@ export function parseSpecifiers(cursor: Cursor, ownClass?: string): Specifiers {
       } else {
         const tag = text === "enum" ? parseEnum(cursor) : parseRecord(cursor);
         definition = tag.definition;
-        type = named(tag.path);
+        type = namedType(tag.path);
       }
       cursor.leave();
     } else {
@@ -171,7 +173,7 @@ export function parseSpecifiers(cursor: Cursor, ownClass?: string): Specifiers {
   }
 
   const name = BUILTINS.get(words.length === 1 ? words[0] : words.sort().join(" "));
-  if (name && words.length > 0) type = { kind: "builtin", name, isConst: false, isVolatile: false };
+  if (name && words.length > 0) type = builtinType(name);
   if (type && "isConst" in type) {
     type.isConst ||= flags.has("const");
     type.isVolatile ||= flags.has("volatile");
@@ -189,13 +191,6 @@ export function parsePlainType(cursor: Cursor): TypeNode {
   }
   return type;
 }
-
-const named = (path: Path): TypeNode => ({
-  kind: "named",
-  path,
-  isConst: false,
-  isVolatile: false,
-});
 
 function parseTypeof(cursor: Cursor): TypeNode {
   cursor.advance();

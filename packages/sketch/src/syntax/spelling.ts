@@ -19,7 +19,7 @@ export function closestName(name: string, candidates: Iterable<string>): string 
 }
 
 /** Letter case and underscores are the commonest slips, so they cost nothing. */
-const simplify = (name: string) => name.toLowerCase().replace(/_/g, "");
+const simplify = (name: string): string => name.toLowerCase().replace(/_/g, "");
 
 /** Letters added, dropped, changed, or swapped with a neighbour. */
 function editDistance(from: string, to: string): number {

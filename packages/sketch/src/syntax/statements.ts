@@ -1,14 +1,10 @@
 import type { Cursor } from "@uno/sketch/syntax/cursor";
 import { parseDeclaration, startsDeclaration, variableFrom } from "@uno/sketch/syntax/declarations";
 import { parseDeclarator } from "@uno/sketch/syntax/declarators";
-import {
-  expect,
-  expectMemberName,
-  expectSemicolon,
-  missingType,
-} from "@uno/sketch/syntax/expectations";
+import { expect, expectMemberName, expectSemicolon } from "@uno/sketch/syntax/expectations";
 import { parseAssignment, parseExpression, parseValue } from "@uno/sketch/syntax/expressions";
-import { LIMITS, mistake, pastLimit } from "@uno/sketch/syntax/mistake";
+import { missingType } from "@uno/sketch/syntax/gaps";
+import { LIMITS, type Mistake, mistake, pastLimit } from "@uno/sketch/syntax/mistake";
 import { parseUntilClosed } from "@uno/sketch/syntax/recovery";
 import { parsePlainType, startsTypeId } from "@uno/sketch/syntax/specifiers";
 import { closestName } from "@uno/sketch/syntax/spelling";
@@ -279,7 +275,7 @@ function surveyForHead(
 }
 
 /** An `else` with no `if` just before it. The cause is usually at the last `if` of the block. */
-function strayElse(cursor: Cursor, before: Statement[]) {
+function strayElse(cursor: Cursor, before: Statement[]): Mistake {
   const { line } = cursor.token;
   if (cursor.unclosedBraces > 0) return mistake(line, "missingBraceBeforeElse");
 
