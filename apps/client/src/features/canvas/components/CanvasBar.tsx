@@ -23,7 +23,7 @@ import { commonStrings } from "@/lib/strings";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
 /** The widths from which each of these fits between the buttons as they are. */
-const ROOM_FOR = { prompt: 720, offer: 640, key: 560 };
+const ROOM_FOR = { prompt: 720, offer: 640, key: 640 };
 
 function WirePrompt({ from }: { from: PinRef }): ReactNode {
   const t = useStrings(canvasStrings);
@@ -77,7 +77,7 @@ export function CanvasBar(): ReactNode {
         label={t("add")}
         icon={PlusIcon}
         layout={isTight ? "icon" : "row"}
-        className={isTight ? "shrink-0" : "shrink"}
+        className={guest ? "shrink-0" : "shrink"}
         aria-expanded={picking}
         onPress={() => showPicker(!picking)}
       />
