@@ -1,4 +1,4 @@
-import type { Wire } from "@uno/circuit/model";
+import { type PinRef, type Point, splitPinRef, type Wire } from "@uno/circuit/model";
 import { junctionsOf } from "@uno/routing/junctions";
 import { dotsPath, linePath } from "@/features/parts/kit/paths";
 
@@ -12,13 +12,18 @@ export interface WireOutline {
   dots: string;
 }
 
-/** By id, in the order of drawing. A wire without a path has none. */
-export function outlinesOf(wires: Wire[]): Map<string, WireOutline> {
+/**
+ * By id, in the order of drawing. A wire without a path has none. Its ends on `carried` parts go
+ * without their dots, which spares a drag a third of its drawing.
+ */
+export function outlinesOf(wires: Wire[], carried: string[] = []): Map<string, WireOutline> {
   const routed = wires.filter(({ path }) => path.length > 1);
   const junctions = junctionsOf(routed.map(({ path }) => path));
+  const dotAt = (ref: PinRef, point: Point): string =>
+    carried.includes(splitPinRef(ref).uid) ? "" : dotsPath([point], END_RADIUS);
   return new Map(
-    routed.map(({ id, path }, i) => {
-      const ends = dotsPath([path[0], path[path.length - 1]], END_RADIUS);
+    routed.map(({ id, fromPin, toPin, path }, i) => {
+      const ends = dotAt(fromPin, path[0]) + dotAt(toPin, path[path.length - 1]);
       return [id, { line: linePath(path), dots: ends + dotsPath(junctions[i], JUNCTION_RADIUS) }];
     }),
   );

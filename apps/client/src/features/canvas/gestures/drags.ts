@@ -81,7 +81,7 @@ export function dragPart(circuit: Circuit, moved: ScenePart, grabbed: Point): Gr
     else catchUp = setTimeout(() => show(true), REST_MS);
     useDragStep.setState({
       shift,
-      outlines: outlinesOf(following.stretched(shifted)),
+      outlines: outlinesOf(following.stretched(shifted), uids),
       strips: stripsPath(shifted, holesUnder(shifted, moved.part.uid)),
     });
   }
