@@ -115,7 +115,7 @@ export function supplyBlueprint<Part>({ plus, minus, milliamps }: Supply): Bluep
 }
 
 /** Whether a module drives this branch's pin. */
-export const isModuleOutput = ({ kind }: Device): boolean =>
+export const isModuleOutput = ({ kind }: Pick<Device, "kind">): boolean =>
   kind === "output" || kind === "voltage" || kind === "driver";
 
 export const isJunction = (kind: BranchKind): kind is "led" | "diode" | "base" =>

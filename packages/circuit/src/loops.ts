@@ -1,23 +1,15 @@
-import {
-  type Branch,
-  CONTACT_OHM,
-  isJunction,
-  isModuleOutput,
-  isTransistor,
-} from "@uno/circuit/branch";
+import { type Branch, isJunction, isModuleOutput } from "@uno/circuit/branch";
 import type { PinRef } from "@uno/circuit/model";
-import type { Netlist } from "@uno/circuit/netlist";
 import { JUNCTIONS, junctionVolts } from "@uno/circuit/solver/junction";
 import { SUPPLY_VOLTS } from "@uno/circuit/uno";
-
-/** A netlist with every control set so that the most current can flow. */
-export interface WorstCase {
-  netlist: Netlist;
-  /** By branch. For a resistor it is the least that its controls can make it. */
-  values: Float64Array;
-  /** The branches that a control can open, close or turn. */
-  movable: Set<Branch>;
-}
+import {
+  branchesOf,
+  NO_WAY,
+  type Search,
+  type Way,
+  type WorstCase,
+  waysFrom,
+} from "@uno/circuit/ways";
 
 /** A place where current can come from, or return to. */
 interface Terminal {
@@ -30,70 +22,13 @@ interface Terminal {
   output?: Branch;
 }
 
-export interface Route {
+/** A closed way for current through one branch. */
+export interface Loop {
   ohm: number;
   branches: Branch[];
-}
-
-/** A closed way for current through one branch. */
-export interface Loop extends Route {
   source: Terminal;
   sink: Terminal;
   amps: number;
-}
-
-export interface Search {
-  maxOhm: number;
-  crosses(branch: Branch): boolean;
-}
-
-/** So that a way without a diode in it is preferred. */
-const JUNCTION_COST_OHM = 50;
-
-/** What a branch adds to a way, or null if current cannot take it in this direction. */
-function ohmThrough({ values }: WorstCase, branch: Branch, forwards: boolean): number | null {
-  const { kind, index } = branch;
-  if (kind === "resistor" || kind === "load") return Math.max(values[index], CONTACT_OHM);
-  if (kind === "switch") return values[index] ? CONTACT_OHM : null;
-  const oneWay = kind === "led" || kind === "diode" || isTransistor(kind);
-  return oneWay && forwards ? CONTACT_OHM : null;
-}
-
-const costOf = ({ ohm, branches }: Route): number =>
-  branches.reduce((cost, { kind }) => cost + (isJunction(kind) ? JUNCTION_COST_OHM : 0), ohm);
-
-/**
- * The easiest way from a node to each other node, with the current or against it. A way ends at a
- * rail, and works only one control of a part, as a slide switch cannot be on both sides at once.
- */
-export function routesFrom(
-  circuit: WorstCase,
-  start: number,
-  downstream: boolean,
-  { maxOhm, crosses }: Search,
-): Map<number, Route> {
-  const { netlist, movable } = circuit;
-  const routes = new Map<number, Route>([[start, { ohm: 0, branches: [] }]]);
-  const queue = new Set([start]);
-  for (const node of queue) {
-    queue.delete(node);
-    const route = routes.get(node);
-    if (!route || (node !== start && netlist.rails.has(node))) continue;
-    for (const branch of netlist.branchesAt(node)) {
-      const [from, to] = branch.nodes;
-      const ohm = ohmThrough(circuit, branch, (from === node) === downstream);
-      if (ohm === null || route.ohm + ohm > maxOhm || !crosses(branch)) continue;
-      const clashes = (other: Branch): boolean => other.uid === branch.uid && movable.has(other);
-      if (movable.has(branch) && route.branches.some(clashes)) continue;
-      const next = from === node ? to : from;
-      const longer = { ohm: route.ohm + ohm, branches: [...route.branches, branch] };
-      const known = routes.get(next);
-      if (known && costOf(known) <= costOf(longer)) continue;
-      routes.set(next, longer);
-      queue.add(next);
-    }
-  }
-  return routes;
 }
 
 function terminalsAt({ netlist, values }: WorstCase, node: number, pins: number): Terminal[] {
@@ -131,7 +66,11 @@ function seriesAmps({ values }: WorstCase, volts: number, ohm: number, branches:
   return low;
 }
 
-type End = Route & { terminal: Terminal };
+interface End {
+  ohm: number;
+  branches: Branch[];
+  terminal: Terminal;
+}
 
 /** The few easiest are enough, and keep a large circuit from being tried in every pairing. */
 const ENDS_TRIED = 4;
@@ -143,17 +82,19 @@ function endsFrom(
   search: Search,
   pins: number,
 ): End[] {
-  const routes = circuit.netlist.rails.has(node)
-    ? new Map([[node, { ohm: 0, branches: [] }]])
-    : routesFrom(circuit, node, downstream, search);
-  return [...routes]
-    .flatMap(([end, route]) =>
-      terminalsAt(circuit, end, pins)
-        .filter(({ volts, output }) => output || volts > 0 !== downstream)
-        .map((terminal) => ({ ...route, terminal })),
-    )
-    .sort((a, b) => costOf(a) + a.terminal.ohm - costOf(b) - b.terminal.ohm)
-    .slice(0, ENDS_TRIED);
+  const ways = circuit.netlist.rails.has(node)
+    ? new Map([[node, NO_WAY]])
+    : waysFrom(circuit, node, downstream, search);
+  const ends: { way: Way; terminal: Terminal }[] = [];
+  for (const [end, way] of ways) {
+    for (const terminal of terminalsAt(circuit, end, pins)) {
+      if (terminal.output || terminal.volts > 0 !== downstream) ends.push({ way, terminal });
+    }
+  }
+  return ends
+    .sort((a, b) => a.way.cost + a.terminal.ohm - b.way.cost - b.terminal.ohm)
+    .slice(0, ENDS_TRIED)
+    .map(({ way, terminal }) => ({ ohm: way.ohm, branches: branchesOf(way), terminal }));
 }
 
 /**

@@ -58,3 +58,5 @@ export function splitPinRef(ref: PinRef): { uid: string; pin: string } {
   const dot = ref.indexOf(".");
   return { uid: ref.slice(0, dot), pin: ref.slice(dot + 1) };
 }
+
+export const uidOf = (ref: PinRef): string => splitPinRef(ref).uid;

@@ -104,9 +104,21 @@ export class Netlist<Part = never> {
     const refs = blueprint.pins.map((name) => pinRef(uid, name));
     const nodes = refs.map((ref) => this.nodeOf(ref));
     const index = this.branches.length;
-    const device = { kind, nodes, ohm, factor };
-    const ends = refs.slice(0, kind === "pin" || isModuleOutput(device) ? 1 : 2);
-    const branch = { ...device, index, uid, defId, id, ends, value, needsSupply, pin };
+    const ends = refs.slice(0, kind === "pin" || isModuleOutput(blueprint) ? 1 : 2);
+    const branch = {
+      kind,
+      nodes,
+      ohm,
+      factor,
+      index,
+      uid,
+      defId,
+      id,
+      ends,
+      value,
+      needsSupply,
+      pin,
+    };
     this.branches.push(branch);
     for (const node of new Set(nodes.slice(0, ends.length))) {
       this.branchesByNode[node] ??= [];

@@ -46,7 +46,7 @@ describe("nets", () => {
     expect(nets.legsOf(nets.netOf("s.a"))).toEqual(["in.1", "out.1"]);
     expect(nets.joined("in.1", "in.2")).toBe(false);
     expect([nets.isConnected("in.2"), nets.isConnected("out.2")]).toEqual([true, false]);
-    expect(nets.linksBetween("in.1", "out.1")).toEqual([
+    expect(nets.chainsFrom("in.1")("out.1")).toEqual([
       { from: "in.1", to: "s.a" },
       { from: "s.b", to: "out.1", wire: 0 },
     ]);

@@ -79,7 +79,7 @@ export class Nets {
   readonly plugs: Plug[];
   private readonly members = new Map<string, Member>();
   private readonly netOfMetal: number[] = [];
-  private readonly linksOfMetal: Link[][] = [];
+  private readonly linksOfMetal: { link: Link; next: number }[][] = [];
   private readonly pins: PinRef[][] = [];
   private readonly legs: PinRef[][] = [];
   private readonly linked = new Set<number>();
@@ -106,8 +106,8 @@ export class Nets {
       const to = this.metalOf(link.to);
       if (from === NO_NET || to === NO_NET) continue;
       sets.join(from, to);
-      this.linksOfMetal[from].push(link);
-      this.linksOfMetal[to].push(link);
+      this.linksOfMetal[from].push({ link, next: to });
+      this.linksOfMetal[to].push({ link, next: from });
     }
     this.count = this.numberNets(sets);
   }
@@ -137,19 +137,21 @@ export class Nets {
     return this.linked.has(this.netOf(ref));
   }
 
-  /** The shortest chain of wires and plugged legs from one pin to another of the same net. */
-  linksBetween(from: PinRef, to: PinRef): Link[] {
-    const goal = this.metalOf(to);
-    const routes = new Map<number, Link[]>([[this.metalOf(from), []]]);
-    for (const [metal, route] of routes) {
-      if (metal === goal) return route;
-      for (const link of this.linksOfMetal[metal] ?? []) {
-        const start = this.metalOf(link.from);
-        const next = start === metal ? this.metalOf(link.to) : start;
-        if (!routes.has(next)) routes.set(next, [...route, link]);
+  /** Whether a wire or a hole touches this very pin. */
+  hasOwnLink(ref: PinRef): boolean {
+    const links = this.linksOfMetal[this.metalOf(ref)] ?? [];
+    return links.some(({ link }) => link.from === ref || link.to === ref);
+  }
+
+  /** Gives the shortest chain of wires and plugged legs from this pin to any other of its net. */
+  chainsFrom(from: PinRef): (to: PinRef) => Link[] {
+    const chains = new Map<number, Link[]>([[this.metalOf(from), []]]);
+    for (const [metal, chain] of chains) {
+      for (const { link, next } of this.linksOfMetal[metal] ?? []) {
+        if (!chains.has(next)) chains.set(next, [...chain, link]);
       }
     }
-    return [];
+    return (to) => chains.get(this.metalOf(to)) ?? [];
   }
 
   private metalOf(ref: PinRef): number {

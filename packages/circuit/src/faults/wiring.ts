@@ -2,16 +2,11 @@ import type { Branch } from "@uno/circuit/branch";
 import { findOutputConflict, findRailShort } from "@uno/circuit/faults/conflicts";
 import { type Damage, LED_MAX_AMPS } from "@uno/circuit/faults/damage";
 import { type FaultCode, milliamps, type PinUse } from "@uno/circuit/finding";
-import {
-  type Loop,
-  loopsThrough,
-  pinsOfLoop,
-  routesFrom,
-  type WorstCase,
-} from "@uno/circuit/loops";
+import { type Loop, loopsThrough, pinsOfLoop } from "@uno/circuit/loops";
 import type { Wire } from "@uno/circuit/model";
 import { pinName } from "@uno/circuit/pin-name";
 import { GROUND_REF, PIN_AMPS, supplyFor } from "@uno/circuit/uno";
+import { branchesOf, type WorstCase, waysFrom } from "@uno/circuit/ways";
 
 /** Less than this across a supply trips the fuse of a USB port. */
 const SHORT_OHM = 5;
@@ -49,9 +44,10 @@ function findShort(circuit: WorstCase): Damage | null {
     ...netlist.branches.filter(({ kind }) => kind === "source"),
   ];
   for (const { nodes, ends, kind } of supplies) {
-    const route = routesFrom(circuit, nodes[1], true, { maxOhm: SHORT_OHM, crosses }).get(nodes[0]);
-    if (!route) continue;
-    const control = route.branches.find((branch) => movable.has(branch));
+    const way = waysFrom(circuit, nodes[1], true, { maxOhm: SHORT_OHM, crosses }).get(nodes[0]);
+    if (!way) continue;
+    const branches = branchesOf(way);
+    const control = branches.find((branch) => movable.has(branch));
     const always = kind === "source" ? "batteryShort" : "short";
     const worked = control?.kind === "switch" ? "shortWhenClosed" : "shortWhenTurned";
     return {
@@ -61,7 +57,7 @@ function findShort(circuit: WorstCase): Damage | null {
         pin: pinName(netlist, ends[1]),
         other: pinName(netlist, ends[0]),
       },
-      pins: [...ends, ...route.branches.flatMap((branch) => branch.ends)],
+      pins: [...ends, ...branches.flatMap((branch) => branch.ends)],
     };
   }
   return null;

@@ -1,5 +1,5 @@
-import { uidOf, type WiringHint } from "@uno/circuit/hints/hint";
-import { type PinRef, pinRef, splitPinRef, type Wire } from "@uno/circuit/model";
+import type { WiringHint } from "@uno/circuit/hints/hint";
+import { type PinRef, pinRef, splitPinRef, uidOf, type Wire } from "@uno/circuit/model";
 import type { Netlist } from "@uno/circuit/netlist";
 
 const STRIP_HOLE = /^([a-j])(\d+)$/;

@@ -1,12 +1,13 @@
 import { type Branch, isTransistor } from "@uno/circuit/branch";
 import { milliamps } from "@uno/circuit/finding";
-import { neighboursOf, uidOf, type WiringHint } from "@uno/circuit/hints/hint";
-import { type Loop, loopsThrough, type WorstCase } from "@uno/circuit/loops";
-import { BOARD_UID, type PinRef, pinRef } from "@uno/circuit/model";
+import { leadsOn, neighboursOf, type WiringHint } from "@uno/circuit/hints/hint";
+import { type Loop, loopsThrough } from "@uno/circuit/loops";
+import { BOARD_UID, type PinRef, pinRef, uidOf } from "@uno/circuit/model";
 import type { Netlist, NetlistPart } from "@uno/circuit/netlist";
 import { pinName } from "@uno/circuit/pin-name";
 import type { PinDef } from "@uno/circuit/shape";
 import { supplyFor } from "@uno/circuit/uno";
+import type { WorstCase } from "@uno/circuit/ways";
 
 const BRIGHT_AMPS = 0.025;
 const DIM_AMPS = 0.0004;
@@ -25,11 +26,13 @@ function sameSide(
   branches: Branch[],
 ): WiringHint | null {
   if (branches.length !== 1 || branches[0].kind !== "switch") return null;
-  if (branches[0].ends.every((end) => neighboursOf(netlist, end).length > 0)) return null;
+  if (branches[0].ends.every((end) => leadsOn(netlist, end))) return null;
   for (const group of shape.joined ?? []) {
     const pins = group.map((id) => pinRef(uid, id));
+    if (!pins.every((ref) => netlist.nets.hasOwnLink(ref))) continue;
+    const chainTo = netlist.nets.chainsFrom(pins[0]);
     const exits = neighboursOf(netlist, pins[0]).flatMap((leg) => {
-      const [first] = netlist.nets.linksBetween(pins[0], leg);
+      const [first] = chainTo(leg);
       return [first?.from, first?.to];
     });
     if (pins.every((ref) => exits.includes(ref))) {
@@ -47,15 +50,15 @@ function looseLeg(
 ): WiringHint | null {
   const refsOf = (...types: PinDef["type"][]): PinRef[] =>
     shape.pins.filter(({ type }) => types.includes(type)).map(({ id }) => pinRef(uid, id));
-  const leadsOn = (ref: PinRef): boolean => neighboursOf(netlist, ref).length > 0;
-  if (branches.length === 0 || !shape.pins.some(({ id }) => leadsOn(pinRef(uid, id)))) return null;
+  if (branches.length === 0 || !shape.pins.some(({ id }) => leadsOn(netlist, pinRef(uid, id))))
+    return null;
   const needsAll = branches.some(({ kind }) => isTransistor(kind));
   const isCommon = (ref: PinRef): boolean => branches.every(({ ends }) => ends.includes(ref));
   const supplyPins = refsOf("power", "ground");
   const needed = shape.pins
     .map(({ id }) => pinRef(uid, id))
     .filter((ref) => needsAll || isCommon(ref) || supplyPins.includes(ref));
-  const pins = needed.filter((ref) => !leadsOn(ref));
+  const pins = needed.filter((ref) => !leadsOn(netlist, ref));
   if (pins.length === 0) return null;
 
   const [[plus], [minus]] = [refsOf("power"), refsOf("ground")];
@@ -85,8 +88,7 @@ function idleLoad(
   { defId }: NetlistPart,
   [load, other]: Branch[],
 ): WiringHint | null {
-  if (load?.kind !== "load" || other || neighboursOf(circuit.netlist, load.ends[0]).length === 0)
-    return null;
+  if (load?.kind !== "load" || other || !leadsOn(circuit.netlist, load.ends[0])) return null;
   const isIdle = [true, false].every((forwards) => anyLoops(circuit, load, forwards).length === 0);
   return isIdle ? { code: "noLoop", values: { part: defId }, pins: load.ends } : null;
 }
@@ -110,9 +112,7 @@ function ledHint(
   if (loops.length === 0) {
     const [reversed] = loopsOf(false);
     if (reversed) return { code: "ledReversed", values: { part: defId }, pins: reversed[0].ends };
-    const wired = leds.find(({ ends }) =>
-      ends.every((end) => neighboursOf(circuit.netlist, end).length > 0),
-    );
+    const wired = leds.find(({ ends }) => ends.every((end) => leadsOn(circuit.netlist, end)));
     return wired ? { code: "noLoop", values: { part: defId }, pins: wired.ends } : null;
   }
   for (const [{ ends }, { source, amps, branches }] of loops) {

@@ -1,5 +1,5 @@
 import type { Branch } from "@uno/circuit/branch";
-import { neighboursOf, type WiringHint } from "@uno/circuit/hints/hint";
+import { leadsOn, type WiringHint } from "@uno/circuit/hints/hint";
 import type { Netlist } from "@uno/circuit/netlist";
 import { pinName } from "@uno/circuit/pin-name";
 import { IO_REFS } from "@uno/circuit/uno";
@@ -39,7 +39,7 @@ function switchesOnlyToSupply(netlist: Netlist, pin: number): boolean {
 export function pinHints(netlist: Netlist, history: PinHistory, usesSerial: boolean): WiringHint[] {
   const { outputs, pullups, digitalReads, analogReads, floatingReads, lent, strained } = history;
   const occupied = IO_REFS.reduce(
-    (mask, ref, pin) => (neighboursOf(netlist, ref).length > 0 ? mask | (1 << pin) : mask),
+    (mask, ref, pin) => (leadsOn(netlist, ref) ? mask | (1 << pin) : mask),
     0,
   );
   const about = (code: WiringHint["code"], ...pins: number[]): WiringHint => {

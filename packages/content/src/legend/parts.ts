@@ -49,7 +49,7 @@ export const BOARD_PARTS: LegendEntry[] = [
     id: "analog",
     spots: ["analogHeader"],
     name: { en: "Analog pins", de: "Analoge Pins" },
-    keywords: "analog in, analogRead, ADC, measure, sensor, knob, messen, Drehknopf",
+    keywords: "analog in, analogRead, ADC, measure, sensor, knob, messen, Drehregler, Drehknopf",
     text: {
       en: "A0 to A5 measure a voltage, as a number from 0 to 1023. Knobs and sensors go here.",
       de: "A0 bis A5 messen eine Spannung, als Zahl von 0 bis 1023. Hierher kommen Sensoren.",
@@ -151,7 +151,7 @@ export const BOARD_PARTS: LegendEntry[] = [
     keywords: "regulator, Regler, 1117",
     text: {
       en: "Turns the higher voltage from the power socket into steady 5 volts. It can get warm.",
-      de: "Macht aus der höheren Spannung der Strombuchse genau 5 Volt. Er kann warm werden.",
+      de: "Macht aus der höheren Spannung der Strombuchse gleichmäßige 5 Volt. Er kann warm werden.",
     },
     example: voltsOnA0("5V"),
   }),

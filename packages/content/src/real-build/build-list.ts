@@ -4,7 +4,7 @@ import type { Language } from "@uno/content/language";
 import { realBuildStrings } from "@uno/content/real-build/strings";
 import { describeBands, formatOhms } from "@uno/content/resistance";
 import { netsOf } from "@uno/simulator/electronics/nets";
-import { definitionOf } from "@uno/simulator/parts/registry";
+import { definitionOf, propsOf } from "@uno/simulator/parts/registry";
 
 export interface BuildList {
   parts: { count: number; name: string }[];
@@ -16,7 +16,7 @@ export interface BuildList {
 function nameOf({ defId, props }: PlacedComponent, language: Language, withBands = false): string {
   const definition = definitionOf(defId);
   const details = (definition?.settings ?? []).map(({ id, kind }) => {
-    const value = props[id] ?? definition?.defaultProps?.[id];
+    const value = propsOf({ defId, props })[id];
     if (kind !== "resistance") return controlLabel(defId, `${id}.${value}`, language);
     const ohms = formatOhms(Number(value), language);
     return withBands ? `${ohms}: ${describeBands(Number(value), language)}` : ohms;

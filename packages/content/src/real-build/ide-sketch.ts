@@ -3,7 +3,7 @@ import { tidySource } from "@uno/sketch/syntax/lexer";
 
 const PITCHES_INCLUDE = /^[ \t]*#\s*include\s*["<]pitches\.h[">].*$/m;
 const INCLUDE = /^[ \t]*#\s*include\s*["<]([^">]+)[">]/gm;
-const WITH_THE_BOARD = /^(Arduino|EEPROM|SPI|Wire|avr\/\w+|[a-z]+)\.h$/;
+const WITH_THE_BOARD = /^(Arduino|EEPROM|SPI|Wire|(avr|util)\/\w+|[a-z]+)\.h$/;
 
 /** The sketch as the Arduino IDE needs it: no curly quotes, and the notes of pitches.h written out. */
 export function sketchForIde(code: string): string {

@@ -39,7 +39,9 @@ test("the copied sketch brings its own note names", () => {
 
 test("only libraries that do not come with the board are named", () => {
   expect(
-    extraHeaders('#include <Wire.h>\n#include <math.h>\n#include "DHT.h"\n// #include <Servo.h>'),
+    extraHeaders(
+      '#include <Wire.h>\n#include <math.h>\n#include <util/delay.h>\n#include "DHT.h"\n// #include <Servo.h>',
+    ),
   ).toEqual(["DHT.h"]);
 });
 

@@ -77,7 +77,7 @@ const heldRules = ({ rules }: WiringMatch): number => rules.filter(({ holds }) =
 function findStray(exercise: Exercise, circuit: Circuit, match: WiringMatch): Stray | null {
   const joins = wrongJoins(circuit, match);
   if (joins.length === 0) return null;
-  const links = joins.flatMap(([a, b]) => netsOf(circuit).linksBetween(a, b));
+  const links = joins.flatMap(([a, b]) => netsOf(circuit).chainsFrom(a)(b));
   const suspects = circuit.wires
     .filter((_, index) => links.some(({ wire }) => wire === index))
     .reverse();

@@ -1,10 +1,9 @@
 import { BOARD_UID, pinRef } from "@uno/circuit/model";
+import { isLit } from "@uno/content/components/states";
 import type { Condition } from "@uno/content/tutorial/exercise";
 import type { LedView } from "@uno/simulator/parts/light/led";
 import type { PinView } from "@uno/simulator/snapshot";
 
-/** The glow through a pull-up stays under this, and an LED behind 2.2 kohm is well above it. */
-const LIT = 0.05;
 const COMMENTS = /\/\/.*|\/\*[\s\S]*?\*\//g;
 
 export const all =
@@ -38,7 +37,7 @@ export const pinIs = (pin: string, level: PinView["level"]): Condition =>
 export const lit =
   (role = "led"): Condition =>
   ({ snapshot }, uidOf) =>
-    ((snapshot.parts[uidOf(role)] as LedView | undefined)?.brightness ?? 0) > LIT;
+    isLit((snapshot.parts[uidOf(role)] as LedView | undefined)?.brightness ?? 0);
 
 export const dark = not(lit());
 

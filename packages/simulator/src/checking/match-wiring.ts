@@ -1,24 +1,18 @@
+import { type Circuit, type PinRef, type PlacedComponent, uidOf } from "@uno/circuit/model";
 import {
-  BOARD_UID,
-  type Circuit,
-  type PinRef,
-  type PlacedComponent,
-  pinRef,
-  splitPinRef,
-} from "@uno/circuit/model";
-import type { Nets } from "@uno/circuit/nets";
-import { IO_REFS } from "@uno/circuit/uno";
+  Auditions,
+  type Lineup,
+  MISFIT,
+  namesAPart,
+  placedPin,
+} from "@uno/simulator/checking/lineups";
 import {
   fitsRole,
   type Roles,
   type Team,
   teamsOf,
-  turnedLeg,
-  turnsRound,
   type WiringRule,
 } from "@uno/simulator/checking/roles";
-import { netsOf } from "@uno/simulator/electronics/nets";
-import { definitionOf } from "@uno/simulator/parts/registry";
 
 export interface RuleMatch {
   holds: boolean;
@@ -37,21 +31,6 @@ export interface WiringMatch {
   complete: boolean;
 }
 
-interface Seat {
-  part: PlacedComponent;
-  isTurned: boolean;
-  /** The nets that its wired legs are on. */
-  nets: number[];
-}
-
-/** One way to fill a team's roles. A role without a seat gets a spare part at the end. */
-interface Lineup {
-  seats: Record<string, Seat | undefined>;
-  exchange?: Team["exchange"];
-  /** The rules that hold within the team and to the board, less what does not fit. */
-  score: number;
-}
-
 interface Candidates {
   team: Team;
   lineups: Lineup[];
@@ -59,30 +38,11 @@ interface Candidates {
   links: WiringRule[];
 }
 
-/** Less than a rule, so that a wired part of the wrong value still plays its role. */
-const MISFIT = 0.4;
-/** Breaks ties: a wire to a numbered pin says more about a part's role than one to GND. */
-const ANCHORED = 0.001;
-/** How many parts of a kind are tried with a partner that they are not wired to. */
-const LOOSE_PARTNERS = 8;
 /** Bounds the search for the closest match. A complete match is always found. */
 const SEARCH_STEPS = 20_000;
 
-const roleOf = (ref: PinRef): string => splitPinRef(ref).uid;
-
-const namesAPart = ({ from, to }: WiringRule): boolean =>
-  roleOf(from) !== BOARD_UID || roleOf(to) !== BOARD_UID;
-
-function placedPin(ref: PinRef, lineup: Lineup | undefined): PinRef | null {
-  if (roleOf(ref) === BOARD_UID) return ref;
-  const { uid: role, pin } = splitPinRef(lineup?.exchange?.[ref] ?? ref);
-  const seat = lineup?.seats[role];
-  if (!seat) return null;
-  return pinRef(seat.part.uid, seat.isTurned ? turnedLeg(seat.part.defId, pin) : pin);
-}
-
 class Matcher {
-  private readonly nets: Nets;
+  private readonly auditions: Auditions;
   private readonly chosen = new Map<string, Lineup>();
   private readonly taken = new Set<PlacedComponent>();
   private best = new Map<string, Lineup>();
@@ -94,7 +54,7 @@ class Matcher {
     private readonly roles: Roles,
     private readonly rules: WiringRule[],
   ) {
-    this.nets = netsOf(circuit);
+    this.auditions = new Auditions(circuit, roles, rules);
   }
 
   match(): WiringMatch {
@@ -108,73 +68,15 @@ class Matcher {
     return this.report();
   }
 
-  private holds({ from, to }: WiringRule, lineupOf: (ref: PinRef) => Lineup | undefined): boolean {
-    const a = placedPin(from, lineupOf(from));
-    const b = placedPin(to, lineupOf(to));
-    return a !== null && b !== null && this.nets.joined(a, b);
-  }
-
-  private seatsFor(role: string): Seat[] {
-    const { defId } = this.roles[role];
-    const pins = definitionOf(defId)?.shape.pins ?? [];
-    const ways = turnsRound(defId) ? [false, true] : [false];
-    return this.circuit.components
-      .filter((part) => part.defId === defId)
-      .flatMap((part) => {
-        const legs = pins.map(({ id }) => pinRef(part.uid, id));
-        const nets = legs
-          .filter((leg) => this.nets.isConnected(leg))
-          .map((leg) => this.nets.netOf(leg));
-        return nets.length > 0 ? ways.map((isTurned) => ({ part, isTurned, nets })) : [];
-      });
-  }
-
-  private seatings({ roles: [first, second] }: Team): Lineup["seats"][] {
-    const firsts = this.seatsFor(first);
-    const seatings: Lineup["seats"][] = [{}, ...firsts.map((seat) => ({ [first]: seat }))];
-    if (!second) return seatings;
-    this.seatsFor(second).forEach((other, otherAt) => {
-      seatings.push({ [second]: other });
-      firsts.forEach((seat, at) => {
-        const isEarly = at < 2 * LOOSE_PARTNERS && otherAt < LOOSE_PARTNERS;
-        if (isEarly || seat.nets.some((net) => other.nets.includes(net)))
-          seatings.push({ [first]: seat, [second]: other });
-      });
-    });
-    return seatings;
-  }
-
-  private lineupsFor(team: Team): Lineup[] {
-    const isOwn = (ref: PinRef) => roleOf(ref) === BOARD_UID || team.roles.includes(roleOf(ref));
-    const own = this.rules.filter((rule) => isOwn(rule.from) && isOwn(rule.to) && namesAPart(rule));
-    const linking = this.rules.filter((rule) => isOwn(rule.from) !== isOwn(rule.to));
-    const seatings = this.seatings(team);
-    const lineups = (team.exchange ? [undefined, team.exchange] : [undefined]).flatMap((exchange) =>
-      seatings.flatMap((seats) => {
-        const lineup: Lineup = { seats, exchange, score: 0 };
-        const held = own.filter((rule) => this.holds(rule, () => lineup));
-        const ends = [...held, ...linking].flatMap(({ from, to }) => [from, to]);
-        const useful = ends.map((ref) => roleOf(exchange?.[ref] ?? ref));
-        lineup.score = held.length + ends.filter((ref) => IO_REFS.includes(ref)).length * ANCHORED;
-        for (const [role, seat] of Object.entries(seats)) {
-          if (!useful.includes(role)) return [];
-          if (seat && !fitsRole(seat.part, this.roles[role])) lineup.score -= MISFIT;
-        }
-        return lineup;
-      }),
-    );
-    return lineups.sort((a, b) => b.score - a.score);
-  }
-
   /** The teams that are furthest along choose first. */
   private candidates(): Candidates[] {
     const earlier = new Set<string>();
     return teamsOf(this.roles, this.rules)
-      .map((team) => ({ team, lineups: this.lineupsFor(team) }))
+      .map((team) => ({ team, lineups: this.auditions.lineupsFor(team) }))
       .sort((a, b) => b.lineups[0].score - a.lineups[0].score)
       .map(({ team, lineups }) => {
         const leads = (a: PinRef, b: PinRef) =>
-          team.roles.includes(roleOf(a)) && earlier.has(roleOf(b));
+          team.roles.includes(uidOf(a)) && earlier.has(uidOf(b));
         const links = this.rules.filter(({ from, to }) => leads(from, to) || leads(to, from));
         for (const role of team.roles) earlier.add(role);
         return { team, lineups, links };
@@ -205,7 +107,7 @@ class Matcher {
       if (parts.some((part) => this.taken.has(part))) continue;
       for (const role of team.roles) this.chosen.set(role, lineup);
       const linked = links.filter((rule) =>
-        this.holds(rule, (ref) => this.chosen.get(roleOf(ref))),
+        this.auditions.holds(rule, (ref) => this.chosen.get(uidOf(ref))),
       );
       const total = score + lineup.score + linked.length;
       if (!canWin(total)) continue;
@@ -235,10 +137,10 @@ class Matcher {
       parts[name] = { uid: part?.uid ?? null, fits: part ? fitsRole(part, role) : false };
     }
     const cast: Lineup = { seats, score: 0 };
-    const needed = (ref: PinRef) => this.best.get(roleOf(ref))?.exchange?.[ref] ?? ref;
+    const needed = (ref: PinRef) => this.best.get(uidOf(ref))?.exchange?.[ref] ?? ref;
     const rules = this.rules.map(({ from, to }): RuleMatch => {
       const rule = { from: needed(from), to: needed(to) };
-      const holds = this.holds(rule, () => cast);
+      const holds = this.auditions.holds(rule, () => cast);
       return { holds, rule, from: placedPin(rule.from, cast), to: placedPin(rule.to, cast) };
     });
     const allFit = Object.values(parts).every(({ fits }) => fits);

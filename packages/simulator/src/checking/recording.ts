@@ -1,6 +1,6 @@
 import { IO_PINS } from "@uno/circuit/uno";
 import { EventLog } from "@uno/simulator/board/event-log";
-import { NO_PINS, NOT_DRIVEN, type Reading } from "@uno/simulator/checking/rules";
+import { dotsOf, NO_PINS, NOT_DRIVEN, type Reading } from "@uno/simulator/checking/rules";
 import type { LcdPicture } from "@uno/simulator/parts/displays/hd44780";
 import type { MatrixView } from "@uno/simulator/parts/displays/matrix";
 import type { RingView } from "@uno/simulator/parts/light/neopixel-ring";
@@ -27,8 +27,7 @@ const READERS: Record<PartReading, (view: never) => string> = {
   tonePitch: ({ pitch }: BuzzerView) => String(pitch),
   ringLights: ({ pixels }: RingView) => String(pixels.filter((pixel) => pixel > 0).length),
   lcdText: ({ lines }: LcdPicture) => lines.join("\n"),
-  matrixDots: ({ rows }: MatrixView) =>
-    rows.map((row) => row.toString(16).padStart(2, "0")).join(""),
+  matrixDots: ({ rows }: MatrixView) => dotsOf(rows),
 };
 
 const FULL_DUTY = 255;

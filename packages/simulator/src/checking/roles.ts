@@ -1,4 +1,5 @@
 import { type PinRef, type PlacedComponent, pinRef, splitPinRef } from "@uno/circuit/model";
+import { propsOf } from "@uno/simulator/parts/registry";
 
 /** A part that a lesson needs. Any placed part of the kind can play it. */
 export interface Role {
@@ -41,10 +42,11 @@ export const turnsRound = (defId: string): boolean => defId in TURNED;
 
 export const turnedLeg = (defId: string, pin: string): string => TURNED[defId]?.[pin] ?? pin;
 
-export function fitsRole({ props }: PlacedComponent, { ohms, colour }: Role): boolean {
-  const ohm = props.resistanceOhm ?? 220;
+export function fitsRole(part: PlacedComponent, { ohms, colour }: Role): boolean {
+  const props = propsOf(part);
+  const ohm = Number(props.resistanceOhm);
   if (ohms && (ohm < ohms[0] || ohm > ohms[1])) return false;
-  return !colour || (props.colour ?? "red") === colour;
+  return !colour || props.colour === colour;
 }
 
 /** Roles that are matched together: one part, or a resistor and the part in series with it. */

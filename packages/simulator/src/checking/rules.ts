@@ -98,3 +98,7 @@ export function readingOf(rule: BehaviourRule): Reading | null {
       return rule.type;
   }
 }
+
+/** The value of "matrixDots" for these rows. */
+export const dotsOf = (rows: number[]): string =>
+  rows.map((row) => row.toString(16).padStart(2, "0")).join("");

@@ -1,5 +1,5 @@
 import type { Branch } from "@uno/circuit/branch";
-import type { WorstCase } from "@uno/circuit/loops";
+import type { WorstCase } from "@uno/circuit/ways";
 import type { Bench } from "@uno/simulator/electronics/bench";
 import type { LivePart } from "@uno/simulator/electronics/live-part";
 import { controlRange, type Part } from "@uno/simulator/parts/definition";

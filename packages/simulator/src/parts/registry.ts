@@ -1,3 +1,4 @@
+import type { PartProps, PlacedComponent } from "@uno/circuit/model";
 import { BASICS } from "@uno/simulator/parts/basics/family";
 import { CONTROLS } from "@uno/simulator/parts/controls/family";
 import { DATA } from "@uno/simulator/parts/data/family";
@@ -23,3 +24,9 @@ const partsById = new Map(PARTS.map((definition) => [definition.id, definition])
 
 /** Undefined for a part that this version does not know. */
 export const definitionOf = (defId: string): PartDefinition | undefined => partsById.get(defId);
+
+/** A placed part's saved settings over its defaults. */
+export const propsOf = ({ defId, props }: Pick<PlacedComponent, "defId" | "props">): PartProps => ({
+  ...definitionOf(defId)?.defaultProps,
+  ...props,
+});

@@ -88,7 +88,7 @@ void loop() {
   pinNames: {
     DS: { en: "DS: data", de: "DS: Daten" },
     SHCP: { en: "SHCP: clock", de: "SHCP: Takt" },
-    STCP: { en: "STCP: latch", de: "STCP: Latch" },
+    STCP: { en: "STCP: latch", de: "STCP: Übernahme" },
   },
   shows: ({ outputs }) => outputs?.toString(2).padStart(8, "0") ?? onOrOff(false),
 };

@@ -112,7 +112,7 @@ void loop() {
 `),
   tryIt: {
     en: "Watch the markers on IN1 and IN2 swap when the wheel changes direction.",
-    de: "Sieh zu, wie die Marker an IN1 und IN2 tauschen, wenn das Rad die Richtung wechselt.",
+    de: "Sieh zu, wie die Markierungen an IN1 und IN2 tauschen, wenn das Rad die Richtung wechselt.",
   },
   example: {
     parts: [BREADBOARD_BESIDE, { uid: "l293d", defId: "l293d", x: 400, y: 90 }, MOTOR],

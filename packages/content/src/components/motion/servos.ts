@@ -24,7 +24,7 @@ export const servo: ComponentEntry<ServoView> = {
     de: [
       "Braun kommt an GND, Rot an 5V und Orange (SIG) an einen digitalen Pin.",
       "Solange ein Servo angemeldet ist, geht analogWrite an Pin 9 und 10 nicht.",
-      "Ein kleiner Servo kann vom Board leben. Mehrere brauchen eigenen Strom, mit verbundenem GND.",
+      "Einen kleinen Servo kann das Board versorgen. Mehrere brauchen eigenen Strom, mit verbundenem GND.",
     ],
   },
   starterCode: bilingualSketch(`

@@ -111,8 +111,8 @@ export const irObstacle: ComponentEntry<SensorModuleView> = {
   name: { en: "Obstacle sensor", de: "Hindernissensor" },
   keywords: ["FC-51", "infrared", "IR", "proximity", "robot", "Infrarot", "Näherung"],
   info: {
-    en: "The clear LED shines invisible infrared light, and the dark one watches for it to bounce back. When something is near, OUT goes LOW. It cannot tell how far away the thing is.",
-    de: "Die klare LED leuchtet mit unsichtbarem Infrarotlicht, und die dunkle passt auf, ob es zurückkommt. Ist etwas nah, wird OUT LOW. Wie weit es weg ist, weiß der Sensor nicht.",
+    en: "The clear LED shines invisible infrared light, and the dark sensor beside it watches for it to bounce back. When something is near, OUT goes LOW. It cannot tell how far away the thing is.",
+    de: "Die klare LED leuchtet mit unsichtbarem Infrarotlicht, und der dunkle Sensor daneben passt auf, ob es zurückkommt. Ist etwas nah, wird OUT LOW. Wie weit es weg ist, weiß der Sensor nicht.",
   },
   wiringNotes: {
     en: [

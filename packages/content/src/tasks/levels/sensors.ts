@@ -220,7 +220,7 @@ export const SENSORS = defineLevel(
     },
     {
       title: ["Bat ears", "Fledermausohren"],
-      idea: ["Time an echo", "Ein Echo stoppen"],
+      idea: ["Time an echo", "Die Zeit bis zum Echo messen"],
       goal: [
         "A bat calls and listens for the echo. Do the same, and keep printing the distance in centimetres, one number to a line.",
         "Eine Fledermaus ruft und lauscht auf das Echo. Mach es ihr nach und gib immer wieder den Abstand in Zentimetern aus, eine Zahl pro Zeile.",

@@ -9,7 +9,7 @@ import { capitalised } from "@uno/content/tasks/words/wording";
 import type { RuleMatch } from "@uno/simulator/checking/match-wiring";
 import { type Roles, turnsRound, type WiringRule } from "@uno/simulator/checking/roles";
 import { netsOf } from "@uno/simulator/electronics/nets";
-import { definitionOf } from "@uno/simulator/parts/registry";
+import { definitionOf, propsOf } from "@uno/simulator/parts/registry";
 
 /** "LED", or "LED 2" where there are several. */
 export function roleName(roles: Roles, role: string, language: Language): string {
@@ -31,11 +31,12 @@ export function describeRole(roles: Roles, role: string, language: Language): st
 
 export function whyPartFails(circuit: Circuit, uid: string | null, language: Language): string {
   const t = checkStrings(language);
-  const props = circuit.components.find((part) => part.uid === uid)?.props;
-  if (!props) return t("part.missing");
+  const placed = circuit.components.find((part) => part.uid === uid);
+  if (!placed) return t("part.missing");
+  const props = propsOf(placed);
   if (props.resistanceOhm !== undefined)
     return t("part.ohms", { ohms: formatOhms(props.resistanceOhm, language) });
-  const colour = props.colour ?? "red";
+  const colour = String(props.colour);
   return t("part.colour", { colour: COLOUR_NAMES[colour]?.[language] ?? colour });
 }
 

@@ -1,5 +1,5 @@
 import type { Expectation } from "@uno/content/tasks/writing/steps";
-import { NO_PINS, type Reading } from "@uno/simulator/checking/rules";
+import { dotsOf, NO_PINS, type Reading } from "@uno/simulator/checking/rules";
 
 /** A number, or the same words in English and German. */
 type Shown = number | [en: string, de: string];
@@ -28,8 +28,7 @@ export const pitch = (hertz: number): Expectation =>
   reads("tonePitch", "passive-buzzer", hertz, hertz > 0 ? 8 : 0);
 export const ringLit = (count: number): Expectation => reads("ringLights", "neopixel-ring", count);
 
-export const dots = (rows: number[]): Expectation =>
-  reads("matrixDots", "matrix", rows.map((row) => row.toString(16).padStart(2, "0")).join(""));
+export const dots = (rows: number[]): Expectation => reads("matrixDots", "matrix", dotsOf(rows));
 
 export const dotAt = (row: number, column: number): Expectation =>
   dots(Array.from({ length: 8 }, (_, at) => (at === row ? 0x80 >> column : 0)));

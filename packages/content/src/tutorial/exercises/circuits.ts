@@ -126,7 +126,7 @@ void loop() {
     }),
     wire("led.K", "board.GND1", {
       en: "This leads back to GND. A long rail is joined from end to end.",
-      de: "So geht es zurück zu GND. Eine lange Schiene ist durchgehend verbunden.",
+      de: "So geht es zurück zu GND. Eine lange Leiste ist durchgehend verbunden.",
     }),
     {
       text: TAP_RUN,

@@ -16,14 +16,14 @@ const KNOB: CircuitPlan["parts"][number] = {
 const ADD_KNOB = add(
   "knob",
   "knob",
-  { en: "You need a knob. Tap Add.", de: "Du brauchst einen Drehknopf. Tippe auf Holen." },
+  { en: "You need a knob. Tap Add.", de: "Du brauchst einen Drehregler. Tippe auf Holen." },
   { en: "It turns a voltage up and down.", de: "Er dreht eine Spannung hoch und runter." },
 );
 
 const KNOB_WIRES = [
   wire("knob.GND", "board.GND1", {
     en: "One end of the knob gets 0 volts.",
-    de: "Ein Ende des Drehknopfs bekommt 0 Volt.",
+    de: "Ein Ende des Drehreglers bekommt 0 Volt.",
   }),
   wire("knob.VCC", "board.5V", {
     en: "The other end gets 5 volts.",
@@ -37,7 +37,7 @@ const KNOB_WIRES = [
 
 export const knob = defineExercise({
   id: "knob",
-  title: { en: "The knob", de: "Der Drehknopf" },
+  title: { en: "The knob", de: "Der Drehregler" },
   goal: { en: "Turn a voltage into a number.", de: "Mach aus einer Spannung eine Zahl." },
   lesson: {
     en: "analogRead turns 0 to 5 volts into 0 to 1023.",
@@ -61,7 +61,7 @@ void loop() {
     {
       text: {
         en: "Turn the knob all the way up, to 1023.",
-        de: "Dreh den Knopf ganz auf, bis 1023.",
+        de: "Dreh den Regler ganz auf, bis 1023.",
       },
       reason: {
         en: "Drag it round to the right. The serial monitor shows what A0 reads.",
@@ -72,7 +72,7 @@ void loop() {
       until: [prints((line) => line === "1023")],
     },
     {
-      text: { en: "Turn the knob back to about 500.", de: "Dreh den Knopf zurück auf etwa 500." },
+      text: { en: "Turn the knob back to about 500.", de: "Dreh den Regler zurück auf etwa 500." },
       reason: {
         en: "Half the way gives half the voltage, and half the number.",
         de: "Der halbe Weg gibt die halbe Spannung und die halbe Zahl.",
@@ -86,7 +86,7 @@ void loop() {
 export const dimmer = defineExercise({
   id: "dimmer",
   title: { en: "The dimmer", de: "Der Dimmer" },
-  goal: { en: "Dim an LED with the knob.", de: "Dimme eine LED mit dem Drehknopf." },
+  goal: { en: "Dim an LED with the knob.", de: "Dimme eine LED mit dem Drehregler." },
   lesson: {
     en: "analogWrite dims on the pins with a ~, from 0 to 255.",
     de: "analogWrite dimmt an den Pins mit ~, von 0 bis 255.",
@@ -114,10 +114,10 @@ void loop() {
     ...prepared(ADD_KNOB, ...KNOB_WIRES, ...ledParts()),
     ...ledWires(9),
     {
-      text: { en: "Turn the knob all the way up.", de: "Dreh den Knopf ganz auf." },
+      text: { en: "Turn the knob all the way up.", de: "Dreh den Regler ganz auf." },
       reason: {
         en: "The sketch reads the knob, and sets the brightness to match.",
-        de: "Der Sketch liest den Drehknopf und stellt die Helligkeit danach ein.",
+        de: "Der Sketch liest den Drehregler und stellt die Helligkeit danach ein.",
       },
       needsRun: true,
       until: [
@@ -129,7 +129,7 @@ void loop() {
       ],
     },
     {
-      text: { en: "Turn the knob back to about 500.", de: "Dreh den Knopf zurück auf etwa 500." },
+      text: { en: "Turn the knob back to about 500.", de: "Dreh den Regler zurück auf etwa 500." },
       reason: {
         en: "Pin 9 turns half red, half blue: it blinks too fast to see. That is PWM.",
         de: "Pin 9 wird halb rot, halb blau: Er blinkt unsichtbar schnell. Das ist PWM.",

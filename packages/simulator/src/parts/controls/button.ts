@@ -1,3 +1,4 @@
+import { contact } from "@uno/simulator/parts/controls/switches";
 import { definePart } from "@uno/simulator/parts/definition";
 
 export interface ButtonView {
@@ -24,9 +25,7 @@ export const button = definePart<undefined, ButtonView>({
     { id: "pressed", kind: "press", initial: 0, area: { x: 10, y: 5, width: 20, height: 20 } },
   ],
   model: {
-    elements: [
-      { kind: "switch", from: "1a", to: "2a", closed: (part) => part.control("pressed") === 1 },
-    ],
+    elements: [contact("1a", "2a", "pressed")],
     view: (part) => ({ pressed: part.control("pressed") === 1 }),
   },
 });
