@@ -37,3 +37,15 @@ test.describe("on a German device", () => {
     await expect(page.getByRole("heading", { name: "Werkzeuge" })).toBeVisible();
   });
 });
+
+test.describe("on the smallest phone, in German", () => {
+  test.use({ locale: "de-DE", viewport: { width: 320, height: 568 } });
+  test("no tab is wider than the window", async ({ app, page }) => {
+    await page.goto("/learn");
+    for (const tab of ["Werkbank", "Aufgaben", "Katalog", "Werkzeuge", "Lernen"]) {
+      await app.openTab(tab);
+      await expect(page.getByRole("tab", { name: tab, selected: true })).toBeVisible();
+      await expect.poll(() => page.evaluate(() => document.body.scrollWidth), tab).toBe(320);
+    }
+  });
+});

@@ -65,6 +65,8 @@ export function NoticeHost(): ReactNode {
   return (
     <Toast
       config={config}
+      // Until the first notice, the library's own toast would lie unseen, 340 wide, and take the focus.
+      type="notice"
       position={spot ? "top" : "bottom"}
       topOffset={spot?.y}
       bottomOffset={offset}

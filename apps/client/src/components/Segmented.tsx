@@ -25,7 +25,7 @@ export function Segmented<T extends string | number>({
           aria-checked={option.value === value}
           label={option.label}
           look={option.value === value ? "selected" : "secondary"}
-          className={options.length === 4 ? "grow basis-2/5 md:basis-auto" : "grow"}
+          className={options.length === 4 ? "min-w-[40%] grow md:min-w-0" : "grow"}
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -5,13 +5,13 @@ import { BroomIcon } from "phosphor-react-native/src/icons/Broom";
 import { CodeIcon } from "phosphor-react-native/src/icons/Code";
 import { TerminalWindowIcon } from "phosphor-react-native/src/icons/TerminalWindow";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/Button";
 import { ConfirmDialog } from "@/components/ConfirmDialog";
 import { projectActions, useProject } from "@/features/projects/stores/projectStore";
 import { type Panel, showPanel, usePanels } from "@/features/workbench/stores/panelStore";
 import { workbenchStrings } from "@/features/workbench/strings";
-import { useFormFactor, useIsSideways } from "@/lib/useFormFactor";
+import { isSideways } from "@/lib/useFormFactor";
 import { useStrings } from "@/lib/useStrings";
 
 interface ToolProps {
@@ -86,10 +86,13 @@ function PanelToggle({ panel, layout }: ToolProps & { panel: Panel }): ReactNode
   );
 }
 
+/** The window widths from which the German captions fit. */
+const ROOM_FOR_CAPTIONS = { alone: 360, withRunBar: 720 };
+
 export function EditBar(): ReactNode {
-  const isNarrow = useFormFactor() === "phone";
-  // There it shares its row with the run buttons.
-  const layout = useIsSideways() && isNarrow ? "icon" : "stacked";
+  const size = useWindowDimensions();
+  const layout =
+    size.width < ROOM_FOR_CAPTIONS[isSideways(size) ? "withRunBar" : "alone"] ? "icon" : "stacked";
   return (
     <View className="flex-row gap-0.5">
       <HistoryButton layout={layout} action="undo" />

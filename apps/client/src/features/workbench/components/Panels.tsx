@@ -1,14 +1,15 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { AfterFirstFrame } from "@/components/AfterFirstFrame";
 import { CodePanel } from "@/features/code/components/CodePanel";
 import { useFault } from "@/features/faults/stores/faultStore";
+import { useProject } from "@/features/projects/stores/projectStore";
 import { SerialPanel } from "@/features/serial/components/SerialPanel";
 import { RunAlerts, useHasRunAlert } from "@/features/simulation/components/RunAlerts";
 import { TaskGoal } from "@/features/tasks/components/TaskGoal";
 import { LessonBar, useShownLesson } from "@/features/workbench/components/LessonBar";
 import type { Layout } from "@/features/workbench/layout";
 import { usePanels } from "@/features/workbench/stores/panelStore";
-import { useAfterFirstFrame } from "@/lib/useAfterFirstFrame";
 
 const SHARES: Record<Layout, { usual: string; enlarged: string }> = {
   stacked: { usual: "flex-1 border-t", enlarged: "flex-1 border-t" },
@@ -19,7 +20,7 @@ const SHARES: Record<Layout, { usual: string; enlarged: string }> = {
 /** The editor keeps its place in the tree in every layout, so that it keeps the keyboard too. */
 export function Panels({ layout, isEnlarged }: { layout: Layout; isEnlarged: boolean }): ReactNode {
   const { code, serial, isTyping } = usePanels();
-  const isDue = useAfterFirstFrame();
+  const opening = useProject((state) => state.opening);
   const lesson = useShownLesson();
   const hasAlert = useHasRunAlert();
   // An empty column keeps the circuit clear of the fault sheet.
@@ -38,12 +39,20 @@ export function Panels({ layout, isEnlarged }: { layout: Layout; isEnlarged: boo
       )}
       {lesson === "task" && !hasPanel && <TaskGoal />}
       <View className={hasPanel ? "flex-1" : "shrink"}>
-        {code && <View className="min-h-28 flex-[2]">{isDue && <CodePanel />}</View>}
+        {code && (
+          <View className="min-h-28 flex-[2]">
+            <AfterFirstFrame key={opening}>
+              <CodePanel />
+            </AfterFirstFrame>
+          </View>
+        )}
         {serial && !isTyping && !(isSideways && code) && (
           <View
             className={`border-gray-6 flex-1 ${code ? "min-h-52 border-t" : "min-h-28 border-t-0"}`}
           >
-            {isDue && <SerialPanel />}
+            <AfterFirstFrame>
+              <SerialPanel />
+            </AfterFirstFrame>
           </View>
         )}
         {isSideways && !isTyping && <RunAlerts />}

@@ -73,7 +73,9 @@ export function WorkbenchScreen(): ReactNode {
       </View>
       {isStacked && !isTyping && (
         <>
-          <RunAlerts />
+          <View className="max-h-[25%]">
+            <RunAlerts />
+          </View>
           <StepWatch />
         </>
       )}
