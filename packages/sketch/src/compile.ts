@@ -35,7 +35,7 @@ const refuse = <Host>(errors: Diagnostic[]): Compiled<Host> => ({
   program: null,
 });
 
-const WARM_UP_CYCLES = 600_000;
+const WARM_UP_CYCLES = 1_600_000;
 let isWarm = false;
 
 function warmUp<Host>(environment: Environment<Host>): void {
@@ -69,23 +69,24 @@ function translate<Host>(code: string, environment: Environment<Host>): Compiled
   return {
     errors: [],
     warnings: warnings.sort((a, b) => a.line - b.line),
-    pinCalls: unit.pinCalls.map((call) => ({ ...call, pin: steadyValue(call.pin) ?? null })),
+    pinCalls: unit.pinCalls.map(({ line, name, pin }) => ({
+      line,
+      name,
+      pin: steadyValue(pin) ?? null,
+    })),
     program,
   };
 }
 
 function rootsOf({ scope, globals }: Unit): Roots {
   const required = (name: string) => findFunction(scope, name) as FunctionSymbol;
-  const [isDue, handler] = [
-    findFunction(scope, "__serialWaiting"),
-    findFunction(scope, "serialEvent"),
-  ];
+  const isDue = findFunction(scope, "__serialWaiting");
+  const handler = findFunction(scope, "serialEvent");
   const main = findFunction(scope, "main");
   return {
     globals,
     setup: main?.body ? main : required("setup"),
     loop: required(main?.body ? "__afterMain" : "loop"),
-    endOfLoop: required("__endOfLoop"),
     serialEvent: isDue && handler?.body && !main?.body ? { isDue, handler } : null,
   };
 }

@@ -28,14 +28,14 @@ void loop() {
     l = l / (i | 1) + l % (i | 1) + (l >> count) + (l >> (count & 7)) + (l << (count & 7)) + (seed >> (count & 7));
     i = (i + n) * (i - n) * k; u = (u + k) * (u - k);
     chars[k] = chars[n] + (char)i; bytes[k] = bytes[n] + (byte)i; ints[k] = ints[n] + (int)l;
-    words[k] = words[n] + (unsigned)l; longs[k] = longs[n] + !count;
+    words[k] = words[n] + (unsigned)l; longs[k] = longs[n] + !k;
     float x = ((l + 0.5) * big - 1.5) / (i - 0.25) * (k ? 1e-9 : 1e9);
     l = (long)x + (unsigned long)x + compare(x, n) + compare(n, n);
     l += (big < seed) + (big <= seed) + (i == n) + (i != n) + (i < n) + (i <= n);
     for (int j = 0; j < 2; j += 1 + 2 * k) words[j] = u;
     for (int j = 0; j < 2; j++) words[j] = u;
     for (byte j = 0; j < 6; j++) if (j & 1) yield(); else if (!(j & 2)) i -= 2;
-    for (byte j = 0; j < 2; j++) { if (bytes[j] == k) continue; if (ints[j] > i) i++; else i--; }
+    for (byte j = 0; j < 2; j++) { bytes[j] = ints[j] = j; if (bytes[j] == k) continue; if (ints[j] == n) i++; else i--; }
     Mixed local[2] = {};
     byte sized[k + 1];
     copy(local, table[k]);

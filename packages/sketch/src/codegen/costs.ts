@@ -99,6 +99,9 @@ export function arithmeticCycles(
       }
       if (power === undefined) return DIVIDE[needed];
       return operator === "%" ? size : shiftCycles(needed, power);
+    case "^":
+      // The chip has no such instruction for a constant, which must be loaded first.
+      return size === 8 ? CYCLES.wide / 2 : needed + Number(right.constant !== undefined);
     default:
       return size === 8 ? CYCLES.wide / 2 : operator === "+" || operator === "-" ? size : needed;
   }

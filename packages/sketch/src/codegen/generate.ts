@@ -31,8 +31,6 @@ export interface Roots {
   globals: Variable[];
   setup: FunctionSymbol;
   loop: FunctionSymbol;
-  /** The runtime's native that ends each pass of `loop()`. */
-  endOfLoop: FunctionSymbol;
   serialEvent: { isDue: FunctionSymbol; handler: FunctionSymbol } | null;
 }
 
@@ -54,7 +52,6 @@ function writeMain(linker: Linker, roots: Roots, initialisers: LinkedFunction[])
   const top = asm.bind(newLabel());
   callWithRegisters(f, roots.loop, [], DISCARD);
   asm.emit(Op.EndPass, CYCLES.call);
-  asm.emit(Op.CallNative, 0, DISCARD, linker.native(roots.endOfLoop), 0);
   if (roots.serialEvent) {
     const isDue = f.register();
     callWithRegisters(f, roots.serialEvent.isDue, [], isDue);

@@ -22,7 +22,6 @@ enum Conduct {
   HasEffect,
   Unchanged,
   Observed,
-  EndedPass,
 }
 
 export interface QueuedHandler {
@@ -125,12 +124,6 @@ export abstract class Core<Host> implements NativeCall<Host> {
     this.resetGuard();
   }
 
-  /** The runtime says this after a pass of `loop()`. */
-  endPass(): void {
-    this.conduct = Conduct.EndedPass;
-    this.resetGuard();
-  }
-
   unchanged(): void {
     if (this.conduct === Conduct.HasEffect) this.conduct = Conduct.Unchanged;
   }
@@ -181,14 +174,17 @@ export abstract class Core<Host> implements NativeCall<Host> {
     this.cycles = cycles;
     if (this.wait !== Wait.None) return this.beginWait();
     this.callPc = -1;
-    if (conduct === Conduct.HasEffect) {
-      if (!isPure) idle.disturb();
-    } else if (conduct !== Conduct.EndedPass) {
-      this.noteSteadyCall(callPc);
-    }
+    if (conduct !== Conduct.HasEffect) this.noteSteadyCall(callPc);
+    else if (!isPure) idle.disturb();
     if (cycles > this.lastCycle || (this.queue.length > 0 && this.isHandlerDue())) return false;
     if (conduct === Conduct.Observed) idle.poll();
-    else if (conduct === Conduct.EndedPass) idle.endPass();
+    return this.cycles <= this.lastCycle;
+  }
+
+  /** After a pass of `loop()`. False where the hot loop cannot simply go on. */
+  endPass(): boolean {
+    this.resetGuard();
+    if (this.cycles <= this.lastCycle) this.idle.endPass();
     return this.cycles <= this.lastCycle;
   }
 

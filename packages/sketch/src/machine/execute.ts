@@ -33,6 +33,7 @@ export function execute<Host>(core: Core<Host>, mask: number): Exit {
     const at = pc;
     if (exit === Exit.Handover) {
       if (op === Op.CallNative) pc += 4 + code[pc + 3];
+      else if (op === Op.EndPass) pc++;
       else if (op === Op.EndHandler) exit = Exit.HandlerEnded;
       else pc += executeBulky(op, pc);
       if (pc === at && exit === Exit.Handover) exit = Exit.Failed;
@@ -41,8 +42,8 @@ export function execute<Host>(core: Core<Host>, mask: number): Exit {
     core.cycles = core.lastCycle - fuel - cyclesAhead[pc];
     core.statements = core.lastStatement - allowance - statementsAhead[pc];
     if (exit !== Exit.Handover) return exit;
-    if (op === Op.CallNative) {
-      if (!callNative(core, at)) break;
+    if (op === Op.CallNative || op === Op.EndPass) {
+      if (!(op === Op.EndPass ? core.endPass() : callNative(core, at))) break;
       fuel = (core.lastCycle - core.cycles - cyclesAhead[pc]) | 0;
       allowance = (core.lastStatement - core.statements - statementsAhead[pc]) | 0;
       if ((fuel | allowance) < 0) break;

@@ -30,7 +30,8 @@ export const cursor = {
  * Carries out instructions until one of them needs more than typed arrays. The first is not
  * masked, so that a run can start on a stop. It is one function with literal opcodes and RAM
  * bounds, because only then do engines without a JIT use a jump table and look nothing up.
- * It calls nothing, so that a JIT keeps its variables in registers.
+ * It calls nothing, so that a JIT keeps its variables in registers. Each new `pc` is cut with `| 0`,
+ * or every instruction would check it for overflow.
  */
 export const runHotLoop = createHotLoop(workspace, cursor);
 
@@ -62,7 +63,68 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
         const a = code[pc + 1];
         const b = code[pc + 2];
         // `continue` goes on to the next instruction, and `break` takes a jump.
+        // The commonest cases come first, where an engine's bytecode for them is shortest.
         switch (op) {
+          case 75 satisfies Op.StepJumpLess:
+            x = ((r[a] + r[code[pc + 6]]) << 16) >> 16;
+            r[a] = x;
+            if (x < r[b]) break;
+            pc = (pc + 7) | 0;
+            continue;
+          case 77 satisfies Op.MaskedStepJumpLess:
+            x = (r[a] + r[code[pc + 6]]) & code[pc + 7];
+            r[a] = x;
+            if (x < r[b]) break;
+            pc = (pc + 8) | 0;
+            continue;
+          case 78 satisfies Op.LeapToStep:
+            x = (r[a] + r[code[pc + 6]]) | 0;
+            if (
+              x < r[b] &&
+              (x & code[pc + 7]) === x &&
+              mask === 0xff &&
+              fuel > 0 &&
+              allowance > 0
+            ) {
+              r[a] = x;
+              break;
+            }
+            y = code[pc + 8];
+            fuel = (fuel - code[pc + 4] + code[y + 4]) | 0;
+            allowance = (allowance - code[pc + 5] + code[y + 5]) | 0;
+            pc = y;
+            if ((fuel | allowance) < 0) break running;
+            continue;
+          case 60 satisfies Op.Jump:
+            break;
+          case 61 satisfies Op.JumpEqual:
+            if (r[a] === r[b]) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 62 satisfies Op.JumpNotEqual:
+            if (r[a] !== r[b]) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 63 satisfies Op.JumpLess:
+            if (r[a] < r[b]) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 64 satisfies Op.JumpAtMost:
+            if (r[a] <= r[b]) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 65 satisfies Op.JumpAnyBit:
+            if ((r[a] & r[b]) !== 0) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 66 satisfies Op.JumpNoBit:
+            if ((r[a] & r[b]) === 0) break;
+            pc = (pc + 6) | 0;
+            continue;
+          case 20 satisfies Op.TakeBits:
+            r[a] = ((r[b] >> code[pc + 3]) & code[pc + 4]) ^ code[pc + 5];
+            pc = (pc + 6) | 0;
+            continue;
           case 0 satisfies Op.Move:
             r[a] = r[b];
             pc = (pc + 3) | 0;
@@ -156,10 +218,6 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             if (x > 128) x = 0;
             r[a] = x > 31 ? 0 : r[b] >>> x;
             pc = (pc + 4) | 0;
-            continue;
-          case 20 satisfies Op.TakeBits:
-            r[a] = ((r[b] >> code[pc + 3]) & code[pc + 4]) ^ code[pc + 5];
-            pc = (pc + 6) | 0;
             continue;
           case 21 satisfies Op.ToChar:
             r[a] = (r[b] << 24) >> 24;
@@ -348,9 +406,10 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             fuel = (fuel - passes * cycles) | 0;
             allowance = (allowance - passes * statements) | 0;
             y = r[a];
+            const start = r[b] + first * size;
             const stride = (step * size) | 0;
             for (let byte = 0; byte < size; byte++, y >>= 8) {
-              x = r[b] + first * size + byte;
+              x = start + byte;
               for (let left = passes; left >= 0; left--, x = (x + stride) | 0) ram[x] = y;
             }
             pc = (pc + 6) | 0;
@@ -375,32 +434,6 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             r[stackPointer] = x;
             r[a] = x;
             pc = (pc + 3) | 0;
-            continue;
-          case 60 satisfies Op.Jump:
-            break;
-          case 61 satisfies Op.JumpEqual:
-            if (r[a] === r[b]) break;
-            pc = (pc + 6) | 0;
-            continue;
-          case 62 satisfies Op.JumpNotEqual:
-            if (r[a] !== r[b]) break;
-            pc = (pc + 6) | 0;
-            continue;
-          case 63 satisfies Op.JumpLess:
-            if (r[a] < r[b]) break;
-            pc = (pc + 6) | 0;
-            continue;
-          case 64 satisfies Op.JumpAtMost:
-            if (r[a] <= r[b]) break;
-            pc = (pc + 6) | 0;
-            continue;
-          case 65 satisfies Op.JumpAnyBit:
-            if ((r[a] & r[b]) !== 0) break;
-            pc = (pc + 6) | 0;
-            continue;
-          case 66 satisfies Op.JumpNoBit:
-            if ((r[a] & r[b]) === 0) break;
-            pc = (pc + 6) | 0;
             continue;
           case 67 satisfies Op.JumpLessUnsigned:
             if (r[a] >>> 0 < r[b] >>> 0) break;
@@ -434,41 +467,11 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             if (!(f[a] <= f[b])) break;
             pc = (pc + 6) | 0;
             continue;
-          case 75 satisfies Op.StepJumpLess:
-            x = ((r[a] + r[code[pc + 6]]) << 16) >> 16;
-            r[a] = x;
-            if (x < r[b]) break;
-            pc = (pc + 7) | 0;
-            continue;
           case 76 satisfies Op.StepJumpAtMost:
             x = ((r[a] + r[code[pc + 6]]) << 16) >> 16;
             r[a] = x;
             if (x <= r[b]) break;
             pc = (pc + 7) | 0;
-            continue;
-          case 77 satisfies Op.MaskedStepJumpLess:
-            x = (r[a] + r[code[pc + 6]]) & code[pc + 7];
-            r[a] = x;
-            if (x < r[b]) break;
-            pc = (pc + 8) | 0;
-            continue;
-          case 78 satisfies Op.LeapToStep:
-            x = (r[a] + r[code[pc + 6]]) | 0;
-            if (
-              x < r[b] &&
-              (x & code[pc + 7]) === x &&
-              mask === 0xff &&
-              fuel > 0 &&
-              allowance > 0
-            ) {
-              r[a] = x;
-              break;
-            }
-            y = code[pc + 8];
-            fuel = (fuel - code[pc + 4] + code[y + 4]) | 0;
-            allowance = (allowance - code[pc + 5] + code[y + 5]) | 0;
-            pc = y;
-            if ((fuel | allowance) < 0) break running;
             continue;
           case 79 satisfies Op.JumpByByteAt:
             x = r[code[pc + 6]] + code[pc + 8];
@@ -519,7 +522,7 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             continue;
           }
           case 83 satisfies Op.CallNative: {
-            const next = pc + 4 + code[pc + 3];
+            const next = (pc + 4 + code[pc + 3]) | 0;
             const leastFuel = steady[pc];
             x = pc + 4;
             while (x < next && steady[x] === r[code[x]]) x++;
@@ -564,8 +567,12 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             continue;
           case 87 satisfies Op.EndPass:
             loopStarts[0] = lastStatement - allowance;
-            pc = (pc + (at.unwatchedPasses > 0 ? 5 : 1)) | 0;
-            if (at.unwatchedPasses > 0) at.unwatchedPasses--;
+            if (at.unwatchedPasses === 0) {
+              exit = Exit.Handover;
+              break running;
+            }
+            at.unwatchedPasses--;
+            pc = (pc + 1) | 0;
             continue;
           default:
             exit = op > 0xff ? Exit.Paused : Exit.Handover;

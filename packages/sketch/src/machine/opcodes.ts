@@ -120,7 +120,7 @@ export enum Op {
   Return,
   /** the loop's literal number */
   EnterLoop,
-  /** Notes that a pass of `loop()` has ended, and may pass over the native call that follows. */
+  /** Notes that a pass of `loop()` has ended. */
   EndPass,
   EndHandler,
 }

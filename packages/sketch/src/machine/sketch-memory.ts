@@ -9,6 +9,8 @@ export const STRING_BUFFER = 0;
 const STRING_CAPACITY = 2;
 export const STRING_LENGTH = 4;
 
+const LAST_WORD = RAM_END - 2;
+
 export const isInRam = (address: number, size: number): boolean =>
   address >= RAM_START && address + size <= RAM_END;
 
@@ -66,12 +68,12 @@ export class SketchMemory implements Memory {
   }
 
   word(address: number): number {
-    this.requireRam(address, 2);
+    if (address < RAM_START || address > LAST_WORD) throw new Fault(addressFault(address));
     return this.ram[address] | (this.ram[address + 1] << 8);
   }
 
   setWord(address: number, value: number): void {
-    this.requireRam(address, 2);
+    if (address < RAM_START || address > LAST_WORD) throw new Fault(addressFault(address));
     this.ram[address] = value;
     this.ram[address + 1] = value >> 8;
   }
@@ -100,12 +102,12 @@ export class SketchMemory implements Memory {
   /** Adds bytes from RAM to a `String` object, without making a text of them. They may be its own. */
   appendToString(address: number, from: number, count: number): boolean {
     const { ram } = this;
-    const old = this.word(address + STRING_BUFFER);
+    const isOwn = from === this.word(address + STRING_BUFFER);
     const length = this.word(address + STRING_LENGTH);
     if (count > 0) this.requireRam(from, count);
-    if (!this.reserveString(address, length + count)) return false;
-    const buffer = this.word(address + STRING_BUFFER);
-    const source = from === old ? buffer : from;
+    const buffer = this.reserveString(address, length + count);
+    if (buffer === 0) return false;
+    const source = isOwn ? buffer : from;
     this.requireRam(buffer, length + count + 1);
     for (let i = 0; i < count; i++) ram[buffer + length + i] = ram[source + i];
     ram[buffer + length + count] = 0;
@@ -113,22 +115,23 @@ export class SketchMemory implements Memory {
     return true;
   }
 
-  /** Makes room in a `String` object, and keeps its text. */
-  reserveString(address: number, capacity: number): boolean {
+  /** Makes room in a `String` object, and keeps its text. Returns its buffer, or 0 for no room. */
+  reserveString(address: number, capacity: number): number {
     const old = this.word(address + STRING_BUFFER);
-    if (old !== 0 && this.word(address + STRING_CAPACITY) >= capacity) return true;
+    if (old !== 0 && this.word(address + STRING_CAPACITY) >= capacity) return old;
     const buffer = this.heap.resize(old, capacity + 1);
-    if (buffer === 0) return false;
+    if (buffer === 0) return 0;
     if (old === 0) this.ram[buffer] = 0;
     this.setWord(address + STRING_BUFFER, buffer);
     this.setWord(address + STRING_CAPACITY, capacity);
-    return true;
+    return buffer;
   }
 
   /** Replaces a `String` object's text from `from` on. */
   writeString(address: number, text: string, from = 0): boolean {
-    if (!this.reserveString(address, from + text.length)) return false;
-    this.writeText(this.word(address + STRING_BUFFER) + from, text);
+    const buffer = this.reserveString(address, from + text.length);
+    if (buffer === 0) return false;
+    this.writeText(buffer + from, text);
     this.setWord(address + STRING_LENGTH, from + text.length);
     return true;
   }

@@ -92,9 +92,6 @@ uint16_t makeWord(byte high, byte low) { return high << 8 | low; }
 #define word(...) makeWord(__VA_ARGS__)
 
 void yield();
-void __endOfLoop();
 `,
-  natives: {
-    __endOfLoop: (call) => call.endPass(),
-  },
+  natives: {},
 };

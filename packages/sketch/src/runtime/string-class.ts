@@ -119,7 +119,7 @@ function nativesFor(source: Source): [string, RuntimeNative][] {
   const join = joinerFor(source);
   const create: RuntimeNative = (call, self, value, choice) => {
     call.cycles += ALLOCATE_CYCLES / 2;
-    call.memory.writeInteger(self + STRING_BUFFER, 4, 0);
+    call.memory.setWord(self + STRING_BUFFER, 0);
     call.memory.setWord(self + STRING_LENGTH, 0);
     // The core counts a zero character that is added, but not one that a String is made from.
     if (name === "char" && value === 0) write(call, self, "");
@@ -239,7 +239,7 @@ ${each(SOURCES, ({ declared }) => `StringSumHelper &operator+(const StringSumHel
       call.cycles += RELEASE_CYCLES;
       call.memory.heap.release(call.memory.word(self + STRING_BUFFER));
     },
-    "String::reserve": (call, self, size) => call.memory.reserveString(self, size),
+    "String::reserve": (call, self, size) => call.memory.reserveString(self, size) !== 0,
     "String::compareTo": asking((text, other) => compareText(visible(text), visible(other))),
     "String::equalsIgnoreCase": asking((text, other) => lowerCase(text) === lowerCase(other)),
     "String::startsWith": asking(

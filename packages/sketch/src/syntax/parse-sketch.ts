@@ -66,7 +66,7 @@ export function parseSketch(source: string, table: HeaderTable): ParsedSketch {
   } else if (cursor.unclosedBraces !== 0) {
     errors = withBraceMistake(errors, tokens);
   }
-  return { ...parsed, declarations, errors, tokens, fallThroughNotes };
+  return { headers, declarations, errors, tokens, fallThroughNotes, macroNames: parsed.macroNames };
 }
 
 /** A listing that was copied from a book or a site together with its numbers. */
