@@ -11,7 +11,9 @@ Shape shape;
 unsigned long seed = 4000000000;
 long long wide = 1;
 
-long deep(long a, long b, int n) { return n > 0 ? deep(b, a, n - 1) + a : b; }
+long deeper(long a, long b, int n);
+long deep(long a, long b, int n) { return n > 0 ? deeper(b, a, n) + deep(b, a, n - 1) : b; }
+long deeper(long a, long b, int n) { return deep(a, b, 0) - a; }
 void copy(Mixed *to, Mixed &from) {
   to->c = from.c; to->b = from.b; to->i = from.i; to->u = from.u; to->l = from.l;
   to[1] = from;

@@ -76,7 +76,7 @@ export function emitNegation(
   return result;
 }
 
-/** Work on bits that needs fewer or simpler instructions for its constant. False for any other. */
+/** Work that needs fewer or simpler instructions for its constant. False for any other. */
 function emitWithConstant(
   { asm, linker }: Frame,
   { operator, type, left: operand }: TypedOf<"arithmetic">,
@@ -87,6 +87,11 @@ function emitWithConstant(
     // Only the result of a calculation is needed nowhere else.
     const isPassing = unconverted(operand).kind === "arithmetic";
     return isPassing && fuseBits(asm, operator, cycles, result, left, known);
+  }
+  if (operator === "-" && type.kind !== "float") {
+    // As a sum, it can become the step of a loop.
+    asm.emit(operationFor("+", type), cycles, result, left, linker.constant(-known | 0));
+    return true;
   }
   if (known < 0 || known >= 8 * sizeOf(type)) return false;
   if (operator === ">>") {

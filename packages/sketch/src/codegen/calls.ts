@@ -32,7 +32,9 @@ export function callWithRegisters(
   if (target.body) {
     const linked = linker.function(target);
     const cycles = CYCLES.call + args.length;
-    linked.overhead.push([asm.emit(Op.Call, cycles, result, 0, args.length, ...args), cycles]);
+    const inUse = linked === f.linked ? f.next - f.first : 0;
+    const call = asm.emit(Op.Call, cycles, result, 0, args.length, ...args, inUse);
+    linked.overhead.push([call, cycles]);
     linked.callers++;
     asm.referTo(linked.entry);
   } else {
@@ -58,7 +60,7 @@ export function emitCall(
   const result = into ?? f.register(call.type);
   if (pointer !== null) {
     f.calls++;
-    f.asm.emit(Op.CallPointer, CYCLES.call + args.length, result, pointer, args.length, ...args);
+    f.asm.emit(Op.CallPointer, CYCLES.call + args.length, result, pointer, args.length, ...args, 0);
   } else if (call.kind === "call") {
     callWithRegisters(f, call.target, args, result);
   }

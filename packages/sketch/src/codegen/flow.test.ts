@@ -3,6 +3,14 @@ import { expect, test } from "vitest";
 
 const CASES: Case[] = [
   {
+    name: "a function keeps what it is working on across calls of itself and of others",
+    top: `long odd(int n, long a);
+      long even(int n, long a) { int b = n * 3; return n < 1 ? a : a * 2 + (b - even(n - 2, b)) * odd(n - 1, a + b) - b; }
+      long odd(int n, long a) { long list[] = {a, n}; return n < 1 ? 1 : list[0] + even(n - 1, a) % 7 + list[1]; }`,
+    body: "show(even(4, 5)); for (int i = 3; i > 0 && i != 1; i--) show(i - 5U);",
+    shows: "-122 65534 65533",
+  },
+  {
     name: "a range-for walks a class's own iterator",
     top: `
       struct Counter {

@@ -45,7 +45,7 @@ function writeMain(linker: Linker, roots: Roots, initialisers: LinkedFunction[])
   asm.line = HEADER_LINE;
   asm.pendingCycles = START_CYCLES;
   for (const { entry } of initialisers) {
-    asm.emit(Op.Call, 0, DISCARD, 0, 0);
+    asm.emit(Op.Call, 0, DISCARD, 0, 0, 0);
     asm.referTo(entry);
   }
   callWithRegisters(f, roots.setup, [], DISCARD);
@@ -101,7 +101,7 @@ export function generate<Host>(
   }
   const start = writeMain(linker, roots, writeFunctions(linker, globals, loop));
   const handlerStart = asm.here;
-  asm.emit(Op.CallPointer, HANDLER_CYCLES / 2, DISCARD, HANDLER, 0);
+  asm.emit(Op.CallPointer, HANDLER_CYCLES / 2, DISCARD, HANDLER, 0, 0);
   asm.emit(Op.Move, HANDLER_CYCLES / 2, HANDLER, ZERO);
   asm.emit(Op.EndHandler, 0);
   const errors = [...linker.errors, ...memoryErrors(linker)];

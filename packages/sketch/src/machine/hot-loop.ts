@@ -41,6 +41,7 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
   const { cyclesAhead, statementsAhead, entries, methods, arrayEnds, loopStarts, steady } = arrays;
   const stackPointer = STACK_POINTER;
   const heapEnd = HEAP_END;
+  const stackWords = STACK.length;
   const { imul, min } = Math;
   return (opcodeMask: number, lastStatement: number): Exit => {
     const code = CODE;
@@ -494,11 +495,11 @@ function createHotLoop(arrays: typeof workspace, at: typeof cursor) {
             if (entry === 0) break failing;
             const first = code[entry - 3];
             const count = code[pc + 3];
-            const next = pc + 4 + count;
+            const next = pc + 5 + count;
             // A function's first register holds its frame's address while it runs, and else zero.
-            const kept = r[first] === 0 ? 0 : code[entry - 2];
+            const kept = r[first] === 0 ? 0 : code[next - 1] || code[entry - 2];
             x = r[stackPointer] - code[entry - 1];
-            if (x < r[heapEnd] || top + kept + 3 > stack.length) break failing;
+            if (x < r[heapEnd] || top + kept + 3 > stackWords) break failing;
             if (kept === 0) {
               for (let i = 0; i < count; i++) r[first + 1 + i] = r[code[pc + 4 + i]];
             } else {

@@ -108,11 +108,14 @@ export enum Op {
    */
   JumpByByteAt,
   JumpByIntAt,
-  /** result, a literal entry, a literal argument count, the arguments */
+  /**
+   * result, a literal entry, a literal argument count, the arguments, and literally how many of the
+   * callee's registers are in use if it is running already, or 0 for all
+   */
   Call,
   /** The same with a function pointer as the entry. */
   CallPointer,
-  /** The same with the native's literal number as the entry. */
+  /** The same with the native's literal number as the entry, and without that last operand. */
   CallNative,
   /** function pointer, the number of a method table, a literal slot */
   FindMethod,
