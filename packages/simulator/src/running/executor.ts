@@ -7,10 +7,10 @@ import { endTone } from "@uno/simulator/core/pulses";
 import { Drive } from "@uno/simulator/electronics/electronics";
 import { copyData } from "@uno/simulator/electronics/plain-data";
 import { sendToBoard } from "@uno/simulator/serial/uart";
-import { encodeUtf8 } from "@uno/simulator/serial/utf8";
 import type { Input } from "@uno/simulator/simulation";
 import { Machine, type Stop } from "@uno/sketch/machine/machine";
 import type { Program } from "@uno/sketch/machine/program";
+import { encodeUtf8 } from "@uno/sketch/utf8";
 
 const RESET_PIN = pinRef(BOARD_UID, "RESET");
 const ANALOG_STEPS = 1024;

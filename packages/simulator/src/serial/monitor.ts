@@ -1,5 +1,5 @@
 import { SEND_CAPACITY } from "@uno/simulator/serial/uart";
-import { decodeUtf8 } from "@uno/simulator/serial/utf8";
+import { decodeUtf8 } from "@uno/sketch/utf8";
 
 export const MAX_LINES = 500;
 export const MAX_LINE_LENGTH = 200;

@@ -183,7 +183,6 @@ export abstract class Core<Host> implements NativeCall<Host> {
 
   /** After a pass of `loop()`. False where the hot loop cannot simply go on. */
   endPass(): boolean {
-    this.resetGuard();
     if (this.cycles <= this.lastCycle) this.idle.endPass();
     return this.cycles <= this.lastCycle;
   }

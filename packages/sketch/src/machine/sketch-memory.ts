@@ -45,11 +45,8 @@ export class SketchMemory implements Memory {
   }
 
   readBytes(address: number, length: number): string {
-    const { ram } = this;
-    const isRam = isInRam(address, length);
     let text = "";
-    for (let at = address, end = address + length; at < end; at++)
-      text += String.fromCharCode(isRam ? ram[at] : this.readByte(at));
+    for (let i = 0; i < length; i++) text += String.fromCharCode(this.readByte(address + i));
     return text;
   }
 

@@ -14,6 +14,7 @@ import {
   type Type,
   typeName,
 } from "@uno/sketch/semantics/types";
+import { decodeUtf8 } from "@uno/sketch/utf8";
 
 export interface VariableView {
   name: string;
@@ -119,15 +120,6 @@ const escapeControls = (text: string): string =>
   );
 
 function quote(bytes: string): string {
-  const shown = escapeControls(decodeUtf8(bytes.slice(0, LONGEST_TEXT)));
+  const shown = escapeControls(decodeUtf8(bytes.slice(0, LONGEST_TEXT)).text);
   return `"${shown}${bytes.length > LONGEST_TEXT ? "…" : ""}"`;
-}
-
-function decodeUtf8(bytes: string): string {
-  const escaped = Array.from(bytes, (c) => `%${c.charCodeAt(0).toString(16).padStart(2, "0")}`);
-  try {
-    return decodeURIComponent(escaped.join(""));
-  } catch {
-    return bytes;
-  }
 }

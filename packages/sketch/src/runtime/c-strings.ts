@@ -1,5 +1,5 @@
 import { FLASH_START, NEXT_TOKEN } from "@uno/sketch/machine/layout";
-import { lowerCase, upperCase } from "@uno/sketch/runtime/characters";
+import { character, lowerCase, upperCase } from "@uno/sketch/runtime/characters";
 import type { RuntimeCall, RuntimeModule, RuntimeNative } from "@uno/sketch/runtime/module";
 import {
   fixedText,
@@ -53,14 +53,27 @@ function put(call: RuntimeCall, to: number, text: string): number {
   return to;
 }
 
+/** Writes as much of a text as fits `size` with its closing zero. Returns its whole length. */
+export function putAtMost(call: RuntimeCall, to: number, text: string, size: number): number {
+  if (size > 0) call.memory.writeText(to, text.slice(0, size - 1));
+  return text.length;
+}
+
 function putBytes(call: RuntimeCall, to: number, bytes: string): number {
   if (bytes.length > 0) call.memory.writeBytes(to, bytes);
   return to;
 }
 
-const pointerInto = (address: number, index: number): number => (index < 0 ? 0 : address + index);
+function copyInRam(call: RuntimeCall, to: number, from: number, size: number): number {
+  if (size === 0) return to;
+  call.memory.requireRam(from, size);
+  call.memory.requireRam(to, size);
+  call.ram.copyWithin(to, from, from + size);
+  call.cycles += CYCLES_PER_CHARACTER * size;
+  return to;
+}
 
-const character = (code: number): string => String.fromCharCode(code & 0xff);
+const pointerInto = (address: number, index: number): number => (index < 0 ? 0 : address + index);
 
 /** How many characters at the start are, or are not, among `set`. */
 function span(text: string, set: string, isAmong: boolean): number {
@@ -96,18 +109,11 @@ function withSource(inFlash: boolean): Record<string, RuntimeNative> {
     strcpy: (call, to, from) => put(call, to, source(call, from)),
     strncpy: (call, to, from, size) =>
       putBytes(call, to, source(call, from, size).padEnd(size, "\0")),
-    strlcpy: (call, to, from, size) => {
-      const text = source(call, from);
-      if (size > 0) put(call, to, text.slice(0, size - 1));
-      return text.length;
-    },
+    strlcpy: (call, to, from, size) => putAtMost(call, to, source(call, from), size),
     strcat: (call, to, from) => append(call, to, source(call, from)),
     strncat: (call, to, from, limit) => append(call, to, source(call, from, limit)),
-    strlcat: (call, to, from, size) => {
-      const text = textAt(call, to) + source(call, from);
-      if (size > 0) put(call, to, text.slice(0, size - 1));
-      return text.length;
-    },
+    strlcat: (call, to, from, size) =>
+      putAtMost(call, to, textAt(call, to) + source(call, from), size),
     strcmp: compare(String),
     strncmp: compare(String),
     strcasecmp: compare(lowerCase),
@@ -117,7 +123,6 @@ function withSource(inFlash: boolean): Record<string, RuntimeNative> {
       pointerInto(text, `${source(call, text)}\0`.indexOf(character(code))),
     strrchr: (call, text, code) =>
       pointerInto(text, `${source(call, text)}\0`.lastIndexOf(character(code))),
-    memcpy: (call, to, from, size) => putBytes(call, to, bytesAt(call, from, size, inFlash)),
     memcmp: (call, a, b, size) =>
       compareText(bytesAt(call, a, size), bytesAt(call, b, size, inFlash)),
   };
@@ -226,7 +231,9 @@ ${flashReaders}
     ...Object.fromEntries(
       Object.entries(withSource(true)).map(([name, run]) => [`${name}_P`, run]),
     ),
-    memmove: (call, to, from, size) => putBytes(call, to, bytesAt(call, from, size)),
+    memcpy: copyInRam,
+    memmove: copyInRam,
+    memcpy_P: (call, to, from, size) => putBytes(call, to, bytesAt(call, from, size, true)),
     memset: (call, to, value, size) => {
       if (size > 0) call.memory.requireRam(to, size);
       call.ram.fill(value, to, to + size);

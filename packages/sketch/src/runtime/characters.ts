@@ -19,6 +19,9 @@ const CLASSES: [string, string, RegExp][] = [
 
 const CYCLES = 10;
 
+/** The low byte of a number, as a text. */
+export const character = (code: number): string => String.fromCharCode(code & 0xff);
+
 export const upperCase = (text: string): string => text.replace(/[a-z]+/g, (s) => s.toUpperCase());
 export const lowerCase = (text: string): string => text.replace(/[A-Z]+/g, (s) => s.toLowerCase());
 

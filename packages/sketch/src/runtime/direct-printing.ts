@@ -1,5 +1,6 @@
 import type { NativeCall, Natives } from "@uno/sketch/machine/native";
 import { textAt } from "@uno/sketch/runtime/c-strings";
+import { character } from "@uno/sketch/runtime/characters";
 import type { RuntimeCall } from "@uno/sketch/runtime/module";
 import { PRINTED_INTEGERS, spellFloat, spellInteger } from "@uno/sketch/runtime/print-class";
 
@@ -30,7 +31,7 @@ const PRINTED = [
   printed("const __FlashStringHelper *text", "const __FlashStringHelper*", flashText),
   printed("const String &text", "String", (call, text) => call.memory.readString(text)),
   printed("const char *text", "const char*", (call, text) => (text ? textAt(call, text) : "")),
-  printed("char character", "char", (_, code) => String.fromCharCode(code & 0xff)),
+  printed("char character", "char", (_, code) => character(code)),
   ...PRINTED_INTEGERS.map((type) =>
     printed(`${type} value, int base = DEC`, `${type},int`, spellInteger),
   ),

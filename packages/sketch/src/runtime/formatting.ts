@@ -1,4 +1,5 @@
-import { CYCLES_PER_DIGIT, textAt } from "@uno/sketch/runtime/c-strings";
+import { CYCLES_PER_DIGIT, putAtMost, textAt } from "@uno/sketch/runtime/c-strings";
+import { character } from "@uno/sketch/runtime/characters";
 import type { RuntimeCall, RuntimeModule, RuntimeNative } from "@uno/sketch/runtime/module";
 import { parseInteger } from "@uno/sketch/runtime/number-text";
 import { wrap } from "@uno/sketch/semantics/arithmetic";
@@ -57,7 +58,7 @@ function format(call: RuntimeCall, pattern: string, argumentsAt: number): string
         precision === undefined ? undefined : Number(precision),
       );
     } else if (letter === "c") {
-      field = String.fromCharCode(take(2) & 0xff);
+      field = character(take(2));
     } else if (/[efg]/i.test(letter)) {
       next += 4;
       field = "?";
@@ -76,8 +77,7 @@ const printInto =
   (call, to, size, pattern, argumentsAt) => {
     const text = format(call, textAt(call, pattern, inFlash), argumentsAt);
     call.cycles += CYCLES_PER_OUTPUT * (text.length + 3);
-    if (size > 0) call.memory.writeText(to, text.slice(0, size - 1));
-    return text.length;
+    return putAtMost(call, to, text, size);
   };
 
 const SCAN_STEP = /\s+|%(\*?)(\d*)(hh|h|l)?(\[\^?\]?[^\]]*\]|.)|./gs;

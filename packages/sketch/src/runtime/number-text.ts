@@ -1,5 +1,7 @@
 // Numbers to text and back, as avr-libc and Print do it.
 
+import { character } from "@uno/sketch/runtime/characters";
+
 const { fround } = Math;
 
 /** As `itoa` and its kin: only base 10 has a sign. */
@@ -15,7 +17,7 @@ export function printedInteger(value: number, wantedBase: number): string {
   let text = "";
   for (let rest = value >>> 0; rest > 0 || text === ""; rest = Math.floor(rest / base)) {
     const digit = rest % base;
-    text = String.fromCharCode((digit < 10 ? 48 + digit : 55 + digit) & 0xff) + text;
+    text = character(digit < 10 ? 48 + digit : 55 + digit) + text;
   }
   return text;
 }

@@ -1,3 +1,4 @@
+import { character } from "@uno/sketch/runtime/characters";
 import type { RuntimeCall, RuntimeModule, RuntimeNative } from "@uno/sketch/runtime/module";
 import { printedFloat, printedInteger } from "@uno/sketch/runtime/number-text";
 
@@ -9,7 +10,7 @@ const MOST_DECIMALS = 28;
 
 /** Each of these two gives a number's text, and charges the time that Print takes to find it. */
 export function spellInteger(call: RuntimeCall, value: number, base: number): string {
-  const text = base === 0 ? String.fromCharCode(value & 0xff) : printedInteger(value, base & 0xff);
+  const text = base === 0 ? character(value) : printedInteger(value, base & 0xff);
   call.cycles += CYCLES_PER_DIGIT * (value < 0 && base === 10 ? text.length - 1 : text.length);
   return text;
 }

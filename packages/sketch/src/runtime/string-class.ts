@@ -8,7 +8,7 @@ import {
   FIXED_TEXT_CYCLES,
   textAt,
 } from "@uno/sketch/runtime/c-strings";
-import { lowerCase, upperCase } from "@uno/sketch/runtime/characters";
+import { character, lowerCase, upperCase } from "@uno/sketch/runtime/characters";
 import type { RuntimeCall, RuntimeModule, RuntimeNative } from "@uno/sketch/runtime/module";
 import { fixedText, integerText } from "@uno/sketch/runtime/number-text";
 
@@ -73,7 +73,7 @@ const TEXTS = [
 ];
 
 const NUMBERS = [
-  source("char", (_, code) => String.fromCharCode(code & 0xff)),
+  source("char", (_, code) => character(code)),
   integerSource("unsigned char", 16),
   integerSource("int", 16),
   integerSource("unsigned int", 16),
@@ -142,8 +142,6 @@ const asking =
   (ask: (text: string, other: string, number: number) => number | boolean): RuntimeNative =>
   (call, self, other, number) =>
     ask(read(call, self), read(call, other), number);
-
-const character = (code: number): string => String.fromCharCode(code & 0xff);
 
 /** As far as the C library sees it. */
 const visible = (text: string): string => text.split("\0", 1)[0];

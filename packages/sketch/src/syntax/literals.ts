@@ -1,6 +1,7 @@
 import { Mistake, mistake, unsupported } from "@uno/sketch/syntax/mistake";
 import type { Token } from "@uno/sketch/syntax/token";
 import type { Expression } from "@uno/sketch/syntax/tree";
+import { addUtf8 } from "@uno/sketch/utf8";
 
 const INTEGER = /^(0x[\da-f]+|0b[01]+|\d+)(u?)(l{0,2})(u?)$/i;
 const FLOAT = /^((?:\d+\.\d*|\.\d+)(?:e[+-]?\d+)?|\d+e[+-]?\d+)[fl]?$/i;
@@ -73,15 +74,4 @@ export function readQuoted({ text }: Token, bytes: number[]): void {
     else if (other !== "\n") addUtf8(CONTROL_ESCAPES[other] ?? other.charCodeAt(0), bytes);
     at += whole.length;
   }
-}
-
-function addUtf8(point: number, bytes: number[]): void {
-  if (point < 0x80) {
-    bytes.push(point);
-    return;
-  }
-  const following = point < 0x800 ? 1 : point < 0x10000 ? 2 : 3;
-  bytes.push(((0xff80 >> following) | (point >> (6 * following))) & 0xff);
-  for (let index = following - 1; index >= 0; index--)
-    bytes.push(0x80 | ((point >> (6 * index)) & 0x3f));
 }

@@ -2,15 +2,16 @@ const REPLACEMENT = 0xfffd;
 const LEAD_MARKS = [0, 0xc0, 0xe0, 0xf0];
 const SMALLEST = [0, 0x80, 0x800, 0x10000];
 
+/** Adds the bytes of one code point. */
+export function addUtf8(point: number, bytes: number[]): void {
+  const following = point < 0x80 ? 0 : point < 0x800 ? 1 : point < 0x10000 ? 2 : 3;
+  bytes.push((LEAD_MARKS[following] | (point >> (6 * following))) & 0xff);
+  for (let rest = following - 1; rest >= 0; rest--) bytes.push(0x80 | ((point >> (6 * rest)) & 63));
+}
+
 export function encodeUtf8(text: string): number[] {
   const bytes: number[] = [];
-  for (const character of text) {
-    const code = character.codePointAt(0) ?? REPLACEMENT;
-    const following = code < 0x80 ? 0 : code < 0x800 ? 1 : code < 0x10000 ? 2 : 3;
-    bytes.push(LEAD_MARKS[following] | (code >> (6 * following)));
-    for (let rest = following - 1; rest >= 0; rest--)
-      bytes.push(0x80 | ((code >> (6 * rest)) & 63));
-  }
+  for (const character of text) addUtf8(character.codePointAt(0) ?? REPLACEMENT, bytes);
   return bytes;
 }
 
