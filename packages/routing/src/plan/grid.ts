@@ -55,8 +55,9 @@ export class Grid {
     private readonly area: Box,
     bodies: Body[],
   ) {
-    this.columns = area.width / LANE + 1;
-    this.rows = area.height / LANE + 1;
+    // Truncating tells the engine that cells are whole numbers, also after a drag by fractions.
+    this.columns = (area.width / LANE + 1) | 0;
+    this.rows = (area.height / LANE + 1) | 0;
     this.strides = [-this.columns, 1, this.columns, -1];
     const cells = this.columns * this.rows;
     const slots = cells * 2;

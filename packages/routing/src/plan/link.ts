@@ -65,22 +65,31 @@ export function groupsOf(pairs: [Point, Point][]): number[] {
   return pairs.map((_, i) => root(i) + 1);
 }
 
+/** Most paths are the same array from one step of a drag to the next. */
+const cornersByPath = new WeakMap<Point[], Point[]>();
+
+/** A saved path on the lanes, or none if it is of no use. */
+function cornersOf(path: Point[]): Point[] {
+  const corners = cornersByPath.get(path) ?? (isRightAngled(path) ? simplify(path.map(snap)) : []);
+  cornersByPath.set(path, corners);
+  return corners.length > 1 ? corners : [];
+}
+
 export function linksOf({ bodies, connections }: Scene): Link[] {
   const flats = bodies.filter(({ flat }) => flat);
   const onFlat = ({ x, y }: Point): boolean =>
     flats.some(
       (box) => x >= box.x && y >= box.y && x <= box.x + box.width && y <= box.y + box.height,
     );
-  const links = connections.map(({ from, to, path }): Link => {
-    const corners = isRightAngled(path) ? simplify(path.map(snap)) : [];
-    return {
+  const links = connections.map(
+    ({ from, to, path }): Link => ({
       from: portOf(from),
       to: portOf(to),
       group: 0,
       flatFactor: onFlat(from) || onFlat(to) ? 1 : PASSER_BY,
-      path: corners.length > 1 ? corners : [],
-    };
-  });
+      path: cornersOf(path),
+    }),
+  );
   groupsOf(links.map(({ from, to }) => [from.pin, to.pin])).forEach((group, i) => {
     links[i].group = group;
   });
