@@ -58,6 +58,16 @@ describe("the solver", () => {
     expect(amps[2]).toBeCloseTo(0.05, 3);
   });
 
+  it("lets an optocoupler's loose collector follow its emitter", () => {
+    const { volts } = solved([
+      ["optocoupler", [A, FIVE, B, GROUND], 1.25, 1],
+      ["led", [B, GROUND], 1.25],
+      ["resistor", [FIVE, B], 33_000],
+      ["diode", [B, A], 0.7],
+    ]);
+    expect(volts[A]).toBeCloseTo(5, 2);
+  });
+
   it("switches a MOSFET by its gate", () => {
     const drain = (gate: number): number =>
       solved([

@@ -22,11 +22,14 @@ export const optocoupler: Law = (pass, { nodes: [from, to, anode, cathode], fact
   const { volts, equations } = pass;
   const { slope } = JUNCTIONS.base;
   const ledAmps = junctionAmps(JUNCTIONS.led, rated, volts[anode] - volts[cathode]);
-  const opening = 1 / (1 + COUPLER_ASYMMETRY * Math.exp((volts[to] - volts[from]) / slope));
+  const across = volts[from] - volts[to];
+  const opening = 1 / (1 + COUPLER_ASYMMETRY * Math.exp(-across / slope));
   const swing = factor * (1 + 1 / COUPLER_ASYMMETRY);
   const gain = swing * opening - factor / COUPLER_ASYMMETRY;
   equations.flow(from, to, gain * ledAmps);
-  equations.slope(from, to, from, to, (swing * ledAmps * opening * (1 - opening)) / slope);
+  // Backwards the current is flat, and its tangent would fling a loose collector far past its rest.
+  const steepness = across < 0 ? gain / across : (swing * opening * (1 - opening)) / slope;
+  equations.slope(from, to, from, to, steepness * ledAmps);
   equations.slope(from, to, anode, cathode, gain * junctionConductance(JUNCTIONS.led, ledAmps));
   if (ledAmps > HOLDING_AMPS) pass.hold(from, to);
   return gain * ledAmps;
