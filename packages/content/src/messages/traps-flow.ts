@@ -92,6 +92,15 @@ export const flowTrapMessages = defineStrings("flowTraps", {
       message: "tone does not wait, so the next line ends this note before you hear it.",
       hint: "Add a pause below this line, such as delay(500);",
     },
+    oneRoundTooMany: {
+      message: "Counting starts at 0, so with <= this loop goes one place too far.",
+      hint: "Write < instead of <=",
+    },
+    macroLacksBraces: {
+      message:
+        "{{name}} pastes several instructions, and only the first belongs to the {{keyword}}.",
+      hint: "Put { and } around {{name}};",
+    },
   },
   de: {
     loopNeverEnds: {
@@ -187,6 +196,14 @@ export const flowTrapMessages = defineStrings("flowTraps", {
     toneCutShort: {
       message: "tone wartet nicht. Die nächste Zeile beendet diesen Ton, bevor du ihn hörst.",
       hint: "Ergänze unter dieser Zeile eine Pause, etwa delay(500);",
+    },
+    oneRoundTooMany: {
+      message: "Gezählt wird ab 0. Mit <= geht diese Schleife darum einen Platz zu weit.",
+      hint: "Schreibe < statt <=",
+    },
+    macroLacksBraces: {
+      message: "{{name}} setzt mehrere Anweisungen ein, und nur die erste gehört zum {{keyword}}.",
+      hint: "Setze { und } um {{name}};",
     },
   },
 });

@@ -129,6 +129,24 @@ export const logicTrapMessages = defineStrings("logicTraps", {
       message: "Decimal numbers are slightly rounded, so they rarely hit a number exactly.",
       hint: "Compare with < or > instead.",
     },
+    neverSoHigh: {
+      message: "This test is never true: the value only goes up to {{highest}}.",
+      hint: "Compare with a smaller number.",
+    },
+    maskNeverGives: {
+      message:
+        "This test is never true: & keeps only the chosen bits, and they never make {{limit}}.",
+      hint: "To ask whether a bit is set, compare with != 0",
+    },
+    choiceBindsLast: {
+      message:
+        "The board works out the + first, and takes the whole sum as the question before the ?",
+      hint: "Add brackets: 10 + (bonus ? 5 : 0)",
+    },
+    pointerCounted: {
+      message: "This moves the pointer on. The value that it points to stays as it is.",
+      hint: "Add brackets: (*n)++;",
+    },
   },
   de: {
     assignmentInCondition: {
@@ -259,6 +277,23 @@ export const logicTrapMessages = defineStrings("logicTraps", {
     floatsRarelyEqual: {
       message: "Kommazahlen sind leicht gerundet. Sie treffen eine Zahl darum selten genau.",
       hint: "Vergleiche lieber mit < oder >.",
+    },
+    neverSoHigh: {
+      message: "Diese Bedingung ist nie wahr: Der Wert geht nur bis {{highest}}.",
+      hint: "Vergleiche mit einer kleineren Zahl.",
+    },
+    maskNeverGives: {
+      message:
+        "Diese Bedingung ist nie wahr: & behält nur die gewählten Bits, und die ergeben nie {{limit}}.",
+      hint: "Um zu fragen, ob ein Bit gesetzt ist, vergleiche mit != 0",
+    },
+    choiceBindsLast: {
+      message: "Das Board rechnet zuerst das + aus und nimmt die ganze Summe als Frage vor dem ?",
+      hint: "Setze Klammern: 10 + (bonus ? 5 : 0)",
+    },
+    pointerCounted: {
+      message: "Das schiebt den Zeiger weiter. Der Wert, auf den er zeigt, bleibt gleich.",
+      hint: "Setze Klammern: (*n)++;",
     },
   },
 });

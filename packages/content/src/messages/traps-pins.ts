@@ -127,6 +127,11 @@ export const pinTrapMessages = defineStrings("pinTraps", {
       message: "The Uno has no interrupt for HIGH. It takes this for CHANGE.",
       hint: "Write RISING, FALLING, CHANGE or LOW.",
     },
+    clockStandsInHandler: {
+      message:
+        "millis() stands still in a function that an interrupt runs, so this wait never ends.",
+      hint: "Only set a variable here, and do the waiting in loop().",
+    },
   },
   de: {
     noSuchPin: {
@@ -253,6 +258,11 @@ export const pinTrapMessages = defineStrings("pinTraps", {
     interruptOnHigh: {
       message: "Für HIGH hat der Uno keinen Interrupt. Er versteht es als CHANGE.",
       hint: "Schreibe RISING, FALLING, CHANGE oder LOW.",
+    },
+    clockStandsInHandler: {
+      message:
+        "In einer Funktion, die ein Interrupt aufruft, steht millis() still. Dieses Warten endet darum nie.",
+      hint: "Setze hier nur eine Variable und warte dann in loop().",
     },
   },
 });

@@ -90,6 +90,10 @@ export const textTrapMessages = defineStrings("textTraps", {
       message: "{{name}} is used here before anything is in it.",
       hint: "To start with zeros, write = {0} where it is made.",
     },
+    fillsPastArrayEnd: {
+      message: "This writes {{bytes}} bytes, but {{name}} only has {{room}}.",
+      hint: "Write sizeof({{name}}) as the number of bytes.",
+    },
   },
   de: {
     textInSingleQuotes: {
@@ -185,6 +189,10 @@ export const textTrapMessages = defineStrings("textTraps", {
     arrayNotFilled: {
       message: "{{name}} wird hier benutzt, bevor etwas darin steht.",
       hint: "Um mit Nullen zu beginnen, schreibe beim Anlegen = {0}",
+    },
+    fillsPastArrayEnd: {
+      message: "Das schreibt {{bytes}} Bytes, aber {{name}} hat nur {{room}}.",
+      hint: "Schreibe sizeof({{name}}) als Anzahl der Bytes.",
     },
   },
 });

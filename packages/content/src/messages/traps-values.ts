@@ -101,6 +101,23 @@ export const valueTrapMessages = defineStrings("valueTraps", {
       message: "With the same seed each time loop() starts, random always gives the same numbers.",
       hint: "Move randomSeed into setup().",
     },
+    workedOutOnce: {
+      message: "Up here, {{name}} is worked out only once, before setup() runs.",
+      hint: "Work it out inside setup() or loop(), at the moment when you need it.",
+    },
+    stateNeverStored: {
+      message: "Nothing ever stores a new value in {{name}}.",
+      hint: "Store the pin's level in it, like this: {{name}} = digitalRead(2);",
+    },
+    numberAsAddress: {
+      message:
+        "A pointer is needed here, so the board takes this number for a place in its memory.",
+      hint: "Write & before a variable to pass its place, or * before a pointer to change its value.",
+    },
+    addressAsNumber: {
+      message: "This gives the place where the array or value is stored, not the value itself.",
+      hint: "Choose a place of an array with [ ], or write * before a pointer.",
+    },
   },
   de: {
     tooBigForType: {
@@ -204,6 +221,24 @@ export const valueTrapMessages = defineStrings("valueTraps", {
     sameSeedEachPass: {
       message: "Mit demselben Startwert bei jedem loop() liefert random immer dieselben Zahlen.",
       hint: "Verschiebe randomSeed in setup().",
+    },
+    workedOutOnce: {
+      message: "Hier oben wird {{name}} nur einmal ausgerechnet, noch bevor setup() läuft.",
+      hint: "Rechne es in setup() oder loop() aus, genau dann, wenn du es brauchst.",
+    },
+    stateNeverStored: {
+      message: "In {{name}} wird nie ein neuer Wert gespeichert.",
+      hint: "Speichere den Zustand des Pins darin, so: {{name}} = digitalRead(2);",
+    },
+    numberAsAddress: {
+      message:
+        "Hier wird ein Zeiger gebraucht. Das Board hält diese Zahl darum für eine Stelle in seinem Speicher.",
+      hint: "Schreibe & vor eine Variable, um ihre Stelle zu übergeben, oder * vor einen Zeiger, um seinen Wert zu ändern.",
+    },
+    addressAsNumber: {
+      message:
+        "Das liefert die Stelle, an der das Array oder der Wert gespeichert ist, nicht den Wert selbst.",
+      hint: "Wähle mit [ ] einen Platz im Array oder schreibe * vor einen Zeiger.",
     },
   },
 });

@@ -69,7 +69,9 @@ export function failConversion(c: Context, value: TypedExpression, to: Type): ne
 export function convert(c: Context, value: Argument, to: Type): TypedExpression {
   if (value.kind === "list") return initialiseFromList(c, to, value);
   if (value.type === to && isScalar(to)) return value;
-  if (rankArgument(value, plain(to)) === Rank.none) failConversion(c, value, to);
+  const rank = rankArgument(value, plain(to));
+  if (rank === Rank.none) failConversion(c, value, to);
+  if (rank === Rank.permissive && !c.unit.isHeader) warnOfAddress(c, value, to);
   if (to.kind === "record") {
     if (distanceToBase(value.type, to) >= 0) return copyOf(c, value, to);
     const made = convertingConstructor(value, to);
@@ -78,6 +80,15 @@ export function convert(c: Context, value: Argument, to: Type): TypedExpression 
   }
   const converted = callConversion(c, value, to, false);
   return to.kind === "record" ? copyOf(c, converted, to) : convertTo(decay(converted), to);
+}
+
+/** -fpermissive takes a number for an address and the reverse. Only a call's result may be meant so. */
+function warnOfAddress(c: Context, value: TypedExpression, to: Type): void {
+  const { kind } = value.type;
+  if (value.kind === "call" || value.kind === "convert") return;
+  if (kind === "integer" && to.kind === "pointer")
+    warn(c, isText(to) ? "numberAsText" : "numberAsAddress");
+  if (kind !== "integer" && to.kind === "integer") warn(c, "addressAsNumber");
 }
 
 function callConversion(

@@ -10,10 +10,12 @@ export function fallsApart(
   after: Token | undefined,
 ): boolean {
   if (!/^[-*/%]$/.test(before?.text ?? "") && !/^[*/%]$/.test(after?.text ?? "")) return false;
+  // After a division, a product comes apart as well.
+  const loose = /^[/%]$/.test(before?.text ?? "") ? /^[-+*/]$/ : /^[-+]$/;
   let depth = 0;
   return pasted.some(({ text }, index) => {
     if (text === "(" || text === "[") depth++;
     if (text === ")" || text === "]") depth--;
-    return depth === 0 && index > 0 && /^[-+]$/.test(text) && endsValue(pasted[index - 1]);
+    return depth === 0 && index > 0 && loose.test(text) && endsValue(pasted[index - 1]);
   });
 }

@@ -22,6 +22,7 @@ import { checkPinModes } from "@uno/sketch/warnings/rules/pin-modes";
 import { checkPinRoles } from "@uno/sketch/warnings/rules/pin-roles";
 import { checkPins } from "@uno/sketch/warnings/rules/pins";
 import { checkSerial } from "@uno/sketch/warnings/rules/serial";
+import { checkStale } from "@uno/sketch/warnings/rules/stale";
 import { checkStoring } from "@uno/sketch/warnings/rules/storing";
 import { checkSwitches } from "@uno/sketch/warnings/rules/switches";
 import { checkTexts } from "@uno/sketch/warnings/rules/texts";
@@ -54,6 +55,7 @@ const RULES: Rule[] = [
   checkArrays,
   checkVariables,
   checkUnset,
+  checkStale,
   checkIndexes,
   checkBranches,
   checkSwitches,

@@ -1,26 +1,28 @@
-import type { DeclaringNode } from "@uno/sketch/semantics/facts";
+import { isNumber } from "@uno/sketch/semantics/types";
 import type { Expression } from "@uno/sketch/syntax/tree";
-import { COMPARISONS, isComparison } from "@uno/sketch/warnings/nodes";
+import { COMPARISONS, isComparison, isSame } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 
-/** A variable compared with a constant. */
+/** A variable, or the reading of a pin, compared with a constant. */
 export interface Limit {
-  variable: DeclaringNode;
+  subject: Expression;
   at: number;
   passes(value: number): boolean;
 }
 
 export function limitOf(survey: Survey, test: Expression): Limit | undefined {
-  if (!isComparison(test) || test.left.kind !== "name" || test.macro) return undefined;
+  if (!isComparison(test) || test.macro) return undefined;
   const { facts } = survey;
-  const variable = facts.declarationOf(test.left);
+  const { left: subject, operator } = test;
   const at = facts.constantOf(test.right);
-  const type = facts.typeOf(test.left);
-  const isUnsigned = type?.kind === "integer" && !type.signed;
-  if (!variable || at === undefined || (isUnsigned && at < 0)) return undefined;
-  if (facts.constantOf(test.left) !== undefined) return undefined;
-  return { variable, at, passes: (value) => COMPARISONS[test.operator](value, at) };
+  if (at === undefined || facts.constantOf(subject) !== undefined) return undefined;
+  const type = facts.typeOf(subject);
+  const wraps = type?.kind === "integer" && !type.signed && at < 0;
+  if (!type || !isNumber(type) || wraps) return undefined;
+  return { subject, at, passes: (value) => COMPARISONS[operator](value, at) };
 }
+
+export const haveOneSubject = (a: Limit, b: Limit): boolean => isSame(a.subject, b.subject);
 
 /** One value from each stretch that the limits cut the number line into. */
 export function samplesOf(limits: Limit[]): number[] {

@@ -72,7 +72,9 @@ export function isSame(a: Node | null, b: Node | null): boolean {
     if (node.kind === "character" || node.kind === "string") return node.bytes.join();
     if (node.kind === "unary" || node.kind === "binary") return node.operator;
     const readsPin =
-      node.kind === "call" && "name" in node.callee && node.callee.name === "digitalRead";
+      node.kind === "call" &&
+      "name" in node.callee &&
+      /^(?:digital|analog)Read$/.test(node.callee.name);
     return readsPin || node.kind === "index" ? "" : undefined;
   };
   if (!a || a.kind !== b?.kind || signOf(a) === undefined || signOf(a) !== signOf(b)) return false;

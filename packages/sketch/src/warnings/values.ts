@@ -9,6 +9,7 @@ import {
   MOST_VALUES,
 } from "@uno/sketch/warnings/counting";
 import {
+  childrenOf,
   firstValueOf,
   isComparison,
   isSame,
@@ -162,52 +163,74 @@ export class Values {
   }
 
   private ofParameter(mention: Expression): number[] | undefined {
-    const passed = this.survey
-      .argumentsFor(mention)
-      ?.map((argument) => argument && this.of(argument));
-    return passed?.every((values) => values !== undefined)
-      ? [...new Set(passed.flat())]
-      : undefined;
+    const { survey } = this;
+    const passed = survey.argumentsFor(mention)?.map((argument) => argument && this.of(argument));
+    if (!passed?.every((values) => values !== undefined)) return undefined;
+    // Another parameter may choose the branch that suits each call.
+    const parameters = passed.length > 1 ? survey.functionAround(mention)?.type.parameters : [];
+    const isChosen = parameters?.some((other) => this.testsOf(other).length > 0);
+    return isChosen ? undefined : [...new Set(passed.flat())];
   }
 
   private ofCounter(variable: VariableDeclaration, mention: Expression): number[] | undefined {
     const { survey } = this;
     const changes = survey.changesOf(variable);
     if (changes.length === 0) return undefined;
-    const counts = (body: Node) => {
-      const loop = survey.parentOf(body);
-      return (
-        !!loop &&
-        "body" in loop &&
-        loop.body === body &&
-        this.countingOf(loop)?.counter === variable
-      );
-    };
-    const body = survey.around(mention, counts);
-    const counting = body && this.countingOf(survey.parentOf(body));
+    const body = survey.around(
+      mention,
+      (node) => this.countingOf(this.loopOf(node))?.counter === variable,
+    );
+    const counting = body && this.countingOf(this.loopOf(body));
     if (!counting) return undefined;
     const tests = this.testsOf(variable);
     if (changes.length + tests.length > MOST_VALUES) return undefined;
 
     const isInBody = (node: Node) =>
-      survey.isInside(node, counting.loop.body) && survey.parentOf(node) !== counting.change;
-    const mayGuard = (test: Expression) => {
-      const branch = survey.around(test, (node) => node.kind === "if" || node.kind === "block");
-      if (branch?.kind !== "if" || survey.hasJump(counting.loop)) return true;
-      // In `if (i < lit) … else …`, the `else` gets the high values, whatever `lit` is.
-      const { test: asked, whenFalse } = branch;
-      const letsRestPass =
-        isComparison(asked) &&
-        asked.left === test &&
-        /^(?:<=?|==)$/.test(asked.operator) &&
-        !this.of(asked.right);
+      survey.isInside(node, body) && survey.parentOf(node) !== counting.change;
+    // An inner loop that runs up to this counter may not run at all for its lowest value.
+    const endsAtCounter = (node: Node) => {
+      const loop = node !== body && this.loopOf(node);
       return (
-        survey.isInside(mention, branch) && !(letsRestPass && survey.isInside(mention, whenFalse))
+        !!loop &&
+        "test" in loop &&
+        !!loop.test &&
+        this.isMentionedIn(variable, loop.test) &&
+        isInBody(loop)
       );
     };
-    return changes.some(isInBody) || tests.filter(isInBody).some(mayGuard)
-      ? undefined
-      : countedValues(counting);
+    const isUncertain =
+      changes.some(isInBody) ||
+      tests.some((test) => isInBody(test) && this.mayGuard(test, mention, counting.loop)) ||
+      survey.around(mention, endsAtCounter);
+    return isUncertain ? undefined : countedValues(counting);
+  }
+
+  /** The loop whose body this is. */
+  private loopOf(body: Node): Node | undefined {
+    const loop = this.survey.parentOf(body);
+    return loop && "body" in loop && loop.body === body ? loop : undefined;
+  }
+
+  private isMentionedIn(variable: VariableDeclaration, node: Node | null): boolean {
+    if (node?.kind === "name") return this.survey.variableOf(node) === variable;
+    return node !== null && childrenOf(node).some((child) => this.isMentionedIn(variable, child));
+  }
+
+  /** Whether a test of a counter may keep some of its values away from this mention. */
+  private mayGuard(test: Expression, mention: Expression, loop: Node): boolean {
+    const { survey } = this;
+    const branch = survey.around(test, (node) => node.kind === "if" || node.kind === "block");
+    if (branch?.kind !== "if" || survey.hasJump(loop)) return true;
+    // In `if (i < lit) … else …`, the `else` gets the high values, whatever `lit` is.
+    const { test: asked, whenFalse } = branch;
+    const letsRestPass =
+      isComparison(asked) &&
+      asked.left === test &&
+      /^(?:<=?|==)$/.test(asked.operator) &&
+      !this.of(asked.right);
+    return (
+      survey.isInside(mention, branch) && !(letsRestPass && survey.isInside(mention, whenFalse))
+    );
   }
 
   /** What takes the result of the sum or product that this is a part of. */

@@ -5,6 +5,9 @@ import type { Survey } from "@uno/sketch/warnings/survey";
 import type { Values } from "@uno/sketch/warnings/values";
 import { wantedType } from "@uno/sketch/warnings/wanted-type";
 
+/** What a value is divided by to get its share of the whole. */
+const FULL_SCALES = [100, 255, 1023];
+
 /** Sums that overflow on the way, and divisions that lose what was wanted. */
 export function checkArithmetic(survey: Survey, values: Values): void {
   const { typeOf } = survey.facts;
@@ -12,7 +15,7 @@ export function checkArithmetic(survey: Survey, values: Values): void {
     if (typeOf(node)?.kind === "integer") checkDivision(survey, values, node);
   }
   for (const node of survey.binaries("*", "+")) checkOverflow(survey, values, node);
-  for (const node of survey.binaries("<<")) {
+  for (const node of survey.binaries("<<", ">>")) {
     const type = typeOf(node);
     if (type?.kind !== "integer") continue;
     const bits = type.size * 8;
@@ -82,8 +85,8 @@ function isLostFactor(survey: Survey, values: Values, node: NodeOf<"binary">): b
   if (factor ? isSame(factor, right) : !isWritten || parent?.kind === "call") return false;
   const divisor = values.only(right);
   const sizes = values.of(left)?.map(Math.abs);
-  if (divisor === undefined || !sizes)
-    return Boolean(factor && writtenNumber(factor) === 100 && writtenNumber(right) === undefined);
+  if (divisor === undefined) return !!factor && writtenNumber(factor) === 100;
+  if (!sizes) return !!factor && FULL_SCALES.includes(divisor) && (values.only(factor) ?? 0) > 1;
   return Math.max(...sizes) <= divisor && Math.min(...sizes) < divisor;
 }
 

@@ -26,6 +26,13 @@ export function checkArrays(survey: Survey): void {
     const isWide = type?.kind === "array" && sizeOf(elementOf(type)) > 1;
     if (isWide && value > 0 && value < 0xff) survey.warn(line, "memsetFillsBytes");
   }
+  for (const { args, line } of survey.coreCalls("memset", "memcpy")) {
+    const type = facts.typeOf(args[0]);
+    const bytes = facts.constantOf(args[2]) ?? 0;
+    // A row of a table may stand for all the rows from there on.
+    if (args[0].kind === "name" && type?.kind === "array" && type.length && bytes > sizeOf(type))
+      survey.warn(line, "fillsPastArrayEnd", { name: args[0].name, bytes, room: sizeOf(type) });
+  }
   for (const node of survey.all("sizeofValue")) checkMeasured(survey, node);
 }
 

@@ -1,5 +1,5 @@
 import type { Expression } from "@uno/sketch/syntax/tree";
-import { type Limit, limitOf, samplesOf } from "@uno/sketch/warnings/limits";
+import { haveOneSubject, type Limit, limitOf, samplesOf } from "@uno/sketch/warnings/limits";
 import {
   expressionOf,
   isComparison,
@@ -30,7 +30,7 @@ export function checkBranches(survey: Survey): void {
 /** `x < 1 && x > 9` is never true, and `x != 1 || x != 2` always. */
 function checkJoinedTests(survey: Survey, { operator, left, right, line }: NodeOf<"binary">): void {
   const [first, second] = [limitOf(survey, left), limitOf(survey, right)];
-  if (!first || first.variable !== second?.variable || first.at === second.at) return;
+  if (!first || !second || !haveOneSubject(first, second) || first.at === second.at) return;
   const samples = samplesOf([first, second]);
   if (operator === "&&" && !samples.some((value) => first.passes(value) && second.passes(value)))
     survey.warn(line, "neverBoth");
@@ -51,7 +51,7 @@ function checkLadder(survey: Survey, rung: NodeOf<"if">): void {
   const limit = limitOf(survey, rung.test);
   const earlier = above
     .flatMap((test) => limitOf(survey, test) ?? [])
-    .filter(({ variable }) => variable === limit?.variable);
+    .filter((other) => limit && haveOneSubject(limit, other));
   const isLeft = (value: number) => !earlier.some(({ passes }) => passes(value));
   const isTaken = limit
     ? !samplesOf([limit, ...earlier]).some((value) => limit.passes(value) && isLeft(value))
@@ -67,7 +67,8 @@ function checkToggle(survey: Survey, first: NodeOf<"if">): void {
   const [there, back] = [switchingOf(survey, first), switchingOf(survey, second)];
   if (
     there &&
-    there.limit.variable === back?.limit.variable &&
+    back &&
+    haveOneSubject(there.limit, back.limit) &&
     back.limit.passes(there.to) &&
     there.limit.passes(back.to)
   )
@@ -83,11 +84,7 @@ function switchingOf(
   if (!limit) return undefined;
   let to: number | undefined;
   for (const node of statementsOf(whenTrue).map(expressionOf)) {
-    if (
-      node?.kind === "assign" &&
-      !node.operator &&
-      survey.variableOf(node.target) === limit.variable
-    )
+    if (node?.kind === "assign" && !node.operator && isSame(node.target, limit.subject))
       to = survey.facts.constantOf(node.value);
     else if (!node || survey.coreFunctionOf(node) !== "digitalWrite") return undefined;
   }

@@ -1,5 +1,6 @@
 import type { Expression, Statement } from "@uno/sketch/syntax/tree";
 import { stepOf } from "@uno/sketch/warnings/counting";
+import { completes } from "@uno/sketch/warnings/flow";
 import {
   expressionOf,
   firstValueOf,
@@ -27,11 +28,8 @@ export function checkClock(survey: Survey, values: Values): void {
   }
 }
 
-function checkTimeTest(
-  survey: Survey,
-  values: Values,
-  { operator, left, right, line }: NodeOf<"binary">,
-): void {
+function checkTimeTest(survey: Survey, values: Values, test: NodeOf<"binary">): void {
+  const { operator, left, right, line } = test;
   const isTime = (node: Expression) => survey.readerOf(node) === "millis";
   const span = left.kind === "binary" && left.operator === "-" ? left : undefined;
   const isWait = (values.only(right) ?? 0) > 0;
@@ -55,7 +53,10 @@ function checkTimeTest(
   const changes = survey.changesOf(variable);
   const first = firstValueOf(variable);
   const staysZero = changes.length === 0 && (!first || survey.facts.constantOf(first) === 0);
-  if (span && staysZero) survey.warn(line, "timeNeverNoted", { name: variable.name });
+  const branch = survey.parentOf(test);
+  // A branch that ends the sketch is meant to run once, so long after the start.
+  if (span && staysZero && branch?.kind === "if" && completes(survey, branch.whenTrue))
+    survey.warn(line, "timeNeverNoted", { name: variable.name });
   if (type.size < 4 && changes.some((change) => stepOf(survey, survey.parentOf(change))))
     survey.warn(
       variable.line,

@@ -8,6 +8,7 @@ import {
   isLogical,
   isLoop,
   type Node,
+  type NodeOf,
 } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 import { ANALOG_MAX, type Values } from "@uno/sketch/warnings/values";
@@ -78,6 +79,7 @@ function checkFixedOutcome(survey: Survey, values: Values, test: Expression, own
   const limit = values.only(other);
   if (limit === undefined) return;
 
+  checkReach(survey, values, test);
   const source = survey.readerOf(subject);
   const reader =
     source === "digitalRead" || (source === "analogRead" && type.size > 1) ? source : undefined;
@@ -104,4 +106,28 @@ function checkFixedOutcome(survey: Survey, values: Values, test: Expression, own
   else if (!outcome) survey.warn(test.line, "neverTrue", shown);
   else if (endsLoop) survey.warn(test.line, "loopNeverEnds", shown);
   else if (test.operator === "!=") survey.warn(test.line, "alwaysTrue", shown);
+}
+
+/** `n % 2 == 2`, `(n & 4) == 1`, and a mapped reading compared with what it was before. */
+function checkReach(
+  survey: Survey,
+  values: Values,
+  { operator, left, right, line }: NodeOf<"binary">,
+): void {
+  const source = survey.sourceOf(left);
+  const limit = survey.facts.constantOf(right) ?? 0;
+  if (limit <= 0 || (operator !== "==" && operator[0] !== ">")) return;
+  const operand = source.kind === "binary" ? survey.facts.constantOf(source.right) : undefined;
+  let highest = Number.POSITIVE_INFINITY;
+  if (source.kind === "binary" && operand && operand > 0) {
+    if (source.operator === "%") highest = operand - 1;
+    if (source.operator === "&" && operator === "==" && (limit & operand) !== limit)
+      survey.warn(line, "maskNeverGives", { limit });
+  } else if (source.kind === "call" && survey.coreFunctionOf(source) === "map") {
+    const [reading, from, to] = source.args;
+    const isWhole = values.only(from) === 0 && (values.only(to) ?? 0) >= ANALOG_MAX;
+    const ends = isWhole && survey.readerOf(reading) === "analogRead" && values.of(source);
+    if (ends) highest = Math.max(...ends);
+  }
+  if (limit > highest) survey.warn(line, "neverSoHigh", { highest });
 }

@@ -7,11 +7,13 @@ import {
   isSame,
   type Node,
   type NodeOf,
+  targetOf,
 } from "@uno/sketch/warnings/nodes";
 import { isSerialRead } from "@uno/sketch/warnings/serial-calls";
 import type { Survey } from "@uno/sketch/warnings/survey";
 
-const ONLY_COMPUTES = /^(?:map|digitalRead|millis|sqrt|pow|toupper|tolower)$/;
+const ONLY_COMPUTES =
+  /^(?:map|digitalRead|millis|sqrt|pow|random|toupper|tolower|toUpperCase|toLowerCase)$/;
 const ONLY_ASKS = /^(?:substring|toInt|toFloat|charAt|indexOf|length|equals)$/;
 const REPEATING_MACROS = /^(?:min|max|abs|constrain)$/;
 
@@ -47,6 +49,8 @@ function checkEffect(survey: Survey, node: Expression): void {
     survey.warn(line, "comparisonAsStatement");
   } else if ("name" in node && survey.facts.typeOf(node)?.kind === "function") {
     survey.warn(line, "functionNotCalled", { name: node.name });
+  } else if (node.kind === "unary" && node.operator === "*" && node.operand.kind === "update") {
+    survey.warn(line, "pointerCounted");
   } else if (onlyGivesValue(survey, node)) {
     survey.warn(line, "resultUnused");
   }
@@ -59,13 +63,27 @@ function onlyGivesValue(survey: Survey, node: Expression): boolean {
   const { callee } = node;
   const called = survey.facts.declarationOf(node);
   if (called && called.line !== HEADER_LINE) {
-    const [first] = ("body" in called && called.body?.statements) || [];
-    const result = first?.kind === "return" && survey.facts.typeOf(node) !== VOID && first.value;
-    return result ? !hasEffect(survey, result) : false;
+    const body = "body" in called && survey.facts.typeOf(node) !== VOID && called.body;
+    return !!body && !survey.parentOf(called as Node) && keepsToItself(survey, body);
   }
   return callee.kind === "member"
     ? survey.classOf(callee.target) === "String" && ONLY_ASKS.test(callee.name)
     : ONLY_COMPUTES.test(survey.coreFunctionOf(node) ?? "");
+}
+
+/** It calls nothing, and changes only its own numbers. */
+function keepsToItself(survey: Survey, node: Node): boolean {
+  const target = targetOf(node);
+  if (target) {
+    const changed = survey.facts.declarationOf(target);
+    const variable = survey.variableOf(target);
+    const isOwn = variable ? !variable.storage && survey.functionAround(variable) : changed;
+    if (!isOwn || changed?.type.kind !== "builtin") return false;
+  }
+  const mayCall =
+    /^(?:call|new|delete|construct|while|do)$/.test(node.kind) ||
+    (node.kind === "name" && survey.classOf(node));
+  return !mayCall && childrenOf(node).every((child) => !child || keepsToItself(survey, child));
 }
 
 /** `x = x;`, `x = x++;`, and `a = b; b = a;` for a swap. */

@@ -1,5 +1,5 @@
 import { isNumber } from "@uno/sketch/semantics/types";
-import { isVolatile, type Node } from "@uno/sketch/warnings/nodes";
+import { isLoop, isVolatile, type Node } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 import type { Values } from "@uno/sketch/warnings/values";
 
@@ -26,6 +26,11 @@ export function checkInterrupts(survey: Survey, values: Values): void {
 function checkHandlers(survey: Survey, isInHandler: (node: Node) => boolean): void {
   for (const call of survey.coreCalls("delay").filter(isInHandler))
     survey.warn(call.line, "delayInHandler", {}, survey.functionAround(call)?.line);
+  for (const call of survey.coreCalls("millis").filter(isInHandler)) {
+    const loop = survey.around(call, isLoop);
+    if (loop && "test" in loop && survey.isInside(call, loop.test))
+      survey.warn(call.line, "clockStandsInHandler");
+  }
   for (const variable of survey.sketch.declarations) {
     if (variable.kind !== "variable" || isVolatile(variable)) continue;
     const type = survey.facts.declaredType(variable);

@@ -1,6 +1,6 @@
 import type { Statement } from "@uno/sketch/syntax/tree";
 import { hasEffect } from "@uno/sketch/warnings/flow";
-import { isVolatile, type NodeOf } from "@uno/sketch/warnings/nodes";
+import { expressionOf, isVolatile, type NodeOf } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 
 /** Code that does not belong where its layout puts it. */
@@ -18,11 +18,18 @@ interface Layout {
   elseLines: Set<number>;
   /** Where a `;` is meant to stand alone: on a line of its own, or after an empty macro. */
   deliberate: Set<number>;
+  /** By line, a macro that pastes several statements. */
+  severalPasted: string[];
 }
 
 /** On the way it finds macros that fall apart, and `x =+ 1`, which only its spacing gives away. */
 function readTokens(survey: Survey): Layout {
-  const layout: Layout = { indents: [], elseLines: new Set(), deliberate: new Set() };
+  const layout: Layout = {
+    indents: [],
+    elseLines: new Set(),
+    deliberate: new Set(),
+    severalPasted: [],
+  };
   const { tokens } = survey.sketch;
   for (let index = 0; index < tokens.length; index++) {
     const { line, indent, text, spaced, startsLine, expansion } = tokens[index];
@@ -31,6 +38,8 @@ function readTokens(survey: Survey): Layout {
     if (name) survey.warn(line, "macroLacksBrackets", { name }, name);
     if (text === ";") {
       if (startsLine || expansion) layout.deliberate.add(line);
+      if (expansion && tokens[index + 1].expansion === expansion)
+        layout.severalPasted[line] = expansion.name;
     } else if (text === "else") {
       if (startsLine) layout.elseLines.add(line);
     } else if ((text === "+" || text === "-") && !spaced && !expansion) {
@@ -98,7 +107,10 @@ function checkFollower(survey: Survey, layout: Layout, statement: Controlling): 
   const { body, keyword } = lastBodyOf(statement);
   const next = body.kind !== "block" && survey.neighbourOf(statement, 1);
   if (!next || waitsForSerial(statement)) return;
-  const { indents } = layout;
+  const { indents, severalPasted } = layout;
+  const name = next.line === body.line && expressionOf(body)?.macro;
+  if (name && name === severalPasted[body.line])
+    survey.warn(body.line, "macroLacksBraces", { name, keyword });
   const looksInside = next.line > body.line && indents[next.line] > indents[statement.line];
   const linesUp = body.line > statement.line && indents[next.line] === indents[body.line];
   if (isStray(layout, body) && (next.kind === "block" || looksInside))

@@ -16,6 +16,14 @@ export function checkLibraries(survey: Survey, values: Values, pinCalls: PinCall
     if (name === "Servo.h") checkServos(survey, values, pinCalls);
     if (name === "LiquidCrystal.h" || name === "LiquidCrystal_I2C.h") checkLcds(survey, values);
     if (name === "EEPROM.h") checkEeprom(survey, values);
+    // Any other library may start the bus itself.
+    if (name === "Wire.h" && survey.sketch.headers.length === 2)
+      checkStarted(
+        survey,
+        survey.methodCalls("TwoWire", "beginTransmission", "requestFrom"),
+        ["begin"],
+        "begin()",
+      );
   }
 }
 

@@ -11,6 +11,7 @@ import { completes } from "@uno/sketch/warnings/flow";
 import {
   COMPARISONS,
   expressionOf,
+  firstValueOf,
   isComparison,
   isVolatile,
   lastOf,
@@ -28,7 +29,9 @@ export function checkLoops(survey: Survey, values: Values): void {
       const counting = values.countingOf(loop);
       if (counting) checkCounting(survey, counting);
       else checkProgress(survey, values, loop);
-      if (loop.kind === "for" && loop.step) checkBody(survey, loop, loop.step);
+      if (loop.kind !== "for" || !loop.step) continue;
+      checkBody(survey, loop, loop.step);
+      checkUpToLength(survey, loop);
     }
   }
 }
@@ -56,8 +59,12 @@ function checkCounting(survey: Survey, counting: Counting): void {
 /** `while (state == LOW) { … }` with nothing inside that reads the state again. */
 function checkProgress(survey: Survey, values: Values, loop: CountingLoop): void {
   const { test } = loop;
-  if (!test || !isComparison(test) || survey.hasExit(loop)) return;
-  const sides = [test.left, test.right];
+  if (!test || survey.hasExit(loop)) return;
+  const flag = test.kind === "unary" && test.operator === "!" ? test.operand : test;
+  const sides = isComparison(test) ? [test.left, test.right] : [flag];
+  // `while (running)` may be meant to go on for ever, and a `do` to run once.
+  const named = survey.variableOf(flag);
+  if (named && survey.changesOf(named).length === 0) return;
   if (loop.kind === "do" && sides.every((side) => values.only(side) !== undefined)) return;
   const variables = sides
     .filter((side) => survey.facts.constantOf(side) === undefined)
@@ -77,7 +84,8 @@ function staysDuring(survey: Survey, variable: VariableDeclaration, loop: Counti
   return changes.every(
     (change) =>
       survey.accessOf(change) !== "escapes" &&
-      survey.functionAround(change) === owner &&
+      (survey.functionAround(change) === owner ||
+        /^(?:setup|loop)$/.test(survey.functionNameAround(change))) &&
       (!survey.isInside(change, loop) || survey.isInside(change, start)),
   );
 }
@@ -99,4 +107,21 @@ function checkBody(survey: Survey, loop: NodeOf<"for">, step: Expression): void 
     outer.kind === "for" && stepOf(survey, outer.step ?? undefined)?.variable === counter;
   if (survey.around(loop, isCountedBy))
     survey.warn(loop.line, "counterShared", { name: counter.name });
+}
+
+/** `for (int i = 0; i <= text.length(); i++)` */
+function checkUpToLength(survey: Survey, { start, test, line }: NodeOf<"for">): void {
+  if (test?.kind !== "binary" || test.operator !== "<=" || start?.kind !== "declarations") return;
+  const counter = survey.variableOf(test.left);
+  const first = counter && firstValueOf(counter);
+  const isLength = survey.methodCalls("", "length").some((call) => call === test.right);
+  if (!first || survey.facts.constantOf(first) !== 0 || !isLength) return;
+  const picksPlace = (mention: Expression) => {
+    const user = survey.parentOf(mention);
+    return (
+      user?.kind === "index" ||
+      survey.methodCalls("", "charAt", "read", "write").some((call) => call === user)
+    );
+  };
+  if (survey.mentionsOf(counter).some(picksPlace)) survey.warn(line, "oneRoundTooMany");
 }

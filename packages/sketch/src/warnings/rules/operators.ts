@@ -20,6 +20,11 @@ export function checkOperators(survey: Survey): void {
     if (right.kind === "integer" && right.value > 1 && (right.radix === 2 || right.radix === 16))
       survey.warn(line, "maskNeedsOneSign");
   }
+  for (const { test, line } of survey.all("conditional")) {
+    const isSum = test.kind === "binary" && test.operator === "+" && !test.parenthesised;
+    if (isSum && typeOf(test.right) === BOOL && typeOf(test.left) !== BOOL)
+      survey.warn(line, "choiceBindsLast");
+  }
   checkPowers(survey);
   for (const { operator, operand, line } of survey.all("unary")) {
     if (operator !== "~") continue;

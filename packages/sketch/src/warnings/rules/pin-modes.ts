@@ -1,4 +1,6 @@
 import {
+  ANALOG_COUNT,
+  FIRST_ANALOG,
   HIGH,
   LEVEL,
   MODE,
@@ -27,7 +29,8 @@ export function checkPinModes(survey: Survey, values: Values, calls: PinCall[]):
         .map((pin) => ({ name: "digitalWrite", line, args: [pin, args[3]], pins: values.of(pin) })),
     );
   checkWrittenPins(survey, values, [...calls, ...shifted]);
-  if (survey.coreCalls("digitalRead").length > 0) checkReadPins(survey, values, calls);
+  if (survey.coreCalls("digitalRead", "analogRead").length > 0)
+    checkReadPins(survey, values, calls);
 }
 
 /** A library sets up the pins that it is given, and SPI its own. */
@@ -87,8 +90,10 @@ function checkReadPins(survey: Survey, values: Values, calls: PinCall[]): void {
   if (calls.some(({ pins }) => !pins)) return;
   const makesOutput = ({ name, args }: PinCall) =>
     name === "pinMode" && values.only(args[1]) === OUTPUT;
+  const measured = [...pinsOf(calls.filter(({ name }) => name === "analogRead"))];
   const read = pinsOf(calls.filter(({ name }) => name === "digitalRead"));
-  const used = pinsOf(calls.filter((call) => call.name !== "digitalRead" && !makesOutput(call)));
+  for (const pin of measured) read.add(pin < ANALOG_COUNT ? FIRST_ANALOG + pin : pin);
+  const used = pinsOf(calls.filter((call) => !isReading(call) && !makesOutput(call)));
   for (const { line, pins = [] } of calls.filter(makesOutput)) {
     const pin = pins.find((each) => read.has(each) && !used.has(each));
     if (pin !== undefined) survey.warn(line, "outputOnlyRead", { pin: pinName(pin) }, pin);

@@ -29,7 +29,7 @@ export function checkStoring(survey: Survey, values: Values): void {
       const matters =
         value === undefined
           ? isOwn || argument.kind === "string"
-          : !isHarmless(survey, call, value);
+          : isOwn || !isHarmless(survey, call, value);
       if (matters) store(argument);
     }
   }
@@ -73,8 +73,12 @@ function checkStored(survey: Survey, values: Values, value: Expression): void {
     survey.warn(line, "textForCharacter");
   } else if (type === BOOL) {
     return;
-  } else if (value.kind === "float" && !Number.isInteger(value.value)) {
-    const shown = { value: value.value, kept: Math.trunc(value.value), type: name };
+  } else if (constant !== undefined && losesFraction(value, constant)) {
+    const shown = {
+      value: Number(constant.toPrecision(6)),
+      kept: Math.trunc(constant),
+      type: name,
+    };
     survey.warn(line, "fractionLost", shown, value.macro);
   } else if (constant === undefined && value.kind === "call" && reader === "pow") {
     if (values.only(value.args[1]) !== 2 && values.of(value.args[1])?.length !== 1)
@@ -85,6 +89,11 @@ function checkStored(survey: Survey, values: Values, value: Expression): void {
     if (misfit !== undefined) warnTooBig(survey, value, misfit, type);
   }
 }
+
+/** A sum such as `x + 0.5` may be meant to be cut, unless nothing of it is left. */
+const losesFraction = (written: Expression, value: number): boolean =>
+  !Number.isInteger(value) &&
+  (written.kind === "float" || (written.kind === "binary" && Math.abs(value) < 1));
 
 /** "millis" for `millis()`, `millis() + 500` and a variable that holds either. */
 function clockIn(survey: Survey, value: Expression): string | undefined {

@@ -25,6 +25,13 @@ export function checkTexts(survey: Survey, values: Values): void {
     );
     checkRoom(survey, line, shortest.length, survey.facts.typeOf(args[0]));
   }
+  for (const { args, line } of survey.coreCalls("dtostrf"))
+    checkRoom(survey, line, Math.abs(values.only(args[1]) ?? 0), survey.facts.typeOf(args[3]));
+  for (const { args, line } of survey.coreCalls("itoa", "ltoa")) {
+    const lengths =
+      values.only(args[2]) === 10 ? values.of(args[0])?.map((number) => `${number}`.length) : [];
+    checkRoom(survey, line, Math.max(0, ...(lengths ?? [])), survey.facts.typeOf(args[1]));
+  }
   for (const { args } of survey.methodCalls("", "print", "println"))
     if (args.length === 1) checkEnd(survey, args[0]);
 }
@@ -35,7 +42,9 @@ function checkLiteral(survey: Survey, text: NodeOf<"string">): void {
   if (parent?.kind === "variable")
     checkRoom(survey, line, bytes.length, survey.facts.declaredType(parent));
   if (parent?.kind === "list" && joinedInLine) survey.warn(line, "textsRunTogether");
-  if (String.fromCharCode(...bytes.slice(-2)) === "/n")
+  const end = String.fromCharCode(...bytes.slice(-4));
+  // "y/n" asks a question.
+  if (end.endsWith("/n") && !/\b[yj]\/n/i.test(end))
     survey.warn(line, "slashForBackslash", {}, "text");
 }
 

@@ -1,7 +1,7 @@
 import { elementOf, isScalar } from "@uno/sketch/semantics/types";
 import type { Expression, VariableDeclaration } from "@uno/sketch/syntax/tree";
-import { limitOf } from "@uno/sketch/warnings/limits";
-import { isBranch, isFork, isLoop, type Node, type NodeOf } from "@uno/sketch/warnings/nodes";
+import { haveOneSubject, limitOf } from "@uno/sketch/warnings/limits";
+import { isBranch, isFork, isLoop, type Node } from "@uno/sketch/warnings/nodes";
 import { isSerialRead } from "@uno/sketch/warnings/serial-calls";
 import type { Survey } from "@uno/sketch/warnings/survey";
 import type { Values } from "@uno/sketch/warnings/values";
@@ -65,7 +65,7 @@ function setsAfresh(survey: Survey, change: Expression, firstRead: Expression): 
   return parent?.kind !== "assign" || !survey.isInside(firstRead, parent.value);
 }
 
-/** It gets its values inside one `if` or `switch`, and is read after that even if no branch ran. */
+/** It gets its values inside one `if`, `switch` or loop, and is read after that even if no branch ran. */
 function readAfterGap(
   survey: Survey,
   values: Values,
@@ -77,10 +77,12 @@ function readAfterGap(
   const branch = isOutermost(setter)
     ? undefined
     : survey.around(setter, (node) => isFork(node) && isOutermost(node));
-  if (!branch || !leavesGap(survey, values, branch) || isAlwaysRun(survey, setter, branch))
-    return undefined;
-  if (!survey.changesOf(variable).every((change) => survey.isInside(change, branch)))
-    return undefined;
+  const changes = survey.changesOf(variable);
+  if (!branch || isAlwaysRun(survey, setter, branch)) return undefined;
+  const hasGap = isLoop(branch)
+    ? changes.length === 1 && raisesFlag(survey, setter)
+    : leavesGap(survey, values, branch);
+  if (!hasGap || !changes.every((change) => survey.isInside(change, branch))) return undefined;
   const read = survey.mentionsOf(variable).find(isOutermost);
   const hasExit = survey
     .all("return")
@@ -99,13 +101,20 @@ function leavesGap(survey: Survey, values: Values, branch: Node): boolean {
   if (rung || tests.length === 1) return !rung;
 
   const limits = tests.flatMap((test) => limitOf(survey, test) ?? []);
-  const [{ left }] = tests as NodeOf<"binary">[];
-  if (
-    limits.length < tests.length ||
-    limits.some(({ variable }) => variable !== limits[0].variable)
-  )
-    return false;
-  return (values.of(survey.sourceOf(left)) ?? []).some(
-    (value) => !limits.some(({ passes }) => passes(value)),
+  const isOneLadder =
+    limits.length === tests.length && limits.every((limit) => haveOneSubject(limit, limits[0]));
+  const reached = isOneLadder ? values.of(survey.sourceOf(limits[0].subject)) : undefined;
+  return reached?.some((value) => !limits.some(({ passes }) => passes(value))) ?? false;
+}
+
+/** `if (…) found = true;` in a search, which may find nothing. */
+function raisesFlag(survey: Survey, change: Expression): boolean {
+  const node = survey.parentOf(change);
+  const branch = survey.around(change, isFork);
+  return (
+    node?.kind === "assign" &&
+    node.value.kind === "boolean" &&
+    branch?.kind === "if" &&
+    !branch.whenFalse
   );
 }

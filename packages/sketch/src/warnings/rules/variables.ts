@@ -1,5 +1,5 @@
 import type { DeclaringNode } from "@uno/sketch/semantics/facts";
-import type { Expression, Statement, VariableDeclaration } from "@uno/sketch/syntax/tree";
+import type { Statement, VariableDeclaration } from "@uno/sketch/syntax/tree";
 import { MOST_VALUES, stepOf } from "@uno/sketch/warnings/counting";
 import {
   expressionOf,
@@ -30,7 +30,6 @@ export function checkVariables(survey: Survey): void {
   for (const { type, body } of survey.all("function"))
     if (body) checkLastChange(survey, type.parameters, body);
   for (const { variable, body } of survey.all("forEach")) checkLastChange(survey, [variable], body);
-  checkReadOnce(survey);
 }
 
 /** The local is of no use by itself, or else the global of its name is read but never gets a value. */
@@ -100,35 +99,21 @@ function isKeptForNextPass(survey: Survey, variable: VariableDeclaration, start:
   );
 }
 
+const isAlias = (survey: Survey, name: string): boolean =>
+  survey.all("alias").some((alias) => alias.name === name);
+
 /** The last thing that a function or loop does is to change its own copy of a value. */
 function checkLastChange(survey: Survey, copies: DeclaringNode[], body: Statement): void {
   let target = targetOf(expressionOf(lastOf(statementsOf(body))));
   while (target?.kind === "member" && !target.arrow) target = target.target;
   if (target?.kind !== "name") return;
   const copy = survey.facts.declarationOf(target);
-  const isByValue = copy?.type.kind === "builtin" || copy?.type.kind === "named";
+  const isByValue =
+    copy?.type.kind === "builtin" ||
+    (copy?.type.kind === "named" && !isAlias(survey, copy.type.path[0]));
   const type = survey.facts.typeOf(target);
   // A library's object may stand for something else, as a cell of the EEPROM does.
   const isStandIn = type?.kind === "record" && type.fromHeader && type.name !== "String";
   if (copy && copies.includes(copy) && isByValue && !isStandIn)
     survey.warn(target.line, "changesCopy", { name: target.name });
-}
-
-/** A pin that is read only before loop() begins, which then goes on using the old value. */
-function checkReadOnce(survey: Survey): void {
-  const reads = survey.coreCalls("digitalRead", "analogRead");
-  const isOnlyInSetup = reads.every((call) => survey.functionNameAround(call) === "setup");
-  for (const call of reads) {
-    const parent = survey.parentOf(call);
-    const name = survey.coreFunctionOf(call) ?? "";
-    if (parent?.kind === "variable" && !survey.parentOf(parent)) {
-      if (survey.changesOf(parent).length === 0) survey.warn(parent.line, "readOnlyOnce", { name });
-    } else if (parent?.kind === "assign" && isOnlyInSetup) {
-      const variable = survey.variableOf(parent.target);
-      const isStale = (mention: Expression) =>
-        survey.functionNameAround(mention) === "loop" && survey.sourceOf(mention) === call;
-      if (variable && survey.mentionsOf(variable).some(isStale))
-        survey.warn(call.line, "readOnlyInSetup", { name });
-    }
-  }
 }
