@@ -32,6 +32,8 @@ const ENTRIES = /^(?:setup|loop|main|serialEvent|yield|operator.*)$/;
  */
 export class Survey {
   readonly warnings = new Map<number, Diagnostic>();
+  /** The names of functions that have no brackets after them. */
+  readonly uncalled: NodeOf<"name">[] = [];
   private readonly byKind = new Map<Node["kind"], Node[]>();
   private readonly byOperator = new Map<BinaryOperator, NodeOf<"binary">[]>();
   private readonly byName = new Map<string, NodeOf<"name">[]>();
@@ -62,6 +64,7 @@ export class Survey {
         if (node.kind === "name") addTo(this.byName, node.name, node);
         const declaration = this.facts.declarationOf(node);
         if (declaration) addTo(this.mentions, declaration, node);
+        if (declaration?.type.kind === "function" && node.kind === "name") this.uncalled.push(node);
         break;
       }
       case "binary":

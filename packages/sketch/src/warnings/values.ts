@@ -47,16 +47,18 @@ export class Values {
     const constant = this.survey.facts.constantOf(expression);
     if (constant !== undefined) return [constant];
     if (this.known.has(expression) || this.depth > DEEPEST) return this.known.get(expression);
+    const type = this.survey.facts.typeOf(expression);
+    if (type?.kind !== "integer") return undefined;
 
     this.known.set(expression, undefined);
     this.depth++;
-    const type = this.survey.facts.typeOf(expression);
-    const values = type?.kind === "integer" ? this.find(expression) : undefined;
+    const values = this.find(expression);
     this.depth--;
-    const [lowest, highest] = type?.kind === "integer" ? rangeOf(type) : [0, 0];
-    if (values?.every((value) => value >= lowest && value <= highest))
-      this.known.set(expression, values);
-    return this.known.get(expression);
+    if (!values) return undefined;
+    const [lowest, highest] = rangeOf(type);
+    if (!values.every((value) => value >= lowest && value <= highest)) return undefined;
+    this.known.set(expression, values);
+    return values;
   }
 
   only(expression: Expression): number | undefined {

@@ -12,7 +12,7 @@ export function checkFunctions(survey: Survey): void {
     else checkPrototype(survey, declared);
   }
   for (const statement of survey.all("return")) checkReturn(survey, statement);
-  for (const name of survey.all("name")) checkUncalled(survey, name);
+  for (const name of survey.uncalled) checkUncalled(survey, name);
 }
 
 /** `void blink();` inside a function, where a call was meant. */
@@ -75,7 +75,7 @@ function checkReturnedPlace(survey: Survey, value: Expression): void {
 /** `if (millis > 1000)`: a function's name where a number belongs. */
 function checkUncalled(survey: Survey, name: NodeOf<"name">): void {
   const { facts } = survey;
-  const parent = facts.typeOf(name)?.kind === "function" && survey.parentOf(name);
+  const parent = survey.parentOf(name);
   if (!parent) return;
   const parameter = parent.kind === "call" && survey.parameterFor(parent, name);
   let wanted = parameter ? facts.declaredType(parameter) : undefined;

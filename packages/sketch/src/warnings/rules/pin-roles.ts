@@ -49,7 +49,7 @@ function checkNumberTested(survey: Survey, values: Values, calls: PinCall[]): vo
     const number = writtenNumber(left);
     if (isLevel && number !== undefined && number > HIGH)
       survey.warn(left.line, "pinNumberTested", { name: number, reader: "digitalRead" });
-    if (isPin(left) && (isLevel || isReading(values.only(right) ?? 0)))
+    if ((isLevel || isReading(survey.facts.constantOf(survey.sourceOf(right)) ?? 0)) && isPin(left))
       warn(left, isLevel ? "digitalRead" : "analogRead");
   }
   const isInput = (node: Expression) =>
@@ -57,7 +57,7 @@ function checkNumberTested(survey: Survey, values: Values, calls: PinCall[]): vo
       ({ name, args }) =>
         name === "pinMode" && isSame(args[0], node) && /^INPUT/.test(args[1].macro ?? ""),
     );
-  for (const { test } of named.size > 0 ? survey.all("if") : []) {
+  for (const { test } of calls.length > 0 ? survey.all("if") : []) {
     const tested = test.kind === "unary" && test.operator === "!" ? test.operand : test;
     if (isPin(tested) && isInput(tested)) warn(tested, "digitalRead");
   }

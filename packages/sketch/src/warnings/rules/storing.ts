@@ -56,7 +56,7 @@ function checkStored(survey: Survey, values: Values, value: Expression): void {
   const constant = survey.facts.constantOf(value);
   const fitsAnyType = constant !== undefined && constant === (constant & 0x7f);
   const type = fitsAnyType ? undefined : wantedType(survey, value);
-  if (type?.kind !== "integer" || type.enumeration) return;
+  if (type?.kind !== "integer" || type.enumeration || type === survey.facts.typeOf(value)) return;
 
   const { line } = value;
   const name = nameOf(type);
