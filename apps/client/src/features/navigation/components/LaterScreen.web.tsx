@@ -17,10 +17,16 @@ async function load(): Promise<Script> {
 
 const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
 
+/** Lets a tap and the screen that it opens go first. Safari cannot tell when it is idle. */
+const idle = (): Promise<unknown> =>
+  "requestIdleCallback" in window
+    ? new Promise((resolve) => requestIdleCallback(resolve))
+    : pause(0);
+
 async function preload(): Promise<void> {
   await pause(PRELOAD_AFTER_MS);
   for (const step of (await load()).WARM_UP_STEPS) {
-    await pause(0);
+    await idle();
     step();
   }
 }
