@@ -3,7 +3,9 @@ import { exerciseById } from "@uno/content/tutorial/course";
 import type { Exercise } from "@uno/content/tutorial/exercise";
 import { router } from "expo-router";
 import { create, useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { learnStrings } from "@/features/learn/strings";
+import type { ExerciseProgress } from "@/features/progress/progressRecords";
 import { exerciseProgress } from "@/features/progress/stores/progressStore";
 import type { Draft, Lesson } from "@/features/projects/project";
 import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
@@ -16,15 +18,19 @@ export const useTour = create(() => ({ isOpen: false }));
 
 export const closeTour = (): void => useTour.setState({ isOpen: false });
 
-export function useIsDone(): (id: string) => boolean {
-  const records = useStore(exerciseProgress, (state) => state.records);
-  return (id) => records[id]?.done ?? false;
+/** It selects only the ids, so that a passed step draws no list again. */
+function useIsAmong(counts: (record?: ExerciseProgress) => boolean): (id: string) => boolean {
+  const ids = useStore(
+    exerciseProgress,
+    useShallow(({ records }) => Object.keys(records).filter((id) => counts(records[id]))),
+  );
+  return (id) => ids.includes(id);
 }
 
-export function useIsBegun(): (id: string) => boolean {
-  const records = useStore(exerciseProgress, (state) => state.records);
-  return (id) => id in records;
-}
+export const useIsDone = (): ((id: string) => boolean) =>
+  useIsAmong((record) => record?.done === true);
+
+export const useIsBegun = (): ((id: string) => boolean) => useIsAmong(() => true);
 
 /** Either way, the guide has no step to come back to. */
 export const setDone = (id: string, done: boolean): void =>
