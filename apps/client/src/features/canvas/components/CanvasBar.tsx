@@ -23,7 +23,7 @@ import { commonStrings } from "@/lib/strings";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
 /** The widths from which each of these fits between the buttons as they are. */
-const ROOM_FOR = { prompt: 720, offer: 640, key: 640 };
+const ROOM_FOR = { prompt: 720, offer: 640, key: 640, nothing: 350 };
 
 function WirePrompt({ from }: { from: PinRef }): ReactNode {
   const t = useStrings(canvasStrings);
@@ -68,8 +68,8 @@ export function CanvasBar(): ReactNode {
   const picking = useCanvas((state) => state.picking);
   const isOn = useSnapshot(({ status }) => status !== "stopped");
   const shown = useCanvas(({ selection }) => (selection?.kind === "pin" ? selection.ref : null));
-  const guest = from ? "prompt" : shown ? "offer" : isOn ? "key" : undefined;
-  const isTight = useView(({ size }) => guest !== undefined && size.width < ROOM_FOR[guest]);
+  const guest = from ? "prompt" : shown ? "offer" : isOn ? "key" : "nothing";
+  const isTight = useView(({ size }) => size.width < ROOM_FOR[guest]);
   return (
     <View className="border-gray-6 bg-gray-2 h-14 flex-row items-center justify-between gap-2 border-t px-2">
       <Button
@@ -77,7 +77,7 @@ export function CanvasBar(): ReactNode {
         label={t("add")}
         icon={PlusIcon}
         layout={isTight ? "icon" : "row"}
-        className={guest ? "shrink-0" : "shrink"}
+        className={guest === "nothing" ? "shrink" : "shrink-0"}
         aria-expanded={picking}
         onPress={() => showPicker(!picking)}
       />

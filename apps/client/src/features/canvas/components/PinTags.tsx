@@ -1,4 +1,4 @@
-import { splitPinRef } from "@uno/circuit/model";
+import { BOARD_UID, splitPinRef } from "@uno/circuit/model";
 import type { ReactNode } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { Tag } from "@/features/canvas/components/Tag";
@@ -22,10 +22,14 @@ export function PinTags(): ReactNode {
   const pins = useCanvas(useShallow(namedPins)).flatMap((ref) => findPin(circuit, ref) ?? []);
   const carried = useCanvas(({ drag }) => drag?.uids);
   const advised = useCanvas(({ highlights }) => highlights.assistant);
-  // Above the lower end of an advised wire, a name would hide the way to the upper end.
+  // Above the lower end of an advised wire, a name would hide the way to the upper end. But below
+  // the top leg of a small part, it would hide the part.
+  const topsAPart = ({ ref, exit }: ScenePin): boolean =>
+    exit === "up" && splitPinRef(ref).uid !== BOARD_UID;
   const hangsBelow = (pin: ScenePin): boolean =>
     pin.exit === "down" ||
     (advised.includes(pin.ref) &&
+      !topsAPart(pin) &&
       pins.some(({ ref, y }) => advised.includes(ref) && (pin.y - y) * scale > TAG_ROOM.y));
   const collide = (a: ScenePin, b: ScenePin): boolean =>
     hangsBelow(a) === hangsBelow(b) &&

@@ -29,7 +29,9 @@ export function ControlTray({ items }: { items: ScenePart[] }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-x-6 px-3">
       {items.map((item) => {
-        const name = partName(item.part.defId, language);
+        const alike = items.filter(({ part }) => part.defId === item.part.defId);
+        const kind = partName(item.part.defId, language);
+        const name = alike.length > 1 ? `${kind} (${alike.indexOf(item) + 1})` : kind;
         return (
           <View key={item.part.uid} role="group" aria-label={name} className="min-w-80 flex-1 pt-2">
             <Text variant="strong" numberOfLines={1}>
