@@ -1,5 +1,8 @@
 // Reads one JSON request a line and answers each with one line: what the sketch does on a bare board.
 import { answerLine } from "./answer";
+import { warmUp } from "./warm-up";
+
+warmUp();
 
 let unfinished = "";
 
