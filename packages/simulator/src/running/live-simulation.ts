@@ -126,7 +126,7 @@ export class LiveSimulation implements Simulation {
     const until = board.chip.resetAt + Math.ceil(millis * CYCLES_PER_MILLISECOND);
     if (!machine.halt && until > machine.cycles) this.proceed(until);
     const isHalted = machine.halt !== null || board.electronics.fault !== null;
-    board.monitor.read(isHalted ? 0 : bytesUnderWay(board.chip.serial, machine.cycles));
+    board.monitor.deliver(isHalted ? 0 : bytesUnderWay(board.chip.serial, machine.cycles));
     this.pacer.start(machine.cycles);
   }
 

@@ -4,6 +4,7 @@ import { decodeUtf8 } from "@uno/sketch/utf8";
 export const MAX_LINES = 500;
 export const MAX_LINE_LENGTH = 200;
 const PENDING_BYTES = 8192;
+const UNREAD_CHARACTERS = 65_536;
 
 /** The monitor's text. It is never changed in place, so a checkpoint can share it. */
 export interface Log {
@@ -17,6 +18,7 @@ export interface Log {
 export interface MonitorState {
   log: Log;
   pending: string;
+  unread: string;
 }
 
 function append({ lines: before, open, dropped }: Log, text: string): Log {
@@ -42,24 +44,32 @@ export class Monitor {
   private log: Log = { lines: [], open: false, dropped: 0 };
   /** Bytes, one in each character. */
   private pending = "";
+  /** Text that has arrived, but is not in the log yet. */
+  private unread = "";
 
   /** `onText` hears all text, with its line endings, as it is decoded. */
   constructor(private readonly onText?: (text: string) => void) {}
 
   receive(bytes: string): void {
-    if (this.pending.length >= PENDING_BYTES) this.read(SEND_CAPACITY);
+    if (this.pending.length >= PENDING_BYTES) this.deliver(SEND_CAPACITY);
     this.pending += bytes;
+  }
+
+  /** Decodes all but the last bytes, which are still `underWay`. */
+  deliver(underWay: number): void {
+    const { pending } = this;
+    if (pending.length <= underWay) return;
+    const { text, used } = decodeUtf8(pending.slice(0, pending.length - underWay));
+    this.pending = pending.slice(used);
+    this.unread += text;
+    this.onText?.(text);
+    if (this.unread.length >= UNREAD_CHARACTERS) this.makeLines();
   }
 
   /** The log without the last bytes that are still `underWay`. */
   read(underWay: number): Log {
-    const { pending } = this;
-    if (pending.length <= underWay) return this.log;
-    const { text, used } = decodeUtf8(pending.slice(0, pending.length - underWay));
-    if (used === 0) return this.log;
-    this.pending = pending.slice(used);
-    this.log = append(this.log, text);
-    this.onText?.(text);
+    this.deliver(underWay);
+    if (this.unread !== "") this.makeLines();
     return this.log;
   }
 
@@ -69,11 +79,17 @@ export class Monitor {
   }
 
   save(): MonitorState {
-    return { log: this.log, pending: this.pending };
+    return { log: this.log, pending: this.pending, unread: this.unread };
   }
 
-  restore({ log, pending }: MonitorState): void {
+  restore({ log, pending, unread }: MonitorState): void {
     this.log = log;
     this.pending = pending;
+    this.unread = unread;
+  }
+
+  private makeLines(): void {
+    this.log = append(this.log, this.unread);
+    this.unread = "";
   }
 }

@@ -14,7 +14,7 @@ export interface Header {
   declarations: Declaration[];
   /** The headers that it needs, directly or not, each after the ones that it needs itself. */
   includes: Header[];
-  macros: Macro[];
+  macros: ReadonlyMap<string, Macro>;
   /** Its own and those of its includes. */
   typeNames: ReadonlySet<string>;
 }
@@ -53,10 +53,7 @@ export class HeaderTable {
 
   /** A preprocessor that has already included the core. */
   startFile(): Preprocessor {
-    const preprocessor = new Preprocessor(this);
-    const core = this.get(CORE);
-    if (core) preprocessor.include(core);
-    return preprocessor;
+    return new Preprocessor(this, this.get(CORE));
   }
 
   /** The header that a sketch must include to use this type, or an object such as EEPROM. */

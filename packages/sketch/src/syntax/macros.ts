@@ -36,6 +36,27 @@ function builtInMacro(token: Token): Token | null {
   return value;
 }
 
+/** The macros in force. The core's hundreds are shared by all files rather than copied into each. */
+export class MacroTable {
+  /** Null where one of the core's has been undefined. */
+  private readonly own = new Map<string, Macro | null>();
+
+  constructor(private readonly core: ReadonlyMap<string, Macro> = new Map()) {}
+
+  get(name: string): Macro | null {
+    const own = this.own.get(name);
+    return own === undefined ? (this.core.get(name) ?? null) : own;
+  }
+
+  set(name: string, macro: Macro | null): void {
+    this.own.set(name, macro);
+  }
+
+  names(): string[] {
+    return [...new Set([...this.core.keys(), ...this.own.keys()])].filter((name) => this.get(name));
+  }
+}
+
 /** Replaces macros in runs of tokens, within one budget for the whole sketch. */
 export class MacroExpander {
   private readonly active = new Set<Macro>();
@@ -44,7 +65,7 @@ export class MacroExpander {
   private work = 0;
   private depth = 0;
 
-  constructor(private readonly macros: Map<string, Macro>) {}
+  constructor(private readonly macros: MacroTable) {}
 
   expand(tokens: Token[], output: Token[] = []): Token[] {
     if (++this.depth > LIMITS.nesting)

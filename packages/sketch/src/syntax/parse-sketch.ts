@@ -31,7 +31,7 @@ export function parseSketch(source: string, table: HeaderTable): ParsedSketch {
     errors: [],
     tokens: [],
     fallThroughNotes: [],
-    macroNames: () => [...macros.keys()],
+    macroNames: () => macros.names(),
   };
   if (source.length > LIMITS.sourceLength) {
     return {

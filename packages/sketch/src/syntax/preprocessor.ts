@@ -2,7 +2,7 @@ import type { Diagnostic } from "@uno/sketch/diagnostic";
 import { holds } from "@uno/sketch/syntax/condition";
 import { readDefinition } from "@uno/sketch/syntax/define";
 import type { Header, HeaderTable } from "@uno/sketch/syntax/headers";
-import { type Macro, MacroExpander } from "@uno/sketch/syntax/macros";
+import { type Macro, MacroExpander, MacroTable } from "@uno/sketch/syntax/macros";
 import {
   asMistake,
   LIMITS,
@@ -43,21 +43,29 @@ const spell = (tokens: Token[], gap: string) =>
 
 /** Carries out the directives of one file and expands its macros. */
 export class Preprocessor {
-  readonly macros = new Map<string, Macro>();
+  readonly macros: MacroTable;
   /** What this file defines itself. */
-  readonly ownMacros: Macro[] = [];
+  readonly ownMacros = new Map<string, Macro>();
   readonly headers: Header[] = [];
   readonly errors: Diagnostic[] = [];
-  private readonly expander = new MacroExpander(this.macros);
+  private readonly expander: MacroExpander;
   private readonly conditionals: Conditional[] = [];
 
-  constructor(private readonly table: HeaderTable) {}
+  /** It starts as if it had included `core`. */
+  constructor(
+    private readonly table: HeaderTable,
+    core?: Header,
+  ) {
+    this.macros = new MacroTable(core?.macros);
+    this.expander = new MacroExpander(this.macros);
+    if (core) this.headers.push(core);
+  }
 
-  include(header: Header): void {
+  private include(header: Header): void {
     for (const each of [...header.includes, header]) {
       if (this.headers.includes(each)) continue;
       this.headers.push(each);
-      for (const macro of each.macros) this.macros.set(macro.name, macro);
+      for (const macro of each.macros.values()) this.macros.set(macro.name, macro);
     }
   }
 
@@ -114,7 +122,7 @@ export class Preprocessor {
   }
 
   private decide(directive: Token, rest: Token[]): boolean {
-    const isDefined = (name: string) => this.macros.has(name);
+    const isDefined = (name: string) => this.macros.get(name) !== null;
     if (!directive.text.endsWith("def")) return holds(directive, rest, this.expander, isDefined);
     if (!rest[0] || !isWord(rest[0]))
       throw mistake(directive.line, "badDirective", { directive: `#${directive.text}` });
@@ -125,11 +133,11 @@ export class Preprocessor {
     if (text === "define") {
       const macro = readDefinition(rest, line);
       this.macros.set(macro.name, macro);
-      this.ownMacros.push(macro);
+      this.ownMacros.set(macro.name, macro);
     } else if (text === "include") {
       this.include(this.findHeader(rest, line));
     } else if (text === "undef") {
-      this.macros.delete(rest[0]?.text);
+      this.macros.set(rest[0]?.text, null);
     } else if (text === "error") {
       throw mistake(line, "errorDirective", { text: spell(rest, " ") });
     } else if (text === "line") {
