@@ -6,7 +6,7 @@ import type { Message } from "@uno/sketch/diagnostic";
 /** Something that the learner changes in the inspector. It is saved in props under its id. */
 export type Setting =
   | { id: string; kind: "resistance"; min: number; max: number }
-  | { id: string; kind: "colour" | "choice"; options: string[] };
+  | { id: string; kind: "colour"; options: string[] };
 
 interface ControlBase {
   id: string;
@@ -32,8 +32,6 @@ export type Control = ControlBase &
         /** It returns to `initial` when let go, like a joystick. */
         springs?: boolean;
       }
-    /** The value is the index of an option. */
-    | { kind: "choice"; options: string[] }
   );
 
 /** A placed part, as its model and its library see it. Pins are named by their ids. */
@@ -111,7 +109,7 @@ export function definePart<State = undefined, View extends object = object>(
 /** The lowest and highest value of any kind of control. */
 export function controlRange(control: Control): [min: number, max: number] {
   if ("min" in control) return [control.min, control.max];
-  return [0, "options" in control ? control.options.length - 1 : 1];
+  return [0, 1];
 }
 
 /** Where a control stands before anything works it. */

@@ -84,7 +84,7 @@ export function gripControl({ owner, control }: Touched, pointer: Pointer): Grip
 
 /** True if the tap worked the control. */
 export function tapControl({ owner, control }: Touched): boolean {
-  const flips = control.kind === "toggle" || control.kind === "choice";
+  const flips = control.kind === "toggle";
   if (flips) flip({ part: owner.part, control });
   return flips;
 }

@@ -60,11 +60,7 @@ export function press(handle: Handle): () => void {
   };
 }
 
-/** Moves a switch, or a choice, on to its next position. */
-export function flip(handle: Handle): void {
-  const positions = "options" in handle.control ? handle.control.options.length : 2;
-  setControl(handle, (currentValue(handle) + 1) % positions);
-}
+export const flip = (handle: Handle): void => setControl(handle, 1 - currentValue(handle));
 
 /** Moves a dial or slider without letting go of it. */
 export function slideTo(handle: RangeHandle, value: number): void {

@@ -2,7 +2,6 @@ import { controlLabel } from "@uno/content/components/catalogue";
 import type { Setting } from "@uno/simulator/parts/definition";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Segmented } from "@/components/Segmented";
 import { Swatch } from "@/components/Swatch";
 import { changeSetting } from "@/features/canvas/actions";
 import { ResistanceField } from "@/features/canvas/components/ResistanceField";
@@ -22,22 +21,16 @@ export function SettingField({ item, setting }: { item: ScenePart; setting: Sett
       <ResistanceField ohms={Number(value)} min={setting.min} max={setting.max} onChange={change} />
     );
 
-  const label = controlLabel(part.defId, setting.id, language);
-  const options = setting.options.map((option) => ({
-    value: option,
-    label: controlLabel(part.defId, `${setting.id}.${option}`, language),
-  }));
-  if (setting.kind === "choice")
-    return <Segmented label={label} options={options} value={String(value)} onChange={change} />;
+  const labelOf = (id: string): string => controlLabel(part.defId, id, language);
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1">
-      {options.map((option) => (
+    <View role="radiogroup" aria-label={labelOf(setting.id)} className="flex-row flex-wrap gap-1">
+      {setting.options.map((option) => (
         <Swatch
-          key={option.value}
-          label={option.label}
-          colour={SWATCHES[option.value] ?? option.value}
-          chosen={option.value === value}
-          onPress={() => change(option.value)}
+          key={option}
+          label={labelOf(`${setting.id}.${option}`)}
+          colour={SWATCHES[option] ?? option}
+          chosen={option === value}
+          onPress={() => change(option)}
         />
       ))}
     </View>

@@ -3,7 +3,6 @@ import { controlLabel } from "@uno/content/components/catalogue";
 import { type ReactNode, useRef } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
-import { Segmented } from "@/components/Segmented";
 import { Text } from "@/components/Text";
 import { accessProps } from "@/features/canvas/access";
 import { onStep } from "@/features/controls/dial";
@@ -17,12 +16,7 @@ import {
   slideByKey,
   slideTo,
 } from "@/features/controls/operate";
-import {
-  type Handle,
-  letGo,
-  setControl,
-  useControlValue,
-} from "@/features/controls/stores/controlStore";
+import { type Handle, letGo, useControlValue } from "@/features/controls/stores/controlStore";
 import { useTheme } from "@/lib/theme/useTheme";
 import { useLanguage } from "@/lib/useStrings";
 
@@ -103,24 +97,12 @@ function PushButton({ handle, label, value }: Props): ReactNode {
   );
 }
 
-/** Any control as an ordinary slider, button or row of choices. */
+/** Any control as an ordinary slider or button. */
 export function PanelControl({ handle }: { handle: Handle }): ReactNode {
   const language = useLanguage();
   const value = useControlValue(handle);
   const { part, control } = handle;
   const label = controlLabel(part.defId, control.id, language);
   if (hasRange(handle)) return <SliderRow handle={handle} label={label} value={value} />;
-  if (control.kind !== "choice") return <PushButton handle={handle} label={label} value={value} />;
-  const options = control.options.map((option, index) => ({
-    value: index,
-    label: controlLabel(part.defId, `${control.id}.${option}`, language),
-  }));
-  return (
-    <Segmented
-      label={label}
-      options={options}
-      value={value}
-      onChange={(next) => setControl(handle, next)}
-    />
-  );
+  return <PushButton handle={handle} label={label} value={value} />;
 }
