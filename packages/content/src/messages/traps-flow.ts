@@ -101,6 +101,10 @@ export const flowTrapMessages = defineStrings("flowTraps", {
         "{{name}} pastes several instructions, and only the first belongs to the {{keyword}}.",
       hint: "Put { and } around {{name}};",
     },
+    sameLevelTwice: {
+      message: "The pin already has this level, so nothing blinks.",
+      hint: "Write HIGH in one of the two lines and LOW in the other.",
+    },
   },
   de: {
     loopNeverEnds: {
@@ -204,6 +208,10 @@ export const flowTrapMessages = defineStrings("flowTraps", {
     macroLacksBraces: {
       message: "{{name}} setzt mehrere Anweisungen ein, und nur die erste gehört zum {{keyword}}.",
       hint: "Setze { und } um {{name}};",
+    },
+    sameLevelTwice: {
+      message: "Der Pin hat diesen Zustand schon, darum blinkt nichts.",
+      hint: "Schreibe in eine der beiden Zeilen HIGH und in die andere LOW.",
     },
   },
 });

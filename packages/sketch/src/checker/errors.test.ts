@@ -23,6 +23,8 @@ const REFUSED: [string, string, string?][] = [
   ["tooManyArguments", "delay(1, 5);"],
   ["noMatchingCall", 'int n; Serial.print("n = ", n);'],
   ["functionNotCalled", "Serial.print(next);", "int next() { return 1; }"],
+  ["noMatchingCall", `String text; text.replace('a', "b");`],
+  ["wrongOperands", "String text; if (text == true) {}"],
   ["ambiguousCall", "f(1.5);", "void f(int) {} void f(long) {}"],
   ["notAFunction", "int delay = 5; delay(delay);"],
   ["noResult", "int n = delay(1);"],

@@ -37,6 +37,8 @@ import {
 } from "@uno/sketch/semantics/types";
 import { HEADER_LINE } from "@uno/sketch/syntax/tree";
 
+const WORST_WEIGHT = 1000;
+
 export interface Candidate {
   symbol: FunctionSymbol;
   /** The object whose method it is. */
@@ -47,6 +49,21 @@ export interface Candidate {
 const takesCount = (symbol: FunctionSymbol, count: number): boolean =>
   count >= requiredCount(symbol) && (count <= symbol.defaults.length || symbol.type.variadic);
 
+function rankAt({ type }: FunctionSymbol, args: Argument[], index: number): number {
+  const parameter = type.parameters[index];
+  return parameter ? rankArgument(args[index], parameter) : Rank.ellipsis;
+}
+
+/** gcc takes a call that needs -fpermissive only where it fits some argument better, and none worse. */
+function beats(one: Candidate, other: Candidate): boolean {
+  if (one.args.length !== other.args.length) return false;
+  const leads = one.args.map(
+    (_, i) =>
+      Math.floor(rankAt(other.symbol, other.args, i)) - Math.floor(rankAt(one.symbol, one.args, i)),
+  );
+  return Math.min(...leads) >= 0 && Math.max(...leads) > 0;
+}
+
 /** A candidate counts by its worst conversion, and then by all of them. */
 function scoreOf({ symbol, object, args }: Candidate): number {
   if (!takesCount(symbol, args.length)) return Rank.none;
@@ -54,35 +71,33 @@ function scoreOf({ symbol, object, args }: Candidate): number {
   let total = 0;
   if (object && symbol.hasThis && symbol.isConst !== isReadonly(object)) total = SLIGHTLY / 4;
   for (let i = 0; i < args.length && worst < Rank.none; i++) {
-    const parameter = symbol.type.parameters[i];
-    const rank = parameter ? rankArgument(args[i], parameter) : Rank.ellipsis;
+    const rank = rankAt(symbol, args, i);
     worst = Math.max(worst, Math.floor(rank));
     total += rank;
   }
-  return worst * 1000 + total;
+  return worst * WORST_WEIGHT + total;
 }
+
+const worstRankOf = (score: number): number => Math.floor(score / WORST_WEIGHT);
 
 /** Whether an argument only fits through a constructor, a conversion method or -fpermissive. */
 export const needsCall = (candidate: Candidate): boolean =>
-  scoreOf(candidate) >= Rank.userDefined * 1000;
+  worstRankOf(scoreOf(candidate)) >= Rank.userDefined;
 
 export function bestCandidate(c: Context, candidates: Candidate[]): Candidate | null {
-  let best: Candidate | null = null;
-  let bestScore: number = Rank.none;
-  let isTied = false;
-  let viable = 0;
-  for (const candidate of candidates) {
-    const score = scoreOf(candidate);
-    if (score < Rank.none) viable++;
-    if (score <= bestScore) isTied = score === bestScore;
-    if (score < bestScore) [best, bestScore] = [candidate, score];
-  }
-  if (viable > 1 && bestScore >= Rank.permissive * 1000) return null;
+  const scores = candidates.map(scoreOf);
+  const bestScore = Math.min(...scores);
+  if (bestScore === Rank.none) return null;
+  const best = candidates[scores.indexOf(bestScore)];
+  const isTied = scores.indexOf(bestScore) !== scores.lastIndexOf(bestScore);
+  const isRival = (other: Candidate, i: number) =>
+    other !== best && scores[i] < Rank.none && !beats(best, other);
+  if (worstRankOf(bestScore) >= Rank.permissive && candidates.some(isRival)) return null;
   // Headers here have fewer overloads than the real ones, so a tie among them means little.
   const isDoubtful = (arg: Argument) =>
     arg.kind !== "list" &&
-    (isWide(arg.type) || (arg.type.kind === "float" && best?.symbol.name === "write"));
-  if (best && isTied && (best.symbol.line !== HEADER_LINE || best.args.some(isDoubtful))) {
+    (isWide(arg.type) || (arg.type.kind === "float" && best.symbol.name === "write"));
+  if (isTied && (best.symbol.line !== HEADER_LINE || best.args.some(isDoubtful))) {
     fail(c, "ambiguousCall", { name: best.symbol.name });
   }
   return best;

@@ -36,6 +36,8 @@ export const Rank = {
   ellipsis: 4,
   /** What only the IDE's -fpermissive lets through. */
   permissive: 5,
+  /** The same, and then a constructor or a conversion method as well. */
+  permissiveCall: 6,
   none: Number.POSITIVE_INFINITY,
 } as const;
 
@@ -95,7 +97,9 @@ function rankStandard(value: TypedExpression, to: Type): number {
   if (to.kind === "pointer") {
     if (isNull(value)) return Rank.conversion + SLIGHTLY;
     if (from.kind === "pointer") return rankPointer(from, to, value.kind === "text");
-    return from.kind === "integer" && !from.enumeration ? Rank.permissive : Rank.none;
+    return from.kind === "integer" && !from.enumeration && from !== BOOL
+      ? Rank.permissive
+      : Rank.none;
   }
   if (!isNumber(to)) return Rank.none;
   if (from.kind !== "pointer") return rankNumber(from, to);
@@ -137,7 +141,7 @@ function rankValue(value: TypedExpression, to: Type, mayCall: boolean): number {
   const made = to.kind === "record" ? convertingConstructor(value, to) : undefined;
   const choice = made ?? conversionMethod(value.type, to, false);
   if (!choice) return Rank.none;
-  if (choice.rank >= Rank.permissive) return Rank.permissive + 0.5;
+  if (choice.rank >= Rank.permissive) return Rank.permissiveCall;
   return Rank.userDefined + (made ? 0 : choice.rank * SLIGHTLY);
 }
 

@@ -1,13 +1,7 @@
 import type { Expression, Statement } from "@uno/sketch/syntax/tree";
 import { stepOf } from "@uno/sketch/warnings/counting";
 import { completes } from "@uno/sketch/warnings/flow";
-import {
-  expressionOf,
-  firstValueOf,
-  isSame,
-  lastOf,
-  type NodeOf,
-} from "@uno/sketch/warnings/nodes";
+import { expressionOf, firstValueOf, isSame, type NodeOf } from "@uno/sketch/warnings/nodes";
 import type { Survey } from "@uno/sketch/warnings/survey";
 import type { Values } from "@uno/sketch/warnings/values";
 
@@ -24,7 +18,7 @@ export function checkClock(survey: Survey, values: Values): void {
       survey.warn(call.line, "toneCutShort", {}, "tone");
   }
   for (const { name, body } of survey.all("function")) {
-    if (name === "loop" && body) checkLastWrite(survey, values, body.statements);
+    if (name === "loop" && body) checkBlink(survey, values, body.statements);
   }
 }
 
@@ -66,18 +60,28 @@ function checkTimeTest(survey: Survey, values: Values, test: NodeOf<"binary">): 
     );
 }
 
-/** On, wait, off, and at once on again: the blink with a delay forgotten. */
-function checkLastWrite(survey: Survey, values: Values, statements: Statement[]): void {
-  const argumentsOf = (statement: Statement | undefined, name: string): Expression[] => {
-    const call = expressionOf(statement);
-    return call?.kind === "call" && survey.coreFunctionOf(call) === name ? call.args : [];
+/** The blink with a delay forgotten, or with the same level twice. */
+function checkBlink(survey: Survey, values: Values, statements: Statement[]): void {
+  const nameOf = (statement: Statement | undefined) => {
+    const node = expressionOf(statement);
+    return node && survey.coreFunctionOf(node);
   };
-  const last = lastOf(statements);
-  const [pin, level] = argumentsOf(statements[0], "digitalWrite").map((arg) => values.only(arg));
-  const [lastPin, lastLevel] = argumentsOf(last, "digitalWrite").map((arg) => values.only(arg));
-  const blinks =
-    statements.length === 2 || argumentsOf(statements[statements.length - 2], "delay").length > 0;
-  const isKnown = pin !== undefined && level !== undefined && lastLevel !== undefined;
-  if (last && blinks && isKnown && pin === lastPin && level !== lastLevel)
+  const writeOf = (statement: Statement | undefined) => {
+    const call = nameOf(statement) === "digitalWrite" ? expressionOf(statement) : undefined;
+    const [pin, level] = call?.kind === "call" ? call.args.map((arg) => values.only(arg)) : [];
+    return call && pin !== undefined && level !== undefined
+      ? { pin, level, line: call.line }
+      : undefined;
+  };
+  const { length } = statements;
+  const first = writeOf(statements[0]);
+  if (!first) return;
+  const last = writeOf(statements[length - 1]);
+  const followsPause = length === 2 || nameOf(statements[length - 2]) === "delay";
+  if (followsPause && last?.pin === first.pin && last.level !== first.level)
     survey.warn(last.line, "undoneAtOnce");
+  const second =
+    length === 4 && nameOf(statements[1]) === "delay" ? writeOf(statements[2]) : undefined;
+  if (second?.pin === first.pin && second.level === first.level)
+    survey.warn(second.line, "sameLevelTwice");
 }

@@ -1,10 +1,12 @@
 import type { DeclaringNode } from "@uno/sketch/semantics/facts";
 import type { Statement, VariableDeclaration } from "@uno/sketch/syntax/tree";
 import { MOST_VALUES, stepOf } from "@uno/sketch/warnings/counting";
+import { limitOf } from "@uno/sketch/warnings/limits";
 import {
   expressionOf,
   firstValueOf,
   isBranch,
+  isFork,
   isLoop,
   isSame,
   lastOf,
@@ -61,7 +63,11 @@ function isForgottenEachTime(survey: Survey, variable: VariableDeclaration): boo
   const start = first && survey.facts.constantOf(first);
   const owner = start === undefined ? "" : survey.functionNameAround(variable);
   if (start === undefined || /^(?:setup|main|)$/.test(owner)) return false;
-  if (owner === "loop" && isKeptForNextPass(survey, variable, start)) return true;
+  if (
+    owner === "loop" &&
+    (isKeptForNextPass(survey, variable, start) || isTestedAtOnce(survey, variable))
+  )
+    return true;
   const changes = survey.changesOf(variable);
   const change = changes.length === 1 ? survey.parentOf(changes[0]) : undefined;
   if (!change || survey.around(change, isLoop) || survey.parentOf(change)?.kind !== "expression")
@@ -81,6 +87,15 @@ function isForgottenEachTime(survey: Survey, variable: VariableDeclaration): boo
   if (owner !== "loop") return isCount && !isSometimes;
   if (isSometimes) return isCount;
   return amount !== undefined || !survey.isInside(survey.mentionsOf(variable)[0], change);
+}
+
+/** An `if` asks for its value before anything could have changed it, and then changes it. */
+function isTestedAtOnce(survey: Survey, variable: VariableDeclaration): boolean {
+  const [first] = survey.mentionsOf(variable);
+  const branch = first && survey.around(first, isFork);
+  if (branch?.kind !== "if" || survey.around(branch, isLoop)) return false;
+  const isAsked = branch.test === first || limitOf(survey, branch.test)?.subject === first;
+  return isAsked && survey.changesOf(variable).some((change) => survey.isInside(change, branch));
 }
 
 /** It is read first and changed last, so only the next pass could use the new value. */
