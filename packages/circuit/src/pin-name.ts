@@ -1,4 +1,4 @@
-import { BOARD_UID, type PinRef, splitPinRef } from "@uno/circuit/model";
+import { BOARD_UID, type PinRef, splitPinRef, uidOf } from "@uno/circuit/model";
 import type { Netlist } from "@uno/circuit/netlist";
 import type { PartShape } from "@uno/circuit/shape";
 
@@ -10,4 +10,4 @@ export function printedName(shape: PartShape | undefined, ref: PinRef): string {
 }
 
 export const pinName = ({ parts }: Netlist, ref: PinRef): string =>
-  printedName(parts.get(splitPinRef(ref).uid)?.shape, ref);
+  printedName(parts.get(uidOf(ref))?.shape, ref);

@@ -1,4 +1,4 @@
-import { type PinRef, type PlacedComponent, pinRef, splitPinRef } from "@uno/circuit/model";
+import { type PinRef, type PlacedComponent, pinRef, splitPinRef, uidOf } from "@uno/circuit/model";
 import { propsOf } from "@uno/simulator/parts/registry";
 
 /** A part that a lesson needs. Any placed part of the kind can play it. */
@@ -63,7 +63,7 @@ export function teamsOf(roles: Roles, rules: WiringRule[]): Team[] {
   const pairs: Team[] = [];
   for (const { from, to } of rules) {
     if (!isAlone(from) || !isAlone(to)) continue;
-    const isResistorFirst = roles[splitPinRef(from).uid]?.defId === "resistor";
+    const isResistorFirst = roles[uidOf(from)]?.defId === "resistor";
     const [inner, fed] = isResistorFirst ? [from, to] : [to, from];
     const resistor = splitPinRef(inner);
     const load = splitPinRef(fed);

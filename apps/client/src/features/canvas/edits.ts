@@ -6,7 +6,7 @@ import {
   type PlacedComponent,
   type Point,
   type Rotation,
-  splitPinRef,
+  uidOf,
   type Wire,
 } from "@uno/circuit/model";
 import { netsOf } from "@uno/simulator/electronics/nets";
@@ -52,8 +52,8 @@ export const changeParts = (
 /** A part, and whatever is plugged into it. */
 export function withRiders(circuit: Circuit, uid: string): string[] {
   const riders = netsOf(circuit)
-    .plugs.filter(({ hole }) => splitPinRef(hole).uid === uid)
-    .map(({ leg }) => splitPinRef(leg).uid);
+    .plugs.filter(({ hole }) => uidOf(hole) === uid)
+    .map(({ leg }) => uidOf(leg));
   return [...new Set([uid, ...riders])].filter((rider) => rider !== BOARD_UID);
 }
 
@@ -76,7 +76,7 @@ export function rotatePart(circuit: Circuit, uid: string): Circuit {
 }
 
 export const hangsOn = (uids: string[], { fromPin, toPin }: Wire): boolean =>
-  [fromPin, toPin].some((end) => uids.includes(splitPinRef(end).uid));
+  [fromPin, toPin].some((end) => uids.includes(uidOf(end)));
 
 export function removePart(circuit: Circuit, uid: string): Circuit {
   if (uid === BOARD_UID) return circuit;

@@ -1,4 +1,4 @@
-import { BOARD_UID, type Circuit, type PinRef, pinRef, splitPinRef } from "@uno/circuit/model";
+import { BOARD_UID, type Circuit, type PinRef, pinRef, uidOf } from "@uno/circuit/model";
 import { FIVE_VOLT_REF, GROUND_REF, IO_REFS, RAILS } from "@uno/circuit/uno";
 import { netsOf } from "@uno/simulator/electronics/nets";
 
@@ -15,7 +15,7 @@ function missingWires(circuit: Circuit, uid: string): [PinRef, PinRef][] {
   // With another part on its wiper, the knob may be meant as a plain resistor with two legs.
   const feedsOnlyInput =
     beyond(wiper).some((leg) => IO_REFS.includes(leg)) &&
-    beyond(wiper).every((leg) => splitPinRef(leg).uid === BOARD_UID) &&
+    beyond(wiper).every((leg) => uidOf(leg) === BOARD_UID) &&
     !isOnRail(wiper);
   const loose = [high, low].filter((leg) => beyond(leg).length === 0);
   if (!feedsOnlyInput || ![high, low].every((leg) => loose.includes(leg) || isOnRail(leg)))

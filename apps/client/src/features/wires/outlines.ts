@@ -1,4 +1,4 @@
-import { type PinRef, type Point, splitPinRef, type Wire } from "@uno/circuit/model";
+import { type PinRef, type Point, uidOf, type Wire } from "@uno/circuit/model";
 import { junctionsOf } from "@uno/routing/junctions";
 import { dotsPath, linePath } from "@/features/parts/kit/paths";
 
@@ -20,7 +20,7 @@ export function outlinesOf(wires: Wire[], carried: string[] = []): Map<string, W
   const routed = wires.filter(({ path }) => path.length > 1);
   const junctions = junctionsOf(routed.map(({ path }) => path));
   const dotAt = (ref: PinRef, point: Point): string =>
-    carried.includes(splitPinRef(ref).uid) ? "" : dotsPath([point], END_RADIUS);
+    carried.includes(uidOf(ref)) ? "" : dotsPath([point], END_RADIUS);
   return new Map(
     routed.map(({ id, fromPin, toPin, path }, i) => {
       const ends = dotAt(fromPin, path[0]) + dotAt(toPin, path[path.length - 1]);

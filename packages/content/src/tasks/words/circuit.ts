@@ -1,4 +1,4 @@
-import { BOARD_UID, type Circuit, type PinRef, splitPinRef } from "@uno/circuit/model";
+import { BOARD_UID, type Circuit, type PinRef, splitPinRef, uidOf } from "@uno/circuit/model";
 import { printedName } from "@uno/circuit/pin-name";
 import { partName } from "@uno/content/components/catalogue";
 import { COLOUR_NAMES } from "@uno/content/components/states";
@@ -64,7 +64,7 @@ export function describeStray(roles: Roles, { from, to }: WiringRule, language: 
 }
 
 function placedName(circuit: Circuit, ref: PinRef, language: Language): string {
-  const defId = circuit.components.find(({ uid }) => uid === splitPinRef(ref).uid)?.defId ?? "";
+  const defId = circuit.components.find(({ uid }) => uid === uidOf(ref))?.defId ?? "";
   if (defId === "board") return boardPinName(ref, language);
   const part = partName(defId, language);
   return turnsRound(defId) ? part : `${part}\u00a0${printedName(definitionOf(defId)?.shape, ref)}`;
@@ -80,7 +80,7 @@ export function whyWireFails(
   const t = checkStrings(language);
   if (from === null || to === null) return t("wire.partMissing");
   const nets = netsOf(circuit);
-  const isOnBoard = (ref: PinRef) => splitPinRef(ref).uid === BOARD_UID;
+  const isOnBoard = (ref: PinRef) => uidOf(ref) === BOARD_UID;
   const ends = [
     [to, rule.to],
     [from, rule.from],
@@ -88,7 +88,7 @@ export function whyWireFails(
     .filter(([placed]) => !isOnBoard(placed))
     .map(([placed, named]) => {
       const { uid } = splitPinRef(placed);
-      const others = nets.legsOf(nets.netOf(placed)).filter((leg) => splitPinRef(leg).uid !== uid);
+      const others = nets.legsOf(nets.netOf(placed)).filter((leg) => uidOf(leg) !== uid);
       return {
         end: capitalised(endName(roles, named, language)),
         other: others.find(isOnBoard) ?? others[0],

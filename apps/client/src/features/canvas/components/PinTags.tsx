@@ -1,4 +1,4 @@
-import { BOARD_UID, splitPinRef } from "@uno/circuit/model";
+import { BOARD_UID, uidOf } from "@uno/circuit/model";
 import type { ReactNode } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { Tag } from "@/features/canvas/components/Tag";
@@ -24,8 +24,7 @@ export function PinTags(): ReactNode {
   const advised = useCanvas(({ highlights }) => highlights.assistant);
   // Above the lower end of an advised wire, a name would hide the way to the upper end. But below
   // the top leg of a small part, it would hide the part.
-  const topsAPart = ({ ref, exit }: ScenePin): boolean =>
-    exit === "up" && splitPinRef(ref).uid !== BOARD_UID;
+  const topsAPart = ({ ref, exit }: ScenePin): boolean => exit === "up" && uidOf(ref) !== BOARD_UID;
   const hangsBelow = (pin: ScenePin): boolean =>
     pin.exit === "down" ||
     (advised.includes(pin.ref) &&
@@ -36,7 +35,7 @@ export function PinTags(): ReactNode {
     Math.abs(a.x - b.x) * scale < TAG_ROOM.x &&
     Math.abs(a.y - b.y) * scale < TAG_ROOM.y;
   return pins
-    .filter(({ ref }) => !carried?.includes(splitPinRef(ref).uid))
+    .filter(({ ref }) => !carried?.includes(uidOf(ref)))
     .filter((pin, index) => !pins.slice(0, index).some((earlier) => collide(earlier, pin)))
     .map((pin) => (
       <Tag

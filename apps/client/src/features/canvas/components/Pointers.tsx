@@ -1,4 +1,4 @@
-import { splitPinRef } from "@uno/circuit/model";
+import { uidOf } from "@uno/circuit/model";
 import type { ReactNode } from "react";
 import { Circle, G, Rect } from "react-native-svg";
 import { useShallow } from "zustand/react/shallow";
@@ -38,7 +38,7 @@ function Rings({ shows }: Props): ReactNode {
   const size = useView(({ rested }) => Math.max(1, RING_SCALE / rested.scale));
   const advised = useCanvas(({ highlights }) => highlights.assistant);
   return useCanvas(useShallow(pointedPins)).map((ref) => {
-    const pin = shows(splitPinRef(ref).uid) && findPin(circuit, ref);
+    const pin = shows(uidOf(ref)) && findPin(circuit, ref);
     const ring = pin && { cx: pin.x, cy: pin.y, r: RING_RADIUS * size, fill: "none" };
     return (
       ring && (

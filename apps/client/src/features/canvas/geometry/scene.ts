@@ -6,7 +6,7 @@ import {
   type PlacedComponent,
   type Point,
   pinRef,
-  splitPinRef,
+  uidOf,
 } from "@uno/circuit/model";
 import { type PinDef, placedBox, placedPin, placedPoint, type Rect } from "@uno/circuit/shape";
 import type { PartDefinition } from "@uno/simulator/parts/definition";
@@ -56,7 +56,7 @@ export function findPart({ components }: Circuit, uid: string): ScenePart | unde
 }
 
 export const findPin = (circuit: Circuit, ref: PinRef): ScenePin | undefined =>
-  findPart(circuit, splitPinRef(ref).uid)?.pins.find((pin) => pin.ref === ref);
+  findPart(circuit, uidOf(ref))?.pins.find((pin) => pin.ref === ref);
 
 /** Where an area of the unrotated part lies on the canvas. */
 export function placedArea({ part, definition: { shape } }: ScenePart, area: Rect): Rect {
@@ -81,7 +81,7 @@ export const circuitBounds = (circuit: Circuit): Rect =>
 
 /** The next pin of the same part in a direction, with a liking for the same row or column. */
 export function pinToward(circuit: Circuit, ref: PinRef, way: Point): ScenePin | undefined {
-  const pins = findPart(circuit, splitPinRef(ref).uid)?.pins ?? [];
+  const pins = findPart(circuit, uidOf(ref))?.pins ?? [];
   const from = pins.find((pin) => pin.ref === ref);
   if (!from) return;
   return cheapest(pins, ({ x, y }) => {

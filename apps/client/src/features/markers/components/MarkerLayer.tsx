@@ -1,4 +1,4 @@
-import { PITCH, type Point, splitPinRef } from "@uno/circuit/model";
+import { PITCH, type Point, uidOf } from "@uno/circuit/model";
 import { IO_REFS } from "@uno/circuit/uno";
 import type { PinView } from "@uno/simulator/snapshot";
 import { memo, type ReactNode, useMemo } from "react";
@@ -79,6 +79,6 @@ export function MarkerLayer({ shows }: { shows: (uid: string) => boolean }): Rea
   const circuit = useProject(({ project }) => project.circuit);
   const pins = useMemo(() => markedPins(circuit), [circuit]);
   return pins
-    .filter(({ pin }) => shows(splitPinRef(pin).uid))
+    .filter(({ pin }) => shows(uidOf(pin)))
     .map((marked) => <Marker key={marked.pin} {...marked} />);
 }
