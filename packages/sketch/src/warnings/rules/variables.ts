@@ -1,5 +1,5 @@
 import type { DeclaringNode } from "@uno/sketch/semantics/facts";
-import type { Statement, VariableDeclaration } from "@uno/sketch/syntax/tree";
+import type { Expression, Statement, VariableDeclaration } from "@uno/sketch/syntax/tree";
 import { MOST_VALUES, stepOf } from "@uno/sketch/warnings/counting";
 import { limitOf } from "@uno/sketch/warnings/limits";
 import {
@@ -10,6 +10,7 @@ import {
   isLoop,
   isSame,
   lastOf,
+  type Node,
   statementsOf,
   targetOf,
 } from "@uno/sketch/warnings/nodes";
@@ -85,8 +86,46 @@ function isForgottenEachTime(survey: Survey, variable: VariableDeclaration): boo
   const isCount = start === 0 && amount === 1;
   const isSometimes = survey.around(change, isBranch) !== undefined;
   if (owner !== "loop") return isCount && !isSometimes;
-  if (isSometimes) return isCount;
+  if (isSometimes) return isCount && isMeantToGrow(survey, variable, change);
   return amount !== undefined || !survey.isInside(survey.mentionsOf(variable)[0], change);
+}
+
+/** Raised at most once a pass, a count is 0 or 1. That is right for a flag or a part of a sum. */
+function isMeantToGrow(survey: Survey, variable: VariableDeclaration, change: Node): boolean {
+  const reads = survey.mentionsOf(variable).filter((mention) => !survey.isInside(mention, change));
+  return (
+    reads.some((read) => expectsMoreThanOne(survey, read)) ||
+    reads.every((read) => isShown(survey, read))
+  );
+}
+
+function expectsMoreThanOne(survey: Survey, read: Expression): boolean {
+  const { facts } = survey;
+  const user = survey.parentOf(read);
+  if (user?.kind === "switch") {
+    return survey
+      .all("case")
+      .some(
+        (label) =>
+          label.value && survey.isInside(label, user) && (facts.constantOf(label.value) ?? 0) > 1,
+      );
+  }
+  if (user?.kind === "index") {
+    const table = facts.typeOf(user.target);
+    return table?.kind === "array" && (table.length ?? 0) > 2;
+  }
+  if (user?.kind !== "binary") return false;
+  const limit = limitOf(survey, user);
+  return limit
+    ? limit.passes(0) === limit.passes(1) && limit.at > 0
+    : user.operator === "%" && user.left === read;
+}
+
+/** It goes unchanged to a method such as `print`, or is joined to a String. */
+function isShown(survey: Survey, read: Expression): boolean {
+  const user = survey.parentOf(read);
+  if (user?.kind === "call") return user.callee.kind === "member";
+  return user?.kind === "binary" && survey.facts.typeOf(user)?.kind === "record";
 }
 
 /** An `if` asks for its value before anything could have changed it, and then changes it. */
