@@ -83,6 +83,14 @@ export const checkingMessages = defineStrings("checking", {
       message: "{{name}} does not work with these kinds of values: {{types}}.",
       hint: "Check the values in the brackets and their order. To print several things, print each one by itself.",
     },
+    constNotTaken: {
+      message: "{{name}} does not take a const text or array. What c_str() gives is const too.",
+      hint: "Remove const where it is made, or write (char *) in front of the text.",
+    },
+    unclearZero: {
+      message: "The board cannot tell what this 0 or NULL stands for.",
+      hint: 'For the number, write byte(0). For an empty text, write "".',
+    },
     ambiguousCall: {
       message: "More than one {{name}} fits these values.",
       hint: "Say which type you mean, for example with (long) or (float) in front of a value.",
@@ -226,6 +234,15 @@ export const checkingMessages = defineStrings("checking", {
     noMatchingCall: {
       message: "{{name}} funktioniert nicht mit diesen Arten von Werten: {{types}}.",
       hint: "Prüfe die Werte in den Klammern und ihre Reihenfolge. Gib mehrere Dinge einzeln nacheinander aus.",
+    },
+    constNotTaken: {
+      message:
+        "{{name}} nimmt keinen Text und kein Array mit const. Auch c_str() liefert einen const-Text.",
+      hint: "Entferne const dort, wo es angelegt wird, oder schreibe (char *) vor den Text.",
+    },
+    unclearZero: {
+      message: "Das Board weiß nicht, wofür 0 oder NULL hier steht.",
+      hint: 'Für die Zahl schreibe byte(0). Für einen leeren Text schreibe "".',
     },
     ambiguousCall: {
       message: "Zu diesen Werten passt mehr als ein {{name}}.",

@@ -23,6 +23,15 @@ export const classMessages = defineStrings("classes", {
       message: "{{name}} belongs to an object of {{owner}}.",
       hint: "Write the object's name and a dot in front of it.",
     },
+    hiddenMethod: {
+      message:
+        "{{owner}} has its own {{name}}. It hides the one in {{base}} that takes these values.",
+      hint: "To use both, add this line to {{owner}}: using {{base}}::{{name}};",
+    },
+    writesOneCharacter: {
+      message: "This write takes only one character at a time.",
+      hint: "Use print for a whole text, or write the characters one by one in a for loop.",
+    },
     privateMember: {
       message: "{{name}} is private to {{owner}}.",
       hint: "In your own class, write public: above it.",
@@ -88,6 +97,15 @@ export const classMessages = defineStrings("classes", {
     objectNeeded: {
       message: "{{name}} gehört zu einem Objekt von {{owner}}.",
       hint: "Schreibe den Namen des Objekts und einen Punkt davor.",
+    },
+    hiddenMethod: {
+      message:
+        "{{owner}} hat ein eigenes {{name}}. Es verdeckt das aus {{base}}, das zu diesen Werten passt.",
+      hint: "Um beide zu benutzen, ergänze in {{owner}} diese Zeile: using {{base}}::{{name}};",
+    },
+    writesOneCharacter: {
+      message: "Dieses write nimmt immer nur ein Zeichen.",
+      hint: "Nimm print für einen ganzen Text oder schreibe die Zeichen einzeln in einer for-Schleife.",
     },
     privateMember: {
       message: "{{name}} ist in {{owner}} privat.",

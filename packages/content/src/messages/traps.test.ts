@@ -371,6 +371,7 @@ describe("correct code gets none", () => {
     "int last;\nfor (int i = 0; i < 3; i++) {\n  if (i > 0) y = last;\n  last = i;\n}",
     "int extra = 0;\nif (x) extra++;\ndelay(100 + 50 * extra);",
     "int faults = 0;\nif (x > 900) faults++;\nif (faults > 0) y++;\nSerial.println(faults);",
+    'char s[9] = {"abc"}; --- Serial.print(s);',
     "int hits = 0;\nif (x) hits++;\nif (y) hits++;\ny = hits;",
     "int a[3]; --- for (int i = 0; i < 3; i++) {\n  if (i < 2) a[i] = a[i + 1];\n}\nint *end = &a[3];\nx = end - a;",
     "int a[3]; --- for (int i = 1; i <= 3; i++) a[i - 1] = i;\nfor (int i = 0; i < 9; i++) a[i % 3] = i;",

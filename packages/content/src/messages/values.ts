@@ -91,6 +91,14 @@ export const valueMessages = defineStrings("values", {
       message: "An array gets its values in curly brackets.",
       hint: "Write = {1, 2, 3}. Only a char array can take a text in quotes.",
     },
+    textInList: {
+      message: "A text in { } only fills a char array where the variable is made.",
+      hint: "Make a new variable with these values first, and use that here. Or copy the text with strcpy.",
+    },
+    textAfterFieldName: {
+      message: "The char array {{name}} cannot get this text after .{{name}} =.",
+      hint: "Leave out the names with their dots, and give only the values, in order.",
+    },
     misplacedList: {
       message: "A list in { } cannot stand here.",
       hint: "Put the list into an array first, and use the array's name here.",
@@ -224,6 +232,14 @@ export const valueMessages = defineStrings("values", {
     arrayNeedsList: {
       message: "Ein Array bekommt seine Werte in geschweiften Klammern.",
       hint: "Schreibe = {1, 2, 3}. Nur ein char-Array nimmt einen Text in Anführungszeichen.",
+    },
+    textInList: {
+      message: "Ein Text in { } füllt ein char-Array nur dort, wo die Variable angelegt wird.",
+      hint: "Lege zuerst eine neue Variable mit diesen Werten an und nimm sie hier. Oder kopiere den Text mit strcpy.",
+    },
+    textAfterFieldName: {
+      message: "Das char-Array {{name}} kann diesen Text nicht hinter .{{name}} = bekommen.",
+      hint: "Lass die Namen mit den Punkten weg und schreibe nur die Werte der Reihe nach.",
     },
     misplacedList: {
       message: "Eine Liste in { } kann hier nicht stehen.",

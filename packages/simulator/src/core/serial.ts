@@ -76,6 +76,9 @@ public:
   int read();
   int availableForWrite();
   void flush();
+  using Print::write;
+  using Print::print;
+  using Print::println;
   size_t write(uint8_t value);
   size_t write(const uint8_t *bytes, size_t count);
   size_t write(int value) { return write((uint8_t)value); }

@@ -15,14 +15,18 @@ public:
   unsigned long getTimeout() { return _timeout; }
 
   bool find(char target) { return findUntil(&target, 1, 0, 0); }
-  bool find(const char *target) { return findUntil(target, strlen(target), 0, 0); }
-  bool find(const uint8_t *target) { return find((const char *)target); }
-  bool find(const char *target, size_t length) { return findUntil(target, length, 0, 0); }
-  bool find(const uint8_t *target, size_t length) { return find((const char *)target, length); }
-  bool findUntil(const char *target, const char *end) {
+  bool find(char *target) { return findUntil(target, strlen(target), 0, 0); }
+  bool find(uint8_t *target) { return find((char *)target); }
+  bool find(char *target, size_t length) { return findUntil(target, length, 0, 0); }
+  bool find(uint8_t *target, size_t length) { return find((char *)target, length); }
+  bool findUntil(uint8_t *target, char *end) { return findUntil((char *)target, end); }
+  bool findUntil(char *target, char *end) {
     return findUntil(target, strlen(target), end, strlen(end));
   }
-  bool findUntil(const char *target, size_t length, const char *end, size_t endLength) {
+  bool findUntil(uint8_t *target, size_t length, char *end, size_t endLength) {
+    return findUntil((char *)target, length, end, endLength);
+  }
+  bool findUntil(char *target, size_t length, char *end, size_t endLength) {
     size_t found = 0, ended = 0;
     while (found < length) {
       if (end && ended == endLength) return false;
@@ -60,6 +64,8 @@ public:
 
 protected:
   unsigned long _timeout;
+  long parseInt(char ignore) { return parseInt(SKIP_ALL, ignore); }
+  float parseFloat(char ignore) { return parseFloat(SKIP_ALL, ignore); }
   virtual void awaitByte(unsigned long timeout) {
     if (available() <= 0) delay(timeout);
   }

@@ -101,6 +101,7 @@ public:
     delayMicroseconds(10000);
     start(columns, lines);
   }
+  using Print::write;
   void setRowOffsets(int row0, int row1, int row2, int row3) { placeRows(row0, row1, row2, row3); }
 };
 `;

@@ -64,6 +64,7 @@ public:
     uint8_t wanted = min(count, BUFFER_LENGTH);
     return unread = __wireCall(address, bytes, 0) ? wanted : 0;
   }
+  using Print::write;
   size_t write(uint8_t value) {
     if (written == BUFFER_LENGTH) return 0;
     bytes[written++] = value;

@@ -17,7 +17,7 @@ import {
   bindsDirectly,
   conversionMethod,
   convertingConstructor,
-  isNull,
+  isPlainInteger,
   isScopedEnum,
   promotedType,
   Rank,
@@ -41,14 +41,18 @@ import {
   VOID,
 } from "@uno/sketch/semantics/types";
 
+const FLASH_TEXT = "F(…)";
+
 const isText = (type: Type): boolean =>
   (type.kind === "pointer" && type.to === CHAR) ||
   (type.kind === "array" && type.of === CHAR) ||
-  (type.kind === "record" && type.name === "String");
+  (type.kind === "record" && /^String(?:SumHelper)?$/.test(type.name));
 
 /** The name of a value's type, in which all kinds of text are alike to a learner. */
 export const describeType = (type: Type): string =>
-  typeName(type).replace("StringSumHelper", "String").replace("const __FlashStringHelper*", "F(…)");
+  typeName(type)
+    .replace("StringSumHelper", "String")
+    .replace("const __FlashStringHelper*", FLASH_TEXT);
 
 export function requireValue(c: Context, value: TypedExpression): void {
   if (value.type.kind !== "void") return;
@@ -62,12 +66,13 @@ export function failConversion(c: Context, value: TypedExpression, to: Type): ne
   if (isText(value.type) && isNumber(to)) fail(c, "textAsNumber", values);
   if (isText(to) && isNumber(value.type)) fail(c, "numberAsText", values);
   if (isText(to) && value.type.kind === "record" && isText(value.type)) fail(c, "stringAsChars");
+  if (values.from === FLASH_TEXT && typeName(to) === "StringSumHelper") fail(c, "addingTexts");
   return fail(c, "wrongType", values);
 }
 
 /** The conversion that happens without being asked for. Its result can fill a variable of that type. */
 export function convert(c: Context, value: Argument, to: Type): TypedExpression {
-  if (value.kind === "list") return initialiseFromList(c, to, value);
+  if (value.kind === "list") return initialiseFromList(c, to, value, true);
   if (value.type === to && isScalar(to)) return value;
   const rank = rankArgument(value, plain(to));
   if (rank === Rank.none) failConversion(c, value, to);
@@ -75,7 +80,7 @@ export function convert(c: Context, value: Argument, to: Type): TypedExpression 
   if (to.kind === "record") {
     if (distanceToBase(value.type, to) >= 0) return copyOf(c, value, to);
     const made = convertingConstructor(value, to);
-    if (made && made.rank >= Rank.permissive && isText(to)) failConversion(c, value, to);
+    if (made?.isTied) failConversion(c, value, to);
     if (made) return constructWith(c, made.method, [value]);
   }
   const converted = callConversion(c, value, to, false);
@@ -112,22 +117,28 @@ function bindReference(c: Context, value: Argument, to: Declared): TypedExpressi
   return addressOf(temporary(convert(c, value, to.type)));
 }
 
-/** The value that initialises a variable, a field or a result. */
+/** The value that initialises a variable or a field. */
 export const convertFor = (c: Context, value: Argument, to: Declared): TypedExpression =>
   to.isReference ? bindReference(c, value, to) : convert(c, value, to.type);
+
+/** An argument or a result. There gcc lets a number pass for a String, though no text comes of it. */
+export function handOver(c: Context, value: Argument, to: Declared): TypedExpression {
+  const isMistaken =
+    value.kind !== "list" &&
+    isPlainInteger(value.type) &&
+    to.type.kind === "record" &&
+    to.type.name === "String";
+  if (!isMistaken) return convertFor(c, value, to);
+  warn(c, "numberAsText");
+  return convertFor(c, convertTo(value, pointerTo(CHAR, true)), to);
+}
 
 export function passArgument(c: Context, value: Argument, to: Declared): TypedExpression {
   if (to.type === OBJECT_SPAN && value.kind !== "list") {
     const address = convertTo(addressOf(materialise(value)), OBJECT_SPAN);
     return arithmetic("|", address, constant(OBJECT_SPAN, sizeOf(value.type) * 0x10000));
   }
-  const isMistaken = value.kind !== "list" && value.type.kind === "integer" && !isNull(value);
-  // The board takes such a number for the address of a text.
-  if (isMistaken && to.type.kind === "record" && isText(to.type)) {
-    warn(c, "numberAsText");
-    return passArgument(c, convertTo(value, pointerTo(CHAR, true)), to);
-  }
-  const converted = convertFor(c, value, to);
+  const converted = handOver(c, value, to);
   return converted.type.kind === "record" ? addressOf(temporary(converted)) : converted;
 }
 

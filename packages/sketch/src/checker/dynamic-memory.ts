@@ -41,7 +41,10 @@ export function checkNew(c: Context, node: ExpressionOf<"new">): TypedExpression
   const address = convertTo(block, pointerTo(type));
   if (node.count && !isListed) return address;
   const made = node.count ? arrayOf(c, element, count.constant ?? null) : element;
-  const value = initialise(c, made, initialiser);
+  const value =
+    isListed && !node.count && initialiser.value.kind === "list"
+      ? convert(c, initialiser.value, made.type)
+      : initialise(c, made, initialiser);
   return value ? makeAt(address, value) : address;
 }
 

@@ -3,6 +3,9 @@ import { environment, errorsOf, sketchOf } from "@uno/sketch/testing/desk";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
+const PET = "struct Pet { int age; char name[8]; } pet;";
+const WRITE = "size_t write(uint8_t) { return 1; }";
+
 /** The code, what goes into `setup()` on line 2, and what goes above it on line 1. */
 const REFUSED: [string, string, string?][] = [
   ["unknownVariable", "dice = 4;"],
@@ -54,15 +57,41 @@ const REFUSED: [string, string, string?][] = [
   ["privateMember", "B b; b.size = 1;", "struct A { int size; }; class B : A {};"],
   ["unknownMember", "Box box; box.colour = 1;", "struct Box { int size; };"],
   ["abstractClass", "Shape shape;", "struct Shape { virtual int area() = 0; };"],
+  ["hiddenMethod", "B b; b.f(1);", "struct A { void f(int) {} }; struct B : A { void f() {} };"],
+  ["hiddenMethod", 'Log log; log.write("ab", 2);', `struct Log : Print { ${WRITE} };`],
+  ["constNotTaken", "const char *text; f(text);", "void f(char *) {} void f(byte *) {}"],
+  ["unclearZero", "f(0);", "void f(byte) {} void f(char *) {}"],
+  ["unclearZero", "String text; text = NULL;"],
+  ["wrongType", "String text; int list[2]; text = list;"],
+  ["wrongType", "String text; int n; text = &n;"],
+  ["wrongType", "bool list[2]; strlen(list);"],
+  ["wrongType", "A a = 1.5;", "struct A { A(int) {} A(long) {} };"],
+  ["wrongType", "Mode mode; mode = !mode;", "enum Mode { A, B };"],
+  ["numberAsText", "f(true);", "void f(String) {}"],
+  ["addingTexts", 'String text; F("a") + text;'],
+  ["textInList", 'pet = {3, "Rex"};', PET],
+  ["textInList", 'feed({3, "Rex"});', `${PET} void feed(Pet) {}`],
+  ["textInList", 'new Pet{3, "Rex"};', PET],
+  ["textAsNumber", 'pet = {"3"};', PET],
+  ["textAfterFieldName", 'Pet dog = {.age = 3, .name = "Rex"};', PET],
+  ["assigningArray", "Pet dog = {3, pet.name};", PET],
   ["arrayTooBig", "long list[20000];"],
 ];
 
-/** With -fpermissive, avr-gcc only warns about these. */
+/** avr-gcc takes these, some only with -fpermissive. */
 const ALLOWED: [string, string?][] = [
   ["Mode mode = 1; mode = mode + 1;", "enum Mode { A, B };"],
   ['char *text = "a"; byte *bytes = text; int place = text; char letter = "a";'],
   ['byte list[] = {300, 2.5}; char cut[2] = "long";'],
   ["f();", "void f() { return 5; } int g() { return; }"],
+  ["byte bytes[2]; String text = bytes; f(0);", "String f(String) { return 0; }"],
+  ['Log log; log.write("ab", 2);', `struct Log : Print { using Print::write; ${WRITE} };`],
+  ["B b; b.f(1); b.f();", "struct A { void f(int) {} }; struct B : A { void f() {} using A::f; };"],
+  [
+    "const int none = 0; f(none); f(A); f(byte(0));",
+    "enum { A }; void f(byte) {} void f(char *) {}",
+  ],
+  [`Pet pets[] = {{3, "Rex"}}; pet = Pet{3, "Rex"}; pet = {3, {'R'}};`, PET],
   ["Led Led; Led.pin = 1;", "struct Led { int pin; };"],
   ["long n = map(1, 2, 3, 4, 5);", "long map(long a, long, long, long, long) { return a; }"],
 ];

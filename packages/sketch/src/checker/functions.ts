@@ -1,11 +1,16 @@
 import { type Context, fail, inScope } from "@uno/sketch/checker/context";
 import { defineBody } from "@uno/sketch/checker/function-bodies";
-import { declare, failClash, findClash, findIn, scopeOf } from "@uno/sketch/checker/names";
+import { declare, failClash, findClash, lookUp, scopeOf } from "@uno/sketch/checker/names";
 import { resolveSignature } from "@uno/sketch/checker/type-nodes";
 import { failUnknownMember } from "@uno/sketch/checker/unknown-names";
 import { type FunctionSymbol, newFunction } from "@uno/sketch/semantics/symbols";
 import { type RecordType, sameParameters, sameType } from "@uno/sketch/semantics/types";
-import { type Access, type FunctionDeclaration, HEADER_LINE } from "@uno/sketch/syntax/tree";
+import {
+  type Access,
+  type FunctionDeclaration,
+  HEADER_LINE,
+  type Path,
+} from "@uno/sketch/syntax/tree";
 
 export const hasSameSignature = (a: FunctionSymbol, b: FunctionSymbol): boolean =>
   a.name === b.name && a.isConst === b.isConst && sameParameters(a.type, b.type);
@@ -101,12 +106,20 @@ export function declareMethod(
   return symbol;
 }
 
-/** A library's class keeps its base's overloads in sight, as the real ones do with `using`. */
+/** `using Base::name;` shows the base's overloads, which a method of that name would hide. */
+export function showInherited(c: Context, record: RecordType, base: Path, name: string): void {
+  const inherited = lookUp(c, name, base, true);
+  if (inherited.kind !== "functions") return;
+  const overloads = overloadsIn(c, record, name);
+  for (const symbol of inherited.overloads) {
+    if (!overloads.some((own) => hasSameSignature(own, symbol))) overloads.push(symbol);
+  }
+}
+
 function overloadsIn(c: Context, record: RecordType, name: string): FunctionSymbol[] {
   const own = record.members.names.get(name);
   if (own?.kind === "functions") return own.overloads;
-  const inherited = record.base?.fromHeader ? findIn(record.base.members, name) : undefined;
-  const overloads = inherited?.kind === "functions" ? [...inherited.overloads] : [];
+  const overloads: FunctionSymbol[] = [];
   declare(c, name, { kind: "functions", overloads });
   return overloads;
 }

@@ -1,5 +1,11 @@
 import { type Context, fail } from "@uno/sketch/checker/context";
-import { cast, convert, convertFor, describeType } from "@uno/sketch/checker/conversions";
+import {
+  cast,
+  convert,
+  convertFor,
+  describeType,
+  failConversion,
+} from "@uno/sketch/checker/conversions";
 import { checkArgument } from "@uno/sketch/checker/expressions";
 import {
   copyConstructorOf,
@@ -8,7 +14,7 @@ import {
 } from "@uno/sketch/checker/implicit-methods";
 import { addressOf, constant, dereference, materialise } from "@uno/sketch/checker/nodes";
 import { constructWith, resolveOverload } from "@uno/sketch/checker/overloads";
-import type { Argument } from "@uno/sketch/checker/ranking";
+import { type Argument, Rank, rankArgument } from "@uno/sketch/checker/ranking";
 import { requireComplete } from "@uno/sketch/checker/type-nodes";
 import { failUnknownMember } from "@uno/sketch/checker/unknown-names";
 import { wrap } from "@uno/sketch/semantics/arithmetic";
@@ -22,6 +28,7 @@ import {
   isScalar,
   plain,
   type RecordType,
+  sameType,
   sizeOf,
   type Type,
 } from "@uno/sketch/semantics/types";
@@ -32,6 +39,7 @@ interface Items {
   values: Argument[];
   names: (string | null)[] | null;
   next: number;
+  isConverted: boolean;
 }
 
 const isAggregate = (type: Type): type is ArrayType | RecordType =>
@@ -70,15 +78,21 @@ export function initialise(
   return isObject ? cast(c, only, declared) : fromValue(c, declared, only);
 }
 
-function fromValue(c: Context, declared: Declared, value: Argument): TypedExpression {
+function fromValue(
+  c: Context,
+  declared: Declared,
+  value: Argument,
+  isConverted = false,
+): TypedExpression {
   const { type, isReference } = declared;
   if (isReference && value.kind === "list" && value.items.length === 1) {
     return convertFor(c, checkArgument(c, value.items[0]), declared);
   }
-  if (type.kind !== "array" || isReference || value.kind === "list") {
-    return convertFor(c, value, declared);
-  }
+  if (isReference) return convertFor(c, value, declared);
+  if (value.kind === "list") return initialiseFromList(c, type, value, isConverted);
+  if (type.kind !== "array") return convert(c, value, type);
   if (value.kind !== "text" || !isCharacters(type)) fail(c, "arrayNeedsList");
+  if (isConverted) fail(c, "textInList");
   const length = type.length ?? value.bytes.length + 1;
   // -fpermissive lets a text through that is too long, and cuts it off.
   const parts = value.bytes
@@ -126,7 +140,7 @@ export function construct(c: Context, record: RecordType, args: Argument[]): Typ
     return constructWith(c, resolveOverload(c, record.constructors, null, args), args);
   }
   if (args.length === 0) return zeroValue(c, record);
-  if (isSingle && only.kind === "list") return initialiseFromList(c, record, only);
+  if (isSingle && only.kind === "list") return initialiseFromList(c, record, only, true);
   return fail(c, "noConstructor", { type: record.name });
 }
 
@@ -142,23 +156,28 @@ export function copyOf(c: Context, value: TypedExpression, record: RecordType): 
   return { kind: "construct", type: record, target, args: [source], clear: false };
 }
 
+/**
+ * A list that is assigned, passed or returned `isConverted`. gcc 5 then takes no text for a char
+ * array and nothing that needs -fpermissive, unlike in a variable's first value.
+ */
 export function initialiseFromList(
   c: Context,
   type: Type,
   list: ExpressionOf<"list">,
+  isConverted = false,
 ): TypedExpression {
   const values = list.items.map((item) => checkArgument(c, item));
   const [first] = values;
   if (!first && !(type.kind === "array" && type.length === null)) return zeroValue(c, type);
   if (values.length === 1 && first.kind !== "list" && fillsAlone(type, first)) {
-    return fromValue(c, plain(type), first);
+    return fromValue(c, plain(type), first, isConverted);
   }
   if (type.kind === "record" && !isAggregate(type as Type)) return construct(c, type, values);
   if (!isAggregate(type)) {
     if (values.length > 1) fail(c, "tooManyValues", { room: 1 });
     return convert(c, first, type);
   }
-  const items: Items = { values, names: list.fields, next: 0 };
+  const items: Items = { values, names: list.fields, next: 0, isConverted };
   const value = fillAggregate(c, type, items);
   if (items.next < values.length) fail(c, "tooManyValues", { room: items.next });
   return value;
@@ -172,14 +191,24 @@ function takeItem(c: Context, declared: Declared, items: Items): TypedExpression
   const { type, isReference } = declared;
   const isOpen = value.kind !== "list" && !isReference && !fillsAlone(type, value);
   if (isOpen && isAggregate(type)) {
+    if (sameType(value.type, type)) fail(c, "assigningArray");
     const before = items.next;
     const filled = fillAggregate(c, type, { ...items, names: null }, items);
     if (items.next === before) fail(c, "tooManyValues", { room: 0 });
     return filled;
   }
   items.next++;
-  return fromValue(c, declared, value);
+  if (items.isConverted && isOpen && rankArgument(value, declared) >= Rank.permissive)
+    failConversion(c, value, type);
+  return fromValue(c, declared, value, items.isConverted);
 }
+
+/** After `.name =`, gcc 5 takes only a text that fills its array exactly. */
+const isRefusedByName = (type: Type, value: Argument): boolean =>
+  isCharacters(type) &&
+  (value.kind === "list"
+    ? value.items[0]?.kind === "string"
+    : value.kind === "text" && value.bytes.length + 1 !== type.length);
 
 function fillAggregate(
   c: Context,
@@ -214,6 +243,8 @@ function fillRecord(c: Context, record: RecordType, items: Items): TypedExpressi
       if (record.isUnion) continue;
       fail(c, "fieldOrder", { name, expected: field.name });
     }
+    if (name && isRefusedByName(field.type, items.values[items.next]))
+      fail(c, "textAfterFieldName", { name });
     const value = isGiven ? takeItem(c, field, items) : initialise(c, field, null);
     if (value) parts.push({ offset: field.offset, value, bits: field.bits });
     if (record.isUnion) break;

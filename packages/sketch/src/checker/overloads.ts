@@ -7,10 +7,11 @@ import {
   requireValue,
 } from "@uno/sketch/checker/conversions";
 import { checkArgument } from "@uno/sketch/checker/expressions";
-import { find, requireAccess } from "@uno/sketch/checker/names";
+import { find, findIn, requireAccess } from "@uno/sketch/checker/names";
 import {
   addressOf,
   callNode,
+  decay,
   follow,
   isReadonly,
   materialise,
@@ -18,6 +19,7 @@ import {
 } from "@uno/sketch/checker/nodes";
 import {
   type Argument,
+  isNull,
   Rank,
   rankArgument,
   requiredCount,
@@ -32,6 +34,8 @@ import {
   isScalar,
   isWide,
   plain,
+  pointerTo,
+  sameType,
   sizeOf,
   VOID,
 } from "@uno/sketch/semantics/types";
@@ -84,6 +88,25 @@ const worstRankOf = (score: number): number => Math.floor(score / WORST_WEIGHT);
 export const needsCall = (candidate: Candidate): boolean =>
   worstRankOf(scoreOf(candidate)) >= Rank.userDefined;
 
+/** A 0 is also the null pointer, so it fits an overload for texts as well as one for bytes. */
+function failIfZeroIsUnclear(c: Context, tied: Candidate[]): void {
+  const takesItForPointer = ({ symbol, args }: Candidate) =>
+    args.some(
+      (arg, i) =>
+        arg.kind !== "list" &&
+        isNull(arg) &&
+        symbol.type.parameters[i]?.type.kind === "pointer" &&
+        tied.some(
+          (other) =>
+            !sameType(
+              other.symbol.type.parameters[i]?.type ?? VOID,
+              symbol.type.parameters[i].type,
+            ),
+        ),
+    );
+  if (tied.some(takesItForPointer)) fail(c, "unclearZero");
+}
+
 export function bestCandidate(c: Context, candidates: Candidate[]): Candidate | null {
   const scores = candidates.map(scoreOf);
   const bestScore = Math.min(...scores);
@@ -93,6 +116,11 @@ export function bestCandidate(c: Context, candidates: Candidate[]): Candidate | 
   const isRival = (other: Candidate, i: number) =>
     other !== best && scores[i] < Rank.none && !beats(best, other);
   if (worstRankOf(bestScore) >= Rank.permissive && candidates.some(isRival)) return null;
+  if (isTied)
+    failIfZeroIsUnclear(
+      c,
+      candidates.filter((_, i) => scores[i] === bestScore),
+    );
   // Headers here have fewer overloads than the real ones, so a tie among them means little.
   const isDoubtful = (arg: Argument) =>
     arg.kind !== "list" &&
@@ -131,11 +159,36 @@ export function resolveOverload(
   for (const arg of args) {
     if (arg.kind === "function") fail(c, "functionNotCalled", { name: arg.target.name });
   }
+  const writable = args.map(withoutConst);
+  if (
+    bestCandidate(
+      c,
+      fitting.map((symbol) => ({ symbol, object, args: writable })),
+    )
+  )
+    fail(c, "constNotTaken", { name: overloads[0].name });
   const types = args.map((arg) => (arg.kind === "list" ? "{…}" : describeType(arg.type)));
   return fail(c, "noMatchingCall", { name: overloads[0].name, types: types.join(", ") });
 }
 
+function withoutConst(arg: Argument): Argument {
+  if (arg.kind === "list") return arg;
+  const { type } = decay(arg);
+  return type.kind === "pointer" ? { kind: "previous", type: pointerTo(type.to) } : arg;
+}
+
+/** Explains a call that a base class would take, were its method not hidden. */
+function failIfHidden(c: Context, { name, owner }: FunctionSymbol, given: number): void {
+  const hidden = owner?.base && findIn(owner.base.members, name);
+  if (!owner || hidden?.kind !== "functions") return;
+  const base = hidden.overloads.find((symbol) => takesCount(symbol, given))?.owner;
+  if (base && !owner.fromHeader)
+    fail(c, "hiddenMethod", { name, owner: owner.name, base: base.name });
+  if (base && name === "write") fail(c, "writesOneCharacter");
+}
+
 function failCount(c: Context, overloads: FunctionSymbol[], given: number): never {
+  failIfHidden(c, overloads[0], given);
   const distance = (symbol: FunctionSymbol) =>
     Math.max(requiredCount(symbol) - given, given - symbol.defaults.length);
   const nearest = overloads.reduce((a, b) => (distance(b) < distance(a) ? b : a));

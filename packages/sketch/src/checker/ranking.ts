@@ -16,6 +16,7 @@ import {
   pointerTo,
   type RecordType,
   sameType,
+  sizeOf,
   type Type,
   UNSIGNED,
   UNSIGNED_LONG,
@@ -52,8 +53,16 @@ export function promotedType({ size, signed }: IntegerType): IntegerType {
 export const isScopedEnum = (type: Type): boolean =>
   type.kind === "integer" && type.enumeration?.scoped === true;
 
-export const isNull = ({ type, constant }: TypedExpression): boolean =>
-  constant === 0 && type.kind !== "float" && (type.kind !== "pointer" || type.to.kind === "void");
+/** What -fpermissive mixes up with an address: neither a `bool` nor an enum. */
+export const isPlainInteger = (type: Type): boolean =>
+  type.kind === "integer" && !type.enumeration && type !== BOOL;
+
+/** A written 0 is the null pointer, but a `const` variable that holds 0 is not. */
+export function isNull(value: TypedExpression): boolean {
+  const { type } = value;
+  if (value.constant !== 0 || isPlace(value)) return false;
+  return type.kind === "pointer" ? type.to.kind === "void" : isPlainInteger(type) || type === BOOL;
+}
 
 export const requiredCount = ({ defaults }: FunctionSymbol): number =>
   defaults.lastIndexOf(null) + 1;
@@ -71,7 +80,7 @@ function rankPointer(from: PointerType, to: PointerType, isLiteral: boolean): nu
 
 function isSimilar(from: Type, to: Type): boolean {
   if (from.kind === "void" || distanceToBase(to, from) > 0) return true;
-  if (from.kind === "integer" && to.kind === "integer") return from.size === to.size;
+  if (isPlainInteger(from) && isPlainInteger(to)) return sizeOf(from) === sizeOf(to);
   if (from.kind === "pointer" && to.kind === "pointer") return isSimilar(from.to, to.to);
   return sameType(from, to) || (from.kind === "function" && to.kind === "function");
 }
@@ -79,7 +88,7 @@ function isSimilar(from: Type, to: Type): boolean {
 function rankNumber(from: Type, to: Type): number {
   if (!isNumber(from) || isScopedEnum(from) || isScopedEnum(to)) return Rank.none;
   if (to.kind === "integer" && to.enumeration) {
-    return from.kind === "float" || from.enumeration ? Rank.none : Rank.permissive;
+    return isPlainInteger(from) ? Rank.permissive : Rank.none;
   }
   const promoted = from.kind === "float" ? DOUBLE : promotedType(from);
   return promoted === to ? Rank.promotion : Rank.conversion;
@@ -95,25 +104,28 @@ function rankStandard(value: TypedExpression, to: Type): number {
     return distance > 0 ? Rank.conversion + distance * SLIGHTLY : Rank.none;
   }
   if (to.kind === "pointer") {
-    if (isNull(value)) return Rank.conversion + SLIGHTLY;
+    if (isNull(value)) return Rank.conversion;
     if (from.kind === "pointer") return rankPointer(from, to, value.kind === "text");
-    return from.kind === "integer" && !from.enumeration && from !== BOOL
-      ? Rank.permissive
-      : Rank.none;
+    return isPlainInteger(from) ? Rank.permissive : Rank.none;
   }
   if (!isNumber(to)) return Rank.none;
   if (from.kind !== "pointer") return rankNumber(from, to);
   if (to === BOOL) return Rank.conversion + 0.5;
-  return to.kind === "integer" && !to.enumeration ? Rank.permissive : Rank.none;
+  return isPlainInteger(to) && !isNull(value) ? Rank.permissive : Rank.none;
 }
 
 interface Choice {
   method: FunctionSymbol;
   rank: number;
+  isTied?: boolean;
 }
 
-const bestOf = (choices: Choice[]): Choice | undefined =>
-  choices.filter(({ rank }) => rank < Rank.none).sort((a, b) => a.rank - b.rank)[0];
+function bestOf(choices: Choice[]): Choice | undefined {
+  const [best, next] = choices
+    .filter(({ rank }) => rank < Rank.none)
+    .sort((a, b) => a.rank - b.rank);
+  return next && next.rank === best.rank ? { ...best, isTied: true } : best;
+}
 
 /** The constructor that turns a value into an object without being asked. */
 export function convertingConstructor(value: TypedExpression, to: RecordType): Choice | undefined {

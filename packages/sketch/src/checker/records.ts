@@ -1,7 +1,12 @@
 import { attempt, type Context, fail, inScope, unsupported } from "@uno/sketch/checker/context";
 import { checkDeclaration } from "@uno/sketch/checker/declarations";
 import { defineBody } from "@uno/sketch/checker/function-bodies";
-import { announceFunction, declareMethod, hasSameSignature } from "@uno/sketch/checker/functions";
+import {
+  announceFunction,
+  declareMethod,
+  hasSameSignature,
+  showInherited,
+} from "@uno/sketch/checker/functions";
 import { completeDestructor } from "@uno/sketch/checker/implicit-methods";
 import { requireConcrete } from "@uno/sketch/checker/initialisers";
 import { declare, findClash, findType } from "@uno/sketch/checker/names";
@@ -110,6 +115,8 @@ function checkMember(c: Context, layout: Layout, node: Declaration, access: Acce
     checkMethod(c, layout, node, access);
   } else if (node.kind === "variable" && node.storage !== "static") {
     checkField(c, layout, node, access);
+  } else if (node.kind === "using" && node.member) {
+    showInherited(c, layout.record, node.scope, node.member);
   } else if (node.kind === "record" && node.isInline) {
     const inner = checkRecord(c, node);
     const start = reserve(layout, inner.size * 8, true) / 8;

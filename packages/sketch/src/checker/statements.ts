@@ -7,7 +7,7 @@ import {
   type SwitchContext,
   warn,
 } from "@uno/sketch/checker/context";
-import { convertFor, describeType, promote } from "@uno/sketch/checker/conversions";
+import { describeType, handOver, promote } from "@uno/sketch/checker/conversions";
 import { checkDeclaration } from "@uno/sketch/checker/declarations";
 import {
   checkArgument,
@@ -198,7 +198,7 @@ function checkResult(c: Context, node: Expression): TypedExpression {
   if (type.returns.type === AUTO && value.kind !== "list" && value.type !== VOID) {
     type.returns = deduce(c, type.returns, value);
   }
-  if (type.returns.type.kind !== "void") return convertFor(c, value, type.returns);
+  if (type.returns.type.kind !== "void") return handOver(c, value, type.returns);
   // -fpermissive lets a void function return a value, which is then dropped.
   return convertTo(value.kind === "list" ? constant(INT, 0) : value, VOID);
 }

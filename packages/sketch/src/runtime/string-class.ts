@@ -227,7 +227,7 @@ protected:
 
 class StringSumHelper : public String {
 public:
-${each(SOURCES, ({ declared }) => `StringSumHelper(${declared} value) : String(value) {}`)}
+${each([...TEXTS.slice(0, 2), ...NUMBERS], ({ declared }) => `StringSumHelper(${declared} value) : String(value) {}`)}
 };
 ${each(SOURCES, ({ declared }) => `StringSumHelper &operator+(const StringSumHelper &left, ${declared} right);`)}
 `,

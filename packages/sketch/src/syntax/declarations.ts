@@ -184,19 +184,16 @@ function parseGroup(cursor: Cursor): Declaration[] {
 
 function parseUsing(cursor: Cursor, place: Place): Declaration[] {
   const { line } = cursor.advance();
-  // Neither changes anything here: `std` is empty on the Uno, and a base's overloads stay visible.
-  const isStd = cursor.at("namespace") && cursor.peek(1).text === "std";
-  const isBaseMember =
-    typeof place === "object" &&
-    cursor.peek(1).text === "::" &&
-    !cursor.isTypeName(cursor.peek(2).text);
-  if (isStd || isBaseMember) {
-    cursor.moveTo(cursor.position + (isStd ? 2 : 3));
+  // `std` is empty on the Uno.
+  if (cursor.at("namespace") && cursor.peek(1).text === "std") {
+    cursor.moveTo(cursor.position + 2);
     expectSemicolon(cursor);
     return [];
   }
   if (cursor.peek(1).text !== "=") {
-    if (typeof place === "object") throw unsupported(line, `using ${cursor.token.text}`);
+    const isBaseMember = cursor.peek(1).text === "::" && !cursor.isTypeName(cursor.peek(2).text);
+    if (typeof place === "object" && !isBaseMember)
+      throw unsupported(line, `using ${cursor.token.text}`);
     const isWhole = cursor.accept("namespace");
     const scope = parseScope(cursor);
     const member = expectMemberName(cursor);

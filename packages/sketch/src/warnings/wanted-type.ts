@@ -1,4 +1,4 @@
-import type { Type } from "@uno/sketch/semantics/types";
+import { sizeOf, type Type } from "@uno/sketch/semantics/types";
 import type { Expression } from "@uno/sketch/syntax/tree";
 import type { Survey } from "@uno/sketch/warnings/survey";
 
@@ -28,7 +28,11 @@ export function wantedType(survey: Survey, value: Expression): Type | undefined 
     }
     case "list": {
       const whole = wantedType(survey, parent);
-      if (whole?.kind === "array") return whole.of;
+      // A text alone in braces fills the whole of a char array.
+      if (whole?.kind === "array")
+        return value.kind === "string" && parent.items.length === 1 && sizeOf(whole.of) === 1
+          ? whole
+          : whole.of;
       // Without inner braces, an item need not belong to the field at its place.
       const isPlain =
         whole?.kind === "record" &&

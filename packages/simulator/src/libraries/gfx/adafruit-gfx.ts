@@ -75,6 +75,7 @@ public:
     bitmap(x, y, bytes, w, h, color, 0xFFFF, true);
   }
   void drawChar(int16_t x, int16_t y, unsigned char c, uint16_t color, uint16_t bg, uint8_t sizeX, uint8_t sizeY = 0);
+  using Print::write;
   size_t write(uint8_t c);
   void getTextBounds(const char *text, int16_t x, int16_t y, int16_t *x1, int16_t *y1, uint16_t *w, uint16_t *h) {
     bounds(text, x, y, x1, y1, w, h);
