@@ -79,6 +79,10 @@ export const checkingMessages = defineStrings("checking", {
       message: "{{name}} gets too many values: it takes {{wanted}} and has {{given}}.",
       hint: "Write it like this: {{example}}. Decimal numbers have a point, not a comma.",
     },
+    defaultNotLast: {
+      message: "In {{name}}, a parameter with = comes before one without.",
+      hint: "Move the parameters with = to the end of the brackets.",
+    },
     noMatchingCall: {
       message: "{{name}} does not work with these kinds of values: {{types}}.",
       hint: "Check the values in the brackets and their order. To print several things, print each one by itself.",
@@ -230,6 +234,10 @@ export const checkingMessages = defineStrings("checking", {
     tooManyArguments: {
       message: "{{name}} bekommt zu viele Werte: {{given}} statt {{wanted}}.",
       hint: "Schreibe es so: {{example}}. Kommazahlen haben im Code einen Punkt.",
+    },
+    defaultNotLast: {
+      message: "In {{name}} steht ein Parameter mit = vor einem ohne.",
+      hint: "Verschiebe die Parameter mit = ans Ende der Klammer.",
     },
     noMatchingCall: {
       message: "{{name}} funktioniert nicht mit diesen Arten von Werten: {{types}}.",

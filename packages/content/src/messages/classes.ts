@@ -36,6 +36,10 @@ export const classMessages = defineStrings("classes", {
       message: "{{name}} is private to {{owner}}.",
       hint: "In your own class, write public: above it.",
     },
+    privateBase: {
+      message: "{{owner}} keeps its base class {{name}} private, so it cannot stand for one here.",
+      hint: "Write it like this: class {{owner}} : public {{name}}",
+    },
     thisOutsideClass: {
       message: "this only exists inside a class's functions.",
       hint: "Use the object's name instead.",
@@ -52,6 +56,15 @@ export const classMessages = defineStrings("classes", {
       message: "{{type}} has no constructor that takes these values.",
       hint: "Write a constructor. A plain struct without starting values inside can be filled with { }.",
     },
+    fieldWithBrackets: {
+      message: "Inside a class, {{name}} cannot get its values in round brackets.",
+      hint: "Use curly brackets instead: {{name}}{…};",
+    },
+    constructorWithType: {
+      message:
+        "{{name}} is named like its class, so it is the constructor. That has no type in front.",
+      hint: "Remove the type, such as void, in front of {{name}}.",
+    },
     staticWithValue: {
       message: "A static variable that can change gets its value below the class.",
       hint: "Leave out the value here. After the class, write for example: int {{owner}}::{{name}} = 0;",
@@ -59,6 +72,14 @@ export const classMessages = defineStrings("classes", {
     methodNotAnnounced: {
       message: "{{owner}} does not announce a {{name}} like this one.",
       hint: "Write it inside the class too, with the same types in the brackets.",
+    },
+    overridesNothing: {
+      message: "{{name}} says override, but the base class has no virtual {{name}} like it.",
+      hint: "Write virtual in front of it in the base class, and use the same name and types in both.",
+    },
+    overrideResultDiffers: {
+      message: "{{name}} must give back the same type as in the base class.",
+      hint: "Write {{type}} in front of {{name}}.",
     },
     abstractClass: {
       message: "An object of {{type}} cannot be made, because {{name}} is not written.",
@@ -111,6 +132,11 @@ export const classMessages = defineStrings("classes", {
       message: "{{name}} ist in {{owner}} privat.",
       hint: "Schreibe in deiner eigenen Klasse public: darüber.",
     },
+    privateBase: {
+      message:
+        "{{owner}} hält seine Basisklasse {{name}} privat und kann hier nicht für sie stehen.",
+      hint: "Schreibe es so: class {{owner}} : public {{name}}",
+    },
     thisOutsideClass: {
       message: "this gibt es nur in den Funktionen einer Klasse.",
       hint: "Nimm stattdessen den Namen des Objekts.",
@@ -127,6 +153,15 @@ export const classMessages = defineStrings("classes", {
       message: "{{type}} hat keinen Konstruktor für diese Werte.",
       hint: "Schreibe einen Konstruktor. Ein einfaches struct ohne Startwerte darin kannst du mit { } füllen.",
     },
+    fieldWithBrackets: {
+      message: "In einer Klasse kann {{name}} seine Werte nicht in runden Klammern bekommen.",
+      hint: "Nimm stattdessen geschweifte Klammern: {{name}}{…};",
+    },
+    constructorWithType: {
+      message:
+        "{{name}} heißt wie seine Klasse und ist darum der Konstruktor. Davor steht kein Typ.",
+      hint: "Entferne den Typ vor {{name}}, zum Beispiel void.",
+    },
     staticWithValue: {
       message: "Eine veränderbare static-Variable bekommt ihren Wert unter der Klasse.",
       hint: "Lass den Wert hier weg. Schreibe nach der Klasse zum Beispiel: int {{owner}}::{{name}} = 0;",
@@ -134,6 +169,15 @@ export const classMessages = defineStrings("classes", {
     methodNotAnnounced: {
       message: "{{owner}} kündigt kein solches {{name}} an.",
       hint: "Schreibe es auch in die Klasse, mit denselben Typen in den Klammern.",
+    },
+    overridesNothing: {
+      message:
+        "Bei {{name}} steht override, aber die Basisklasse hat kein solches {{name}} mit virtual.",
+      hint: "Schreibe in der Basisklasse virtual davor und nimm in beiden denselben Namen und dieselben Typen.",
+    },
+    overrideResultDiffers: {
+      message: "{{name}} muss denselben Typ zurückgeben wie in der Basisklasse.",
+      hint: "Schreibe {{type}} vor {{name}}.",
     },
     abstractClass: {
       message: "Ein Objekt von {{type}} geht nicht, weil {{name}} nicht geschrieben ist.",

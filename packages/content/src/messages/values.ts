@@ -91,6 +91,10 @@ export const valueMessages = defineStrings("values", {
       message: "An array gets its values in curly brackets.",
       hint: "Write = {1, 2, 3}. Only a char array can take a text in quotes.",
     },
+    textsInCharArray: {
+      message: "A char array holds one text, not several.",
+      hint: "For single letters, use single quotes: {'a', 'b'}. For several texts, write String instead of char.",
+    },
     textInList: {
       message: "A text in { } only fills a char array where the variable is made.",
       hint: "Make a new variable with these values first, and use that here. Or copy the text with strcpy.",
@@ -126,6 +130,10 @@ export const valueMessages = defineStrings("values", {
     referenceNeedsVariable: {
       message: "A variable of type {{type}} is needed here, because it may be changed.",
       hint: "Pass a variable of exactly this type.",
+    },
+    referenceDropsConst: {
+      message: "This value is const, but the & would allow changing it.",
+      hint: "Write const in front of the type with the &, or leave out the &.",
     },
     referenceUnbound: {
       message: "A reference (&) must be tied to a variable at once.",
@@ -233,6 +241,10 @@ export const valueMessages = defineStrings("values", {
       message: "Ein Array bekommt seine Werte in geschweiften Klammern.",
       hint: "Schreibe = {1, 2, 3}. Nur ein char-Array nimmt einen Text in Anführungszeichen.",
     },
+    textsInCharArray: {
+      message: "In ein char-Array passt nur ein Text, nicht mehrere.",
+      hint: "Einzelne Buchstaben stehen in einfachen Anführungszeichen: {'a', 'b'}. Für mehrere Texte schreibe String statt char.",
+    },
     textInList: {
       message: "Ein Text in { } füllt ein char-Array nur dort, wo die Variable angelegt wird.",
       hint: "Lege zuerst eine neue Variable mit diesen Werten an und nimm sie hier. Oder kopiere den Text mit strcpy.",
@@ -268,6 +280,10 @@ export const valueMessages = defineStrings("values", {
     referenceNeedsVariable: {
       message: "Hier wird eine Variable vom Typ {{type}} gebraucht, weil sie geändert werden kann.",
       hint: "Übergib eine Variable von genau diesem Typ.",
+    },
+    referenceDropsConst: {
+      message: "Dieser Wert ist const, aber mit dem & könnte man ihn ändern.",
+      hint: "Schreibe const vor den Typ mit dem & oder lass das & weg.",
     },
     referenceUnbound: {
       message: "Eine Referenz (&) muss sofort zu einer Variable gehören.",

@@ -38,6 +38,8 @@ function assignObject(
   record: RecordType,
   value: Argument,
 ): TypedExpression {
+  const fixed = record.fields.find(({ isConst, isReference }) => isConst && !isReference);
+  if (fixed) fail(c, "assigningConstant", { name: fixed.name });
   const isDirect = value.kind !== "list" && bindsDirectly(value, record);
   const source = materialise(isDirect ? value : convert(c, value, record));
   const method = implicitAssignment(c, record);

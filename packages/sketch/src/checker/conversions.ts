@@ -1,5 +1,6 @@
 import { type Context, fail, warn } from "@uno/sketch/checker/context";
 import { construct, copyOf, initialiseFromList } from "@uno/sketch/checker/initialisers";
+import { requireAccess } from "@uno/sketch/checker/names";
 import {
   addressOf,
   arithmetic,
@@ -8,7 +9,9 @@ import {
   convertTo,
   decay,
   dereference,
+  isReadonly,
   materialise,
+  rootVariable,
   temporary,
 } from "@uno/sketch/checker/nodes";
 import { callFunction, constructWith } from "@uno/sketch/checker/overloads";
@@ -77,7 +80,10 @@ export function convert(c: Context, value: Argument, to: Type): TypedExpression 
   const rank = rankArgument(value, plain(to));
   if (rank === Rank.none) failConversion(c, value, to);
   if (rank === Rank.permissive && !c.unit.isHeader) warnOfAddress(c, value, to);
+  if (value.type.kind === "pointer" && to.kind === "pointer")
+    requireOpenBase(c, value.type.to, to.to);
   if (to.kind === "record") {
+    requireOpenBase(c, value.type, to);
     if (distanceToBase(value.type, to) >= 0) return copyOf(c, value, to);
     const made = convertingConstructor(value, to);
     if (made?.isTied) failConversion(c, value, to);
@@ -85,6 +91,11 @@ export function convert(c: Context, value: Argument, to: Type): TypedExpression 
   }
   const converted = callConversion(c, value, to, false);
   return to.kind === "record" ? copyOf(c, converted, to) : convertTo(decay(converted), to);
+}
+
+function requireOpenBase(c: Context, from: Type, to: Type): void {
+  if (from.kind !== "record" || !from.base || distanceToBase(from, to) <= 0) return;
+  requireAccess(c, { name: from.base.name, owner: from, access: from.baseAccess }, "privateBase");
 }
 
 /** -fpermissive takes a number for an address and the reverse. Only a call's result may be meant so. */
@@ -109,8 +120,14 @@ function callConversion(
 /** The address that a reference holds. */
 function bindReference(c: Context, value: Argument, to: Declared): TypedExpression {
   if (value.kind !== "list") {
+    requireOpenBase(c, value.type, to.type);
     const isInlined = value.constant !== undefined && value.kind === "variable" && to.isConst;
     const place = to.isConst ? value : asPlace(value);
+    if (!to.isConst && isReadonly(place)) {
+      const name = rootVariable(place)?.name;
+      if (name) fail(c, "assigningConstant", { name });
+      fail(c, "referenceDropsConst");
+    }
     if (!isInlined && bindsDirectly(place, to.type)) return addressOf(materialise(place), to.type);
     if (!to.isConst) fail(c, "referenceNeedsVariable", { type: describeType(to.type) });
   }

@@ -20,6 +20,8 @@ function symbolFor(
   node: FunctionDeclaration,
   owner: RecordType | null,
 ): FunctionSymbol {
+  if (node.role === "plain" && node.name === owner?.name)
+    fail(c, "constructorWithType", { name: node.name });
   const type = resolveSignature(c, node.type);
   c.unit.declaredTypes.set(node, type.returns.type);
   node.type.parameters.forEach((parameter, i) => {
@@ -37,6 +39,11 @@ function symbolFor(
   });
 }
 
+function requireDefaultsLast(c: Context, { name, defaults }: FunctionSymbol): void {
+  if (defaults.some((value, i) => value && defaults[i + 1] === null))
+    fail(c, "defaultNotLast", { name });
+}
+
 /** Finds or adds a free function's symbol. One of the sketch's replaces its like in a header. */
 export function announceFunction(c: Context, node: FunctionDeclaration): FunctionSymbol {
   const symbol = symbolFor(c, node, null);
@@ -49,6 +56,7 @@ export function announceFunction(c: Context, node: FunctionDeclaration): Functio
     fail(c, "resultTypeDiffers", { name: node.name, line: earlier.line });
   }
   if (earlier && (earlier.line !== HEADER_LINE || !node.body)) return merge(earlier, symbol);
+  requireDefaultsLast(c, symbol);
   const overloads = [...others.filter((other) => other !== earlier), symbol];
   c.scope.names.set(node.name, { kind: "functions", overloads });
   return symbol;
@@ -95,6 +103,7 @@ export function declareMethod(
   access: Access,
 ): FunctionSymbol {
   const symbol = { ...symbolFor(c, node, record), access };
+  requireDefaultsLast(c, symbol);
   if (node.role === "conversion") record.conversions.push(symbol);
   else if (node.role === "constructor") addOverload(c, record.constructors, symbol);
   else addOverload(c, overloadsIn(c, record, node.name), symbol);

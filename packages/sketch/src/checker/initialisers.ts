@@ -172,6 +172,7 @@ export function initialiseFromList(
   if (values.length === 1 && first.kind !== "list" && fillsAlone(type, first)) {
     return fromValue(c, plain(type), first, isConverted);
   }
+  if (first?.kind === "text" && isCharacters(type)) fail(c, "textsInCharArray");
   if (type.kind === "record" && !isAggregate(type as Type)) return construct(c, type, values);
   if (!isAggregate(type)) {
     if (values.length > 1) fail(c, "tooManyValues", { room: 1 });

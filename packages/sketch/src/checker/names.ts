@@ -119,6 +119,7 @@ export function failClash(c: Context, name: string, clash: Entity): never {
 export function requireAccess(
   c: Context,
   { name, owner, access }: { name: string; owner: RecordType | null; access: Access },
+  code = "privateMember",
 ): void {
   if (access === "public" || !owner || c.unit.isHeader) return;
   if (c.function && owner.friends.includes(c.function.symbol.name)) return;
@@ -127,5 +128,5 @@ export function requireAccess(
     if (inside === owner || (inside && owner.friends.includes(inside.name))) return;
     if (inside && access === "protected" && distanceToBase(inside, owner) > 0) return;
   }
-  fail(c, "privateMember", { name, owner: owner.name });
+  fail(c, code, { name, owner: owner.name });
 }

@@ -5,6 +5,7 @@ import {
   convert,
   describeType,
   promote,
+  requireValue,
 } from "@uno/sketch/checker/conversions";
 import { find, findIn } from "@uno/sketch/checker/names";
 import {
@@ -127,12 +128,16 @@ export function movePointer(
   return arithmetic(operator, pointer, bytes);
 }
 
+const isFlashText = ({ type }: TypedExpression): boolean =>
+  type.kind === "pointer" && type.to.kind === "record" && type.to.name === "__FlashStringHelper";
+
 function pointerArithmetic(
   c: Context,
   operator: ArithmeticOperator,
   left: TypedExpression,
   right: TypedExpression,
 ): TypedExpression {
+  if (operator === "+" && [left, right].some(isFlashText)) fail(c, "addingTexts");
   if (operator === "+" && left.type.kind === "integer") return movePointer("+", right, left);
   if ((operator === "+" || operator === "-") && right.type.kind === "integer") {
     return movePointer(operator, left, right);
@@ -221,7 +226,9 @@ export function applySign(
 
 /** The type that both arms of `?:` become. */
 function armType(c: Context, a: TypedExpression, b: TypedExpression): Type {
-  if (a.type.kind === "void" || b.type.kind === "void") return VOID;
+  if (a.type.kind === "void" && b.type.kind === "void") return VOID;
+  requireValue(c, a);
+  requireValue(c, b);
   if (sameType(a.type, b.type)) return a.type;
   if (isArithmetic(a.type) && isArithmetic(b.type)) return balance(a, b)[0].type;
   if (a.type.kind === "record" && distanceToBase(a.type, b.type) < 0) return a.type;

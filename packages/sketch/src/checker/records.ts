@@ -14,11 +14,14 @@ import { constantInteger, requireComplete, resolveType } from "@uno/sketch/check
 import { FLASH_SIZE } from "@uno/sketch/machine/layout";
 import { type FunctionSymbol, newScope } from "@uno/sketch/semantics/symbols";
 import {
+  distanceToBase,
   type Field,
   plain,
   type RecordType,
+  sameType,
   sizeOf,
   storedType,
+  typeName,
 } from "@uno/sketch/semantics/types";
 import type {
   Access,
@@ -181,8 +184,21 @@ function checkMethod(c: Context, layout: Layout, node: FunctionDeclaration, acce
     layout.ownDestructor = symbol;
   } else if (symbol.hasThis && node.role !== "constructor") {
     const overridden = record.virtuals.findIndex((other) => hasSameSignature(other, symbol));
+    if (overridden >= 0) requireSameResult(c, symbol, record.virtuals[overridden]);
+    else if (node.isOverride) fail(c, "overridesNothing", { name: node.name });
     takeSlot(record, symbol, overridden, node.isVirtual);
   }
+}
+
+/** An override may only narrow a pointer or reference to a derived class. */
+function requireSameResult(c: Context, own: FunctionSymbol, { name, type }: FunctionSymbol): void {
+  const [given, wanted] = [storedType(own.type.returns), storedType(type.returns)];
+  const isNarrowed =
+    given.kind === "pointer" &&
+    wanted.kind === "pointer" &&
+    distanceToBase(given.to, wanted.to) >= 0;
+  if (!isNarrowed && !sameType(given, wanted))
+    fail(c, "overrideResultDiffers", { name, type: typeName(type.returns.type) });
 }
 
 /** A friend belongs to the file, but may name the class's own types. */

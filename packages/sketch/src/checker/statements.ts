@@ -7,7 +7,7 @@ import {
   type SwitchContext,
   warn,
 } from "@uno/sketch/checker/context";
-import { describeType, handOver, promote } from "@uno/sketch/checker/conversions";
+import { describeType, failConversion, handOver, promote } from "@uno/sketch/checker/conversions";
 import { checkDeclaration } from "@uno/sketch/checker/declarations";
 import {
   checkArgument,
@@ -17,7 +17,8 @@ import {
 } from "@uno/sketch/checker/expressions";
 import { block, constant, convertTo } from "@uno/sketch/checker/nodes";
 import { checkRangeLoop } from "@uno/sketch/checker/range-loop";
-import { AUTO, constantInteger } from "@uno/sketch/checker/type-nodes";
+import { isScopedEnum } from "@uno/sketch/checker/ranking";
+import { AUTO } from "@uno/sketch/checker/type-nodes";
 import { deduce } from "@uno/sketch/checker/variables";
 import { wrap } from "@uno/sketch/semantics/arithmetic";
 import { newScope, type Scope } from "@uno/sketch/semantics/symbols";
@@ -128,10 +129,11 @@ function checkFor(c: Context, node: StatementOf<"for">): TypedStatement {
 
 function checkSwitch(c: Context, node: StatementOf<"switch">): TypedStatement {
   const checked = attempt(c, node.line, () => {
-    const chosen = promote(checkValue(c, node.value));
+    const chosen = checkValue(c, node.value);
     if (chosen.type.kind !== "integer")
       fail(c, "switchNotWhole", { type: describeType(chosen.type) });
-    return isWide(chosen.type) ? convertTo(chosen, LONG) : chosen;
+    if (isScopedEnum(chosen.type)) return chosen;
+    return isWide(chosen.type) ? convertTo(chosen, LONG) : promote(chosen);
   });
   if (checked?.type.kind !== "integer") return block([]);
   const inside = functionOf(c);
@@ -148,7 +150,7 @@ function checkSwitch(c: Context, node: StatementOf<"switch">): TypedStatement {
   const body = inScope(c, scope, () => block(checkStatements(c, node.body.statements)));
   inside.switch = outer;
   const { cases, fallback } = own;
-  return { kind: "switch", line: node.line, value: checked, cases, fallback, body };
+  return { kind: "switch", line: node.line, value: promote(checked), cases, fallback, body };
 }
 
 function checkCase(
@@ -158,8 +160,13 @@ function checkCase(
 ): TypedStatement {
   const target = { name: node.kind };
   const label: TypedStatement = { kind: "label", line: node.line, target };
-  const labelValue = (given: Expression) =>
-    wrap(constantInteger(c, given, "caseNotConstant"), within.type);
+  const labelValue = (given: Expression) => {
+    const value = checkValue(c, given);
+    if (value.type.kind !== "integer" || value.constant === undefined) fail(c, "caseNotConstant");
+    if (value.type !== within.type && [value.type, within.type].some(isScopedEnum))
+      failConversion(c, value, within.type);
+    return wrap(value.constant, within.type);
+  };
   const low = node.kind === "case" ? labelValue(node.value) : 0;
   const high = node.kind === "case" && node.upTo ? labelValue(node.upTo) : low;
   const isTaken =

@@ -141,6 +141,7 @@ function parseVariable(
   ) {
     throw mistake(line, "listWithoutBraces");
   }
+  if (isField && cursor.at("(")) throw mistake(line, "fieldWithBrackets", { name });
   const variable = variableFrom(declarator, flags);
   cursor.declareValue(name);
   if (isField && cursor.accept(":")) variable.bitWidth = parseAssignment(cursor);

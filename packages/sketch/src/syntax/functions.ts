@@ -78,6 +78,7 @@ export function parseFunction(
     isConstexpr: flags.has("constexpr"),
     isExplicit: flags.has("explicit"),
     isVirtual: flags.has("virtual"),
+    isOverride: false,
     isPure: false,
     isFriend: flags.has("friend"),
     memberInitialisers: [],
@@ -88,7 +89,8 @@ export function parseFunction(
 
   for (;;) {
     if (isMethod && cursor.accept("const")) declared.isConst = true;
-    else if (cursor.accept("override") || cursor.accept("final")) declared.isVirtual = true;
+    else if (cursor.accept("override")) declared.isOverride = true;
+    else if (cursor.accept("final")) declared.isVirtual = true;
     else if (cursor.accept("->")) type.returns = parseAbstractType(cursor);
     else if (cursor.at("__attribute__")) parseAttributes(cursor);
     else if (!cursor.accept("noexcept")) break;

@@ -168,6 +168,7 @@ export function parseSpecifiers(cursor: Cursor, ownClass?: string): Specifiers {
       }
       cursor.leave();
     } else {
+      if (flags.has(text)) throw mistake(cursor.token.line, "unexpectedToken", { found: text });
       flags.add(cursor.advance().text);
     }
   }

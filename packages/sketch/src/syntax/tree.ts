@@ -158,6 +158,7 @@ export interface FunctionDeclaration extends Node {
   isConstexpr: boolean;
   isExplicit: boolean;
   isVirtual: boolean;
+  isOverride: boolean;
   /** `= 0` */
   isPure: boolean;
   /** A friend is a free function, though it stands among the members. */
