@@ -9,7 +9,7 @@ import { licenceTexts } from "./licences";
 export const WEB_FOLDER = "dist/web";
 const STAMP = "dist/sources.sha256";
 const SOURCES = ["apps", "packages", "scripts/lib", "pnpm-lock.yaml"];
-const NOT_A_SOURCE = /^(node_modules|\.expo|android|ios|testing)$|\.test\.tsx?$|\.jpg$/;
+const NOT_A_SOURCE = /^(node_modules|\.expo|android|ios|testing)$|\.test\.tsx?$|\.(jpg|ttf)$/;
 
 function filesAt(path: string): string[] {
   if (!statSync(path).isDirectory()) return [path];

@@ -8,8 +8,9 @@ const family = (name: string): string => (Platform.OS === "web" ? `${name}, mono
 /** For `fontFamily`, in text and in SVG. */
 export const FONT = { regular: family(FONT_NAMES.regular), bold: family(FONT_NAMES.bold) };
 
-/** Without ligatures: a learner must see != and <= as they are typed. */
-const fontVariant: TextStyle["fontVariant"] = ["no-contextual", "no-common-ligatures"];
+/** A learner must see != and <= as they are typed. Phones get the font from `phone-fonts.js` instead. */
+const fontVariant: TextStyle["fontVariant"] =
+  Platform.OS === "web" ? ["no-contextual", "no-common-ligatures"] : undefined;
 
 export const TYPEFACE = {
   regular: { fontFamily: FONT.regular, fontVariant },
