@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useRef, useState } from "react";
-import { Platform, Text, TextInput } from "react-native";
+import { Text, TextInput } from "react-native";
 import { createColourer } from "@/features/code/colourer";
 import { Spans } from "@/features/code/components/Spans";
 import { type CodeFieldProps, useFieldProps } from "@/features/code/field";
@@ -15,17 +15,24 @@ export function CodeField(props: CodeFieldProps): ReactNode {
 
   useEffect(() => {
     // After plain typing the caret is right already, and moving it would upset the keyboard.
-    if (placed && placed.text !== typed.current)
-      input.current?.setSelection(placed.start, placed.end);
-    if (placed) typed.current = placed.text;
-  }, [placed]);
+    if (!placed || placed.text === typed.current) return;
+    typed.current = placed.text;
+    // Within one frame, Android would move the caret first and then shift it along with the new text.
+    const frame = requestAnimationFrame(() => {
+      const { start, end } = placed;
+      input.current?.setSelection(start, end);
+      // iOS last reported the caret in the text as it was typed, and reports no move that we make.
+      actions.select({ start, end });
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [placed, actions]);
 
   return (
     <TextInput
       ref={input}
       {...useFieldProps(props)}
-      // Keyboards for plain ASCII do not curl quotes, and one for passwords suggests no words.
-      keyboardType={Platform.OS === "ios" ? "ascii-capable" : "visible-password"}
+      // It curls no quotes on iOS. Android's "visible-password" would turn Enter into Done.
+      keyboardType="ascii-capable"
       disableFullscreenUI
       smartInsertDelete={false}
       scrollEnabled={false}
