@@ -30,3 +30,6 @@ type Drawing = ComponentType<DrawingProps> & {
 
 /** By defId. */
 export type Drawings = Record<string, Drawing>;
+
+/** The transform of a piece that has moved back. Given none, iOS would keep the last. */
+export const AT_REST = "translate(0 0)";

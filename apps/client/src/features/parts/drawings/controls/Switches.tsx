@@ -6,7 +6,7 @@ import {
 } from "@uno/simulator/parts/controls/switches";
 import type { ReactNode } from "react";
 import { Circle, G, Path, Rect } from "react-native-svg";
-import type { DrawingProps } from "@/features/parts/drawing";
+import { AT_REST, type DrawingProps } from "@/features/parts/drawing";
 import { STEEL } from "@/features/parts/drawings/finishes";
 import { StatusLight } from "@/features/parts/kit/Glow";
 import { Label } from "@/features/parts/kit/Label";
@@ -104,7 +104,7 @@ export function TiltSwitch({ props, view }: DrawingProps<SwitchView>): ReactNode
             : "M30 70V58l1-10M40 70V58l-1-10"
         }
       />
-      <G transform={tilted ? "translate(-12 -21) rotate(100 35 50)" : undefined}>
+      <G transform={tilted ? "translate(-12 -21) rotate(100 35 50)" : AT_REST}>
         <Plastic
           x={24}
           y={10}

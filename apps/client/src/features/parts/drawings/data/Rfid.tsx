@@ -1,7 +1,7 @@
 import type { RfidView } from "@uno/simulator/parts/data/rfid";
 import type { ReactNode } from "react";
 import { Circle, G, Path, Rect } from "react-native-svg";
-import type { DrawingProps } from "@/features/parts/drawing";
+import { AT_REST, type DrawingProps } from "@/features/parts/drawing";
 import { Chip } from "@/features/parts/kit/Chip";
 import { StatusLight } from "@/features/parts/kit/Glow";
 import { ModuleBoard } from "@/features/parts/kit/ModuleBoard";
@@ -30,7 +30,7 @@ export function Rfid({ shape, view }: DrawingProps<RfidView>): ReactNode {
       <Chip x={80} y={92} width={30} height={16} label="RC522" />
       <Rect x={54} y={96} width={18} height={8} rx={4} fill={MATERIAL.metal} />
       <StatusLight x={127} y={100} brightness={Number(view?.powered ?? false)} />
-      <G transform={view?.card === 0 ? "translate(75 -8) rotate(8 20 55)" : undefined}>
+      <G transform={view?.card === 0 ? "translate(75 -8) rotate(8 20 55)" : AT_REST}>
         <Plastic
           x={1}
           y={24}
@@ -48,7 +48,7 @@ export function Rfid({ shape, view }: DrawingProps<RfidView>): ReactNode {
           strokeLinecap="round"
         />
       </G>
-      <G transform={view?.card === 1 ? "translate(-75 -12)" : undefined}>
+      <G transform={view?.card === 1 ? "translate(-75 -12)" : AT_REST}>
         <Circle cx={170} cy={32} r={9} fill="none" stroke={MATERIAL.metalDark} strokeWidth={1.8} />
         <Path d="M163 38a8 8 0 0 1 14 0l9 19a18 18 0 1 1 -32 0z" fill="#4c94cf" stroke="#2b6192" />
         <Circle cx={170} cy={66} r={11} fill="#74b1e0" />
