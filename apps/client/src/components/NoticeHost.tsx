@@ -7,6 +7,7 @@ import Toast, { type ToastConfig } from "react-native-toast-message";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
+import { useKeyboardCover } from "@/lib/keyboard";
 import { type Notice, useNoticeSpot } from "@/lib/notify";
 import { useFormFactor, useIsSideways } from "@/lib/useFormFactor";
 
@@ -56,11 +57,16 @@ const config: ToastConfig = {
 
 /** A notice sits above the tabs, and on an upright phone above the run buttons too. */
 const BARS_HEIGHT = { tabs: 54, withRunBar: 120 };
+/** Of the row that rides on the keyboard. */
+const TYPING_ROW_HEIGHT = 60;
 
 export function NoticeHost(): ReactNode {
   const isSideways = useIsSideways();
   const bars = useFormFactor() === "phone" && !isSideways ? "withRunBar" : "tabs";
-  const offset = useSafeAreaInsets().bottom + BARS_HEIGHT[bars];
+  const { bottom } = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
+  const keyboard = useKeyboardCover().height;
+  const offset = keyboard > 0 ? keyboard + TYPING_ROW_HEIGHT : bottom + BARS_HEIGHT[bars];
   const spot = useNoticeSpot((state) => state.spot);
   return (
     <Toast
