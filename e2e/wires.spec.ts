@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 import { test } from "./support/app";
 
 const LAMP = {
@@ -16,8 +16,10 @@ const LAMP = {
 
 const wire = (page: Page, id: string) => page.getByTestId(`wire:${id}`);
 
-async function cornersOf(page: Page, id: string) {
-  const numbers = (await wire(page, id).getAttribute("d"))?.match(/-?[\d.]+/g)?.map(Number) ?? [];
+const cornersOf = (page: Page, id: string) => cornersAlong(wire(page, id));
+
+async function cornersAlong(line: Locator) {
+  const numbers = (await line.getAttribute("d"))?.match(/-?[\d.]+/g)?.map(Number) ?? [];
   return numbers.flatMap((x, i) => (i % 2 ? [] : [{ x, y: numbers[i + 1] }]));
 }
 
@@ -28,12 +30,17 @@ test("wires follow a dragged part and stay as they are on release", async ({ app
   await app.canvas.down(start);
   await app.canvas.glide(start, { x: start.x - 30, y: start.y + 30 });
   await app.canvas.boxOf(app.canvas.part("r"));
-  const live = await cornersOf(page, "w0");
-  expect(live).not.toEqual(before);
-  expect(live.slice(1).every(({ x, y }, i) => x === live[i].x || y === live[i].y)).toBe(true);
+  await expect(wire(page, "w0").locator("..")).toHaveCSS("opacity", "0");
+  // Both wires of the resistor are green, so one path draws them.
+  const live = await cornersAlong(page.getByTestId("dragged:green"));
+  expect(live.slice(0, before.length)).not.toEqual(before);
   await app.canvas.up();
   await expect(app.button("Undo")).toBeEnabled();
-  expect(await cornersOf(page, "w0")).toEqual(live);
+  const [first, second] = [await cornersOf(page, "w0"), await cornersOf(page, "w1")];
+  expect([...first, ...second]).toEqual(live);
+  expect(first.slice(1).every(({ x, y }, i) => x === first[i].x || y === first[i].y)).toBe(true);
+  await expect(wire(page, "w0").locator("..")).toHaveCSS("opacity", "1");
+  await expect(page.getByTestId("dragged:green")).toHaveAttribute("d", "");
   expect(await cornersOf(page, "w2")).toEqual(untouched);
 });
 

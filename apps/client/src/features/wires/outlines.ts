@@ -1,6 +1,7 @@
-import { type PinRef, type Point, uidOf, type Wire } from "@uno/circuit/model";
+import type { Wire } from "@uno/circuit/model";
 import { junctionsOf } from "@uno/routing/junctions";
 import { dotsPath, linePath } from "@/features/parts/kit/paths";
+import type { WireColour } from "@/features/wires/palette";
 
 const END_RADIUS = 2.8;
 const JUNCTION_RADIUS = 4.2;
@@ -12,19 +13,27 @@ export interface WireOutline {
   dots: string;
 }
 
-/**
- * By id, in the order of drawing. A wire without a path has none. Its ends on `carried` parts go
- * without their dots, which spares a drag a third of its drawing.
- */
-export function outlinesOf(wires: Wire[], carried: string[] = []): Map<string, WireOutline> {
+/** By id, in the order of drawing. A wire without a path has none. */
+export function outlinesOf(wires: Wire[]): Map<string, WireOutline> {
   const routed = wires.filter(({ path }) => path.length > 1);
   const junctions = junctionsOf(routed.map(({ path }) => path));
-  const dotAt = (ref: PinRef, point: Point): string =>
-    carried.includes(uidOf(ref)) ? "" : dotsPath([point], END_RADIUS);
   return new Map(
-    routed.map(({ id, fromPin, toPin, path }, i) => {
-      const ends = dotAt(fromPin, path[0]) + dotAt(toPin, path[path.length - 1]);
+    routed.map(({ id, path }, i) => {
+      const ends = dotsPath([path[0], path[path.length - 1]], END_RADIUS);
       return [id, { line: linePath(path), dots: ends + dotsPath(junctions[i], JUNCTION_RADIUS) }];
     }),
   );
+}
+
+/** For wires that change in every frame, where each shape counts. */
+export function linesByColour(
+  wires: Wire[],
+  colours: Map<string, WireColour>,
+): Partial<Record<WireColour, string>> {
+  const lines: Partial<Record<WireColour, string>> = {};
+  for (const { id, path } of wires) {
+    const colour = colours.get(id);
+    if (colour) lines[colour] = (lines[colour] ?? "") + linePath(path);
+  }
+  return lines;
 }

@@ -5,19 +5,18 @@ import { Carried } from "@/features/canvas/components/Carried";
 import { LAYER, OWN_LAYER } from "@/features/canvas/components/layers";
 import { PartBody } from "@/features/canvas/components/PartBody";
 import { PinSpots } from "@/features/canvas/components/PinSpots";
-import { Pointers } from "@/features/canvas/components/Pointers";
-import { Sliding } from "@/features/canvas/components/Sliding";
+import { CarriedPointers, Pointers } from "@/features/canvas/components/Pointers";
 import { Strips } from "@/features/canvas/components/Strips";
 import { Surface } from "@/features/canvas/components/Surface";
+import { grow } from "@/features/canvas/geometry/rect";
 import { hasSockets, type ScenePart, sceneOf } from "@/features/canvas/geometry/scene";
-import { isCarried, useCanvas, useShownCircuit } from "@/features/canvas/stores/canvasStore";
-import { MarkerLayer } from "@/features/markers/components/MarkerLayer";
+import { useShownCircuit } from "@/features/canvas/stores/canvasStore";
+import { PartMarkers } from "@/features/markers/components/PartMarkers";
+import { DRAWING_BLEED } from "@/features/parts/drawing";
 import { DraggedWires } from "@/features/wires/components/DraggedWires";
 import { WireLayer } from "@/features/wires/components/WireLayer";
 import { WirePreview } from "@/features/wires/components/WirePreview";
 import { useAfterFirstFrame } from "@/lib/useAfterFirstFrame";
-
-const ORIGIN = { x: 0, y: 0, width: 0, height: 0 };
 
 const Part = memo(function Part({
   item,
@@ -35,6 +34,11 @@ const Part = memo(function Part({
         <PartBody item={item} />
       </Carried>
       <Carried uid={uid} box={box} layer={hasSockets(item) ? LAYER.holes : LAYER.pins}>
+        {!hasSockets(item) && (
+          <Surface region={grow(box, DRAWING_BLEED)} origin={box}>
+            <PartMarkers part={part} shape={definition.shape} />
+          </Surface>
+        )}
         {hasSpots && <PinSpots uid={uid} definition={definition} rotation={rotation} />}
       </Carried>
     </>
@@ -49,31 +53,8 @@ function Parts(): ReactNode {
   ));
 }
 
-/** Tells the dragged parts, or else the others, by their uid. */
-function useFilter(carried: boolean): (uid: string) => boolean {
-  const drag = useCanvas((state) => state.drag);
-  return (uid) => isCarried(drag, uid) === carried;
-}
-
-/** What lies on the dragged parts slides with them. */
-function CarriedMarks(): ReactNode {
-  const shows = useFilter(true);
-  const isDragging = useCanvas(({ drag }) => drag !== null);
-  return (
-    isDragging && (
-      <Sliding box={ORIGIN} layer={LAYER.live} slides>
-        <Surface>
-          <MarkerLayer shows={shows} />
-          <Pointers shows={shows} />
-        </Surface>
-      </Sliding>
-    )
-  );
-}
-
 /** What follows the pointer has a layer of its own, so that the rest is not drawn again under it. */
 export function CircuitLayers(): ReactNode {
-  const standsStill = useFilter(false);
   return (
     <>
       <Parts />
@@ -81,19 +62,16 @@ export function CircuitLayers(): ReactNode {
         <Surface>
           <WireLayer />
         </Surface>
-        <Surface>
-          <MarkerLayer shows={standsStill} />
-        </Surface>
       </View>
       <View pointerEvents="none" style={[{ position: "absolute", zIndex: LAYER.live }, OWN_LAYER]}>
         <Surface>
           <DraggedWires />
           <WirePreview />
           <Strips />
-          <Pointers shows={standsStill} />
+          <Pointers carried={false} />
         </Surface>
       </View>
-      <CarriedMarks />
+      <CarriedPointers />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useLayoutEffect, useRef } from "react";
 import { View } from "react-native";
 import { frameStyle } from "@/features/canvas/components/layers";
+import { moveAsPicture } from "@/features/canvas/components/moveAsPicture";
 import type { SlidingProps } from "@/features/canvas/components/slidingProps";
 import { type DragStep, useDragStep } from "@/features/canvas/stores/dragStepStore";
 
@@ -11,8 +12,7 @@ export function Sliding({ box, layer, slides, children }: SlidingProps): ReactNo
     const element: unknown = view.current;
     if (!slides || !(element instanceof HTMLElement)) return;
     const { style } = element;
-    // With this hint the browser moves its picture of the view, and does not draw it again.
-    style.willChange = "transform";
+    const settle = moveAsPicture(element);
     const follow = ({ shift }: DragStep): void => {
       style.transform = `translate(${shift.x}px, ${shift.y}px)`;
     };
@@ -20,7 +20,8 @@ export function Sliding({ box, layer, slides, children }: SlidingProps): ReactNo
     const stop = useDragStep.subscribe(follow);
     return () => {
       stop();
-      Object.assign(style, { willChange: "", transform: "" });
+      settle();
+      style.transform = "";
     };
   }, [slides]);
   return (

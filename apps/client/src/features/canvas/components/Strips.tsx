@@ -11,10 +11,13 @@ export function Strips(): ReactNode {
   const circuit = useShownCircuit();
   const hovered = useCanvas((state) => state.touched ?? state.hovered);
   const started = useCanvas(({ pending }) => pending?.from);
-  const isDragging = useCanvas(({ drag }) => drag !== null);
   const paint = { fill: accent[10], fillOpacity: 0.25, stroke: accent[10], strokeWidth: 1.5 };
-  if (isDragging) return <DragPath outline={({ strips }) => strips} {...paint} />;
   const holes = [hovered, started].flatMap((hole) => hole ?? []);
   const d = stripsPath(circuit, holes);
-  return d !== "" && <Path d={d} {...paint} />;
+  return (
+    <>
+      {d !== "" && <Path d={d} {...paint} />}
+      <DragPath outline={({ strips }) => strips} {...paint} />
+    </>
+  );
 }

@@ -1,8 +1,11 @@
 import type { Rect } from "@uno/circuit/shape";
 import { Platform, type ViewStyle } from "react-native";
 
-/** From the bottom up. The order of elements is the keyboard's, part by part. */
-export const LAYER = { bases: 0, holes: 1, parts: 2, wires: 3, pins: 4, lifted: 10, live: 20 };
+/**
+ * From the bottom up. A dragged part's pieces are `lifted` above their own layers, and its wires are
+ * `live`, between its body and its pins. The order of elements is the keyboard's, part by part.
+ */
+export const LAYER = { bases: 0, holes: 1, parts: 2, wires: 3, pins: 4, lifted: 10, live: 13 };
 
 /** A browser keeps such a view as a picture of its own. Naming "transform" would blur it at a zoom. */
 export const OWN_LAYER: object = Platform.OS === "web" ? { willChange: "opacity" } : {};

@@ -17,9 +17,10 @@ import {
   showPicker,
   useCanvas,
 } from "@/features/canvas/stores/canvasStore";
-import { useDragStep } from "@/features/canvas/stores/dragStepStore";
+import { NO_STEP, useDragStep } from "@/features/canvas/stores/dragStepStore";
 import { projectActions } from "@/features/projects/stores/projectStore";
-import { outlinesOf } from "@/features/wires/outlines";
+import { wireColours } from "@/features/wires/colours";
+import { linesByColour } from "@/features/wires/outlines";
 
 /** A part that lies still this long is routed at once, since no movement can stutter then. */
 const REST_MS = 100;
@@ -69,7 +70,7 @@ export function dragPart(circuit: Circuit, moved: ScenePart, grabbed: Point): Gr
   const uids = withRiders(circuit, moved.part.uid);
   const landing = landingSpots(circuit, moved);
   const following = new FollowingWires(circuit, uids, () => performance.now());
-  const still = { ...circuit, wires: circuit.wires.filter((wire) => !hangsOn(uids, wire)) };
+  const colours = wireColours(circuit);
   const wireIds = circuit.wires.filter((wire) => hangsOn(uids, wire)).map(({ id }) => id);
   let shift = { x: 0, y: 0 };
   let catchUp: ReturnType<typeof setTimeout> | undefined;
@@ -81,7 +82,7 @@ export function dragPart(circuit: Circuit, moved: ScenePart, grabbed: Point): Gr
     else catchUp = setTimeout(() => show(true), REST_MS);
     useDragStep.setState({
       shift,
-      outlines: outlinesOf(following.stretched(shifted), uids),
+      lines: linesByColour(following.stretched(shifted), colours),
       strips: stripsPath(shifted, holesUnder(shifted, moved.part.uid)),
     });
   }
@@ -89,11 +90,12 @@ export function dragPart(circuit: Circuit, moved: ScenePart, grabbed: Point): Gr
   function cancel(): void {
     clearTimeout(catchUp);
     useCanvas.setState({ drag: null });
+    useDragStep.setState(NO_STEP);
   }
 
   if (useCanvas.getState().selection?.kind !== "part") select(null);
   show();
-  useCanvas.setState({ hovered: null, drag: { uids, wireIds, still } });
+  useCanvas.setState({ hovered: null, drag: { uids, wireIds, circuit } });
   return {
     move(to) {
       const point = toCanvas(camera.get(), to);

@@ -18,8 +18,8 @@ export interface Drag {
   uids: string[];
   /** The wires that hang on them. */
   wireIds: string[];
-  /** The circuit as it was grabbed, less those wires. */
-  still: Circuit;
+  /** As it was grabbed. A part from the picker is in it already. */
+  circuit: Circuit;
 }
 
 export const isCarried = (drag: Drag | null, uid: string): boolean =>
@@ -78,10 +78,10 @@ export const namedPins = (state: CanvasState): PinRef[] =>
 
 export const currentCircuit = (): Circuit => projectStore.getState().project.circuit;
 
-/** The project's circuit, or what stands still of it during a drag. */
+/** The project's circuit, or the grabbed one during a drag. */
 export function useShownCircuit(): Circuit {
   const saved = useProject(({ project }) => project.circuit);
-  return useCanvas(({ drag }) => drag?.still) ?? saved;
+  return useCanvas(({ drag }) => drag?.circuit ?? saved);
 }
 
 function exists(selection: Selection, { components, wires }: Circuit): boolean {

@@ -1,18 +1,16 @@
 import type { Point } from "@uno/circuit/model";
 import { create } from "zustand";
-import type { WireOutline } from "@/features/wires/outlines";
+import type { WireColour } from "@/features/wires/palette";
 
 /** What changes at each step of a drag. Only `DragPath` and `Sliding` follow it. */
 export interface DragStep {
   shift: Point;
-  /** By id, for the wires of the dragged parts. */
-  outlines: Map<string, WireOutline>;
+  /** The wires of the dragged parts, as one SVG path for each colour. */
+  lines: Partial<Record<WireColour, string>>;
   /** The strips that the dragged part would plug into, as an SVG path. */
   strips: string;
 }
 
-export const useDragStep = create<DragStep>(() => ({
-  shift: { x: 0, y: 0 },
-  outlines: new Map(),
-  strips: "",
-}));
+export const NO_STEP: DragStep = { shift: { x: 0, y: 0 }, lines: {}, strips: "" };
+
+export const useDragStep = create<DragStep>(() => NO_STEP);

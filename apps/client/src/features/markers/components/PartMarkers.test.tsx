@@ -1,8 +1,9 @@
 import { act, render } from "@testing-library/react-native";
 import { ledCircuit } from "@uno/simulator/electronics/testing/desk";
+import { definitionOf } from "@uno/simulator/parts/registry";
 import Svg from "react-native-svg";
 import { LevelGlyph } from "@/features/markers/components/LevelGlyph";
-import { MarkerLayer } from "@/features/markers/components/MarkerLayer";
+import { PartMarkers } from "@/features/markers/components/PartMarkers";
 import { projectActions } from "@/features/projects/stores/projectStore";
 import { simulationActions } from "@/features/simulation/stores/simulationStore";
 
@@ -17,10 +18,12 @@ void loop() {}`;
 test("a pin change redraws only that pin's marker", async () => {
   jest.useFakeTimers();
   await act(() => projectActions.restore());
-  act(() => projectActions.create({ code, circuit: ledCircuit(220) }));
+  const circuit = ledCircuit(220);
+  const [board] = circuit.components;
+  act(() => projectActions.create({ code, circuit }));
   render(
     <Svg>
-      <MarkerLayer shows={() => true} />
+      <PartMarkers part={board} shape={definitionOf(board.defId).shape} />
     </Svg>,
   );
   act(simulationActions.step);

@@ -1,11 +1,20 @@
-import { PITCH, type Point, uidOf } from "@uno/circuit/model";
+import {
+  BOARD_UID,
+  PITCH,
+  type PinRef,
+  type PlacedComponent,
+  type Point,
+  pinRef,
+} from "@uno/circuit/model";
+import { type PartShape, placedPoint } from "@uno/circuit/shape";
 import { IO_REFS } from "@uno/circuit/uno";
+import { netsOf } from "@uno/simulator/electronics/nets";
 import type { PinView } from "@uno/simulator/snapshot";
-import { memo, type ReactNode, useMemo } from "react";
+import { memo, type ReactNode } from "react";
 import { G, Path, Rect } from "react-native-svg";
+import { useShallow } from "zustand/react/shallow";
 import { LevelGlyph } from "@/features/markers/components/LevelGlyph";
 import { percentOf } from "@/features/markers/describeLevel";
-import { type MarkedPin, markedPins } from "@/features/markers/markedPins";
 import { Label } from "@/features/parts/kit/Label";
 import { useProject } from "@/features/projects/stores/projectStore";
 import { snapshotSignal, useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
@@ -18,6 +27,10 @@ const TAG_DISTANCE = 31;
 /** A tag is three pins wide, so neighbours take turns in three rows. */
 const TAG_ROWS = 3;
 const BOARD_MIDDLE_Y = 105;
+
+interface MarkedPin extends Point {
+  pin: PinRef;
+}
 
 function tagText(view: PinView | undefined): string | undefined {
   return view?.level === "pwm" ? `${percentOf(view)}%` : view?.analog?.toString();
@@ -74,11 +87,29 @@ const Marker = memo(function Marker(marked: MarkedPin): ReactNode {
   );
 });
 
-/** The pins' levels, as an SVG fragment in canvas units. Each marker follows its own pin. */
-export function MarkerLayer({ shows }: { shows: (uid: string) => boolean }): ReactNode {
-  const circuit = useProject(({ project }) => project.circuit);
-  const pins = useMemo(() => markedPins(circuit), [circuit]);
-  return pins
-    .filter(({ pin }) => shows(uidOf(pin)))
-    .map((marked) => <Marker key={marked.pin} {...marked} />);
+interface Props {
+  part: PlacedComponent;
+  shape: PartShape;
+}
+
+/**
+ * The level of every pin of the board, or of each pin of a part that is wired or plugged in: an SVG
+ * fragment, measured from the part's corner. Each marker follows its own pin.
+ */
+export function PartMarkers({ part, shape }: Props): ReactNode {
+  const { uid } = part;
+  const marked = useProject(
+    useShallow(({ project: { circuit } }) =>
+      shape.pins.filter(
+        ({ id }) => uid === BOARD_UID || netsOf(circuit).isConnected(pinRef(uid, id)),
+      ),
+    ),
+  );
+  return marked.map((pin) => (
+    <Marker
+      key={pin.id}
+      pin={pinRef(uid, pin.id)}
+      {...placedPoint({ ...part, x: 0, y: 0 }, shape, pin)}
+    />
+  ));
 }
