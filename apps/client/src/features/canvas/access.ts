@@ -8,7 +8,8 @@ export function accessProps({ activate, adjust }: Access): ViewProps {
     : { activate };
   return {
     accessible: true,
-    accessibilityRole: adjust ? "adjustable" : undefined,
+    // VoiceOver adjusts only this role, and `role="slider"` would overrule it.
+    ...(adjust && { accessibilityRole: "adjustable", role: undefined }),
     accessibilityActions: Object.keys(actions).map((name) => ({ name })),
     onAccessibilityAction: ({ nativeEvent }) => actions[nativeEvent.actionName]?.(),
   };

@@ -65,7 +65,7 @@ test("the dial turns by finger and by screen reader, and ticks once at its stop"
   expect(saved().props.knobValue).toBe(1023);
   expect(impactAsync).toHaveBeenCalledTimes(1);
 
-  const dial = screen.getByRole("slider", { name: /Rotary knob/ });
+  const dial = screen.getByRole("adjustable", { name: /Rotary knob/ });
   fireEvent(dial, "accessibilityAction", { nativeEvent: { actionName: "decrement" } });
   expect(dial).toHaveAccessibilityValue({ min: 0, max: 1023, now: 1013 });
   await pass(500);

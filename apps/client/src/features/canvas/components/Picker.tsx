@@ -65,6 +65,7 @@ function Drawer({ viewport }: Props): ReactNode {
   return (
     <View
       role="region"
+      collapsable={false}
       aria-label={t("picker.title")}
       className={`border-gray-6 bg-gray-2 absolute inset-y-0 left-0 w-full max-w-[400px] border-r ${isDragging ? "opacity-0" : "opacity-100"}`}
     >

@@ -45,6 +45,9 @@ function SliderRow({ handle, label, value }: Props<RangeHandle>): ReactNode {
         aria-valuemax={control.max}
         aria-valuenow={value}
         aria-valuetext={shown}
+        // On a phone the library passes on no aria props.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: shown }}
         tabIndex={0}
         style={{ height: 44 }}
         minimumValue={control.min}
