@@ -10,6 +10,25 @@ test("the five tabs lead to their routes", async ({ app, page }) => {
   }
 });
 
+test("the Tab key reaches nothing on the tabs behind", async ({ app, page }) => {
+  await page.goto("/workbench");
+  await app.openTab("Learn");
+  await app.openTab("Tools");
+  for (let count = 0; count < 20; count++) {
+    await page.keyboard.press("Tab");
+    await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0);
+  }
+});
+
+test("a saved fault waits until the workbench is in front", async ({ app, page }) => {
+  await app.openProject({ wires: [["board.5V", "board.GND1"]] });
+  await page.goto("/learn");
+  await expect(app.canvas.wires).toHaveCount(1);
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await app.openTab("Workbench");
+  await expect(app.button("Understood")).toBeVisible();
+});
+
 test("Back works after a deep link, and an unknown address has a way out", async ({
   app,
   page,

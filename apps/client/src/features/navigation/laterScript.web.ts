@@ -1,5 +1,7 @@
 // An import would run the whole script in one go. `require` runs each piece when it is asked for.
+
 import type { LaterScreens } from "@/features/navigation/laterScreens";
+import { mountAhead } from "@/features/navigation/stores/aheadStore";
 import { projectStore } from "@/features/projects/stores/projectStore";
 
 const compiler = (): typeof import("@uno/simulator/running/check-sketch") =>
@@ -11,14 +13,16 @@ const rehearsal = (): typeof import("@/features/navigation/rehearsal") =>
 export const laterScreens = (): LaterScreens =>
   require("@/features/navigation/laterScreens").LATER_SCREENS;
 
-/** What the first visit to the workbench would wait for, in steps too short to hold up a tap. */
+/** What the first visits to the tabs would wait for, in steps too short to hold up a tap. */
 export const WARM_UP_STEPS: (() => unknown)[] = [
   () => require("react-native-reanimated"),
   () => require("react-native-gesture-handler"),
   compiler,
   laterScreens,
+  () => mountAhead("workbench"),
   () => compiler().readCoreHeader(),
   () => rehearsal().rehearseRouting(),
   () => rehearsal().rehearseRunning(),
   () => compiler().checkSketch(projectStore.getState().project.code),
+  () => mountAhead("tasks"),
 ];

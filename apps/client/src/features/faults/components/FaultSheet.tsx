@@ -3,6 +3,7 @@ import { partName } from "@uno/content/components/catalogue";
 import type { Language } from "@uno/content/language";
 import { explain } from "@uno/content/messages/explain";
 import type { Fault } from "@uno/simulator/snapshot";
+import { useIsFocused } from "expo-router";
 import { LightbulbIcon } from "phosphor-react-native/src/icons/Lightbulb";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { type ReactNode, useEffect } from "react";
@@ -93,5 +94,6 @@ export function FaultSheet(): ReactNode {
   useEffect(watchFaults, []);
   useEffect(() => simulationActions.beforeStart(supplyKnobs), []);
   const fault = useFault((state) => state.fault);
-  return fault && <OpenSheet fault={fault} />;
+  // A sheet would cover whichever tab is in front.
+  return useIsFocused() && fault && <OpenSheet fault={fault} />;
 }

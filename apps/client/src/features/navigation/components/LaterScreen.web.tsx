@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useState } from "react";
+import { useNavigation } from "expo-router";
+import { type ReactNode, useDeferredValue, useEffect, useState } from "react";
 import { create } from "zustand";
 import type { LaterScreens } from "@/features/navigation/laterScreens";
 
@@ -37,6 +38,11 @@ export function preloadLaterScreens(): void {
   requestAnimationFrame(() => preload().catch(() => undefined));
 }
 
+/** A screen that is mounted ahead of its visit is rendered in slices, between which a tap goes first. */
+function Unhurried({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, useNavigation().isFocused()) && children;
+}
+
 /** Not React.lazy or the router's async routes: each Suspense boundary stays blank for 300 ms. */
 export function LaterScreen({ name }: { name: keyof LaterScreens }): ReactNode {
   const { script } = useLater();
@@ -46,5 +52,11 @@ export function LaterScreen({ name }: { name: keyof LaterScreens }): ReactNode {
   }, []);
   if (error) throw error;
   const Screen = script?.laterScreens()[name];
-  return Screen && <Screen />;
+  return (
+    Screen && (
+      <Unhurried>
+        <Screen />
+      </Unhurried>
+    )
+  );
 }
