@@ -6,6 +6,14 @@ import type { Signal } from "@/lib/live/signal";
 /** How far a glow may reach beyond a part's box. Everything else stays inside it. */
 export const DRAWING_BLEED = 20;
 
+/** A dial on the workbench, for `Live` shapes and labels. */
+export interface DialSignals {
+  /** It follows the finger, and does not wait for the board. */
+  position: Signal<number>;
+  /** It changes only as fast as one can read. There are no volts while the wiper floats. */
+  text(write: (value: number, volts: number | null) => string): Signal<string>;
+}
+
 /**
  * A drawing is a pure SVG fragment of the unrotated part, in canvas units from the top left of its
  * box. It reads on a light and a dark canvas, and leaves red and blue dots to the pin markers.
@@ -16,15 +24,14 @@ export interface DrawingProps<View = never> {
   props: PartProps;
   /** Undefined while the board is stopped. */
   view: View | undefined;
-  /** What the drawing's `glideOf` picks from each frame's view, or where a stopped part's dial stands. */
+  /** What the drawing's `glideOf` picks from each frame's view. It stands in for `view`. */
   glide?: Signal<number>;
+  /** It stands in for `view` too. */
+  dial?: DialSignals;
 }
 
-type Drawing = ComponentType<DrawingProps> & {
-  /**
-   * For a drawing whose picture follows one number, which it shows with `Live` shapes. Its `view`
-   * then changes only as fast as one can read.
-   */
+export type Drawing = ComponentType<DrawingProps> & {
+  /** For a drawing whose picture follows one number, which it shows with `Live` shapes. */
   glideOf?(view: never): number;
 };
 

@@ -3,10 +3,10 @@ import type { Changing, Signal } from "@/lib/live/signal";
 import { useSignalProps } from "@/lib/live/useSignalProps";
 
 interface Own<P, Value, T> {
-  /** A shape of react-native-svg. */
+  /** A shape of react-native-svg, or a Text. */
   as: ComponentType<P>;
   value: Value;
-  /** The props that follow the value. Each is a plain SVG attribute. */
+  /** The props that follow the value. Each is a plain SVG attribute, or a text as `children`. */
   draw(value: T): Partial<NoInfer<P>>;
 }
 
@@ -19,7 +19,7 @@ function Following<P extends object, T extends number | string>({
   return createElement(as, { ...fixed, ...useSignalProps(value, draw) });
 }
 
-/** An SVG shape that follows a signal by itself, so that nothing around it is drawn again. */
+/** An element that follows a signal by itself, so that nothing around it is drawn again. */
 export function Live<P extends object, T extends number | string>({
   as,
   value,
@@ -31,3 +31,6 @@ export function Live<P extends object, T extends number | string>({
     return <Following as={as} value={value} draw={draw} fixed={fixed} />;
   return createElement(as, { ...fixed, ...draw(value) });
 }
+
+/** The `draw` of a text. */
+export const asText = (children: string): { children: string } => ({ children });

@@ -5,8 +5,16 @@ interface SvgShape {
   elementRef: RefObject<SVGElement | null>;
 }
 
-const attributeOf = (prop: string): string =>
-  prop.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
+function write(element: Element, prop: string, value: string): void {
+  if (prop !== "children")
+    element.setAttribute(
+      prop.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`),
+      value,
+    );
+  // A new text node would be laid out from scratch.
+  else if (element.firstChild) element.firstChild.nodeValue = value;
+  else element.append(value);
+}
 
 /** Writes to the element itself: on a slow computer, a pass through React takes a third of a frame. */
 export function useSignalProps<T>(signal: Signal<T>, draw: (value: T) => object): object {
@@ -20,7 +28,7 @@ export function useSignalProps<T>(signal: Signal<T>, draw: (value: T) => object)
       for (const [prop, attribute] of Object.entries(draw(drawn))) {
         if (shown.current[prop] === attribute) continue;
         shown.current[prop] = attribute;
-        element?.setAttribute(attributeOf(prop), String(attribute));
+        if (element) write(element, prop, String(attribute));
       }
     }
     show();

@@ -1,39 +1,44 @@
+import type { PlacedComponent } from "@uno/circuit/model";
 import { type ReactNode, useMemo } from "react";
 import type { ScenePart } from "@/features/canvas/geometry/scene";
-import {
-  useControls,
-  useReadableControls,
-  valueSignal,
-} from "@/features/controls/stores/controlStore";
+import { dialSignals } from "@/features/controls/dialSignals";
+import type { Handle } from "@/features/controls/stores/controlStore";
+import { useControls } from "@/features/controls/stores/controlStore";
 import { PartDrawing } from "@/features/parts/components/PartDrawing";
+import type { Drawing } from "@/features/parts/drawing";
 import { DRAWINGS } from "@/features/parts/drawings/drawings";
-import {
-  snapshotSignal,
-  useReadableSnapshot,
-  useSnapshot,
-} from "@/features/simulation/stores/simulationStore";
+import { snapshotSignal, useSnapshot } from "@/features/simulation/stores/simulationStore";
 
-/** A placed part's drawing, as the board has it now. A stopped board leaves that to the controls. */
-export function LiveDrawing({ item }: { item: ScenePart }): ReactNode {
-  const { uid, defId, props } = item.part;
-  const glideOf = DRAWINGS[defId]?.glideOf;
-  const useViews = glideOf ? useReadableSnapshot : useSnapshot;
-  const useValues = glideOf ? useReadableControls : useControls;
-  const view = useViews(({ parts }) => parts[uid]);
-  const worked = useValues(({ values }) => (view ? undefined : values[uid]));
-  const isOn = view !== undefined;
-  const glide = useMemo(() => {
-    if (!glideOf) return;
-    if (isOn) return snapshotSignal(({ parts }) => (parts[uid] ? glideOf(parts[uid] as never) : 0));
-    const control = item.definition.controls?.find(({ kind }) => kind === "dial");
-    return control && valueSignal({ part: item.part, control });
-  }, [glideOf, isOn, item, uid]);
-  return (
-    <PartDrawing
-      defId={defId}
-      props={worked ? { ...props, ...worked } : props}
-      view={view}
-      glide={glide}
-    />
+interface Props {
+  part: PlacedComponent;
+}
+
+function Turning({ part, control }: Handle): ReactNode {
+  const dial = useMemo(() => dialSignals({ part, control }), [part, control]);
+  return <PartDrawing defId={part.defId} props={part.props} dial={dial} />;
+}
+
+function Gliding({ part, glideOf }: Props & Required<Pick<Drawing, "glideOf">>): ReactNode {
+  const { uid } = part;
+  const isOn = useSnapshot(({ parts }) => uid in parts);
+  const glide = useMemo(
+    () => snapshotSignal(({ parts }) => (parts[uid] ? glideOf(parts[uid] as never) : 0)),
+    [glideOf, uid],
   );
+  return <PartDrawing defId={part.defId} props={part.props} glide={isOn ? glide : undefined} />;
+}
+
+/** A stopped board leaves it to the controls. */
+function Redrawn({ part: { uid, defId, props } }: Props): ReactNode {
+  const view = useSnapshot(({ parts }) => parts[uid]);
+  const worked = useControls(({ values }) => (view ? undefined : values[uid]));
+  return <PartDrawing defId={defId} props={worked ? { ...props, ...worked } : props} view={view} />;
+}
+
+/** A placed part's drawing, as the board has it now. */
+export function LiveDrawing({ item: { part, definition } }: { item: ScenePart }): ReactNode {
+  const dial = definition.controls?.find(({ kind }) => kind === "dial");
+  const glideOf = DRAWINGS[part.defId]?.glideOf;
+  if (dial) return <Turning part={part} control={dial} />;
+  return glideOf ? <Gliding part={part} glideOf={glideOf} /> : <Redrawn part={part} />;
 }

@@ -5,25 +5,28 @@ import { Text } from "@/components/Text";
 import { toScreen } from "@/features/canvas/geometry/camera";
 import { clamp } from "@/features/canvas/geometry/rect";
 import { camera, useView } from "@/features/canvas/stores/cameraStore";
+import { asText, Live } from "@/lib/live/Live";
+import type { Changing } from "@/lib/live/signal";
 import { useTheme } from "@/lib/theme/useTheme";
 
 const HEIGHT = 28;
 
 interface Props {
-  /** In canvas units. */
-  at: Point;
+  /** In canvas units. Without it, the tag is unseen. */
+  at?: Point;
   /** Pixels between the point and the tag: above it, or below it when negative. */
   lift: number;
-  /** Text, or a component that gives text and can change it without the tag being drawn again. */
-  children: ReactNode;
+  children: Changing<string>;
 }
 
 /** A few words that stay by a point of the canvas, at the same size whatever the zoom. */
-export function Tag({ at: { x, y }, lift, children }: Props): ReactNode {
+export function Tag({ at, lift, children }: Props): ReactNode {
+  const [x, y] = [at?.x, at?.y];
   const { gray } = useTheme();
   const { width: across, height: down } = useView(({ size }) => size);
   const [width, setWidth] = useState(0);
   const place = useAnimatedStyle(() => {
+    if (x === undefined || y === undefined) return { opacity: 0 };
     const now = camera.get();
     const spot = toScreen(now, { x, y });
     const gap = Math.abs(lift) + 6 * now.scale;
@@ -53,9 +56,15 @@ export function Tag({ at: { x, y }, lift, children }: Props): ReactNode {
         place,
       ]}
     >
-      <Text variant="strong" numberOfLines={1} className="px-2 py-[3px]" style={{ color: gray[1] }}>
-        {children}
-      </Text>
+      <Live
+        as={Text}
+        value={children}
+        draw={asText}
+        variant="strong"
+        numberOfLines={1}
+        className="px-2 py-[3px]"
+        style={{ color: gray[1] }}
+      />
     </Animated.View>
   );
 }

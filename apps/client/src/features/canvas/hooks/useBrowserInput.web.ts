@@ -61,6 +61,8 @@ function cursorFor({ tap, control }: Hit): string {
 }
 
 function hover(element: HTMLElement, event: PointerEvent): void {
+  // React would search all of the canvas's ancestors for a listener, in each frame of a drag.
+  event.stopPropagation();
   if (event.buttons === MIDDLE_BUTTON)
     steerBy(1, ORIGIN, { x: event.movementX, y: event.movementY });
   if (event.pointerType === "touch" || event.buttons !== 0) return;

@@ -1,6 +1,6 @@
 import type { PlacedComponent } from "@uno/circuit/model";
 import { type Control, restingValue } from "@uno/simulator/parts/definition";
-import { create, useStore } from "zustand";
+import { create } from "zustand";
 import { sceneOf } from "@/features/canvas/geometry/scene";
 import { useTurning } from "@/features/controls/stores/turningStore";
 import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
@@ -44,9 +44,6 @@ const readableControls = paced(useControls, () => useTurning.getState().dials.le
 /** For text: under a finger, a dial's value changes only as fast as one can read. */
 export const readableValue = (handle: Handle): Signal<number> =>
   signalOf(readableControls, ({ values }) => valueIn(values, handle));
-
-export const useReadableControls = <T>(select: (state: { values: Values }) => T): T =>
-  useStore(readableControls, select);
 
 /** Tells the board at once. `letGo` must follow. */
 export function work({ part: { uid }, control }: Handle, value: number): void {

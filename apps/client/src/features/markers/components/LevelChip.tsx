@@ -6,8 +6,10 @@ import { Pressable } from "react-native";
 import { Text } from "@/components/Text";
 import { LevelIcon } from "@/features/markers/components/LevelGlyph";
 import { describeLevel } from "@/features/markers/describeLevel";
+import { useLevel } from "@/features/markers/hooks/useLevel";
 import { markerStrings } from "@/features/markers/strings";
-import { readableSignal, useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
+import { readableSignal } from "@/features/simulation/stores/simulationStore";
+import { asText, Live } from "@/lib/live/Live";
 import { useSignalProps } from "@/lib/live/useSignalProps";
 import { useLanguage } from "@/lib/useStrings";
 
@@ -22,19 +24,28 @@ interface Props {
 }
 
 function Face({ pin, size }: Props): ReactNode {
-  const view = useReadableSnapshot(({ pins }) => pins[pin]);
+  const language = useLanguage();
   const name = printedName(board.shape, pin);
-  const level = describeLevel(view, useLanguage());
   const compact = size === "compact";
-  const isNumber = view?.level === "analog" || view?.level === "pwm";
-  const isWorded = isNumber || (!compact && view !== undefined);
+  const text = readableSignal(({ pins: { [pin]: view } }) => {
+    const level = describeLevel(view, language);
+    const isNumber = view?.level === "analog" || view?.level === "pwm";
+    const isWorded = isNumber || (!compact && view !== undefined);
+    return isWorded ? `${name}: ${compact ? level.replace("PWM ", "") : level}` : name;
+  });
+  const share = readableSignal(({ pins }) => pins[pin]?.share ?? 0);
   return (
     <>
-      <LevelIcon view={view} />
+      <LevelIcon view={useLevel(pin, share)} />
       {size !== "bare" && (
-        <Text variant="label" selectable={false} numberOfLines={1}>
-          {isWorded ? `${name}: ${compact ? level.replace("PWM ", "") : level}` : name}
-        </Text>
+        <Live
+          as={Text}
+          value={text}
+          draw={asText}
+          variant="label"
+          selectable={false}
+          numberOfLines={1}
+        />
       )}
     </>
   );

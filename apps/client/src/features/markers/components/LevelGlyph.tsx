@@ -1,6 +1,6 @@
 import type { Point } from "@uno/circuit/model";
 import type { PinView } from "@uno/simulator/snapshot";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import Svg, { Circle, Path, Rect } from "react-native-svg";
 import { Live } from "@/lib/live/Live";
 import { type Changing, mapped } from "@/lib/live/signal";
@@ -13,7 +13,7 @@ const SIDE = 8.2;
 const RIM = { stroke: contrast, strokeWidth: 0.7 };
 const LETTER = { stroke: contrast, strokeWidth: 1.15, fill: "none" };
 
-export type Level = Pick<PinView, "level" | "share" | "pulsed">;
+export type Level = Pick<PinView, "level" | "pulsed"> & { share: Changing<number> };
 
 /** A slice from twelve o'clock. Even the smallest share leaves a sliver of each colour. */
 function slice(share: number): string {
@@ -43,7 +43,7 @@ const SHARE_STEPS = 32;
 const inSteps = (share: number): number => Math.round(share * SHARE_STEPS) / SHARE_STEPS;
 
 interface GlyphProps extends Partial<Point> {
-  view?: Omit<Level, "share"> & { share: Changing<number> };
+  view?: Level;
 }
 
 /** The red piece of a mixed level. */
@@ -132,15 +132,11 @@ interface IconProps {
   size?: number;
 }
 
-const lookOf = ({ view, size }: IconProps): string =>
-  `${size} ${view?.level} ${view?.pulsed} ${inSteps(view?.share ?? 0)}`;
-const lookAlike = (a: IconProps, b: IconProps): boolean => lookOf(a) === lookOf(b);
-
 /** The same glyph for use among text. */
-export const LevelIcon = memo(function LevelIcon({ view, size = 16 }: IconProps): ReactNode {
+export function LevelIcon({ view, size = 16 }: IconProps): ReactNode {
   return (
     <Svg width={size} height={size} viewBox="-5.5 -6.5 11.5 12" aria-hidden>
       <LevelGlyph view={view} />
     </Svg>
   );
-}, lookAlike);
+}

@@ -15,9 +15,14 @@ import { G, Path, Rect } from "react-native-svg";
 import { useShallow } from "zustand/react/shallow";
 import { LevelGlyph } from "@/features/markers/components/LevelGlyph";
 import { percentOf } from "@/features/markers/describeLevel";
+import { useLevel } from "@/features/markers/hooks/useLevel";
 import { Label } from "@/features/parts/kit/Label";
 import { useProject } from "@/features/projects/stores/projectStore";
-import { snapshotSignal, useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
+import {
+  readableSignal,
+  snapshotSignal,
+  useReadableSnapshot,
+} from "@/features/simulation/stores/simulationStore";
 import { palettes } from "@/lib/theme/palettes";
 
 const { gray } = palettes.light;
@@ -32,15 +37,23 @@ interface MarkedPin extends Point {
   pin: PinRef;
 }
 
-function tagText(view: PinView | undefined): string | undefined {
-  return view?.level === "pwm" ? `${percentOf(view)}%` : view?.analog?.toString();
+function tagText(view: PinView | undefined): string {
+  return view?.level === "pwm" ? `${percentOf(view)}%` : `${view?.analog ?? ""}`;
 }
 
-const TagPlate = memo(function TagPlate({ x, y, middle }: Point & { middle: number }): ReactNode {
-  const start = y + Math.sign(middle - y) * (TAG_DISTANCE - TAG.height / 2);
+/** A number on the board itself, where no wire runs. */
+function ValueTag({ pin, x, y }: MarkedPin): ReactNode {
+  if (useReadableSnapshot(({ pins }) => tagText(pins[pin]) === "")) return null;
+  const inwards = y < BOARD_MIDDLE_Y ? 1 : -1;
+  const row = (x / PITCH + 1) % TAG_ROWS;
+  const middle = y + inwards * (TAG_DISTANCE + row * (TAG.height + 1));
   return (
     <>
-      <Path d={`M${x} ${start}V${middle}`} stroke={gray[1]} strokeWidth={1} />
+      <Path
+        d={`M${x} ${y + inwards * (TAG_DISTANCE - TAG.height / 2)}V${middle}`}
+        stroke={gray[1]}
+        strokeWidth={1}
+      />
       <Rect
         x={x - TAG.width / 2}
         y={middle - TAG.height / 2}
@@ -49,32 +62,16 @@ const TagPlate = memo(function TagPlate({ x, y, middle }: Point & { middle: numb
         rx={3}
         fill={gray[1]}
       />
-    </>
-  );
-});
-
-/** A number on the board itself, where no wire runs. */
-function ValueTag({ pin, x, y }: MarkedPin): ReactNode {
-  const text = useReadableSnapshot(({ pins }) => tagText(pins[pin]));
-  if (!text) return null;
-  const inwards = y < BOARD_MIDDLE_Y ? 1 : -1;
-  const row = (x / PITCH + 1) % TAG_ROWS;
-  const middle = y + inwards * (TAG_DISTANCE + row * (TAG.height + 1));
-  return (
-    <>
-      <TagPlate x={x} y={y} middle={middle} />
       <Label x={x} y={middle} size={TAG.size} colour={gray[12]}>
-        {text}
+        {readableSignal(({ pins }) => tagText(pins[pin]))}
       </Label>
     </>
   );
 }
 
 function LiveGlyph({ pin, x, y }: MarkedPin): ReactNode {
-  const level = useReadableSnapshot(({ pins }) => pins[pin]?.level);
-  const pulsed = useReadableSnapshot(({ pins }) => pins[pin]?.pulsed);
   const share = snapshotSignal(({ pins }) => pins[pin]?.share ?? 0);
-  return <LevelGlyph x={x} y={y} view={level && { level, pulsed, share }} />;
+  return <LevelGlyph x={x} y={y} view={useLevel(pin, share)} />;
 }
 
 const Marker = memo(function Marker(marked: MarkedPin): ReactNode {

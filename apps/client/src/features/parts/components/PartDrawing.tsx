@@ -2,6 +2,7 @@ import type { PartProps } from "@uno/circuit/model";
 import { definitionOf } from "@uno/simulator/parts/registry";
 import type { PartView } from "@uno/simulator/snapshot";
 import { memo } from "react";
+import type { DialSignals } from "@/features/parts/drawing";
 import { DRAWINGS } from "@/features/parts/drawings/drawings";
 import type { Signal } from "@/lib/live/signal";
 
@@ -10,6 +11,7 @@ export interface PartDrawingProps {
   props?: PartProps;
   view?: PartView;
   glide?: Signal<number>;
+  dial?: DialSignals;
 }
 
 /** Any part as an SVG fragment, unrotated and in canvas units. */
@@ -18,6 +20,7 @@ export const PartDrawing = memo(function PartDrawing({
   props,
   view,
   glide,
+  dial,
 }: PartDrawingProps) {
   const definition = definitionOf(defId);
   const Drawing = DRAWINGS[defId];
@@ -29,6 +32,7 @@ export const PartDrawing = memo(function PartDrawing({
       // A drawing and the definition of the same id agree on the view's type.
       view={view as never}
       glide={glide}
+      dial={dial}
     />
   );
 });

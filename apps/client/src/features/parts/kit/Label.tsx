@@ -2,13 +2,15 @@ import type { Point } from "@uno/circuit/model";
 import { memo } from "react";
 import { Text } from "react-native-svg";
 import { MATERIAL } from "@/features/parts/kit/materials";
+import { asText, Live } from "@/lib/live/Live";
+import type { Changing } from "@/lib/live/signal";
 import { FONT } from "@/lib/theme/fonts";
 
 /** Of the text's size. */
 export const LETTER_WIDTH = 0.6;
 
 interface LabelProps extends Point {
-  children: string;
+  children: Changing<string>;
   size?: number;
   colour?: string;
   anchor?: "start" | "middle" | "end";
@@ -27,7 +29,10 @@ export const Label = memo(function Label({
   upright = false,
 }: LabelProps) {
   return (
-    <Text
+    <Live
+      as={Text}
+      value={children}
+      draw={asText}
       x={x}
       y={y + size * 0.36}
       fontFamily={FONT.bold}
@@ -35,8 +40,6 @@ export const Label = memo(function Label({
       fill={colour}
       textAnchor={anchor}
       transform={upright ? `rotate(-90 ${x} ${y})` : undefined}
-    >
-      {children}
-    </Text>
+    />
   );
 });

@@ -5,25 +5,33 @@ import { Pressable } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { serialStrings } from "@/features/serial/strings";
-import { useReadableSnapshot, useSnapshot } from "@/features/simulation/stores/simulationStore";
+import {
+  readableSignal,
+  useReadableSnapshot,
+  useSnapshot,
+} from "@/features/simulation/stores/simulationStore";
 import { showPanel, usePanels } from "@/features/workbench/stores/panelStore";
+import { asText, Live } from "@/lib/live/Live";
 import { useStrings } from "@/lib/useStrings";
 
 function Line(): ReactNode {
   const t = useStrings(serialStrings);
+  const isEmpty = useReadableSnapshot(({ serialLog }) => serialLog.length === 0);
   // A line that is still arriving would flicker.
-  const line = useReadableSnapshot(({ serialLog, serialOpen }) =>
-    serialLog.at(serialOpen && serialLog.length > 1 ? -2 : -1),
+  const line = readableSignal(
+    ({ serialLog, serialOpen }) =>
+      serialLog.at(serialOpen && serialLog.length > 1 ? -2 : -1) ?? t("nothingYet"),
   );
   return (
-    <Text
+    <Live
+      as={Text}
+      value={line}
+      draw={asText}
       testID="latest-line"
-      tone={line ? "normal" : "muted"}
+      tone={isEmpty ? "muted" : "normal"}
       numberOfLines={1}
       className="flex-1"
-    >
-      {line ?? t("nothingYet")}
-    </Text>
+    />
   );
 }
 

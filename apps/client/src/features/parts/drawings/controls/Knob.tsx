@@ -5,7 +5,7 @@ import { memo, type ReactNode } from "react";
 import { Path } from "react-native-svg";
 import { SWEEP } from "@/features/controls/dial";
 import { formatVolts } from "@/features/controls/formatValue";
-import type { DrawingProps } from "@/features/parts/drawing";
+import type { DialSignals, DrawingProps } from "@/features/parts/drawing";
 import { Grip } from "@/features/parts/drawings/controls/Grip";
 import { Label } from "@/features/parts/kit/Label";
 import { Legs } from "@/features/parts/kit/Legs";
@@ -64,20 +64,24 @@ const Dial = memo(function Dial({ value }: { value: Changing<number> }): ReactNo
 });
 
 /** The cap shows the position, and the line below it the wiper's voltage while the board runs. */
-export function Knob({ shape, props, view, glide }: DrawingProps<KnobView>) {
+export function Knob({ shape, props, view, dial }: DrawingProps<KnobView>) {
   const language = useLanguage();
   const value = view?.value ?? props.knobValue ?? 0;
-  const volts = typeof view?.volts === "number" && formatVolts(view.volts, language);
+  const text = (write: Parameters<DialSignals["text"]>[0]): Changing<string> =>
+    dial?.text(write) ?? write(value, view?.volts ?? null);
   return (
     <>
       <Base pins={shape.pins} />
-      <Dial value={glide ?? value} />
-      <Label x={CENTRE} y={CENTRE} size={11}>{`${value}`}</Label>
-      <Label x={CENTRE} y={92} size={9} colour={volts ? AMBER : MATERIAL.metal}>
-        {volts || "10 kΩ"}
+      <Dial value={dial?.position ?? value} />
+      <Label x={CENTRE} y={CENTRE} size={11}>
+        {text((reading) => `${reading}`)}
+      </Label>
+      <Label x={CENTRE} y={92} size={9} colour={AMBER}>
+        {text((_, volts) => (volts === null ? "" : formatVolts(volts, language)))}
+      </Label>
+      <Label x={CENTRE} y={92} size={9} colour={MATERIAL.metal}>
+        {text((_, volts) => (volts === null ? "10 kΩ" : ""))}
       </Label>
     </>
   );
 }
-
-Knob.glideOf = ({ value }: KnobView): number => value;
