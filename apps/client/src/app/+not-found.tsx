@@ -1,3 +1,3 @@
-import { NotFoundScreen } from "@/features/navigation/components/DeadEnds";
+import { NotFoundScreen } from "@/components/DeadEnds";
 
 export default NotFoundScreen;

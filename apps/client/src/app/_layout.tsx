@@ -1,6 +1,6 @@
 import "@/global.css";
+import { CrashScreen } from "@/components/DeadEnds";
 import { AppFrame } from "@/features/navigation/components/AppFrame";
-import { CrashScreen } from "@/features/navigation/components/DeadEnds";
 
 export const ErrorBoundary = CrashScreen;
 export default AppFrame;

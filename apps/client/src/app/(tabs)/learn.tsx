@@ -1,5 +1,9 @@
+import type { ReactNode } from "react";
+import { CrashScreen } from "@/components/DeadEnds";
 import { LearnScreen } from "@/features/learn/components/LearnScreen";
-import { CrashScreen } from "@/features/navigation/components/DeadEnds";
+import { LaterScreen } from "@/features/navigation/components/LaterScreen";
 
 export const ErrorBoundary = CrashScreen;
-export default LearnScreen;
+export default function Route(): ReactNode {
+  return <LearnScreen tour={<LaterScreen name="TourSheet" />} />;
+}

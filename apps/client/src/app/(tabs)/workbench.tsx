@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { CrashScreen } from "@/features/navigation/components/DeadEnds";
+import { CrashScreen } from "@/components/DeadEnds";
 import { LaterScreen } from "@/features/navigation/components/LaterScreen";
 
 export const ErrorBoundary = CrashScreen;

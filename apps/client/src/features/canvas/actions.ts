@@ -16,11 +16,11 @@ import {
 } from "@/features/canvas/edits";
 import type { Target } from "@/features/canvas/geometry/hitTest";
 import { freeSpot } from "@/features/canvas/geometry/placement";
-import { boundsOf, grow, overlap } from "@/features/canvas/geometry/rect";
-import { findPart, findPin, sceneOf } from "@/features/canvas/geometry/scene";
 import { makeRoomFor, openView, reveal } from "@/features/canvas/stores/cameraStore";
 import { currentCircuit, select, useCanvas } from "@/features/canvas/stores/canvasStore";
 import { canvasStrings } from "@/features/canvas/strings";
+import { boundsOf, grow, overlap } from "@/features/geometry/rect";
+import { findPart, findPin, sceneOf } from "@/features/geometry/scene";
 import { projectActions } from "@/features/projects/stores/projectStore";
 import { simulationStore } from "@/features/simulation/stores/simulationStore";
 import { dismissNotice, notify } from "@/lib/notify";

@@ -11,7 +11,7 @@ import {
 } from "@uno/circuit/model";
 import { netsOf } from "@uno/simulator/electronics/nets";
 import type { PartDefinition } from "@uno/simulator/parts/definition";
-import { findPart, layOut } from "@/features/canvas/geometry/scene";
+import { findPart, layOut } from "@/features/geometry/scene";
 
 function freshId(stem: string, taken: string[]): string {
   const ids = new Set(taken);

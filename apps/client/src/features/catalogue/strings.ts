@@ -4,14 +4,6 @@ export const catalogueStrings = defineStrings("catalogue", {
   en: {
     title: "Catalogue",
     subtitle: "{{count}} parts to try out",
-    search: "Search parts",
-    categories: "Kinds of part",
-    all: "All",
-    nothing: {
-      title: "No part found",
-      text: "Try a shorter word, or say what it does, like “light” or “motor”.",
-      action: "Show all parts",
-    },
     slide: { photo: "A real one", part: "Drawing", pins: "Its pins", example: "Example wiring" },
     pictureOf: "{{caption}}: {{name}}",
     slideCount: "{{number}} of {{total}}",
@@ -30,14 +22,6 @@ export const catalogueStrings = defineStrings("catalogue", {
   de: {
     title: "Katalog",
     subtitle: "{{count}} Bauteile zum Ausprobieren",
-    search: "Bauteile suchen",
-    categories: "Arten von Bauteilen",
-    all: "Alle",
-    nothing: {
-      title: "Kein Bauteil gefunden",
-      text: "Versuche ein kürzeres Wort oder sag, was es tut, etwa „Licht“ oder „Motor“.",
-      action: "Alle Bauteile zeigen",
-    },
     slide: {
       photo: "In echt",
       part: "Zeichnung",

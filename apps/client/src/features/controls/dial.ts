@@ -1,8 +1,7 @@
 import type { Point } from "@uno/circuit/model";
-import { clamp, distance } from "@/features/canvas/geometry/rect";
+import { clamp, distance } from "@/features/geometry/rect";
+import { SWEEP } from "@/features/parts/dialFace";
 
-/** Degrees from one end stop to the other. */
-export const SWEEP = 270;
 /** In pixels. This close to the axle, a finger's direction is mere noise. */
 const HUB = 5;
 /** One step that swings further than this has cut across the axle. */

@@ -1,9 +1,6 @@
 import { type Language, withDecimalMark } from "@uno/content/language";
 import type { Control } from "@uno/simulator/parts/definition";
 
-export const formatVolts = (volts: number, language: Language): string =>
-  `${withDecimalMark(volts.toFixed(2), language)} V`;
-
 /** "22 °C", "45°", "512". */
 export function formatValue(control: Control, value: number, language: Language): string {
   const unit = ("unit" in control && control.unit) || "";

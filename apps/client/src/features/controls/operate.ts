@@ -11,8 +11,8 @@ import {
   work,
 } from "@/features/controls/stores/controlStore";
 import { controlStrings } from "@/features/controls/strings";
+import { supplyKnobs } from "@/features/controls/supplyKnobs";
 import { tick } from "@/features/controls/tick";
-import { supplyKnobs } from "@/features/faults/supplyKnobs";
 import { notify } from "@/lib/notify";
 import { stringsNow } from "@/lib/useStrings";
 

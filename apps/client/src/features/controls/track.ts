@@ -1,7 +1,7 @@
 import type { Point } from "@uno/circuit/model";
 import { placedPoint, type Rect } from "@uno/circuit/shape";
 import type { Control } from "@uno/simulator/parts/definition";
-import type { ScenePart } from "@/features/canvas/geometry/scene";
+import type { ScenePart } from "@/features/geometry/scene";
 
 const sameSpot = (a: Rect, b: Rect | undefined): boolean => a.x === b?.x && a.y === b.y;
 

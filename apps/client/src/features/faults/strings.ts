@@ -12,8 +12,6 @@ export const faultStrings = defineStrings("faults", {
     more: "Help",
     nextHint: "Next hint ({{number}} of {{total}})",
     hideHint: "Hide this hint",
-    knobSupplied:
-      "A real knob needs 5V and GND on its outer legs, so the missing wires were added.",
   },
   de: {
     consequence: "Auf einem echten Board",
@@ -26,7 +24,5 @@ export const faultStrings = defineStrings("faults", {
     more: "Hilfe",
     nextHint: "Nächster Tipp ({{number}} von {{total}})",
     hideHint: "Diesen Tipp ausblenden",
-    knobSupplied:
-      "Ein echter Drehregler braucht 5V und GND an den äußeren Beinen. Die fehlenden Kabel wurden ergänzt.",
   },
 });

@@ -1,7 +1,7 @@
 import type { Rect } from "@uno/circuit/shape";
 import { PHOTO_SPOTS } from "@uno/content/legend/photo-spots";
 import { board } from "@uno/simulator/parts/basics/board";
-import { boundsOf, centreOf, clamp, grow } from "@/features/canvas/geometry/rect";
+import { boundsOf, centreOf, clamp, grow } from "@/features/geometry/rect";
 import { BOARD_LAYOUT } from "@/features/parts/drawings/basics/board-layout";
 
 export type FigureKind = "photo" | "drawing";

@@ -1,5 +1,5 @@
+import { showPanel } from "@/features/panels/stores/panelStore";
 import { simulationActions } from "@/features/simulation/stores/simulationStore";
-import { showPanel } from "@/features/workbench/stores/panelStore";
 
 /** Opens the code at the first problem that Check finds. */
 export function showMistakes(): void {

@@ -1,8 +1,8 @@
 import type { PinRef } from "@uno/circuit/model";
 import { revealPins } from "@/features/canvas/actions";
 import { highlightPins } from "@/features/canvas/stores/canvasStore";
+import { setCodeEnlarged } from "@/features/panels/stores/panelStore";
 import { projectStore } from "@/features/projects/stores/projectStore";
-import { setCodeEnlarged } from "@/features/workbench/stores/panelStore";
 
 /** Rings the pins until the circuit next changes. */
 export function pointAtPins(pins: PinRef[]): void {

@@ -3,10 +3,10 @@ import { buildCircuit, type Connection } from "@uno/content/circuit-plan";
 import { COMPONENTS } from "@uno/content/components/catalogue";
 import { audit } from "@uno/routing/testing/audit";
 import { describe, expect, it } from "vitest";
+import { previewPath } from "@/features/canvas/geometry/previewPath";
 import { wireColours } from "@/features/wires/colours";
 import { layoutOf } from "@/features/wires/layout";
 import { netAround } from "@/features/wires/netAround";
-import { previewPath } from "@/features/wires/previewPath";
 import { wireAt } from "@/features/wires/wireAt";
 import { withRoutes } from "@/features/wires/withRoutes";
 

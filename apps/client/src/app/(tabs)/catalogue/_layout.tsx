@@ -1,4 +1,4 @@
-import { CrashScreen } from "@/features/navigation/components/DeadEnds";
+import { CrashScreen } from "@/components/DeadEnds";
 import { TabStack } from "@/features/navigation/components/TabStack";
 
 export const unstable_settings = { anchor: "index" };

@@ -8,7 +8,7 @@ import { toScreen } from "@/features/canvas/geometry/camera";
 import { camera } from "@/features/canvas/stores/cameraStore";
 import { currentCircuit } from "@/features/canvas/stores/canvasStore";
 import { circuitOf, partIn, pinIn } from "@/features/canvas/testing/circuits";
-import { PartList } from "@/features/catalogue/components/PartList";
+import { PartList } from "@/features/parts/components/PartList";
 import type { Draft } from "@/features/projects/project";
 import { projectActions } from "@/features/projects/stores/projectStore";
 

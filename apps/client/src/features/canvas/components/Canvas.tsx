@@ -4,6 +4,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { dropPendingWire, selectionBox } from "@/features/canvas/actions";
 import { CanvasBar } from "@/features/canvas/components/CanvasBar";
 import { CircuitLayers } from "@/features/canvas/components/CircuitLayers";
+import { DialReadouts } from "@/features/canvas/components/DialReadouts";
 import { Dock } from "@/features/canvas/components/Dock";
 import { HoldCue } from "@/features/canvas/components/HoldCue";
 import { Picker } from "@/features/canvas/components/Picker";
@@ -16,7 +17,6 @@ import { useBackButton } from "@/features/canvas/hooks/useBackButton";
 import { useBrowserInput } from "@/features/canvas/hooks/useBrowserInput";
 import { resizeView } from "@/features/canvas/stores/cameraStore";
 import { canvasStrings } from "@/features/canvas/strings";
-import { DialReadouts } from "@/features/controls/components/DialReadouts";
 import { simulationActions } from "@/features/simulation/stores/simulationStore";
 import { useStrings } from "@/lib/useStrings";
 

@@ -8,14 +8,14 @@ import { PinSpots } from "@/features/canvas/components/PinSpots";
 import { CarriedPointers, Pointers } from "@/features/canvas/components/Pointers";
 import { Strips } from "@/features/canvas/components/Strips";
 import { Surface } from "@/features/canvas/components/Surface";
-import { grow } from "@/features/canvas/geometry/rect";
-import { hasSockets, type ScenePart, sceneOf } from "@/features/canvas/geometry/scene";
+import { DraggedWires } from "@/features/canvas/components/wires/DraggedWires";
+import { WireLayer } from "@/features/canvas/components/wires/WireLayer";
+import { WirePreview } from "@/features/canvas/components/wires/WirePreview";
 import { useShownCircuit } from "@/features/canvas/stores/canvasStore";
+import { grow } from "@/features/geometry/rect";
+import { hasSockets, type ScenePart, sceneOf } from "@/features/geometry/scene";
 import { PartMarkers } from "@/features/markers/components/PartMarkers";
 import { DRAWING_BLEED } from "@/features/parts/drawing";
-import { DraggedWires } from "@/features/wires/components/DraggedWires";
-import { WireLayer } from "@/features/wires/components/WireLayer";
-import { WirePreview } from "@/features/wires/components/WirePreview";
 import { useAfterFirstFrame } from "@/lib/useAfterFirstFrame";
 
 const Part = memo(function Part({

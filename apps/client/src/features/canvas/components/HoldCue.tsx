@@ -9,11 +9,11 @@ import Animated, {
 } from "react-native-reanimated";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
-import { clamp } from "@/features/canvas/geometry/rect";
 import { HOLD_MS, type Hold } from "@/features/canvas/gestures/fingers";
 import { useView } from "@/features/canvas/stores/cameraStore";
 import { useCanvas } from "@/features/canvas/stores/canvasStore";
 import { canvasStrings } from "@/features/canvas/strings";
+import { clamp } from "@/features/geometry/rect";
 import { useTheme } from "@/lib/theme/useTheme";
 import { useStrings } from "@/lib/useStrings";
 

@@ -11,15 +11,15 @@ import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
 import { remove, rotate } from "@/features/canvas/actions";
 import { SettingField } from "@/features/canvas/components/SettingField";
+import { TidyWiresButton } from "@/features/canvas/components/wires/TidyWiresButton";
+import { WireColourPicker } from "@/features/canvas/components/wires/WireColourPicker";
 import type { Target } from "@/features/canvas/geometry/hitTest";
-import type { ScenePart } from "@/features/canvas/geometry/scene";
 import { currentCircuit, select } from "@/features/canvas/stores/canvasStore";
 import { canvasStrings } from "@/features/canvas/strings";
 import { ControlTip } from "@/features/controls/components/ControlTip";
 import { PanelControls } from "@/features/controls/components/ControlTray";
+import type { ScenePart } from "@/features/geometry/scene";
 import { pinTitle } from "@/features/markers/pinTitle";
-import { TidyWiresButton } from "@/features/wires/components/TidyWiresButton";
-import { WireColourPicker } from "@/features/wires/components/WireColourPicker";
 import { commonStrings } from "@/lib/strings";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 

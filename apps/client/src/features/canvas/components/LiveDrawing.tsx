@@ -1,9 +1,9 @@
 import type { PlacedComponent } from "@uno/circuit/model";
 import { type ReactNode, useMemo } from "react";
-import type { ScenePart } from "@/features/canvas/geometry/scene";
 import { dialSignals } from "@/features/controls/dialSignals";
 import type { Handle } from "@/features/controls/stores/controlStore";
 import { useControls } from "@/features/controls/stores/controlStore";
+import type { ScenePart } from "@/features/geometry/scene";
 import { PartDrawing } from "@/features/parts/components/PartDrawing";
 import type { Drawing } from "@/features/parts/drawing";
 import { DRAWINGS } from "@/features/parts/drawings/drawings";

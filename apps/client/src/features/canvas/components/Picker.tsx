@@ -6,13 +6,13 @@ import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
-import { focusOn } from "@/features/canvas/access";
 import { placePart } from "@/features/canvas/actions";
 import { createDragOut } from "@/features/canvas/gestures/dragOut";
 import { showPicker, useCanvas } from "@/features/canvas/stores/canvasStore";
 import { canvasStrings } from "@/features/canvas/strings";
-import { PartList } from "@/features/catalogue/components/PartList";
+import { PartList } from "@/features/parts/components/PartList";
 import { useProject } from "@/features/projects/stores/projectStore";
+import { focusOn } from "@/lib/access/access";
 import { commonStrings } from "@/lib/strings";
 import { useStrings } from "@/lib/useStrings";
 

@@ -2,9 +2,9 @@ import { BOARD_UID, uidOf } from "@uno/circuit/model";
 import type { ReactNode } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { Tag } from "@/features/canvas/components/Tag";
-import { findPin, type ScenePin } from "@/features/canvas/geometry/scene";
 import { useView } from "@/features/canvas/stores/cameraStore";
 import { namedPins, useCanvas, useShownCircuit } from "@/features/canvas/stores/canvasStore";
+import { findPin, type ScenePin } from "@/features/geometry/scene";
 import { pinTitle } from "@/features/markers/pinTitle";
 import { useLanguage } from "@/lib/useStrings";
 

@@ -5,8 +5,6 @@ import { useShallow } from "zustand/react/shallow";
 import { LAYER } from "@/features/canvas/components/layers";
 import { Sliding } from "@/features/canvas/components/Sliding";
 import { Surface } from "@/features/canvas/components/Surface";
-import { grow } from "@/features/canvas/geometry/rect";
-import { findPart, findPin } from "@/features/canvas/geometry/scene";
 import { useView } from "@/features/canvas/stores/cameraStore";
 import {
   type CanvasState,
@@ -15,6 +13,8 @@ import {
   useCanvas,
   useShownCircuit,
 } from "@/features/canvas/stores/canvasStore";
+import { grow } from "@/features/geometry/rect";
+import { findPart, findPin } from "@/features/geometry/scene";
 import { useTheme } from "@/lib/theme/useTheme";
 
 const RING_RADIUS = 6.5;

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Swatch } from "@/components/Swatch";
 import { changeSetting } from "@/features/canvas/actions";
 import { ResistanceField } from "@/features/canvas/components/ResistanceField";
-import type { ScenePart } from "@/features/canvas/geometry/scene";
+import type { ScenePart } from "@/features/geometry/scene";
 import { LIGHT_COLOUR } from "@/features/parts/kit/materials";
 import { useLanguage } from "@/lib/useStrings";
 

@@ -3,8 +3,8 @@ import { View } from "react-native";
 import Svg from "react-native-svg";
 import type { SurfaceProps } from "@/features/canvas/components/surfaceProps";
 import { visibleRect } from "@/features/canvas/geometry/camera";
-import { grow, overlap } from "@/features/canvas/geometry/rect";
 import { useView } from "@/features/canvas/stores/cameraStore";
+import { grow, overlap } from "@/features/geometry/rect";
 
 /** Pixels that are drawn beyond the view, for a pan to run into. */
 const AHEAD = 240;

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { toScreen } from "@/features/canvas/geometry/camera";
-import { findPin } from "@/features/canvas/geometry/scene";
 import { useView } from "@/features/canvas/stores/cameraStore";
 import { currentCircuit, useCanvas } from "@/features/canvas/stores/canvasStore";
+import { findPin } from "@/features/geometry/scene";
 import { PinCard } from "@/features/markers/components/PinCard";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
 

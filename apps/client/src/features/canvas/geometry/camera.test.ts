@@ -11,7 +11,7 @@ import {
   visibleRect,
   zoomed,
 } from "@/features/canvas/geometry/camera";
-import { grow, overlap } from "@/features/canvas/geometry/rect";
+import { grow, overlap } from "@/features/geometry/rect";
 
 const VIEW = { width: 390, height: 600 };
 const place = fc.integer({ min: -3000, max: 3000 });

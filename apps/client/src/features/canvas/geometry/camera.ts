@@ -1,6 +1,6 @@
 import type { Point } from "@uno/circuit/model";
 import type { Rect } from "@uno/circuit/shape";
-import { centreOf, clamp, distance, type Size } from "@/features/canvas/geometry/rect";
+import { centreOf, clamp, distance, type Size } from "@/features/geometry/rect";
 
 /** A point of the canvas is drawn at `point * scale + (x, y)` pixels. */
 export type Camera = { x: number; y: number; scale: number };

@@ -3,9 +3,9 @@ import { PARTS } from "@uno/simulator/parts/registry";
 import { expect, test } from "vitest";
 import { MAX_SCALE, MIN_SCALE } from "@/features/canvas/geometry/camera";
 import { hitTest } from "@/features/canvas/geometry/hitTest";
-import { centreOf } from "@/features/canvas/geometry/rect";
-import { placedArea } from "@/features/canvas/geometry/scene";
 import { circuitOf, partIn, pinIn } from "@/features/canvas/testing/circuits";
+import { centreOf } from "@/features/geometry/rect";
+import { placedArea } from "@/features/geometry/scene";
 
 const SCALES = [MIN_SCALE, 0.5, 1, MAX_SCALE];
 const LOOSE = PARTS.filter(({ id }) => id !== "board");

@@ -1,14 +1,14 @@
 import { BOARD_UID, type Circuit, PITCH, type PinRef, type Point } from "@uno/circuit/model";
 import { netsOf } from "@uno/simulator/electronics/nets";
 import type { Control } from "@uno/simulator/parts/definition";
-import { centreOf, cheapest, contains, distance, grow } from "@/features/canvas/geometry/rect";
+import { centreOf, cheapest, contains, distance, grow } from "@/features/geometry/rect";
 import {
   hasSockets,
   placedArea,
   type ScenePart,
   type ScenePin,
   sceneOf,
-} from "@/features/canvas/geometry/scene";
+} from "@/features/geometry/scene";
 import { wireAt } from "@/features/wires/wireAt";
 
 /** In canvas units: a pointer this close is on the pin itself. */

@@ -3,9 +3,9 @@ import { PARTS } from "@uno/simulator/parts/registry";
 import { expect, test } from "vitest";
 import { newPart, withPart } from "@/features/canvas/edits";
 import { freeSpot, landingSpots } from "@/features/canvas/geometry/placement";
-import { boundsOf, overlap } from "@/features/canvas/geometry/rect";
-import { sceneOf } from "@/features/canvas/geometry/scene";
 import { circuitOf, partIn } from "@/features/canvas/testing/circuits";
+import { boundsOf, overlap } from "@/features/geometry/rect";
+import { sceneOf } from "@/features/geometry/scene";
 
 test.each([
   { width: 390, height: 660 },

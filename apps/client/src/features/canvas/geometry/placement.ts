@@ -10,13 +10,8 @@ import {
   overlap,
   type Size,
   snap,
-} from "@/features/canvas/geometry/rect";
-import {
-  hasSockets,
-  type ScenePart,
-  type ScenePin,
-  sceneOf,
-} from "@/features/canvas/geometry/scene";
+} from "@/features/geometry/rect";
+import { hasSockets, type ScenePart, type ScenePin, sceneOf } from "@/features/geometry/scene";
 
 /** Between two parts, room for a few wires and for a finger. */
 const GAP = 50;

@@ -1,6 +1,6 @@
 import { type Circuit, type PinRef, splitPinRef } from "@uno/circuit/model";
-import { boundsOf, contains, grow } from "@/features/canvas/geometry/rect";
-import { findPart, hasSockets, type ScenePin, sceneOf } from "@/features/canvas/geometry/scene";
+import { boundsOf, contains, grow } from "@/features/geometry/rect";
+import { findPart, hasSockets, type ScenePin, sceneOf } from "@/features/geometry/scene";
 import { roundedBoxPath } from "@/features/parts/kit/paths";
 
 const RIM = 4.5;

@@ -5,8 +5,6 @@ import { hangsOn, newPart, shiftParts, withPart, withRiders } from "@/features/c
 import { toCanvas } from "@/features/canvas/geometry/camera";
 import { nearestPin, type Probe } from "@/features/canvas/geometry/hitTest";
 import { landingSpots } from "@/features/canvas/geometry/placement";
-import { contains, distance, snap } from "@/features/canvas/geometry/rect";
-import { layOut, type ScenePart, type ScenePin } from "@/features/canvas/geometry/scene";
 import { holesUnder, stripsPath } from "@/features/canvas/geometry/strips";
 import type { Grip, Pointer } from "@/features/canvas/gestures/fingers";
 import { FollowingWires } from "@/features/canvas/gestures/followingWires";
@@ -18,6 +16,8 @@ import {
   useCanvas,
 } from "@/features/canvas/stores/canvasStore";
 import { NO_STEP, useDragStep } from "@/features/canvas/stores/dragStepStore";
+import { contains, distance, snap } from "@/features/geometry/rect";
+import { layOut, type ScenePart, type ScenePin } from "@/features/geometry/scene";
 import { projectActions } from "@/features/projects/stores/projectStore";
 import { wireColours } from "@/features/wires/colours";
 import { linesByColour } from "@/features/wires/outlines";

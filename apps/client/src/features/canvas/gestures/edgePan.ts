@@ -1,6 +1,6 @@
 import type { Point } from "@uno/circuit/model";
-import { clamp, type Size } from "@/features/canvas/geometry/rect";
 import type { Grip, Pointer } from "@/features/canvas/gestures/fingers";
+import { clamp, type Size } from "@/features/geometry/rect";
 
 /** In pixels: the rim of the view in which a drag pans. */
 const RIM = 24;

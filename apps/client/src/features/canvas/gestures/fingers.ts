@@ -1,6 +1,6 @@
 import type { Point } from "@uno/circuit/model";
 import type { Hit, Target } from "@/features/canvas/geometry/hitTest";
-import { distance } from "@/features/canvas/geometry/rect";
+import { distance } from "@/features/geometry/rect";
 
 /** In pixels: how far a pointer may slip and still tap. */
 const SLOP = { finger: 10, mouse: 4 };

@@ -1,15 +1,15 @@
 import { Keyboard } from "react-native";
 import { remove, tapPin } from "@/features/canvas/actions";
 import { type Hit, hitTest, nearestPin, type Probe } from "@/features/canvas/geometry/hitTest";
-import { findPart } from "@/features/canvas/geometry/scene";
+import { gripControl, tapControl } from "@/features/canvas/gestures/controlGrips";
 import { dragPart, dragWire, probeAt } from "@/features/canvas/gestures/drags";
 import { type Panner, withEdgePan } from "@/features/canvas/gestures/edgePan";
 import { Fingers, type Grip, type Pointer } from "@/features/canvas/gestures/fingers";
 import { steering } from "@/features/canvas/gestures/uiThread";
 import { magnify, openView, steerBy, stopMagnifying } from "@/features/canvas/stores/cameraStore";
 import { select, showPicker, useCanvas } from "@/features/canvas/stores/canvasStore";
-import { gripControl, tapControl } from "@/features/controls/grips";
 import { tick } from "@/features/controls/tick";
+import { findPart } from "@/features/geometry/scene";
 
 /** While a wire waits for its second pin, only pins count, and any other drag pans. */
 export function meaningOf(probe: Probe): Hit {

@@ -1,5 +1,4 @@
 import { PITCH, type Point } from "@uno/circuit/model";
-import { focusOn } from "@/features/canvas/access";
 import { nudge, remove, rotate } from "@/features/canvas/actions";
 import type { Target } from "@/features/canvas/geometry/hitTest";
 import { fingers } from "@/features/canvas/gestures/hands";
@@ -11,6 +10,7 @@ import {
   useCanvas,
 } from "@/features/canvas/stores/canvasStore";
 import { projectActions } from "@/features/projects/stores/projectStore";
+import { focusOn } from "@/lib/access/access";
 
 /** In pixels, for one press of an arrow key. */
 const PAN_STEP = 40;

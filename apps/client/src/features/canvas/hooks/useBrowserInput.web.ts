@@ -3,13 +3,13 @@ import { useFocusEffect } from "expo-router";
 import { type RefObject, useCallback } from "react";
 import type { View } from "react-native";
 import type { Hit } from "@/features/canvas/geometry/hitTest";
-import { clamp } from "@/features/canvas/geometry/rect";
+import { wheelControl } from "@/features/canvas/gestures/controlGrips";
 import { aimWire, probeAt } from "@/features/canvas/gestures/drags";
 import { meaningOf } from "@/features/canvas/gestures/hands";
 import { ARROWS, actionFor } from "@/features/canvas/gestures/keys";
 import { steerBy } from "@/features/canvas/stores/cameraStore";
 import { useCanvas } from "@/features/canvas/stores/canvasStore";
-import { wheelControl } from "@/features/controls/grips";
+import { clamp } from "@/features/geometry/rect";
 
 const ORIGIN = { x: 0, y: 0 };
 /** Pixels for each unit that a wheel may count in: pixels, lines, pages. */

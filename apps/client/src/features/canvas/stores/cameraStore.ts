@@ -12,9 +12,9 @@ import {
   zoomed,
 } from "@/features/canvas/geometry/camera";
 import { FINGER_SCALE } from "@/features/canvas/geometry/hitTest";
-import type { Size } from "@/features/canvas/geometry/rect";
-import { circuitBounds } from "@/features/canvas/geometry/scene";
 import { currentCircuit } from "@/features/canvas/stores/canvasStore";
+import type { Size } from "@/features/geometry/rect";
+import { circuitBounds } from "@/features/geometry/scene";
 import { projectStore } from "@/features/projects/stores/projectStore";
 
 const GLIDE = { duration: 200, easing: Easing.out(Easing.cubic) };

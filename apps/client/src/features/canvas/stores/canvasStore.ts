@@ -38,6 +38,8 @@ export interface CanvasState {
   /** A long press that is about to delete something. */
   hold: Hold | null;
   picking: boolean;
+  /** It is drawn in red. */
+  faultyWireId?: string;
   highlights: Record<HighlightSource, readonly PinRef[]>;
 }
 
@@ -64,6 +66,9 @@ export const showPicker = (picking: boolean): void => useCanvas.setState({ picki
 /** Rings and names these pins until the same source passes others, or none. */
 export const highlightPins = (source: HighlightSource, pins: readonly PinRef[]): void =>
   useCanvas.setState(({ highlights }) => ({ highlights: { ...highlights, [source]: pins } }));
+
+export const markFaultyWire = (faultyWireId: string | undefined): void =>
+  useCanvas.setState({ faultyWireId });
 
 /** The pins that wear a ring, the learner's own first. */
 export function pointedPins({ touched, hovered, selection, highlights }: CanvasState): PinRef[] {

@@ -1,5 +1,5 @@
 import { type Circuit, emptyCircuit, type Rotation } from "@uno/circuit/model";
-import { findPart, findPin, type ScenePart, type ScenePin } from "@/features/canvas/geometry/scene";
+import { findPart, findPin, type ScenePart, type ScenePin } from "@/features/geometry/scene";
 
 /** The board and some parts, each with its defId as its uid. */
 export const circuitOf = (

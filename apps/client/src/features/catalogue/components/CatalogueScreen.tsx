@@ -2,8 +2,8 @@ import { COMPONENTS } from "@uno/content/components/catalogue";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Screen } from "@/components/Screen";
-import { PartList } from "@/features/catalogue/components/PartList";
 import { catalogueStrings } from "@/features/catalogue/strings";
+import { PartList } from "@/features/parts/components/PartList";
 import { useStrings } from "@/lib/useStrings";
 
 const openInfo = (defId: string) => router.navigate(`/catalogue/${defId}`);

@@ -13,9 +13,9 @@ import { Text } from "@/components/Text";
 import { KeepsFocus } from "@/features/code/components/KeepsFocus";
 import type { EditingActions } from "@/features/code/hooks/useEditing";
 import { codeStrings } from "@/features/code/strings";
+import { setCodeEnlarged, usePanels } from "@/features/panels/stores/panelStore";
 import { useProject } from "@/features/projects/stores/projectStore";
 import { simulationActions, useSimulation } from "@/features/simulation/stores/simulationStore";
-import { setCodeEnlarged, usePanels } from "@/features/workbench/stores/panelStore";
 import { typesByTouch } from "@/lib/keyboard";
 import { useStrings } from "@/lib/useStrings";
 

@@ -1,6 +1,6 @@
 import { type RefObject, useEffect, useRef, useState } from "react";
 import { Dimensions, type View } from "react-native";
-import { usePanels } from "@/features/workbench/stores/panelStore";
+import { usePanels } from "@/features/panels/stores/panelStore";
 import { useKeyboardCover } from "@/lib/keyboard";
 
 interface Clearance {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Text } from "@/components/Text";
-import type { ScenePart } from "@/features/canvas/geometry/scene";
 import { controlStrings } from "@/features/controls/strings";
+import type { ScenePart } from "@/features/geometry/scene";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useStrings } from "@/lib/useStrings";
 

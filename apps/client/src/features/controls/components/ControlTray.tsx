@@ -3,8 +3,8 @@ import type { Control } from "@uno/simulator/parts/definition";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/Text";
-import type { ScenePart } from "@/features/canvas/geometry/scene";
 import { PanelControl } from "@/features/controls/components/PanelControl";
+import type { ScenePart } from "@/features/geometry/scene";
 import { useLanguage } from "@/lib/useStrings";
 
 /** Those that have no place on the drawing, such as the temperature around a sensor, or need words. */

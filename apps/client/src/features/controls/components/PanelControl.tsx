@@ -4,7 +4,6 @@ import { type ReactNode, useRef } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
-import { accessProps } from "@/features/canvas/access";
 import { onStep } from "@/features/controls/dial";
 import { formatValue } from "@/features/controls/formatValue";
 import {
@@ -17,6 +16,7 @@ import {
   slideTo,
 } from "@/features/controls/operate";
 import { type Handle, letGo, useControlValue } from "@/features/controls/stores/controlStore";
+import { accessProps } from "@/lib/access/access";
 import { useTheme } from "@/lib/theme/useTheme";
 import { useLanguage } from "@/lib/useStrings";
 

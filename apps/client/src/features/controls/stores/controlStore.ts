@@ -1,8 +1,8 @@
 import type { PlacedComponent } from "@uno/circuit/model";
 import { type Control, restingValue } from "@uno/simulator/parts/definition";
 import { create } from "zustand";
-import { sceneOf } from "@/features/canvas/geometry/scene";
 import { useTurning } from "@/features/controls/stores/turningStore";
+import { sceneOf } from "@/features/geometry/scene";
 import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
 import { simulationActions, simulationStore } from "@/features/simulation/stores/simulationStore";
 import { type Signal, signalOf } from "@/lib/live/signal";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { revealFault } from "@/features/faults/revealFault";
 import { useFault } from "@/features/faults/stores/faultStore";
-import { usePanels } from "@/features/workbench/stores/panelStore";
+import { usePanels } from "@/features/panels/stores/panelStore";
 
 /** Goes under the canvas. On a tall screen it lifts the circuit clear of the fault sheet. */
 export function SheetRoom(): ReactNode {

@@ -3,6 +3,7 @@ import { findFault } from "@uno/simulator/electronics/check";
 import { pinUseOf } from "@uno/simulator/running/pin-use";
 import type { Fault } from "@uno/simulator/snapshot";
 import { create } from "zustand";
+import { markFaultyWire } from "@/features/canvas/stores/canvasStore";
 import { blamedWire, isLatestWire, remedied } from "@/features/faults/remedy";
 import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
 import { simulationActions, simulationStore } from "@/features/simulation/stores/simulationStore";
@@ -14,9 +15,6 @@ interface FaultState {
 }
 
 export const useFault = create<FaultState>(() => ({ fault: null, canTakeBack: false }));
-
-export const useFaultyWireId = (): string | undefined =>
-  useFault(({ fault }) => (fault && "wireId" in fault.blame ? fault.blame.wireId : undefined));
 
 let ofWiring: Fault | null = null;
 
@@ -32,6 +30,7 @@ function publish(): void {
   const canTakeBack =
     ofWiring !== null && past.length > 0 && !isLatestWire(ofWiring, project.circuit, past.at(-1));
   useFault.setState({ fault, canTakeBack });
+  markFaultyWire(fault && "wireId" in fault.blame ? fault.blame.wireId : undefined);
   if (fault && simulationStore.getState().snapshot.status === "running") simulationActions.pause();
 }
 

@@ -6,12 +6,11 @@ import { ExerciseList } from "@/features/learn/components/ExerciseList";
 import { StartCard } from "@/features/learn/components/StartCard";
 import { useTour } from "@/features/learn/stores/courseStore";
 import { learnStrings } from "@/features/learn/strings";
-import { LaterScreen } from "@/features/navigation/components/LaterScreen";
 import { TutorialSwitch } from "@/features/settings/components/TutorialSwitch";
 import { useFormFactor } from "@/lib/useFormFactor";
 import { useStrings } from "@/lib/useStrings";
 
-export function LearnScreen(): ReactNode {
+export function LearnScreen({ tour }: { tour: ReactNode }): ReactNode {
   const t = useStrings(learnStrings);
   const isTouring = useTour(({ isOpen }) => isOpen);
   const wide = useFormFactor() === "desktop";
@@ -28,7 +27,7 @@ export function LearnScreen(): ReactNode {
         </View>
       </View>
       {!wide && <TutorialSwitch />}
-      {isTouring && <LaterScreen name="TourSheet" />}
+      {isTouring && tour}
     </Screen>
   );
 }

@@ -4,11 +4,11 @@ import { useFocusEffect } from "expo-router";
 import { useCallback, useMemo } from "react";
 import { useStore } from "zustand";
 import { setDone } from "@/features/learn/stores/courseStore";
+import { usePanels } from "@/features/panels/stores/panelStore";
 import type { ExerciseProgress } from "@/features/progress/progressRecords";
 import { exerciseProgress } from "@/features/progress/stores/progressStore";
 import { projectStore, useProject } from "@/features/projects/stores/projectStore";
 import { simulationStore } from "@/features/simulation/stores/simulationStore";
-import { usePanels } from "@/features/workbench/stores/panelStore";
 
 /** A step that was saved for another project, or for a longer exercise, does not count. */
 function progressIn(

@@ -8,7 +8,7 @@ import { View } from "react-native";
 import Svg, { G, Rect } from "react-native-svg";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
-import { centreOf, grow } from "@/features/canvas/geometry/rect";
+import { centreOf, grow } from "@/features/geometry/rect";
 import {
   excerptAround,
   type Figure,

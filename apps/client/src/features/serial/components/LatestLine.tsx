@@ -4,13 +4,13 @@ import type { ReactNode } from "react";
 import { Pressable } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
+import { showPanel, usePanels } from "@/features/panels/stores/panelStore";
 import { serialStrings } from "@/features/serial/strings";
 import {
   readableSignal,
   useReadableSnapshot,
   useSnapshot,
 } from "@/features/simulation/stores/simulationStore";
-import { showPanel, usePanels } from "@/features/workbench/stores/panelStore";
 import { asText, Live } from "@/lib/live/Live";
 import { useStrings } from "@/lib/useStrings";
 

@@ -1,7 +1,7 @@
 import { create } from "zustand";
+import { usePanels } from "@/features/panels/stores/panelStore";
 import { serialStrings } from "@/features/serial/strings";
 import { simulationStore } from "@/features/simulation/stores/simulationStore";
-import { usePanels } from "@/features/workbench/stores/panelStore";
 import { notify } from "@/lib/notify";
 import { stringsNow } from "@/lib/useStrings";
 

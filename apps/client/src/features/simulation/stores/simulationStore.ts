@@ -1,11 +1,11 @@
 import type { Snapshot } from "@uno/simulator/snapshot";
 import { useStore } from "zustand";
+import { showPanel } from "@/features/panels/stores/panelStore";
 import { projectStore } from "@/features/projects/stores/projectStore";
 import {
   createSimulationStore,
   type SimulationState,
 } from "@/features/simulation/stores/createSimulationStore";
-import { showPanel } from "@/features/workbench/stores/panelStore";
 import { type Signal, signalOf } from "@/lib/live/signal";
 import { paced } from "@/lib/paced";
 

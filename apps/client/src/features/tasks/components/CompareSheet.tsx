@@ -5,10 +5,10 @@ import { View } from "react-native";
 import { Section } from "@/components/Section";
 import { Sheet } from "@/components/Sheet";
 import { CodeView } from "@/features/code/components/CodeView";
-import { CircuitPicture } from "@/features/parts/components/CircuitPicture";
 import { useProject } from "@/features/projects/stores/projectStore";
 import { useTaskProgress } from "@/features/tasks/stores/taskStore";
 import { taskStrings } from "@/features/tasks/strings";
+import { CircuitPicture } from "@/features/wires/components/CircuitPicture";
 import { useStrings } from "@/lib/useStrings";
 import { useWidth } from "@/lib/useWidth";
 

@@ -1,7 +1,7 @@
 import { findTask, LEVELS } from "@uno/content/tasks/course";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { NotFoundScreen } from "@/features/navigation/components/DeadEnds";
+import { NotFoundScreen } from "@/components/DeadEnds";
 import { BriefScreen } from "@/features/tasks/components/BriefScreen";
 import { LevelScreen } from "@/features/tasks/components/LevelScreen";
 

@@ -3,13 +3,13 @@ import { View } from "react-native";
 import { AfterFirstFrame } from "@/components/AfterFirstFrame";
 import { CodePanel } from "@/features/code/components/CodePanel";
 import { useFault } from "@/features/faults/stores/faultStore";
+import type { Layout } from "@/features/panels/layout";
+import { usePanels } from "@/features/panels/stores/panelStore";
 import { useProject } from "@/features/projects/stores/projectStore";
 import { SerialPanel } from "@/features/serial/components/SerialPanel";
 import { RunAlerts, useHasRunAlert } from "@/features/simulation/components/RunAlerts";
 import { TaskGoal } from "@/features/tasks/components/TaskGoal";
 import { LessonBar, useShownLesson } from "@/features/workbench/components/LessonBar";
-import type { Layout } from "@/features/workbench/layout";
-import { usePanels } from "@/features/workbench/stores/panelStore";
 
 const SHARES: Record<Layout, { usual: string; enlarged: string }> = {
   stacked: { usual: "flex-1 border-t", enlarged: "flex-1 border-t" },

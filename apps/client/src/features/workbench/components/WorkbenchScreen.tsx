@@ -5,6 +5,8 @@ import { Canvas } from "@/features/canvas/components/Canvas";
 import { FaultSheet } from "@/features/faults/components/FaultSheet";
 import { HintBar } from "@/features/faults/components/HintBar";
 import { SheetRoom } from "@/features/faults/components/SheetRoom";
+import { layoutOf } from "@/features/panels/layout";
+import { usePanels } from "@/features/panels/stores/panelStore";
 import { ProjectButton } from "@/features/projects/components/ProjectButton";
 import { useProject } from "@/features/projects/stores/projectStore";
 import { LatestLine } from "@/features/serial/components/LatestLine";
@@ -14,8 +16,6 @@ import { StepWatch } from "@/features/simulation/components/StepWatch";
 import { EditBar } from "@/features/workbench/components/EditBar";
 import { LessonBar } from "@/features/workbench/components/LessonBar";
 import { Panels } from "@/features/workbench/components/Panels";
-import { layoutOf } from "@/features/workbench/layout";
-import { usePanels } from "@/features/workbench/stores/panelStore";
 import { useFormFactor } from "@/lib/useFormFactor";
 
 /** The project's name takes what room is left, so that Run stays where it is. */

@@ -1,9 +1,8 @@
 import { type ReactNode, useMemo } from "react";
+import { NetGlow } from "@/features/canvas/components/wires/NetGlow";
 import { useCanvas } from "@/features/canvas/stores/canvasStore";
-import { useFaultyWireId } from "@/features/faults/stores/faultStore";
 import { useProject } from "@/features/projects/stores/projectStore";
 import { wireColours } from "@/features/wires/colours";
-import { NetGlow } from "@/features/wires/components/NetGlow";
 import { Wires } from "@/features/wires/components/Wires";
 import { signalOf } from "@/lib/live/signal";
 
@@ -12,7 +11,7 @@ const LIFTED = signalOf(useCanvas, ({ drag }) => drag?.wireIds);
 /** The workbench's wires, as an SVG fragment in canvas units. */
 export function WireLayer(): ReactNode {
   const circuit = useProject(({ project }) => project.circuit);
-  const faultyId = useFaultyWireId();
+  const faultyId = useCanvas(({ faultyWireId }) => faultyWireId);
   // A faulty wire does not count: a short circuit would paint the supply as ground.
   const colours = useMemo(
     () =>

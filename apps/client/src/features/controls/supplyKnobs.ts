@@ -1,6 +1,6 @@
 import { randomUUID } from "expo-crypto";
-import { withKnobsSupplied } from "@/features/faults/knobSupply";
-import { faultStrings } from "@/features/faults/strings";
+import { withKnobsSupplied } from "@/features/controls/knobSupply";
+import { controlStrings } from "@/features/controls/strings";
 import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
 import { notify } from "@/lib/notify";
 import { stringsNow } from "@/lib/useStrings";
@@ -13,6 +13,6 @@ export function supplyKnobs(): void {
   const { kind, circuit } = projectStore.getState().project;
   const supplied = kind === "free" ? withKnobsSupplied(circuit, randomUUID) : circuit;
   if (supplied !== circuit && projectActions.editCircuit(() => supplied)) {
-    notify({ text: stringsNow(faultStrings)("knobSupplied") });
+    notify({ text: stringsNow(controlStrings)("knobSupplied") });
   }
 }

@@ -1,5 +1,5 @@
 import { expect, test, vi } from "vitest";
-import { layoutOf } from "@/features/workbench/layout";
+import { layoutOf } from "@/features/panels/layout";
 
 vi.mock("react-native", () => ({}));
 

@@ -11,7 +11,7 @@ import {
 import { type PinDef, placedBox, placedPin, placedPoint, type Rect } from "@uno/circuit/shape";
 import type { PartDefinition } from "@uno/simulator/parts/definition";
 import { definitionOf } from "@uno/simulator/parts/registry";
-import { boundsOf, cheapest, clamp, grow } from "@/features/canvas/geometry/rect";
+import { boundsOf, cheapest, clamp, grow } from "@/features/geometry/rect";
 
 /** Room around the parts for wires that are still to come. */
 const WIRE_ROOM = 24;

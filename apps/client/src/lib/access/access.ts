@@ -1,5 +1,5 @@
 import type { ViewProps } from "react-native";
-import type { Access } from "@/features/canvas/accessOptions";
+import type { Access } from "@/lib/access/accessOptions";
 
 /** Props that let a screen reader work a spot of the canvas. Fingers go through the gesture. */
 export function accessProps({ activate, adjust }: Access): ViewProps {

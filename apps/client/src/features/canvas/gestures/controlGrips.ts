@@ -1,8 +1,6 @@
 import type { Rect } from "@uno/circuit/shape";
 import { toCanvas, toScreen } from "@/features/canvas/geometry/camera";
 import type { Hit } from "@/features/canvas/geometry/hitTest";
-import { centreOf, clamp } from "@/features/canvas/geometry/rect";
-import { placedArea, type ScenePart } from "@/features/canvas/geometry/scene";
 import type { Grip, Pointer } from "@/features/canvas/gestures/fingers";
 import { camera } from "@/features/canvas/stores/cameraStore";
 import { select } from "@/features/canvas/stores/canvasStore";
@@ -24,6 +22,8 @@ import {
 } from "@/features/controls/stores/controlStore";
 import { showTurning } from "@/features/controls/stores/turningStore";
 import { shareAlong, slidersOn } from "@/features/controls/track";
+import { centreOf, clamp } from "@/features/geometry/rect";
+import { placedArea, type ScenePart } from "@/features/geometry/scene";
 
 type Touched = NonNullable<Hit["control"]>;
 

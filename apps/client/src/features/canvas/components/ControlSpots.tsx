@@ -3,9 +3,7 @@ import type { Rect } from "@uno/circuit/shape";
 import { controlLabel, partName } from "@uno/content/components/catalogue";
 import { type ReactNode, useRef } from "react";
 import { View, type ViewProps } from "react-native";
-import { accessProps } from "@/features/canvas/access";
 import { CANVAS_CURSOR, frameStyle } from "@/features/canvas/components/layers";
-import { placedArea, type ScenePart } from "@/features/canvas/geometry/scene";
 import { reveal } from "@/features/canvas/stores/cameraStore";
 import { formatValue } from "@/features/controls/formatValue";
 import {
@@ -22,7 +20,9 @@ import {
   readableValue,
   useControlValue,
 } from "@/features/controls/stores/controlStore";
+import { placedArea, type ScenePart } from "@/features/geometry/scene";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { accessProps } from "@/lib/access/access";
 import { useSignalProps } from "@/lib/live/useSignalProps";
 import { useTheme } from "@/lib/theme/useTheme";
 import { useLanguage } from "@/lib/useStrings";

@@ -6,9 +6,9 @@ import { Platform, ScrollView, useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { SearchField } from "@/components/SearchField";
-import { CategoryChips } from "@/features/catalogue/components/CategoryChips";
-import { PartTile } from "@/features/catalogue/components/PartTile";
-import { catalogueStrings } from "@/features/catalogue/strings";
+import { CategoryChips } from "@/features/parts/components/CategoryChips";
+import { PartTile } from "@/features/parts/components/PartTile";
+import { partStrings } from "@/features/parts/strings";
 import { useIsSideways } from "@/lib/useFormFactor";
 import { useStrings } from "@/lib/useStrings";
 import { useWidth } from "@/lib/useWidth";
@@ -51,7 +51,7 @@ export function PartList({
   first,
   tileTestId,
 }: Props): ReactNode {
-  const t = useStrings(catalogueStrings);
+  const t = useStrings(partStrings);
   const [width, onLayout] = useWidth();
   const scroller = useRef<ScrollView>(null);
   // A search looks everywhere, so each of the two clears the other.

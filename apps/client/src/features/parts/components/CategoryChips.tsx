@@ -2,7 +2,7 @@ import { CATEGORIES, type Category } from "@uno/content/components/catalogue";
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Button } from "@/components/Button";
-import { catalogueStrings } from "@/features/catalogue/strings";
+import { partStrings } from "@/features/parts/strings";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function CategoryChips({ chosen, onChoose }: Props): ReactNode {
-  const t = useStrings(catalogueStrings);
+  const t = useStrings(partStrings);
   const language = useLanguage();
   return (
     <View>

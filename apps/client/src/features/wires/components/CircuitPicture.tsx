@@ -1,8 +1,8 @@
 import type { Circuit } from "@uno/circuit/model";
 import { useMemo } from "react";
 import { G } from "react-native-svg";
-import { boundsOf } from "@/features/canvas/geometry/rect";
-import { hasSockets, sceneOf } from "@/features/canvas/geometry/scene";
+import { boundsOf } from "@/features/geometry/rect";
+import { hasSockets, sceneOf } from "@/features/geometry/scene";
 import { PartDrawing } from "@/features/parts/components/PartDrawing";
 import { Picture, type PictureSize } from "@/features/parts/components/Picture";
 import { ResistanceLabel } from "@/features/parts/components/ResistanceLabel";

@@ -1,6 +1,6 @@
 import type { FocusEvent, KeyboardEvent, MouseEvent, SyntheticEvent } from "react";
 import type { ViewProps } from "react-native";
-import type { Access } from "@/features/canvas/accessOptions";
+import type { Access } from "@/lib/access/accessOptions";
 
 const isOwn = ({ target, currentTarget }: SyntheticEvent): boolean => target === currentTarget;
 

@@ -1,9 +1,9 @@
 import { type ReactNode, useMemo } from "react";
 import { G, Path } from "react-native-svg";
+import { previewPath } from "@/features/canvas/geometry/previewPath";
 import { useCanvas } from "@/features/canvas/stores/canvasStore";
 import { linePath } from "@/features/parts/kit/paths";
 import { useProject } from "@/features/projects/stores/projectStore";
-import { previewPath } from "@/features/wires/previewPath";
 import { STROKE, WIRE_WIDTH } from "@/features/wires/strokes";
 import { useTheme } from "@/lib/theme/useTheme";
 

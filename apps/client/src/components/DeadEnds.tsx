@@ -5,12 +5,12 @@ import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
-import { navigationStrings } from "@/features/navigation/strings";
 import { archive } from "@/lib/storage/deviceArchive";
+import { commonStrings } from "@/lib/strings";
 import { useStrings } from "@/lib/useStrings";
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
-  const t = useStrings(navigationStrings);
+  const t = useStrings(commonStrings);
   useEffect(() => {
     archive.saveNow();
   }, []);
@@ -29,7 +29,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
 }
 
 export function NotFoundScreen(): ReactNode {
-  const t = useStrings(navigationStrings);
+  const t = useStrings(commonStrings);
   return (
     <View className="bg-gray-2 flex-1">
       <EmptyState icon={CompassIcon} title={t("missing.title")} text={t("missing.text")}>

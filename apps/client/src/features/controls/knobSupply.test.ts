@@ -1,7 +1,7 @@
 import { findFault } from "@uno/simulator/electronics/check";
 import { desk, part, resistor } from "@uno/simulator/electronics/testing/desk";
 import { describe, expect, it } from "vitest";
-import { withKnobsSupplied } from "@/features/faults/knobSupply";
+import { withKnobsSupplied } from "@/features/controls/knobSupply";
 
 const PARTS = [part("k", "knob"), resistor("r", 10_000)];
 

@@ -1,6 +1,6 @@
 import { Dimensions } from "react-native";
 import { create } from "zustand";
-import { layoutOf } from "@/features/workbench/layout";
+import { layoutOf } from "@/features/panels/layout";
 import { formFactorOf, isSmall, type WindowSize } from "@/lib/useFormFactor";
 
 export type Panel = "code" | "serial";

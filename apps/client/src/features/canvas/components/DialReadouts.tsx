@@ -2,8 +2,9 @@ import type { Language } from "@uno/content/language";
 import type { ReactNode } from "react";
 import { Tag } from "@/features/canvas/components/Tag";
 import { dialSignals } from "@/features/controls/dialSignals";
-import { formatValue, formatVolts } from "@/features/controls/formatValue";
+import { formatValue } from "@/features/controls/formatValue";
 import { type Turning, useTurning } from "@/features/controls/stores/turningStore";
+import { formatVolts } from "@/features/parts/dialFace";
 import { NO_SIGNAL, type Signal } from "@/lib/live/signal";
 import { useLanguage } from "@/lib/useStrings";
 
