@@ -1,5 +1,5 @@
 import { XIcon } from "phosphor-react-native/src/icons/X";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import {
   KeyboardAvoidingView,
   Modal,
@@ -9,6 +9,7 @@ import {
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { create } from "zustand";
 import { Button } from "@/components/Button";
 import { Heading } from "@/components/Heading";
 import { commonStrings } from "@/lib/strings";
@@ -27,11 +28,23 @@ interface Props {
   low?: boolean;
   /** Has room for two columns on a large screen. */
   wide?: boolean;
+  /** It opens by itself, and so waits for other sheets to close: iOS shows only one at a time. */
+  unasked?: boolean;
   children: ReactNode;
 }
 
+const useAsked = create(() => ({ count: 0 }));
+
+function countAsked(): () => void {
+  useAsked.setState(({ count }) => ({ count: count + 1 }));
+  return () => useAsked.setState(({ count }) => ({ count: count - 1 }));
+}
+
 /** A modal panel: at the bottom of a phone, in the middle of larger screens. Mount it to open it. */
-export function Sheet({ title, onClose, footer, tall, low, wide, children }: Props): ReactNode {
+export function Sheet(props: Props): ReactNode {
+  const { title, onClose, footer, tall, low, wide, unasked, children } = props;
+  useEffect(() => (unasked ? undefined : countAsked()), [unasked]);
+  const waits = useAsked(({ count }) => unasked && count > 0);
   const t = useStrings(commonStrings);
   const insets = useSafeAreaInsets();
   const phone = useFormFactor() === "phone";
@@ -57,6 +70,7 @@ export function Sheet({ title, onClose, footer, tall, low, wide, children }: Pro
         paddingLeft: insets.left + margin,
       };
   const shape = isDocked ? "rounded-t-xl" : `rounded-xl ${maxWidth}`;
+  if (waits) return null;
   return (
     <Modal
       transparent

@@ -1,14 +1,12 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { desk, ledCircuit } from "@uno/simulator/electronics/testing/desk";
-import { SafeAreaProvider } from "react-native-safe-area-context";
 import { FaultSheet } from "@/features/faults/components/FaultSheet";
 import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
 import { simulationActions, simulationStore } from "@/features/simulation/stores/simulationStore";
+import { SafeScreen } from "@/testing/SafeScreen";
 
-const METRICS = {
-  frame: { x: 0, y: 0, width: 1024, height: 768 },
-  insets: { top: 0, left: 0, right: 0, bottom: 0 },
-};
+jest.mock("expo-router", () => ({ useIsFocused: () => true }));
+
 const circuit = () => projectStore.getState().project.circuit;
 
 async function open(draft: Parameters<typeof projectActions.create>[0]) {
@@ -16,9 +14,9 @@ async function open(draft: Parameters<typeof projectActions.create>[0]) {
   await act(() => projectActions.restore());
   act(() => projectActions.create(draft));
   render(
-    <SafeAreaProvider initialMetrics={METRICS}>
+    <SafeScreen>
       <FaultSheet />
-    </SafeAreaProvider>,
+    </SafeScreen>,
   );
 }
 

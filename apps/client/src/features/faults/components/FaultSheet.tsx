@@ -68,6 +68,7 @@ function OpenSheet({ fault }: { fault: Fault }): ReactNode {
   return (
     <Sheet
       low
+      unasked
       title={message}
       footer={
         <>
