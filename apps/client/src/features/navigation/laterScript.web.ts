@@ -21,7 +21,7 @@ export const WARM_UP_STEPS: (() => unknown)[] = [
   laterScreens,
   () => mountAhead("workbench"),
   () => compiler().readCoreHeader(),
-  () => rehearsal().rehearseRouting(),
+  () => rehearsal().rehearseCanvas(),
   () => rehearsal().rehearseRunning(),
   () => compiler().checkSketch(projectStore.getState().project.code),
   () => mountAhead("tasks"),

@@ -1,13 +1,11 @@
 import { BOARD_UID, type Circuit, type Point } from "@uno/circuit/model";
 import { definitionOf } from "@uno/simulator/parts/registry";
 import { connect, startWire, tapPin } from "@/features/canvas/actions";
-import { hangsOn, newPart, shiftParts, withPart, withRiders } from "@/features/canvas/edits";
+import { newPart, withPart } from "@/features/canvas/edits";
 import { toCanvas } from "@/features/canvas/geometry/camera";
 import { nearestPin, type Probe } from "@/features/canvas/geometry/hitTest";
-import { landingSpots } from "@/features/canvas/geometry/placement";
-import { holesUnder, stripsPath } from "@/features/canvas/geometry/strips";
 import type { Grip, Pointer } from "@/features/canvas/gestures/fingers";
-import { FollowingWires } from "@/features/canvas/gestures/followingWires";
+import { startMove } from "@/features/canvas/gestures/partMove";
 import { camera, useView } from "@/features/canvas/stores/cameraStore";
 import {
   currentCircuit,
@@ -19,8 +17,6 @@ import { NO_STEP, useDragStep } from "@/features/canvas/stores/dragStepStore";
 import { contains, distance, snap } from "@/features/geometry/rect";
 import { layOut, type ScenePart, type ScenePin } from "@/features/geometry/scene";
 import { projectActions } from "@/features/projects/stores/projectStore";
-import { wireColours } from "@/features/wires/colours";
-import { linesByColour } from "@/features/wires/outlines";
 
 /** A part that lies still this long is routed at once, since no movement can stutter then. */
 const REST_MS = 100;
@@ -67,24 +63,14 @@ export function dragWire(from: ScenePin): Grip {
 /** Carries a part of `circuit` by the point `grabbed`, in canvas units. Letting go is one undo step. */
 export function dragPart(circuit: Circuit, moved: ScenePart, grabbed: Point): Grip {
   const before = currentCircuit();
-  const uids = withRiders(circuit, moved.part.uid);
-  const landing = landingSpots(circuit, moved);
-  const following = new FollowingWires(circuit, uids, () => performance.now());
-  const colours = wireColours(circuit);
-  const wireIds = circuit.wires.filter((wire) => hangsOn(uids, wire)).map(({ id }) => id);
-  let shift = { x: 0, y: 0 };
+  const { drag, following, moveBy, shifted, step } = startMove(circuit, moved);
   let catchUp: ReturnType<typeof setTimeout> | undefined;
 
   function show(isResting = false): void {
     clearTimeout(catchUp);
-    const shifted = shiftParts(circuit, uids, shift);
-    if (isResting || following.mayRoute) following.route(shifted);
+    if (isResting || following.mayRoute) following.route(shifted());
     else catchUp = setTimeout(() => show(true), REST_MS);
-    useDragStep.setState({
-      shift,
-      lines: linesByColour(following.stretched(shifted), colours),
-      strips: stripsPath(shifted, holesUnder(shifted, moved.part.uid)),
-    });
+    useDragStep.setState(step());
   }
 
   function cancel(): void {
@@ -95,22 +81,16 @@ export function dragPart(circuit: Circuit, moved: ScenePart, grabbed: Point): Gr
 
   if (useCanvas.getState().selection?.kind !== "part") select(null);
   show();
-  useCanvas.setState({ hovered: null, drag: { uids, wireIds, circuit } });
+  useCanvas.setState({ hovered: null, drag });
   return {
     move(to) {
       const point = toCanvas(camera.get(), to);
-      const { box } = moved;
-      const spot = landing({ x: box.x + point.x - grabbed.x, y: box.y + point.y - grabbed.y });
-      const next = { x: spot.x - box.x, y: spot.y - box.y };
-      if (distance(next, shift) === 0) return;
-      shift = next;
-      show();
+      if (moveBy({ x: point.x - grabbed.x, y: point.y - grabbed.y })) show();
     },
     release() {
-      const shifted = shiftParts(circuit, uids, shift);
       // An undo or a fault may have changed the circuit under the finger.
-      if (shifted !== before && currentCircuit() === before)
-        projectActions.editCircuit(() => following.route(shifted));
+      if (shifted() !== before && currentCircuit() === before)
+        projectActions.editCircuit(() => following.route(shifted()));
       cancel();
     },
     cancel,
