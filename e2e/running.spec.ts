@@ -147,6 +147,11 @@ void loop() {
 
   await app.press(page.getByRole("switch", { name: "Plot" }));
   await expect(page.getByTestId("serial-plot")).toHaveAccessibleName("Curve from 0 to 1023");
+  await expect(page.getByTestId("serial-plot").locator("path").last()).toHaveAttribute(
+    "d",
+    /^M0\.0 [\d.]+L/,
+  );
+  await expect(page.getByTestId("serial-plot")).toContainText(/━━ \D*\d+/);
 
   await app.pressButton("Clear");
   await app.pressButton("Line ending: New line");

@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import {
   Gesture,
   type GestureTouchEvent,
@@ -10,6 +11,9 @@ import { scheduleOnRN } from "react-native-worklets";
 import type { Pointer } from "@/features/canvas/gestures/fingers";
 import { fingers } from "@/features/canvas/gestures/hands";
 import { trackDown, trackMove } from "@/features/canvas/gestures/uiThread";
+
+/** In a browser nothing competes for them, and an active gesture makes a second event of each move. */
+const CLAIMS_TOUCHES = Platform.OS !== "web";
 
 function pointersOf({ pointerType }: GestureTouchEvent, touches: TouchData[]): Pointer[] {
   "worklet";
@@ -34,7 +38,7 @@ export const createCanvasGesture = (): ManualGesture =>
     .shouldCancelWhenOutside(false)
     .onTouchesDown((event, state) => {
       "worklet";
-      if (event.state !== State.ACTIVE) state.activate();
+      if (CLAIMS_TOUCHES && event.state !== State.ACTIVE) state.activate();
       trackDown(pointersOf(event, [...event.allTouches, ...event.changedTouches]));
       scheduleOnRN(report, "down", pointersOf(event, event.changedTouches));
     })

@@ -1,10 +1,17 @@
+import type { Snapshot } from "@uno/simulator/snapshot";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import Svg, { Line, Path } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 import { Text, type Tone } from "@/components/Text";
-import { type Plot, plotOf, type Series } from "@/features/serial/plot";
+import type { Size } from "@/features/geometry/rect";
+import { type Plot, plotOf } from "@/features/serial/plot";
 import { serialStrings } from "@/features/serial/strings";
-import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import {
+  readableSignal,
+  snapshotSignal,
+  useSnapshot,
+} from "@/features/simulation/stores/simulationStore";
+import { asText, Live } from "@/lib/live/Live";
 import { useTheme } from "@/lib/theme/useTheme";
 import { useStrings } from "@/lib/useStrings";
 
@@ -17,27 +24,50 @@ const STROKES = [
 ] as const satisfies { tone: Tone; dashes?: string; sample: string }[];
 const MARGIN = 3;
 
-function Curves({ plot }: { plot: Plot }): ReactNode {
+const plots = new WeakMap<string[], Plot>();
+
+function plotIn({ serialLog, serialOpen }: Snapshot): Plot {
+  // Half of a number would make the curve twitch.
+  const plot = plots.get(serialLog) ?? plotOf(serialOpen ? serialLog.slice(0, -1) : serialLog);
+  plots.set(serialLog, plot);
+  return plot;
+}
+
+function keyOf({ series }: Plot, index: number): string {
+  if (!series[index]) return "";
+  const { name, points } = series[index];
+  return `${STROKES[index].sample} ${name}${name && " "}${points[points.length - 1][1]}  `;
+}
+
+function pathOf({ series, steps, min, max }: Plot, index: number, { width, height }: Size): string {
+  const yOf = (value: number): number =>
+    MARGIN + ((max - value) / (max - min)) * (height - 2 * MARGIN);
+  const corners = series[index]?.points.map(
+    ([row, value]) => `${((row / steps) * width).toFixed(1)} ${yOf(value).toFixed(1)}`,
+  );
+  return corners ? `M${corners.join("L")}h0` : "";
+}
+
+function Curves({ count }: { count: number }): ReactNode {
   const { gray, status } = useTheme();
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const { series, steps, min, max } = plot;
-  const yOf = (value: number) => MARGIN + ((max - value) / (max - min)) * (height - 2 * MARGIN);
-  const pathOf = ({ points }: Series) =>
-    points.map(([row, value]) => `${((row / steps) * width).toFixed(1)} ${yOf(value).toFixed(1)}`);
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const { width, height } = size;
   return (
     <View className="flex-1" onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       <Svg width={width} height={height} style={{ position: "absolute" }}>
-        {[min, (min + max) / 2, max].map((value, index) => (
-          // biome-ignore lint/suspicious/noArrayIndexKey: the three lines keep their places
-          <Line key={index} x2={width} y1={yOf(value)} y2={yOf(value)} stroke={gray[5]} />
-        ))}
-        {series.map((curve, index) => (
-          <Path
-            key={STROKES[index].tone}
-            d={`M${pathOf(curve).join("L")}h0`}
+        <Path
+          d={[MARGIN, height / 2, height - MARGIN].map((y) => `M0 ${y}H${width}`).join("")}
+          stroke={gray[5]}
+        />
+        {STROKES.slice(0, count).map(({ tone, dashes }, index) => (
+          <Live
+            key={tone}
+            as={Path}
+            value={snapshotSignal((snapshot) => pathOf(plotIn(snapshot), index, size))}
+            draw={(d) => ({ d })}
             fill="none"
-            stroke={status[STROKES[index].tone]}
-            strokeDasharray={STROKES[index].dashes}
+            stroke={status[tone]}
+            strokeDasharray={dashes}
             strokeWidth={2}
             strokeLinecap="round"
             strokeLinejoin="round"
@@ -48,14 +78,13 @@ function Curves({ plot }: { plot: Plot }): ReactNode {
   );
 }
 
+/** It renders again only for a new scale or curve. The curves and their last values follow signals. */
 export function Plotter(): ReactNode {
   const t = useStrings(serialStrings);
-  const lines = useSnapshot(({ serialLog }) => serialLog);
-  const isOpen = useSnapshot(({ serialOpen }) => serialOpen);
-  // Half of a number would make the curve twitch.
-  const plot = plotOf(isOpen ? lines.slice(0, -1) : lines);
-  const { series, min, max } = plot;
-  if (series.length === 0) {
+  const count = useSnapshot((snapshot) => plotIn(snapshot).series.length);
+  const min = useSnapshot((snapshot) => plotIn(snapshot).min);
+  const max = useSnapshot((snapshot) => plotIn(snapshot).max);
+  if (count === 0) {
     return (
       <Text variant="caption" tone="muted" className="p-3">
         {t("plotEmpty")}
@@ -78,13 +107,18 @@ export function Plotter(): ReactNode {
             {min}
           </Text>
         </View>
-        <Curves plot={plot} />
+        <Curves count={count} />
       </View>
       <Text variant="label" numberOfLines={1}>
-        {series.map(({ name, points }, index) => (
-          <Text key={STROKES[index].tone} variant="label" tone={STROKES[index].tone}>
-            {`${STROKES[index].sample} ${name}${name && " "}${points[points.length - 1][1]}  `}
-          </Text>
+        {STROKES.slice(0, count).map(({ tone }, index) => (
+          <Live
+            key={tone}
+            as={Text}
+            value={readableSignal((snapshot) => keyOf(plotIn(snapshot), index))}
+            draw={asText}
+            variant="label"
+            tone={tone}
+          />
         ))}
       </Text>
     </View>

@@ -23,7 +23,7 @@ export const useSnapshot = <T>(select: (snapshot: Snapshot) => T): T =>
   useSimulation(({ snapshot }) => select(snapshot));
 
 /** For a `Live` shape. */
-export const snapshotSignal = (select: (snapshot: Snapshot) => number): Signal<number> =>
+export const snapshotSignal = <T>(select: (snapshot: Snapshot) => T): Signal<T> =>
   signalOf(simulationStore, ({ snapshot }) => select(snapshot));
 
 function switchesAPin({ pins }: Snapshot, { pins: before }: Snapshot): boolean {
