@@ -122,9 +122,9 @@ test("the assistant copes with a wrong wire, another order and an undone wire", 
   await app.pressButton("Remove wire");
   await app.canvas.wire("led1.K", "board.GND2");
   await app.canvas.wire("board.D13", "resistor1.2");
-  await expect(learner.instruction).toHaveText("Make a wire: tap Resistor 1, then LED +.");
+  await expect(learner.instruction).toHaveText("Make a wire: tap Resistor leg 1, then LED +.");
   await app.pressButton("Undo");
-  await expect(learner.instruction).toHaveText("Make a wire: tap Pin 13, then Resistor 1.");
+  await expect(learner.instruction).toHaveText("Make a wire: tap Pin 13, then Resistor leg 1.");
   await learner.followUntil();
 });
 

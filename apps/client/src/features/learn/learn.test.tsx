@@ -5,7 +5,7 @@ test("an exercise opens from the list, and its guide follows the circuit", async
   fireEvent.press(await screen.findByText("Your first LED"));
   fireEvent.press(await screen.findByRole("button", { name: "Add LED" }));
   fireEvent.press(await screen.findByRole("button", { name: "Add Resistor" }));
-  expect(await screen.findByText("Make a wire: tap Pin 13, then Resistor 1.")).toBeTruthy();
+  expect(await screen.findByText("Make a wire: tap Pin 13, then Resistor leg 1.")).toBeTruthy();
 });
 
 test("the legend marks what a search finds", async () => {

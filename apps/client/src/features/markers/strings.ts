@@ -4,6 +4,7 @@ export const markerStrings = defineStrings("markers", {
   en: {
     floating: "floating",
     pin: "Pin {{name}}",
+    leg: "leg {{name}}",
     hole: "Hole {{name}}",
     rail: { plus: "Plus rail", minus: "Minus rail" },
     mode: { input: "input", pullup: "input with pull-up", output: "output" },
@@ -15,6 +16,7 @@ export const markerStrings = defineStrings("markers", {
   de: {
     floating: "offen",
     pin: "Pin {{name}}",
+    leg: "Bein {{name}}",
     hole: "Loch {{name}}",
     rail: { plus: "Plus-Leiste", minus: "Minus-Leiste" },
     mode: { input: "Eingang", pullup: "Eingang mit Pull-up", output: "Ausgang" },
