@@ -3,24 +3,24 @@ import { type ReactNode, useState } from "react";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { Text } from "@/components/Text";
 import { toScreen } from "@/features/canvas/geometry/camera";
+import { tagFrame } from "@/features/canvas/geometry/tags";
 import { camera, useView } from "@/features/canvas/stores/cameraStore";
-import { clamp } from "@/features/geometry/rect";
 import { asText, Live } from "@/lib/live/Live";
 import type { Changing } from "@/lib/live/signal";
 import { useTheme } from "@/lib/theme/useTheme";
-
-const HEIGHT = 28;
 
 interface Props {
   /** In canvas units. Without it, the tag is unseen. */
   at?: Point;
   /** Pixels between the point and the tag: above it, or below it when negative. */
   lift: number;
+  /** Pixels to the right of the point. */
+  shift?: number;
   children: Changing<string>;
 }
 
 /** A few words that stay by a point of the canvas, at the same size whatever the zoom. */
-export function Tag({ at, lift, children }: Props): ReactNode {
+export function Tag({ at, lift, shift = 0, children }: Props): ReactNode {
   const [x, y] = [at?.x, at?.y];
   const { gray } = useTheme();
   const { width: across, height: down } = useView(({ size }) => size);
@@ -29,17 +29,16 @@ export function Tag({ at, lift, children }: Props): ReactNode {
     if (x === undefined || y === undefined) return { opacity: 0 };
     const now = camera.get();
     const spot = toScreen(now, { x, y });
-    const gap = Math.abs(lift) + 6 * now.scale;
-    const isAbove = lift > 0 && spot.y - gap - HEIGHT > 0;
+    const frame = tagFrame({ spot, width, lift, shift }, now.scale, {
+      width: across,
+      height: down,
+    });
     const isInView = spot.x > 0 && spot.x < across && spot.y > 0 && spot.y < down;
     return {
       opacity: width > 0 && isInView ? 1 : 0,
-      transform: [
-        { translateX: clamp(spot.x - width / 2, 4, across - width - 4) },
-        { translateY: isAbove ? spot.y - gap - HEIGHT : spot.y + gap },
-      ],
+      transform: [{ translateX: frame.x }, { translateY: frame.y }],
     };
-  }, [x, y, lift, width, across, down]);
+  }, [x, y, lift, shift, width, across, down]);
   return (
     <Animated.View
       aria-hidden
@@ -51,6 +50,9 @@ export function Tag({ at, lift, children }: Props): ReactNode {
           top: 0,
           pointerEvents: "none",
           borderRadius: 8,
+          // In the dark theme, a tag is as pale as the breadboard.
+          borderWidth: 1,
+          borderColor: gray[1],
           backgroundColor: gray[12],
         },
         place,
@@ -62,7 +64,7 @@ export function Tag({ at, lift, children }: Props): ReactNode {
         draw={asText}
         variant="strong"
         numberOfLines={1}
-        className="px-2 py-[3px]"
+        className="px-[7px] py-0.5"
         style={{ color: gray[1] }}
       />
     </Animated.View>
