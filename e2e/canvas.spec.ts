@@ -312,3 +312,14 @@ test("a pin that the browser scrolls into view is the one that is taken", async 
   await app.press(app.canvas.pin("board.A5"));
   await expect(page.getByText("Wire from Pin A5")).toBeVisible();
 });
+
+test("Undo keeps a part in view that it moves back", async ({ app }) => {
+  const { canvas } = app;
+  await app.openProject({ parts: [{ uid: "led", defId: "led", x: 240, y: -400 }] });
+  const board = await canvas.boxOf(canvas.part("board"));
+  await canvas.drag(canvas.part("led"), { x: board.x + board.width / 2, y: board.y - 50 });
+  await app.pressButton("Zoom to fit");
+  await canvas.boxOf(canvas.part("led"));
+  await app.pressButton("Undo");
+  await expect(canvas.part("led")).toBeInViewport({ ratio: 0.99 });
+});

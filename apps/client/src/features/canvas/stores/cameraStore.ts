@@ -171,14 +171,15 @@ export function coverView(covered: number, focus: Rect | undefined): void {
   if (grew && kept) jumpTo(showing(heading(), kept, openView()));
 }
 
-projectStore.subscribe(({ opening, project: { circuit } }, before) => {
+projectStore.subscribe(({ opening, past, project: { circuit } }, before) => {
   const { circuit: earlier } = before.project;
   if (circuit === earlier) return;
   const bounds = circuitBounds(circuit);
   tether.set({ bounds, view: useView.getState().size });
   const count = circuit.components.length;
   const wasCleared = count === 1 && earlier.components.length > 2;
+  const wasUndone = past.length < before.past.length;
   if (opening !== before.opening || wasCleared) fit(jumpTo);
-  else if (following && count > earlier.components.length)
+  else if (following && (wasUndone || count > earlier.components.length))
     jumpTo(showing(heading(), bounds, openView()));
 });
