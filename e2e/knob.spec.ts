@@ -171,3 +171,13 @@ test("a sensor's sliders appear while its sketch runs", async ({ app, page }) =>
   await expect(slider).toHaveAttribute("aria-valuenow", "50");
   await expect(serialLog(page)).toContainText("50");
 });
+
+test("the remote's keys come at a finger's size while its sketch runs", async ({ app, page }) => {
+  await page.goto("/catalogue/ir-receiver");
+  await app.pressButton("Open on workbench");
+  await app.pressButton("Run");
+  const { width, height } = await app.canvas.boxOf(app.button("Key 1"));
+  expect(Math.min(width, height)).toBeGreaterThanOrEqual(44);
+  await app.pressButton("Key 1");
+  await expectPin(app, "D13", "HIGH");
+});

@@ -17,6 +17,8 @@ interface ControlBase {
   area?: Rect;
   /** It also gets a labelled button, since its drawing does not look like one. */
   labelled?: boolean;
+  /** What is printed on a key that is drawn too small for a finger. It also gets a button with this. */
+  keycap?: string;
 }
 
 /** Something that the learner works while the sketch runs. Its value is always a number. */

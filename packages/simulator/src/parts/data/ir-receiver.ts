@@ -55,7 +55,13 @@ export const irReceiver = definePart<IrReceiverState, IrReceiverView>({
     height: 190,
     pins: pinRow({ x: 20, y: 190 }, "down", [["OUT", "digital"], GND, VCC]),
   },
-  controls: REMOTE_KEYS.map(({ id, area }) => ({ id, kind: "press", initial: 0, area })),
+  controls: REMOTE_KEYS.map(({ id, area, label }) => ({
+    id,
+    kind: "press",
+    initial: 0,
+    area,
+    keycap: label,
+  })),
   model: {
     supply: moduleSupply(2.7, 1),
     elements: [

@@ -7,16 +7,18 @@ import { PanelControl } from "@/features/controls/components/PanelControl";
 import type { ScenePart } from "@/features/geometry/scene";
 import { useLanguage } from "@/lib/useStrings";
 
-/** Those that have no place on the drawing, such as the temperature around a sensor, or need words. */
+/** Those that have no place on the drawing, such as the temperature around a sensor, or need words or more room. */
 const panelControlsOf = ({ definition }: ScenePart): Control[] =>
-  (definition.controls ?? []).filter(({ area, labelled }) => !area || labelled);
+  (definition.controls ?? []).filter(({ area, labelled, keycap }) => !area || labelled || keycap);
 
 export const needsPanel = (item: ScenePart): boolean => panelControlsOf(item).length > 0;
 
 export function PanelControls({ item }: { item: ScenePart }): ReactNode {
+  const controls = panelControlsOf(item);
+  const gap = controls.some(({ keycap }) => keycap) ? "gap-x-1.5" : "gap-x-4";
   return (
-    <View className="flex-row flex-wrap items-center gap-x-4">
-      {panelControlsOf(item).map((control) => (
+    <View className={`flex-row flex-wrap items-center ${gap}`}>
+      {controls.map((control) => (
         <PanelControl key={control.id} handle={{ part: item.part, control }} />
       ))}
     </View>
@@ -33,10 +35,13 @@ export function ControlTray({ items }: { items: ScenePart[] }): ReactNode {
         const kind = partName(item.part.defId, language);
         const name = alike.length > 1 ? `${kind} (${alike.indexOf(item) + 1})` : kind;
         return (
-          <View key={item.part.uid} role="group" aria-label={name} className="min-w-80 flex-1 pt-2">
-            <Text variant="strong" numberOfLines={1}>
-              {name}
-            </Text>
+          <View
+            key={item.part.uid}
+            role="group"
+            aria-label={name}
+            className="shrink grow basis-80 pt-2"
+          >
+            <Text variant="strong">{name}</Text>
             <PanelControls item={item} />
           </View>
         );

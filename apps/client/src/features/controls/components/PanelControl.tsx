@@ -74,9 +74,12 @@ function SliderRow({ handle, label, value }: Props<RangeHandle>): ReactNode {
   );
 }
 
+const SQUARE = { minWidth: 44, paddingLeft: 0, paddingRight: 0 };
+
 function PushButton({ handle, label, value }: Props): ReactNode {
   const release = useRef<() => void>(undefined);
   const wentDown = useRef(false);
+  const { keycap } = handle.control;
   const presses = {
     onPressIn() {
       wentDown.current = true;
@@ -92,8 +95,10 @@ function PushButton({ handle, label, value }: Props): ReactNode {
   return (
     <Button
       label={label}
+      caption={keycap}
       look={value === 0 ? "secondary" : "selected"}
       className="my-1"
+      style={keycap === undefined ? undefined : SQUARE}
       aria-pressed={value !== 0}
       {...(handle.control.kind === "press" ? presses : { onPress: () => flip(handle) })}
     />
