@@ -55,7 +55,7 @@ export const serialStrings = defineStrings("serial", {
       mismatchInShort: "Die Baudraten passen nicht.",
       use: "{{sketch}} wählen",
     },
-    message: "Text für das Board",
+    message: "Text ans Board",
     send: "Senden",
     notRunning: "Drücke zuerst Start. Das Board ist aus.",
     notListening: "Das Board hört nicht zu. Sein Sketch braucht Serial.begin().",

@@ -7,7 +7,7 @@ import { SkipBackIcon } from "phosphor-react-native/src/icons/SkipBack";
 import { SkipForwardIcon } from "phosphor-react-native/src/icons/SkipForward";
 import { StopIcon } from "phosphor-react-native/src/icons/Stop";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Button } from "@/components/Button";
 import type { Glyph } from "@/components/Icon";
 import { Text } from "@/components/Text";
@@ -25,6 +25,8 @@ import { useStrings } from "@/lib/useStrings";
 /** Seven items have to fit a small phone. */
 const SNUG = { flexGrow: 1, minWidth: 44, paddingLeft: 2, paddingRight: 2 };
 const WIDE = { minWidth: 80 };
+/** In a narrower window, the time takes a line under the buttons. */
+const ROOM_FOR_TIME = 350;
 
 const COMMANDS = {
   run: { icon: PlayIcon, isPossible: ({ status }) => status !== "running" },
@@ -78,8 +80,12 @@ function BoardTime(): ReactNode {
   const time = useSimulation((state) =>
     formatTime(state.snapshot.millis, isFollowingLines(state) ? t("decimalPoint") : undefined),
   );
+  const shape =
+    useWindowDimensions().width < ROOM_FOR_TIME
+      ? "w-full flex-row justify-center gap-2"
+      : "w-14 gap-0.5";
   return (
-    <View role="timer" aria-label={t("time", { time })} className="w-14 items-center gap-0.5">
+    <View role="timer" aria-label={t("time", { time })} className={`items-center ${shape}`}>
       <Text variant="label" numberOfLines={1} testID="board-time">
         {time}
       </Text>

@@ -13,10 +13,14 @@ import { LatestLine } from "@/features/serial/components/LatestLine";
 import { RunAlerts } from "@/features/simulation/components/RunAlerts";
 import { RunBar } from "@/features/simulation/components/RunBar";
 import { StepWatch } from "@/features/simulation/components/StepWatch";
+import { useSnapshot } from "@/features/simulation/stores/simulationStore";
 import { EditBar } from "@/features/workbench/components/EditBar";
 import { LessonBar } from "@/features/workbench/components/LessonBar";
 import { Panels } from "@/features/workbench/components/Panels";
 import { useFormFactor } from "@/lib/useFormFactor";
+
+/** In a lower window, a halt's message leaves room for the circuit or a panel, and for nothing else. */
+const ROOM_FOR_HALT = 700;
 
 /** The project's name takes what room is left, so that Run stays where it is. */
 function TopBar({ runs, isHidden }: { runs: boolean; isHidden: boolean }): ReactNode {
@@ -37,24 +41,32 @@ function TopBar({ runs, isHidden }: { runs: boolean; isHidden: boolean }): React
 
 export function WorkbenchScreen(): ReactNode {
   const loading = useProject((state) => state.loading);
-  const layout = layoutOf(useWindowDimensions());
+  const size = useWindowDimensions();
+  const layout = layoutOf(size);
   const isStacked = layout === "stacked";
   const runsByThumb = useFormFactor() === "phone" && isStacked;
   const isTyping = usePanels((panels) => panels.isTyping);
   const isEnlarged = usePanels(
     ({ code, isCodeEnlarged }) => code && (isCodeEnlarged || (isTyping && layout !== "beside")),
   );
-  const hidesCanvas = isEnlarged && layout !== "beside";
+  const isCramped =
+    useSnapshot(({ halted }) => halted !== null) && isStacked && size.height < ROOM_FOR_HALT;
+  const hasPanel = usePanels(({ code, serial }) => code || serial);
+  const hidesCanvas = (isEnlarged && layout !== "beside") || (isCramped && hasPanel);
   // Under the circuit, a few lines of the monitor are enough.
   const canvasShare = usePanels(({ code }) => (isStacked && !code ? "flex-[1.7]" : "flex-1"));
   const hiddenShare = isStacked && !isTyping ? "flex-none" : "hidden";
   // Without a panel at the bottom, a notice there would cover the hints and buttons under the circuit.
-  const endsInBars = usePanels(({ code, serial }) => !isStacked || !(code || serial));
+  const endsInBars = !isStacked || !hasPanel;
   if (loading) return <View className="bg-gray-2 flex-1" />;
   return (
     <View className="bg-gray-2 flex-1">
       <TopBar runs={!runsByThumb} isHidden={isTyping && layout === "sideways"} />
-      {isStacked && <LessonBar isTyping={isTyping} />}
+      {isStacked && (
+        <View className={isCramped && !isTyping ? "hidden" : "flex shrink"}>
+          <LessonBar isTyping={isTyping} />
+        </View>
+      )}
       <View className={`flex-1 ${isStacked ? "flex-col" : "flex-row"}`}>
         <View className={hidesCanvas ? hiddenShare : canvasShare}>
           {layout === "beside" && <LessonBar />}
@@ -62,7 +74,7 @@ export function WorkbenchScreen(): ReactNode {
             <Canvas />
             {endsInBars && <NoticeSpot />}
           </View>
-          {!hidesCanvas && <LatestLine />}
+          {!hidesCanvas && !isCramped && <LatestLine />}
           {!isStacked && <HintBar />}
           <SheetRoom />
           {layout === "beside" && <RunAlerts />}
