@@ -29,6 +29,29 @@ test("a saved fault waits until the workbench is in front", async ({ app, page }
   await expect(app.button("Understood")).toBeVisible();
 });
 
+test("a sheet closes when the browser's Back leaves its screen", async ({ app, page }) => {
+  await page.goto("/");
+  await app.openTab("Workbench");
+  await app.pressButton("Reset circuit");
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await app.openTab("Workbench");
+  await app.pressButton("Add component");
+  await expect(app.canvas.tile("LED")).toBeVisible();
+});
+
+test("a notice from another tab moves clear of the workbench's buttons", async ({ app, page }) => {
+  await app.seed({ "resume:last": "{damaged" });
+  await page.goto("/");
+  const notice = page.getByRole("alert");
+  await expect(notice).toBeVisible();
+  await app.openTab("Workbench");
+  const { y: buttonTop } = await app.canvas.boxOf(app.button("Add component"));
+  const { y, height } = await app.canvas.boxOf(notice);
+  expect(y + height).toBeLessThan(buttonTop / 2);
+});
+
 test("Back works after a deep link, and an unknown address has a way out", async ({
   app,
   page,
@@ -66,5 +89,18 @@ test.describe("on the smallest phone, in German", () => {
       await expect(page.getByRole("tab", { name: tab, selected: true })).toBeVisible();
       await expect.poll(() => page.evaluate(() => document.body.scrollWidth), tab).toBe(320);
     }
+  });
+
+  test("a halt leaves room for the code, or else for the circuit", async ({ app, page }) => {
+    await app.openProject({
+      code: "void setup() { Serial.begin(9600); }\nvoid loop() {\n  while (true) {}\n}\n",
+    });
+    await app.showPanel("Code");
+    await app.pressButton("Start");
+    await expect(page.getByText(/^Zeile 3: Diese Schleife/)).toBeInViewport();
+    await expect(page.getByTestId("error-line:3")).toBeInViewport();
+    await expect(app.canvas.area).toBeHidden();
+    await app.showPanel("Code", false);
+    expect((await app.canvas.boxOf(app.canvas.area)).height).toBeGreaterThan(568 / 4);
   });
 });

@@ -1,6 +1,6 @@
 import { InfoIcon } from "phosphor-react-native/src/icons/Info";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
@@ -8,7 +8,7 @@ import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { useKeyboardCover } from "@/lib/keyboard";
-import { type Notice, useNoticeSpot } from "@/lib/notify";
+import { type Notice, showFirstNotice, useNoticeSpot } from "@/lib/notify";
 import { useFormFactor, useIsSideways } from "@/lib/useFormFactor";
 
 function NoticeCard({ text, tone = "info", action }: Notice): ReactNode {
@@ -67,14 +67,16 @@ export function NoticeHost(): ReactNode {
   // The library avoids the keyboard only on iOS.
   const keyboard = useKeyboardCover().height;
   const offset = keyboard > 0 ? keyboard + TYPING_ROW_HEIGHT : bottom + BARS_HEIGHT[bars];
-  const spot = useNoticeSpot((state) => state.spot);
+  const top = useNoticeSpot(({ spot }) => spot?.y);
+  // biome-ignore lint/correctness/useExhaustiveDependencies: these two are the toast's place
+  useEffect(showFirstNotice, [top, offset]);
   return (
     <Toast
       config={config}
       // Until the first notice, the library's own toast would lie unseen, 340 wide, and take the focus.
       type="notice"
-      position={spot ? "top" : "bottom"}
-      topOffset={spot?.y}
+      position={top === undefined ? "bottom" : "top"}
+      topOffset={top}
       bottomOffset={offset}
       swipeable={false}
     />

@@ -5,6 +5,12 @@ import { dismissNotice, useNoticeSpot } from "@/lib/notify";
 
 const MARGIN = 8;
 
+/** On the next screen, that place holds something else. */
+function leaveSpot(): void {
+  dismissNotice();
+  useNoticeSpot.setState({ spot: null });
+}
+
 /** While its screen is open, notices show at the top of the view that holds it. */
 export function NoticeSpot(): ReactNode {
   const area = useRef<View>(null);
@@ -18,12 +24,10 @@ export function NoticeSpot(): ReactNode {
         });
       return () => {
         isOpen = false;
-        useNoticeSpot.setState({ spot: null });
       };
     }, [layout]),
   );
-  // On the next screen, that place holds something else.
-  useFocusEffect(useCallback(() => dismissNotice, []));
+  useFocusEffect(useCallback(() => leaveSpot, []));
   return (
     <View
       ref={area}

@@ -2,6 +2,8 @@ import { render, screen } from "@testing-library/react-native";
 import { Sheet } from "@/components/Sheet";
 import { SafeScreen } from "@/testing/SafeScreen";
 
+jest.mock("expo-router", () => ({ useIsFocused: () => true }));
+
 const sheets = (hasProjects: boolean, hasFault: boolean) => (
   <SafeScreen>
     {hasProjects && <Sheet title="Projects">{null}</Sheet>}

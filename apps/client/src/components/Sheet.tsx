@@ -1,5 +1,6 @@
+import { useIsFocused } from "expo-router";
 import { XIcon } from "phosphor-react-native/src/icons/X";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import {
   KeyboardAvoidingView,
   Modal,
@@ -40,11 +41,23 @@ function countAsked(): () => void {
   return () => useAsked.setState(({ count }) => ({ count: count - 1 }));
 }
 
+/** A browser's Back leaves a screen even under its sheet, which would then cover the next one. */
+function useIsInFront(onLeave: (() => void) | undefined): boolean {
+  const isInFront = useIsFocused();
+  const wasInFront = useRef(isInFront);
+  useEffect(() => {
+    if (wasInFront.current && !isInFront) onLeave?.();
+    wasInFront.current = isInFront;
+  }, [isInFront, onLeave]);
+  return isInFront;
+}
+
 /** A modal panel: at the bottom of a phone, in the middle of larger screens. Mount it to open it. */
 export function Sheet(props: Props): ReactNode {
   const { title, onClose, footer, tall, low, wide, unasked, children } = props;
   useEffect(() => (unasked ? undefined : countAsked()), [unasked]);
   const waits = useAsked(({ count }) => unasked && count > 0);
+  const isInFront = useIsInFront(onClose);
   const t = useStrings(commonStrings);
   const insets = useSafeAreaInsets();
   const phone = useFormFactor() === "phone";
@@ -70,7 +83,7 @@ export function Sheet(props: Props): ReactNode {
         paddingLeft: insets.left + margin,
       };
   const shape = isDocked ? "rounded-t-xl" : `rounded-xl ${maxWidth}`;
-  if (waits) return null;
+  if (waits || !isInFront) return null;
   return (
     <Modal
       transparent

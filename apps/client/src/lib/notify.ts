@@ -14,7 +14,8 @@ export const useNoticeSpot = create<{ spot: { x: number; y: number; width: numbe
 
 const waiting: Notice[] = [];
 
-function showFirst(): void {
+/** A toast stays where it was shown, so it is shown again when its place changes. */
+export function showFirstNotice(): void {
   const [notice] = waiting;
   if (!notice) return;
   Toast.show({
@@ -25,7 +26,7 @@ function showFirst(): void {
     onHide: () => {
       if (waiting[0] !== notice) return;
       waiting.shift();
-      showFirst();
+      showFirstNotice();
     },
   });
 }
@@ -39,5 +40,5 @@ export function dismissNotice(): void {
 export function notify(notice: Notice): void {
   if (waiting.some(({ text, tone }) => tone === "warning" && text === notice.text)) return;
   waiting.splice(0, waiting.length, ...waiting.filter(({ tone }) => tone === "warning"), notice);
-  if (waiting.length === 1) showFirst();
+  if (waiting.length === 1) showFirstNotice();
 }

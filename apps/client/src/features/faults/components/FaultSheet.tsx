@@ -95,6 +95,6 @@ export function FaultSheet(): ReactNode {
   useEffect(watchFaults, []);
   useEffect(() => simulationActions.beforeStart(supplyKnobs), []);
   const fault = useFault((state) => state.fault);
-  // A sheet would cover whichever tab is in front.
+  // The camera can only turn to the fault once the canvas is laid out.
   return useIsFocused() && fault && <OpenSheet fault={fault} />;
 }
