@@ -13,7 +13,10 @@ const channels = (hex: string): string =>
 const variables = (palette: Palette): Record<string, string> =>
   Object.fromEntries(swatches(palette).map(([name, hex]) => [`--${name}`, channels(hex)]));
 
-/** Even unused, these make every element, each shape of a drawing too, set fifty variables. */
+/**
+ * Even unused, these make every element, each shape of a drawing too, set fifty variables. And
+ * preflight has it work out two pseudo-elements; `public/index.html` has the few resets that are needed.
+ */
 const COSTLY_PLUGINS = [
   "backdropFilter",
   "borderSpacing",
@@ -22,6 +25,7 @@ const COSTLY_PLUGINS = [
   "filter",
   "fontVariantNumeric",
   "gradientColorStops",
+  "preflight",
   "ringWidth",
   "scrollSnapType",
   "touchAction",

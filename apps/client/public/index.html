@@ -16,7 +16,13 @@
       #root {
         height: 100%;
       }
+      html {
+        tab-size: 4;
+        -webkit-text-size-adjust: 100%;
+        -webkit-tap-highlight-color: transparent;
+      }
       body {
+        margin: 0;
         overflow: hidden;
         overscroll-behavior: none;
         background: rgb(var(--gray-2));
@@ -24,6 +30,9 @@
       }
       #root {
         display: flex;
+      }
+      svg {
+        display: block;
       }
       * {
         scrollbar-width: thin;
