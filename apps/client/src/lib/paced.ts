@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 /** Nobody reads a number that changes more often. */
 export const READING_PACE_MS = 100;
-/** A slow device waits so many times as long as the frame with the last text took, up to a limit. */
-const BACK_OFF = { times: 6, limitMs: 300 };
+/** A device that drops a frame for a text shows texts less often. */
+const SLOW = { frameMs: 22, paceMs: 300 };
 
 /**
  * A copy of a store for what is shown in words, which is dear to draw. It skips states that come
@@ -26,8 +26,7 @@ export function paced<T extends object>(
   }
 
   function timeFrame(): void {
-    const fitting = BACK_OFF.times * (performance.now() - shownAt);
-    paceMs = Math.max(READING_PACE_MS, Math.min(BACK_OFF.limitMs, fitting));
+    paceMs = performance.now() - shownAt > SLOW.frameMs ? SLOW.paceMs : READING_PACE_MS;
   }
 
   source.subscribe((next) => {

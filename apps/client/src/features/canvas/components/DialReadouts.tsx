@@ -11,8 +11,10 @@ import { useLanguage } from "@/lib/useStrings";
 const NO_READING: Signal<string> = { ...NO_SIGNAL, get: () => "" };
 
 function readingOf({ handle }: Turning, language: Language): Signal<string> {
+  // A tag that changed its width would jitter under the eye.
+  const room = formatValue(handle.control, handle.control.max, language).length;
   return dialSignals(handle).text((value, volts) => {
-    const shown = formatValue(handle.control, value, language);
+    const shown = formatValue(handle.control, value, language).padStart(room, "\u00a0");
     return volts === null ? shown : `${shown} = ${formatVolts(volts, language)}`;
   });
 }

@@ -38,7 +38,7 @@ function Pulse({ x, y, colour }: Point & { colour: string }): ReactNode {
 }
 
 /** So small a glyph shows no finer share, and a turning knob need not redraw it for less. */
-const SHARE_STEPS = 32;
+const SHARE_STEPS = 16;
 
 const inSteps = (share: number): number => Math.round(share * SHARE_STEPS) / SHARE_STEPS;
 

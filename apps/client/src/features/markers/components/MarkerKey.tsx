@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/Text";
 import { type Level, LevelIcon } from "@/features/markers/components/LevelGlyph";
@@ -6,10 +6,15 @@ import { markerStrings } from "@/features/markers/strings";
 import { useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useStrings } from "@/lib/useStrings";
 
-const useShown = (level: Level["level"]): boolean =>
-  useReadableSnapshot(({ pins }) =>
-    Object.values(pins).some((view) => view.mode && view.level === level),
+/** It stays true, or the key would jump each time that a knob passes its stop. */
+function useShown(level: Level["level"]): boolean {
+  const [wasShown, setShown] = useState(false);
+  const isShown = useReadableSnapshot(
+    ({ pins }) => wasShown || Object.values(pins).some((view) => view.mode && view.level === level),
   );
+  if (isShown && !wasShown) setShown(true);
+  return isShown;
+}
 
 function Entry({ view, children }: { view?: Level; children: string }): ReactNode {
   return (
@@ -22,7 +27,7 @@ function Entry({ view, children }: { view?: Level; children: string }): ReactNod
   );
 }
 
-/** What the colours mean. The two mixed markers join the key only while a pin shows one. */
+/** What the colours mean. The two mixed markers join the key once a pin has shown one in this run. */
 export function MarkerKey(): ReactNode {
   const t = useStrings(markerStrings);
   const hasPwm = useShown("pwm");

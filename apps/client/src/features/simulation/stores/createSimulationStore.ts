@@ -6,6 +6,7 @@ import { type Snapshot, STOPPED } from "@uno/simulator/snapshot";
 import type { Diagnostic } from "@uno/sketch/diagnostic";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ProjectState } from "@/features/projects/stores/createProjectStore";
+import { dialRelay, type Turn } from "@/features/simulation/dialRelay";
 import { frameLoop } from "@/features/simulation/frameLoop";
 import { shiftLines } from "@/features/simulation/shiftLines";
 
@@ -44,6 +45,8 @@ export interface SimulationActions {
   stop(): void;
   /** A stopped board ignores it. */
   input(input: Input): void;
+  /** An input of a dial, which a slow device may skip for the next. */
+  turn(turn: Turn): void;
   toggleBreakpoint(line: number): void;
   setSlowMotion(isOn: boolean): void;
   clearSerial(): void;
@@ -91,10 +94,15 @@ export function createSimulationStore({ projects, clock, onRefused }: Options): 
   let changedAt = 0;
   let typingTimer: ReturnType<typeof setTimeout> | undefined;
 
+  const dials = dialRelay(clock, (turn) => simulation?.input(turn));
   const frames = frameLoop(() => {
+    if (dials.frame(advance)) frames.request();
+  });
+
+  function advance(): void {
     simulation?.tick();
     publish();
-  });
+  }
 
   function publish(): void {
     if (!simulation) return;
@@ -217,6 +225,7 @@ export function createSimulationStore({ projects, clock, onRefused }: Options): 
 
   /** An action that works on the board and shows the result at once. */
   const shown = (work: () => void) => (): void => {
+    dials.flush();
     work();
     changedAt = clock.now();
     publish();
@@ -237,7 +246,12 @@ export function createSimulationStore({ projects, clock, onRefused }: Options): 
     stepBack: shown(() => simulation?.stepBack()),
     pause: shown(() => simulation?.pause()),
     input(input) {
+      dials.flush();
       simulation?.input(input);
+      publishSoon();
+    },
+    turn(turn) {
+      dials.offer(turn);
       publishSoon();
     },
     toggleBreakpoint(line) {
