@@ -45,13 +45,12 @@ const readableControls = paced(useControls, () => useTurning.getState().dials.le
 export const readableValue = (handle: Handle): Signal<number> =>
   signalOf(readableControls, ({ values }) => valueIn(values, handle));
 
-/** Tells the board. `letGo` must follow. */
+/** Tells the board at once. `letGo` must follow. */
 export function work({ part: { uid }, control }: Handle, value: number): void {
   useControls.setState(({ values }) => ({
     values: { ...values, [uid]: { ...values[uid], [control.id]: value } },
   }));
-  const give = control.kind === "dial" ? simulationActions.turn : simulationActions.input;
-  give({ uid, control: control.id, value });
+  simulationActions.input({ uid, control: control.id, value });
 }
 
 /** Saves where the control stands, or lets it spring back. */

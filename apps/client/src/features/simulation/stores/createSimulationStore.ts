@@ -6,8 +6,8 @@ import { type Snapshot, STOPPED } from "@uno/simulator/snapshot";
 import type { Diagnostic } from "@uno/sketch/diagnostic";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ProjectState } from "@/features/projects/stores/createProjectStore";
-import { dialRelay, type Turn } from "@/features/simulation/dialRelay";
 import { frameLoop } from "@/features/simulation/frameLoop";
+import { frameShare } from "@/features/simulation/frameShare";
 import { shiftLines } from "@/features/simulation/shiftLines";
 
 /** How long typing must rest before the sketch is compiled again. */
@@ -45,8 +45,6 @@ export interface SimulationActions {
   stop(): void;
   /** A stopped board ignores it. */
   input(input: Input): void;
-  /** An input of a dial, which a slow device may skip for the next. */
-  turn(turn: Turn): void;
   toggleBreakpoint(line: number): void;
   setSlowMotion(isOn: boolean): void;
   clearSerial(): void;
@@ -94,9 +92,9 @@ export function createSimulationStore({ projects, clock, onRefused }: Options): 
   let changedAt = 0;
   let typingTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const dials = dialRelay(clock, (turn) => simulation?.input(turn));
+  const share = frameShare(clock);
   const frames = frameLoop(() => {
-    if (dials.frame(advance)) frames.request();
+    if (share.frame(advance)) frames.request();
   });
 
   function advance(): void {
@@ -225,7 +223,6 @@ export function createSimulationStore({ projects, clock, onRefused }: Options): 
 
   /** An action that works on the board and shows the result at once. */
   const shown = (work: () => void) => (): void => {
-    dials.flush();
     work();
     changedAt = clock.now();
     publish();
@@ -246,12 +243,7 @@ export function createSimulationStore({ projects, clock, onRefused }: Options): 
     stepBack: shown(() => simulation?.stepBack()),
     pause: shown(() => simulation?.pause()),
     input(input) {
-      dials.flush();
-      simulation?.input(input);
-      publishSoon();
-    },
-    turn(turn) {
-      dials.offer(turn);
+      share.input(() => simulation?.input(input));
       publishSoon();
     },
     toggleBreakpoint(line) {
