@@ -63,11 +63,10 @@ test("a button pressed while stepping turns its pin LOW, and the LED's pin HIGH"
   await step(2);
   await expect(app.canvas.pin("board.D13")).toHaveAccessibleName(/HIGH$/);
   await expect(page.getByTestId("part:led:led")).toHaveAccessibleName("LED: on");
-  await expect(page.getByTestId("marker:board.D13").locator("circle")).toHaveAttribute(
-    "fill",
-    "#d81f26",
-  );
-  await expect(page.getByTestId("marker:board.D2").locator("rect")).toHaveAttribute(
+  await expect(
+    page.getByTestId("marker:board.D13").locator("path[stroke]").first(),
+  ).toHaveAttribute("fill", "#d81f26");
+  await expect(page.getByTestId("marker:board.D2").locator("path[stroke]").first()).toHaveAttribute(
     "fill",
     "#1660e0",
   );

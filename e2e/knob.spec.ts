@@ -71,7 +71,7 @@ test("the pointer, the marker and the LED follow the finger before it lets go", 
   await app.pressButton("Run");
   const { x, y, width } = await canvas.boxOf(canvas.dial("knob"));
   const onRim = (across: number, down: number) => ({ x: x + across * width, y: y + down * width });
-  const pointer = canvas.part("knob").locator("path[stroke-linecap=round]").last();
+  const pointer = canvas.part("knob").locator("polyline").last();
   const shine = canvas.part("led").locator("g[stroke-opacity]");
   await expect(shine).toHaveAttribute("fill-opacity", "0");
 
@@ -79,10 +79,10 @@ test("the pointer, the marker and the LED follow the finger before it lets go", 
   await canvas.down(onRim(0.2, 0.8));
   for (const spot of [onRim(0.1, 0.5), onRim(0.2, 0.2), onRim(0.5, 0.1)]) await canvas.move(spot);
   await expectPin(app, "D9", "PWM (49|50|51)%");
-  const [base, , tip] = (await pointer.getAttribute("d"))?.match(/[\d.]+/g)?.map(Number) ?? [];
+  const [base, , tip] = (await pointer.getAttribute("points"))?.match(/[\d.]+/g)?.map(Number) ?? [];
   expect(Math.abs(tip - base)).toBeLessThan(0.5);
   expect(Number(await shine.getAttribute("fill-opacity"))).toBeGreaterThan(0.5);
-  const share = page.getByTestId("marker:board.D9").locator("path").last();
+  const share = page.getByTestId("marker:board.D9").locator("path[fill='#d81f26']");
   await expect(share).toHaveAttribute("d", / 0\.00 8\.80Z$/);
 });
 

@@ -1,11 +1,13 @@
 import type { Point } from "@uno/circuit/model";
-import { makeMutable } from "react-native-reanimated";
+import { type DerivedValue, makeMutable, useDerivedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { turned } from "@/features/controls/dial";
 
 interface Grab {
   /** Tells one grab from the next by the same finger. */
   serial: number;
+  /** The part whose dial it is. */
+  uid: string;
   /** In pixels. */
   axle: Point;
   share: number;
@@ -29,17 +31,22 @@ function report(finger: number, share: number): void {
 /** Hands a dial to a finger, whose moves then turn it on the UI thread. Returns how to let go. */
 export function grabDial(
   finger: number,
-  axle: Point,
-  share: number,
+  dial: Omit<Grab, "serial">,
   onTurn: (share: number) => void,
 ): () => void {
-  held.set(finger, { grab: { serial: ++serial, axle, share }, onTurn });
+  held.set(finger, { grab: { ...dial, serial: ++serial }, onTurn });
   publishGrabs();
   return () => {
     held.delete(finger);
     publishGrabs();
   };
 }
+
+export const isAnyDialHeld = (): boolean => held.size > 0;
+
+/** Whether a finger is on this part's dial, for the UI thread. */
+export const useIsHeld = (uid: string): DerivedValue<boolean> =>
+  useDerivedValue(() => Object.values(grabs.get()).some((grab) => grab?.uid === uid), [uid]);
 
 /** False if this finger holds no dial. */
 export function turnDial(finger: number, from: Point, to: Point): boolean {

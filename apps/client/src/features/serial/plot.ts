@@ -1,7 +1,7 @@
 export const MAX_SERIES = 4;
 /** A few values are spread over this many steps, so that they do not fill the whole width. */
 const MIN_STEPS = 40;
-const WORD_OR_NUMBER = /([A-Za-zÀ-ÿ_][\wÀ-ÿ]*)|-?\d+(?:\.\d+)?/g;
+const WORD_OR_NUMBER = /[A-Za-zÀ-ÿ_][\wÀ-ÿ]*|-?\d+(?:\.\d+)?/g;
 
 export interface Series {
   /** The word before the number, or "". */
@@ -32,15 +32,19 @@ export function plotOf(lines: string[]): Plot {
   const series: Series[] = [];
   let [rows, min, max] = [0, 0, 0];
   for (const line of lines) {
-    let [column, name] = [0, ""];
-    for (const [text, word] of line.matchAll(WORD_OR_NUMBER)) {
-      if (word) name = word;
-      if (word || column === MAX_SERIES) continue;
+    let column = 0;
+    let name = "";
+    for (const text of line.match(WORD_OR_NUMBER) ?? []) {
       const value = Number(text);
+      const isWord = !Number.isFinite(value);
+      if (isWord) name = text;
+      if (isWord || column === MAX_SERIES) continue;
       series[column] ??= { name, points: [] };
       series[column].name = name;
       series[column++].points.push([rows, value]);
-      [min, max, name] = [Math.min(min, value), Math.max(max, value), ""];
+      min = Math.min(min, value);
+      max = Math.max(max, value);
+      name = "";
     }
     if (column > 0) rows++;
   }

@@ -1,5 +1,5 @@
 import { type ComponentType, createElement, type ReactNode } from "react";
-import type { Changing, Signal } from "@/lib/live/signal";
+import { type Changing, isSignal, type Signal } from "@/lib/live/signal";
 import { useSignalProps } from "@/lib/live/useSignalProps";
 
 interface Own<P, Value, T> {
@@ -10,7 +10,7 @@ interface Own<P, Value, T> {
   draw(value: T): Partial<NoInfer<P>>;
 }
 
-function Following<P extends object, T extends number | string>({
+function Following<P extends object, T>({
   as,
   value,
   draw,
@@ -20,15 +20,14 @@ function Following<P extends object, T extends number | string>({
 }
 
 /** An element that follows a signal by itself, so that nothing around it is drawn again. */
-export function Live<P extends object, T extends number | string>({
+export function Live<P extends object, T>({
   as,
   value,
   draw,
   ...rest
 }: Own<P, Changing<T>, T> & NoInfer<P>): ReactNode {
   const fixed = rest as P;
-  if (typeof value === "object")
-    return <Following as={as} value={value} draw={draw} fixed={fixed} />;
+  if (isSignal(value)) return <Following as={as} value={value} draw={draw} fixed={fixed} />;
   return createElement(as, { ...fixed, ...draw(value) });
 }
 

@@ -18,6 +18,7 @@ import { useBrowserInput } from "@/features/canvas/hooks/useBrowserInput";
 import { resizeView } from "@/features/canvas/stores/cameraStore";
 import { canvasStrings } from "@/features/canvas/strings";
 import { simulationActions } from "@/features/simulation/stores/simulationStore";
+import { LAID_OUT_APART } from "@/lib/live/apart";
 import { useStrings } from "@/lib/useStrings";
 
 export function Canvas(): ReactNode {
@@ -50,8 +51,10 @@ export function Canvas(): ReactNode {
           </View>
         </GestureDetector>
         <TappedPinCard />
-        <PinTags />
-        <DialReadouts />
+        <View pointerEvents="none" className="absolute inset-0" style={LAID_OUT_APART}>
+          <PinTags />
+          <DialReadouts />
+        </View>
         <Dock />
         <HoldCue />
       </View>

@@ -1,45 +1,50 @@
-import type { Language } from "@uno/content/language";
-import type { ReactNode } from "react";
+import type { Rect } from "@uno/circuit/shape";
+import type { Control } from "@uno/simulator/parts/definition";
+import { memo, type ReactNode } from "react";
 import { Tag } from "@/features/canvas/components/Tag";
+import { useShownCircuit } from "@/features/canvas/stores/canvasStore";
+import type { Range } from "@/features/controls/dial";
+import { useIsHeld } from "@/features/controls/dialDrag";
 import { dialSignals } from "@/features/controls/dialSignals";
 import { formatValue } from "@/features/controls/formatValue";
-import { type Turning, useTurning } from "@/features/controls/stores/turningStore";
+import { placedArea, type ScenePart, sceneOf } from "@/features/geometry/scene";
 import { formatVolts } from "@/features/parts/dialFace";
-import { NO_SIGNAL, type Signal } from "@/lib/live/signal";
 import { useLanguage } from "@/lib/useStrings";
 
-const NO_READING: Signal<string> = { ...NO_SIGNAL, get: () => "" };
+interface Props {
+  item: ScenePart;
+  control: Control & Range;
+  area: Rect;
+}
 
-function readingOf({ handle }: Turning, language: Language): Signal<string> {
+const Readout = memo(function Readout({ item, control, area }: Props): ReactNode {
+  const language = useLanguage();
+  const { x, y, width } = placedArea(item, area);
   // A tag that changed its width would jitter under the eye.
-  const room = formatValue(handle.control, handle.control.max, language).length;
-  return dialSignals(handle).text((value, volts) => {
-    const shown = formatValue(handle.control, value, language).padStart(room, "\u00a0");
+  const room = formatValue(control, control.max, language).length;
+  const reading = dialSignals({ part: item.part, control }).text((value, volts) => {
+    const shown = formatValue(control, value, language).padStart(room, "\u00a0");
     return volts === null ? shown : `${shown} = ${formatVolts(volts, language)}`;
   });
-}
-
-function Readout({ dial }: { dial?: Turning }): ReactNode {
-  const language = useLanguage();
   return (
-    <Tag at={dial && { x: dial.area.x + dial.area.width / 2, y: dial.area.y }} lift={16}>
-      {dial ? readingOf(dial, language) : NO_READING}
+    <Tag at={{ x: x + width / 2, y }} lift={16} isShown={useIsHeld(item.part.uid)}>
+      {reading}
     </Tag>
   );
-}
+});
 
 /**
- * The hand that turns a dial hides what is printed on it, so the value floats above. The first tag
- * waits unseen, since mounting it would cost a grab several frames.
+ * The hand that turns a dial hides what is printed on it, so the value floats above. Each tag waits
+ * unseen, since mounting it would cost a grab several frames.
  */
 export function DialReadouts(): ReactNode {
-  const [first, ...others] = useTurning((state) => state.dials);
-  return (
-    <>
-      <Readout dial={first} />
-      {others.map((dial) => (
-        <Readout key={dial.handle.part.uid} dial={dial} />
-      ))}
-    </>
+  return sceneOf(useShownCircuit()).flatMap((item) =>
+    item.definition.controls?.map(
+      (control) =>
+        control.kind === "dial" &&
+        control.area && (
+          <Readout key={item.part.uid} item={item} control={control} area={control.area} />
+        ),
+    ),
   );
 }

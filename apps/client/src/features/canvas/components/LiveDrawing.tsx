@@ -7,7 +7,9 @@ import type { ScenePart } from "@/features/geometry/scene";
 import { PartDrawing } from "@/features/parts/components/PartDrawing";
 import type { Drawing } from "@/features/parts/drawing";
 import { DRAWINGS } from "@/features/parts/drawings/drawings";
-import { snapshotSignal, useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { partSignal } from "@/features/simulation/stores/simulationStore";
+import { mapped } from "@/lib/live/signal";
+import { useSignal } from "@/lib/live/useSignal";
 
 interface Props {
   part: PlacedComponent;
@@ -19,18 +21,15 @@ function Turning({ part, control }: Handle): ReactNode {
 }
 
 function Gliding({ part, glideOf }: Props & Required<Pick<Drawing, "glideOf">>): ReactNode {
-  const { uid } = part;
-  const isOn = useSnapshot(({ parts }) => uid in parts);
-  const glide = useMemo(
-    () => snapshotSignal(({ parts }) => (parts[uid] ? glideOf(parts[uid] as never) : 0)),
-    [glideOf, uid],
-  );
+  const view = partSignal(part.uid);
+  const isOn = useSignal(mapped(view, (shown) => shown !== undefined));
+  const glide = mapped(view, (shown) => (shown ? glideOf(shown as never) : 0));
   return <PartDrawing defId={part.defId} props={part.props} glide={isOn ? glide : undefined} />;
 }
 
 /** A stopped board leaves it to the controls. */
 function Redrawn({ part: { uid, defId, props } }: Props): ReactNode {
-  const view = useSnapshot(({ parts }) => parts[uid]);
+  const view = useSignal(useMemo(() => partSignal(uid), [uid]));
   const worked = useControls(({ values }) => (view ? undefined : values[uid]));
   return <PartDrawing defId={defId} props={worked ? { ...props, ...worked } : props} view={view} />;
 }

@@ -14,7 +14,7 @@ import type { ScenePart } from "@/features/geometry/scene";
 import { ResistanceLabel } from "@/features/parts/components/ResistanceLabel";
 import { DRAWING_BLEED } from "@/features/parts/drawing";
 import { placementOf } from "@/features/parts/placement";
-import { readableSignal } from "@/features/simulation/stores/simulationStore";
+import { readablePart } from "@/features/simulation/stores/simulationStore";
 import { accessProps } from "@/lib/access/access";
 import { useSignalProps } from "@/lib/live/useSignalProps";
 import { useLanguage } from "@/lib/useStrings";
@@ -35,10 +35,9 @@ export function PartBody({ item }: { item: ScenePart }): ReactNode {
   const { part, definition, box } = item;
   const inFrame = { ...part, x: -INSET, y: -INSET };
   const language = useLanguage();
-  const name = useSignalProps(
-    readableSignal(({ parts }) => parts[part.uid]),
-    (view) => ({ "aria-label": describePart(part.defId, view, language) }),
-  );
+  const name = useSignalProps(readablePart(part.uid), (view) => ({
+    "aria-label": describePart(part.defId, view, language),
+  }));
   const controls = <ControlSpots item={item} inset={NESTS_CONTROLS ? INSET : 0} />;
   return (
     <>

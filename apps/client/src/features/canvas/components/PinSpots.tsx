@@ -10,7 +10,7 @@ import { currentCircuit, useCanvas } from "@/features/canvas/stores/canvasStore"
 import { pinToward } from "@/features/geometry/scene";
 import { describeLevel } from "@/features/markers/describeLevel";
 import { pinTitle } from "@/features/markers/pinTitle";
-import { readableSignal } from "@/features/simulation/stores/simulationStore";
+import { readablePin } from "@/features/simulation/stores/simulationStore";
 import { accessProps, focusOn } from "@/lib/access/access";
 import { NO_SIGNAL } from "@/lib/live/signal";
 import { useSignalProps } from "@/lib/live/useSignalProps";
@@ -54,7 +54,7 @@ const Spot = memo(function Spot(props: SpotProps): ReactNode {
   const hasLevel = !definition.shape.sockets;
   const spoken = useSignalProps(
     // A breadboard's hundreds of holes follow no level.
-    hasLevel ? readableSignal(({ pins }) => pins[ref]) : NO_SIGNAL,
+    hasLevel ? readablePin(ref) : NO_SIGNAL,
     (view) => ({ "aria-label": hasLevel ? `${name}: ${describeLevel(view, language)}` : name }),
   );
   const { x, y } = placedPoint(atCorner, definition.shape, pin);

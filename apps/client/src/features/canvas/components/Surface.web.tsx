@@ -7,6 +7,8 @@ const STYLE: CSSProperties = {
   top: 0,
   overflow: "visible",
   pointerEvents: "none",
+  // The font has hundreds of them, and a changing number would be searched for each.
+  fontVariantLigatures: "none",
 };
 
 /** A browser draws only what is in view, and sharply at any zoom. */

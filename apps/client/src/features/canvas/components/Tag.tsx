@@ -1,6 +1,6 @@
 import type { Point } from "@uno/circuit/model";
 import { type ReactNode, useState } from "react";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Animated, { type DerivedValue, useAnimatedStyle } from "react-native-reanimated";
 import { Text } from "@/components/Text";
 import { toScreen } from "@/features/canvas/geometry/camera";
 import { tagFrame } from "@/features/canvas/geometry/tags";
@@ -10,23 +10,24 @@ import type { Changing } from "@/lib/live/signal";
 import { useTheme } from "@/lib/theme/useTheme";
 
 interface Props {
-  /** In canvas units. Without it, the tag is unseen. */
-  at?: Point;
+  /** In canvas units. */
+  at: Point;
   /** Pixels between the point and the tag: above it, or below it when negative. */
   lift: number;
   /** Pixels to the right of the point. */
   shift?: number;
+  /** Without it, the tag is always shown. */
+  isShown?: DerivedValue<boolean>;
   children: Changing<string>;
 }
 
 /** A few words that stay by a point of the canvas, at the same size whatever the zoom. */
-export function Tag({ at, lift, shift = 0, children }: Props): ReactNode {
-  const [x, y] = [at?.x, at?.y];
+export function Tag({ at: { x, y }, lift, shift = 0, isShown, children }: Props): ReactNode {
   const { gray } = useTheme();
   const { width: across, height: down } = useView(({ size }) => size);
   const [width, setWidth] = useState(0);
   const place = useAnimatedStyle(() => {
-    if (x === undefined || y === undefined) return { opacity: 0 };
+    if (isShown?.get() === false) return { opacity: 0 };
     const now = camera.get();
     const spot = toScreen(now, { x, y });
     const frame = tagFrame({ spot, width, lift, shift }, now.scale, {
@@ -38,7 +39,7 @@ export function Tag({ at, lift, shift = 0, children }: Props): ReactNode {
       opacity: width > 0 && isInView ? 1 : 0,
       transform: [{ translateX: frame.x }, { translateY: frame.y }],
     };
-  }, [x, y, lift, shift, width, across, down]);
+  }, [x, y, lift, shift, isShown, width, across, down]);
   return (
     <Animated.View
       aria-hidden

@@ -20,7 +20,6 @@ import {
   letGo,
   setControl,
 } from "@/features/controls/stores/controlStore";
-import { showTurning } from "@/features/controls/stores/turningStore";
 import { shareAlong, slidersOn } from "@/features/controls/track";
 import { centreOf, clamp } from "@/features/geometry/rect";
 import { placedArea, type ScenePart } from "@/features/geometry/scene";
@@ -34,21 +33,17 @@ function gripDial(owner: ScenePart, handle: RangeHandle, area: Rect, pointer: Po
   const { control, part } = handle;
   const before = currentValue(handle);
   const axle = toScreen(camera.get(), centreOf(placedArea(owner, area)));
-  const drop = grabDial(pointer.id, axle, shareOf(control, before), (share) =>
-    slideTo(handle, valueAt(control, share)),
-  );
-  const hide = showTurning({ handle, area: placedArea(owner, area) });
+  const dial = { uid: part.uid, axle, share: shareOf(control, before) };
+  const drop = grabDial(pointer.id, dial, (share) => slideTo(handle, valueAt(control, share)));
   return {
     release(_at, still) {
       drop();
-      hide();
       if (still && isStopped() && currentValue(handle) === before)
         select({ kind: "part", uid: part.uid });
       letGo(handle);
     },
     cancel() {
       drop();
-      hide();
       if (currentValue(handle) !== before) setControl(handle, before);
     },
   };

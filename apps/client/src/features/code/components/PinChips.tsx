@@ -10,6 +10,7 @@ import type { Editing } from "@/features/code/hooks/useEditing";
 import type { Viewport } from "@/features/code/hooks/useViewport";
 import { LevelChip } from "@/features/markers/components/LevelChip";
 import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { LAID_OUT_APART } from "@/lib/live/apart";
 
 const MOST_CHIPS = 3;
 
@@ -53,7 +54,10 @@ export function PinChips({
         key={line}
         pointerEvents="box-none"
         className="absolute flex-row items-center gap-1"
-        style={{ top: metrics.topOf(line), left: size ? x : 0, width, height: metrics.lineHeight }}
+        style={[
+          { top: metrics.topOf(line), left: size ? x : 0, width, height: metrics.lineHeight },
+          LAID_OUT_APART,
+        ]}
       >
         <View style={{ width: size ? Math.max(0, lineEnd - 4) : 0, flexShrink: 1 }} />
         {shown.map((pin) => (

@@ -1,7 +1,7 @@
 import type { PlacedComponent } from "@uno/circuit/model";
 import { type Control, restingValue } from "@uno/simulator/parts/definition";
 import { create } from "zustand";
-import { useTurning } from "@/features/controls/stores/turningStore";
+import { isAnyDialHeld } from "@/features/controls/dialDrag";
 import { sceneOf } from "@/features/geometry/scene";
 import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
 import { simulationActions, simulationStore } from "@/features/simulation/stores/simulationStore";
@@ -39,7 +39,7 @@ export const useControlValue = (handle: Handle): number =>
 export const valueSignal = (handle: Handle): Signal<number> =>
   signalOf(useControls, ({ values }) => valueIn(values, handle));
 
-const readableControls = paced(useControls, () => useTurning.getState().dials.length === 0);
+const readableControls = paced(useControls, () => (isAnyDialHeld() ? "atPace" : "now"));
 
 /** For text: under a finger, a dial's value changes only as fast as one can read. */
 export const readableValue = (handle: Handle): Signal<number> =>

@@ -7,6 +7,7 @@ import { markFaultyWire } from "@/features/canvas/stores/canvasStore";
 import { blamedWire, isLatestWire, remedied } from "@/features/faults/remedy";
 import { projectActions, projectStore } from "@/features/projects/stores/projectStore";
 import { simulationActions, simulationStore } from "@/features/simulation/stores/simulationStore";
+import { stopAll } from "@/lib/stopAll";
 
 interface FaultState {
   fault: Fault | null;
@@ -46,17 +47,14 @@ function checkWiring(): void {
  */
 export function watchFaults(): () => void {
   checkWiring();
-  const stops = [
+  return stopAll([
     projectStore.subscribe(({ project }, before) => {
       if (project.circuit !== before.project.circuit) checkWiring();
     }),
     simulationStore.subscribe(({ snapshot }, before) => {
       if (snapshot.fault !== before.snapshot.fault) publish();
     }),
-  ];
-  return () => {
-    for (const stop of stops) stop();
-  };
+  ]);
 }
 
 /** A wire that was just drawn is undone, so that Undo does not lead back into the fault. */

@@ -9,6 +9,7 @@ import type { ExerciseProgress } from "@/features/progress/progressRecords";
 import { exerciseProgress } from "@/features/progress/stores/progressStore";
 import { projectStore, useProject } from "@/features/projects/stores/projectStore";
 import { simulationStore } from "@/features/simulation/stores/simulationStore";
+import { stopAll } from "@/lib/stopAll";
 
 /** A step that was saved for another project, or for a longer exercise, does not count. */
 function progressIn(
@@ -44,9 +45,7 @@ export function useProgress(exercise: Exercise): Progress | null {
       store.subscribe(look),
     );
     look();
-    return () => {
-      for (const stop of stops) stop();
-    };
+    return stopAll(stops);
   }, [exercise, projectId]);
   useFocusEffect(watch);
   const record = useStore(exerciseProgress, ({ records }) => records[exercise.id]);

@@ -6,10 +6,10 @@ import { Pressable } from "react-native";
 import { Text } from "@/components/Text";
 import { LevelIcon } from "@/features/markers/components/LevelGlyph";
 import { describeLevel } from "@/features/markers/describeLevel";
-import { useLevel } from "@/features/markers/hooks/useLevel";
 import { markerStrings } from "@/features/markers/strings";
-import { readableSignal } from "@/features/simulation/stores/simulationStore";
+import { pinSignal, readablePin } from "@/features/simulation/stores/simulationStore";
 import { asText, Live } from "@/lib/live/Live";
+import { mapped } from "@/lib/live/signal";
 import { useSignalProps } from "@/lib/live/useSignalProps";
 import { useLanguage } from "@/lib/useStrings";
 
@@ -27,16 +27,15 @@ function Face({ pin, size }: Props): ReactNode {
   const language = useLanguage();
   const name = printedName(board.shape, pin);
   const compact = size === "compact";
-  const text = readableSignal(({ pins: { [pin]: view } }) => {
+  const text = mapped(readablePin(pin), (view) => {
     const level = describeLevel(view, language);
     const isNumber = view?.level === "analog" || view?.level === "pwm";
     const isWorded = isNumber || (!compact && view !== undefined);
     return isWorded ? `${name}: ${compact ? level.replace("PWM ", "") : level}` : name;
   });
-  const share = readableSignal(({ pins }) => pins[pin]?.share ?? 0);
   return (
     <>
-      <LevelIcon view={useLevel(pin, share)} />
+      <LevelIcon view={pinSignal(pin)} />
       {size !== "bare" && (
         <Live
           as={Text}
@@ -55,10 +54,9 @@ function Face({ pin, size }: Props): ReactNode {
 export const LevelChip = memo(function LevelChip({ pin, size, onPress }: Props): ReactNode {
   const language = useLanguage();
   const title = markerStrings(language)("pin", { name: printedName(board.shape, pin) });
-  const spoken = useSignalProps(
-    readableSignal(({ pins }) => pins[pin]),
-    (view) => ({ "aria-label": `${title}: ${describeLevel(view, language)}` }),
-  );
+  const spoken = useSignalProps(readablePin(pin), (view) => ({
+    "aria-label": `${title}: ${describeLevel(view, language)}`,
+  }));
   return (
     <Pressable
       role="button"

@@ -1,14 +1,17 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/Text";
-import { type Level, LevelIcon } from "@/features/markers/components/LevelGlyph";
+import { LevelIcon } from "@/features/markers/components/LevelGlyph";
+import type { Level } from "@/features/markers/glyphs";
 import { markerStrings } from "@/features/markers/strings";
+import { useProject } from "@/features/projects/stores/projectStore";
 import { useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useStrings } from "@/lib/useStrings";
 
 /** It stays true, or the key would jump each time that a knob passes its stop. */
-function useShown(level: Level["level"]): boolean {
-  const [wasShown, setShown] = useState(false);
+function useShown(level: Level["level"], call: string): boolean {
+  const isCalled = useProject(({ project }) => project.code.includes(call));
+  const [wasShown, setShown] = useState(isCalled);
   const isShown = useReadableSnapshot(
     ({ pins }) => wasShown || Object.values(pins).some((view) => view.mode && view.level === level),
   );
@@ -27,11 +30,11 @@ function Entry({ view, children }: { view?: Level; children: string }): ReactNod
   );
 }
 
-/** What the colours mean. The two mixed markers join the key once a pin has shown one in this run. */
+/** What the colours mean. A mixed marker is listed where the sketch calls for it, or once a pin shows it. */
 export function MarkerKey(): ReactNode {
   const t = useStrings(markerStrings);
-  const hasPwm = useShown("pwm");
-  const hasAnalog = useShown("analog");
+  const hasPwm = useShown("pwm", "analogWrite");
+  const hasAnalog = useShown("analog", "analogRead");
   return (
     <View
       accessible

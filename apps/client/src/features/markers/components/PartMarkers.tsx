@@ -11,18 +11,16 @@ import { IO_REFS } from "@uno/circuit/uno";
 import { netsOf } from "@uno/simulator/electronics/nets";
 import type { PinView } from "@uno/simulator/snapshot";
 import { memo, type ReactNode } from "react";
-import { G, Path, Rect } from "react-native-svg";
+import { G, Path } from "react-native-svg";
 import { useShallow } from "zustand/react/shallow";
 import { LevelGlyph } from "@/features/markers/components/LevelGlyph";
 import { percentOf } from "@/features/markers/describeLevel";
-import { useLevel } from "@/features/markers/hooks/useLevel";
 import { Label } from "@/features/parts/kit/Label";
+import { roundedBoxPath } from "@/features/parts/kit/paths";
 import { useProject } from "@/features/projects/stores/projectStore";
-import {
-  readableSignal,
-  snapshotSignal,
-  useReadableSnapshot,
-} from "@/features/simulation/stores/simulationStore";
+import { pinSignal, readablePin } from "@/features/simulation/stores/simulationStore";
+import { Live } from "@/lib/live/Live";
+import { mapped } from "@/lib/live/signal";
 import { palettes } from "@/lib/theme/palettes";
 
 const { gray } = palettes.light;
@@ -43,43 +41,36 @@ function tagText(view: PinView | undefined): string {
 
 /** A number on the board itself, where no wire runs. */
 function ValueTag({ pin, x, y }: MarkedPin): ReactNode {
-  if (useReadableSnapshot(({ pins }) => tagText(pins[pin]) === "")) return null;
+  const text = mapped(readablePin(pin), tagText);
   const inwards = y < BOARD_MIDDLE_Y ? 1 : -1;
   const row = (x / PITCH + 1) % TAG_ROWS;
   const middle = y + inwards * (TAG_DISTANCE + row * (TAG.height + 1));
+  const { width, height } = TAG;
+  const stemEnds = [y + inwards * (TAG_DISTANCE - height / 2), middle - (inwards * height) / 2];
+  const plate =
+    roundedBoxPath({ x: x - width / 2, y: middle - height / 2, width, height }, 3) +
+    `M${x - 0.5} ${stemEnds[0]}h1V${stemEnds[1]}h-1z`;
   return (
     <>
-      <Path
-        d={`M${x} ${y + inwards * (TAG_DISTANCE - TAG.height / 2)}V${middle}`}
-        stroke={gray[1]}
-        strokeWidth={1}
-      />
-      <Rect
-        x={x - TAG.width / 2}
-        y={middle - TAG.height / 2}
-        width={TAG.width}
-        height={TAG.height}
-        rx={3}
+      <Live
+        as={Path}
+        value={mapped(text, (shown) => shown && plate)}
+        draw={(d) => ({ d })}
         fill={gray[1]}
       />
       <Label x={x} y={middle} size={TAG.size} colour={gray[12]}>
-        {readableSignal(({ pins }) => tagText(pins[pin]))}
+        {text}
       </Label>
     </>
   );
 }
 
-function LiveGlyph({ pin, x, y }: MarkedPin): ReactNode {
-  const share = snapshotSignal(({ pins }) => pins[pin]?.share ?? 0);
-  return <LevelGlyph x={x} y={y} view={useLevel(pin, share)} />;
-}
-
 const Marker = memo(function Marker(marked: MarkedPin): ReactNode {
-  const { pin } = marked;
+  const { pin, x, y } = marked;
   return (
     <G testID={`marker:${pin}`}>
       {IO_REFS.includes(pin) && <ValueTag {...marked} />}
-      <LiveGlyph {...marked} />
+      <LevelGlyph x={x} y={y} view={pinSignal(pin)} />
     </G>
   );
 });

@@ -17,6 +17,10 @@ export function behindPin(pin: PinDef, distance: number): Point {
 export const linePath = (points: Point[]): string =>
   points.map(({ x, y }, i) => `${i ? "L" : "M"}${x} ${y}`).join(" ");
 
+/** The `points` of a polyline. Unlike a path's data, they change without a browser styling it again. */
+export const pointList = (points: Point[]): string =>
+  points.map(({ x, y }) => `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`).join(" ");
+
 export function roundedBoxPath({ x, y, width, height }: Rect, r: number): string {
   const [across, down] = [width - 2 * r, height - 2 * r];
   const turn = (dx: number, dy: number): string => `a${r} ${r} 0 0 1 ${dx} ${dy}`;

@@ -6,12 +6,10 @@ import { Text, type Tone } from "@/components/Text";
 import type { Size } from "@/features/geometry/rect";
 import { type Plot, plotOf } from "@/features/serial/plot";
 import { serialStrings } from "@/features/serial/strings";
-import {
-  readableSignal,
-  snapshotSignal,
-  useSnapshot,
-} from "@/features/simulation/stores/simulationStore";
+import { readableSignal, snapshotSignal } from "@/features/simulation/stores/simulationStore";
 import { asText, Live } from "@/lib/live/Live";
+import { mapped } from "@/lib/live/signal";
+import { useSignal } from "@/lib/live/useSignal";
 import { useTheme } from "@/lib/theme/useTheme";
 import { useStrings } from "@/lib/useStrings";
 
@@ -32,6 +30,8 @@ function plotIn({ serialLog, serialOpen }: Snapshot): Plot {
   plots.set(serialLog, plot);
   return plot;
 }
+
+const PLOT = snapshotSignal(plotIn);
 
 function keyOf({ series }: Plot, index: number): string {
   if (!series[index]) return "";
@@ -63,8 +63,8 @@ function Curves({ count }: { count: number }): ReactNode {
           <Live
             key={tone}
             as={Path}
-            value={snapshotSignal((snapshot) => pathOf(plotIn(snapshot), index, size))}
-            draw={(d) => ({ d })}
+            value={PLOT}
+            draw={(plot) => ({ d: pathOf(plot, index, size) })}
             fill="none"
             stroke={status[tone]}
             strokeDasharray={dashes}
@@ -81,9 +81,9 @@ function Curves({ count }: { count: number }): ReactNode {
 /** It renders again only for a new scale or curve. The curves and their last values follow signals. */
 export function Plotter(): ReactNode {
   const t = useStrings(serialStrings);
-  const count = useSnapshot((snapshot) => plotIn(snapshot).series.length);
-  const min = useSnapshot((snapshot) => plotIn(snapshot).min);
-  const max = useSnapshot((snapshot) => plotIn(snapshot).max);
+  const count = useSignal(mapped(PLOT, (plot) => plot.series.length));
+  const min = useSignal(mapped(PLOT, (plot) => plot.min));
+  const max = useSignal(mapped(PLOT, (plot) => plot.max));
   if (count === 0) {
     return (
       <Text variant="caption" tone="muted" className="p-3">

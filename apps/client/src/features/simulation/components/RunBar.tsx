@@ -1,4 +1,3 @@
-import type { Snapshot } from "@uno/simulator/snapshot";
 import { useFocusEffect } from "expo-router";
 import { HourglassMediumIcon } from "phosphor-react-native/src/icons/HourglassMedium";
 import { PauseIcon } from "phosphor-react-native/src/icons/Pause";
@@ -13,12 +12,16 @@ import type { Glyph } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { formatTime } from "@/features/simulation/formatTime";
 import {
+  type CalmSnapshot,
   isFollowingLines,
   simulationActions,
+  snapshotSignal,
   useSimulation,
   useSnapshot,
 } from "@/features/simulation/stores/simulationStore";
 import { simulationStrings } from "@/features/simulation/strings";
+import { asText, Live } from "@/lib/live/Live";
+import { useSignalProps } from "@/lib/live/useSignalProps";
 import { useFormFactor } from "@/lib/useFormFactor";
 import { useStrings } from "@/lib/useStrings";
 
@@ -34,7 +37,7 @@ const COMMANDS = {
   stop: { icon: StopIcon, isPossible: ({ status }) => status !== "stopped" },
   stepBack: { icon: SkipBackIcon, isPossible: (it) => it.status === "paused" && it.canStepBack },
   step: { icon: SkipForwardIcon, isPossible: ({ crashed }) => !crashed },
-} satisfies Record<string, { icon: Glyph; isPossible(snapshot: Snapshot): boolean }>;
+} satisfies Record<string, { icon: Glyph; isPossible(snapshot: CalmSnapshot): boolean }>;
 
 function Command({ name }: { name: keyof typeof COMMANDS }): ReactNode {
   const t = useStrings(simulationStrings);
@@ -77,18 +80,23 @@ function SlowMotion(): ReactNode {
 function BoardTime(): ReactNode {
   const t = useStrings(simulationStrings);
   const status = useSnapshot((snapshot) => snapshot.status);
-  const time = useSimulation((state) =>
-    formatTime(state.snapshot.millis, isFollowingLines(state) ? t("decimalPoint") : undefined),
-  );
+  const decimalPoint = useSimulation(isFollowingLines) ? t("decimalPoint") : undefined;
+  const time = snapshotSignal(({ millis }) => formatTime(millis, decimalPoint));
+  const spoken = useSignalProps(time, (shown) => ({ "aria-label": t("time", { time: shown }) }));
   const shape =
     useWindowDimensions().width < ROOM_FOR_TIME
       ? "w-full flex-row justify-center gap-2"
       : "w-14 gap-0.5";
   return (
-    <View role="timer" aria-label={t("time", { time })} className={`items-center ${shape}`}>
-      <Text variant="label" numberOfLines={1} testID="board-time">
-        {time}
-      </Text>
+    <View role="timer" {...spoken} className={`items-center ${shape}`}>
+      <Live
+        as={Text}
+        value={time}
+        draw={asText}
+        variant="label"
+        numberOfLines={1}
+        testID="board-time"
+      />
       <Text variant="label" tone={status === "running" ? "success" : "muted"}>
         {t(`status.${status}`)}
       </Text>

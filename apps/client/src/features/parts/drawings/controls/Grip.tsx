@@ -1,8 +1,8 @@
 import type { Point } from "@uno/circuit/model";
 import { memo, type ReactNode } from "react";
-import { Circle, Path } from "react-native-svg";
+import { Circle, Polygon, Polyline } from "react-native-svg";
 import { MATERIAL } from "@/features/parts/kit/materials";
-import { linePath, pointAround } from "@/features/parts/kit/paths";
+import { pointAround, pointList } from "@/features/parts/kit/paths";
 import { Live } from "@/lib/live/Live";
 import type { Changing } from "@/lib/live/signal";
 
@@ -11,6 +11,8 @@ interface CapProps extends Point {
 }
 
 const RIBS = 18;
+/** A star that passes so many ribs with each line meets them all, and has sharp enough tips. */
+const STAR_STEP = 7;
 /** Of the radius. */
 const RIM = 0.88;
 
@@ -24,35 +26,33 @@ const Cap = memo(function Cap({ x, y, radius }: CapProps): ReactNode {
 });
 
 /**
- * A ribbed cap with a pointer, seen from above. The ribs are dashes that slide along the rim, since
- * a changing transform makes a browser sort the whole page into layers again.
+ * A ribbed cap with a pointer, seen from above. The ribs are the tips of a star, drawn anew as it
+ * turns, since a changing transform makes a browser sort the whole page into layers again.
  */
 export function Grip({ degrees, ...cap }: CapProps & { degrees: Changing<number> }): ReactNode {
-  const { x, y, radius } = cap;
-  const ribPitch = (2 * Math.PI * radius * RIM) / RIBS;
-  const pointer = (turn: number): string =>
-    linePath([0.56, 0.86].map((share) => pointAround(cap, turn, radius * share)));
+  const { radius } = cap;
+  const ribs = (turn: number): Point[] =>
+    Array.from({ length: RIBS }, (_, rib) =>
+      pointAround(cap, turn + (rib * STAR_STEP * 360) / RIBS, radius * RIM),
+    );
+  const pointer = (turn: number): Point[] =>
+    [0.56, 0.86].map((share) => pointAround(cap, turn, radius * share));
   return (
     <>
       <Live
-        as={Circle}
+        as={Polygon}
         value={degrees}
-        // A circle's outline starts at three o'clock.
-        draw={(turn) => ({ strokeDashoffset: ((450 - turn) / 360) * RIBS * ribPitch })}
-        cx={x}
-        cy={y}
-        r={radius * RIM}
+        draw={(turn) => ({ points: pointList(ribs(turn)) })}
         fill="none"
         stroke={MATERIAL.plasticEdge}
         strokeWidth={radius * 0.24}
-        strokeLinecap="round"
-        strokeDasharray={`0.01 ${ribPitch - 0.01}`}
+        strokeLinejoin="round"
       />
       <Cap {...cap} />
       <Live
-        as={Path}
+        as={Polyline}
         value={degrees}
-        draw={(turn) => ({ d: pointer(turn) })}
+        draw={(turn) => ({ points: pointList(pointer(turn)) })}
         stroke={MATERIAL.silk}
         strokeWidth={radius * 0.12}
         strokeLinecap="round"

@@ -2,7 +2,7 @@ import type { PinDef } from "@uno/circuit/shape";
 import { ANALOG_MAX } from "@uno/circuit/uno";
 import type { KnobView } from "@uno/simulator/parts/controls/knob";
 import { memo, type ReactNode } from "react";
-import { Path } from "react-native-svg";
+import { Path, Polyline } from "react-native-svg";
 import { formatVolts, SWEEP } from "@/features/parts/dialFace";
 import type { DialSignals, DrawingProps } from "@/features/parts/drawing";
 import { Grip } from "@/features/parts/drawings/controls/Grip";
@@ -10,7 +10,7 @@ import { Label } from "@/features/parts/kit/Label";
 import { Legs } from "@/features/parts/kit/Legs";
 import { ModuleBoard } from "@/features/parts/kit/ModuleBoard";
 import { MATERIAL } from "@/features/parts/kit/materials";
-import { pointAround } from "@/features/parts/kit/paths";
+import { pointAround, pointList } from "@/features/parts/kit/paths";
 import { Live } from "@/lib/live/Live";
 import { type Changing, mapped } from "@/lib/live/signal";
 import { useLanguage } from "@/lib/useStrings";
@@ -18,17 +18,21 @@ import { useLanguage } from "@/lib/useStrings";
 const CENTRE = 50;
 
 const TRACK_RADIUS = 37;
+const TRACK_STEPS = 45;
 const AMBER = "#f5a91f";
 
 const degreesAt = (share: number): number => (share - 0.5) * SWEEP;
 
-function pointAt(share: number, radius: number): string {
-  const { x, y } = pointAround({ x: CENTRE, y: CENTRE }, degreesAt(share), radius);
-  return `${x.toFixed(2)} ${y.toFixed(2)}`;
-}
+const pointAt = (share: number, radius: number): string =>
+  pointList([pointAround({ x: CENTRE, y: CENTRE }, degreesAt(share), radius)]);
 
-const arcTo = (share: number): string =>
-  `M${pointAt(0, TRACK_RADIUS)}A${TRACK_RADIUS} ${TRACK_RADIUS} 0 ${share * SWEEP > 180 ? 1 : 0} 1 ${pointAt(share, TRACK_RADIUS)}`;
+const TRACK_POINTS = Array.from({ length: TRACK_STEPS + 1 }, (_, step) =>
+  pointAt(step / TRACK_STEPS, TRACK_RADIUS),
+);
+
+const arcTo = (share: number): { points: string } => ({
+  points: `${TRACK_POINTS.slice(0, share * TRACK_STEPS + 1).join(" ")} ${pointAt(share, TRACK_RADIUS)}`,
+});
 
 const TICKS = Array.from(
   { length: 11 },
@@ -42,7 +46,7 @@ const Base = memo(function Base({ pins }: { pins: PinDef[] }) {
       <Legs pins={pins} width={3} />
       <ModuleBoard y={1} width={100} height={112} colour="black" />
       <Path d={TICKS} stroke={MATERIAL.metal} strokeWidth={1} />
-      <Path d={arcTo(1)} stroke={MATERIAL.plasticLight} {...TRACK} />
+      <Polyline {...arcTo(1)} stroke={MATERIAL.plasticLight} {...TRACK} />
       {pins.map((pin) => (
         <Label key={pin.id} x={pin.x} y={106} size={7.5}>
           {pin.label}
@@ -56,7 +60,7 @@ const Dial = memo(function Dial({ value }: { value: Changing<number> }): ReactNo
   const share = mapped(value, (reading) => reading / ANALOG_MAX);
   return (
     <>
-      <Live as={Path} value={share} draw={(end) => ({ d: arcTo(end) })} stroke={AMBER} {...TRACK} />
+      <Live as={Polyline} value={share} draw={arcTo} stroke={AMBER} {...TRACK} />
       <Grip x={CENTRE} y={CENTRE} radius={32} degrees={mapped(share, degreesAt)} />
     </>
   );

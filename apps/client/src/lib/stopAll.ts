@@ -1,0 +1,4 @@
+/** One way to end several subscriptions. */
+export const stopAll = (stops: (() => void)[]) => (): void => {
+  for (const stop of stops) stop();
+};
