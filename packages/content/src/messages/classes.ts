@@ -40,6 +40,10 @@ export const classMessages = defineStrings("classes", {
       message: "{{owner}} keeps its base class {{name}} private, so it cannot stand for one here.",
       hint: "Write it like this: class {{owner}} : public {{name}}",
     },
+    notABase: {
+      message: "{{name}} is not the base class of {{owner}}.",
+      hint: "In front of ::, write the class that stands after the colon where {{owner}} begins.",
+    },
     thisOutsideClass: {
       message: "this only exists inside a class's functions.",
       hint: "Use the object's name instead.",
@@ -136,6 +140,10 @@ export const classMessages = defineStrings("classes", {
       message:
         "{{owner}} hält seine Basisklasse {{name}} privat und kann hier nicht für sie stehen.",
       hint: "Schreibe es so: class {{owner}} : public {{name}}",
+    },
+    notABase: {
+      message: "{{name}} ist nicht die Basisklasse von {{owner}}.",
+      hint: "Schreibe vor :: die Klasse, die am Anfang von {{owner}} hinter dem Doppelpunkt steht.",
     },
     thisOutsideClass: {
       message: "this gibt es nur in den Funktionen einer Klasse.",

@@ -38,7 +38,7 @@ export function checkCall(c: Context, node: ExpressionOf<"call">): TypedExpressi
       symbol.source?.type.parameters[0]?.name === "pin" && pin && pin.kind !== "list";
     if (takesPin) c.unit.pinCalls.push({ line: node.line, name: symbol.name, pin });
   }
-  return callFunction(c, symbol, object, args, callee.kind === "name" && callee.scope.length > 0);
+  return callFunction(c, symbol, object, args, callee.scope.length > 0);
 }
 
 function callValue(

@@ -93,7 +93,7 @@ export function convert(c: Context, value: Argument, to: Type): TypedExpression 
   return to.kind === "record" ? copyOf(c, converted, to) : convertTo(decay(converted), to);
 }
 
-function requireOpenBase(c: Context, from: Type, to: Type): void {
+export function requireOpenBase(c: Context, from: Type, to: Type): void {
   if (from.kind !== "record" || !from.base || distanceToBase(from, to) <= 0) return;
   requireAccess(c, { name: from.base.name, owner: from, access: from.baseAccess }, "privateBase");
 }

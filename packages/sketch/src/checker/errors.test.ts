@@ -92,6 +92,9 @@ const REFUSED: [string, string, string?][] = [
   ["assigningConstant", "const int n = 1; f(n);", "void f(int &) {}"],
   ["referenceDropsConst", "const int list[] = {1}; for (int &n : list) {}"],
   ["arrayTooBig", "long list[20000];"],
+  ["notABase", "A a; a.B::f();", "struct A { void f() {} }; struct B : A {};"],
+  ["unknownMember", "B b; b.A::f();", "struct A {}; struct B : A { void f() {} };"],
+  ["privateBase", "B b; b.A::f();", "struct A { void f() {} }; class B : A {};"],
 ];
 
 /** avr-gcc takes these, some only with -fpermissive. */

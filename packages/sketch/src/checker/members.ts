@@ -1,8 +1,8 @@
 import { CheckError, type Context, fail, noteUse } from "@uno/sketch/checker/context";
-import { describeType, requireValue } from "@uno/sketch/checker/conversions";
+import { describeType, requireOpenBase, requireValue } from "@uno/sketch/checker/conversions";
 import { checkExpression } from "@uno/sketch/checker/expressions";
 import { textLiteral } from "@uno/sketch/checker/literals";
-import { findIn, lookUp, requireAccess } from "@uno/sketch/checker/names";
+import { findIn, lookUp, partNamed, requireAccess } from "@uno/sketch/checker/names";
 import {
   constant,
   decay,
@@ -63,10 +63,11 @@ export function resolveMember(c: Context, node: ExpressionOf<"member">): Named {
   if (type.kind === "array" && /^(?:length|size|len|count)$/i.test(name))
     fail(c, "arrayHasNoLength", { name });
   if (type.kind !== "record") fail(c, "notAnObject", { name, type: describeType(type) });
-  const entity = findIn(type.members, name) ?? failUnknownMember(c, type, name);
+  const owner = node.scope.length > 0 ? partNamed(c, type, node.scope) : type;
+  requireOpenBase(c, type, owner);
+  const entity = findIn(owner.members, name) ?? failUnknownMember(c, owner, name);
   if (entity.kind === "broken") throw new CheckError(null);
-  if (!type.members.names.has(name))
-    requireAccess(c, { name, owner: type, access: type.baseAccess });
+  if (!owner.members.names.has(name)) requireAccess(c, { name, owner, access: owner.baseAccess });
   return { name, entity, object };
 }
 

@@ -68,6 +68,17 @@ export function scopeOf(c: Context, path: Path): Scope {
   return fail(c, "hasNoMembers", { name: path[path.length - 1] });
 }
 
+/** The class itself or the base class that a path names. A base needs no namespace in front. */
+export function partNamed(c: Context, record: RecordType, path: Path): RecordType {
+  for (let part: RecordType | null = record; part && path.length === 1; part = part.base) {
+    if (part.name === path[0]) return part;
+  }
+  const scope = findTypeIn(record.members, path[0]) ? record.members : c.scope;
+  const named = scopeOf({ ...c, scope }, path).record;
+  if (named && distanceToBase(record, named) >= 0) return named;
+  return fail(c, "notABase", { name: path.join("::"), owner: record.name });
+}
+
 export function lookUp(c: Context, name: string, path: Path, isCalled: boolean): Entity {
   const scope = path.length > 0 ? scopeOf(c, path) : c.scope;
   const isMember = path.length > 0 && scope !== c.unit.scope;

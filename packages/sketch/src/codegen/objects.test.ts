@@ -126,6 +126,24 @@ const CASES: Case[] = [
       shout.print(255, HEX);`,
     shows: "TAGFF",
   },
+  {
+    name: "a member is taken from the class that is named before it",
+    top: `
+      namespace Zoo { struct Animal { int legs = 2; virtual int call() { return 1; } }; }
+      struct Dog : Zoo::Animal { int legs = 4; int call() { return 2; } };
+      struct Puppy : Dog {
+        typedef Dog Parent;
+        int call() { return 10 + this->Dog::call(); }
+      };`,
+    body: `
+      Puppy puppy;
+      Dog *dog = &puppy;
+      show(dog->call()); show(dog->Dog::call()); show(dog->Zoo::Animal::call());
+      show(puppy.Animal::call()); show(puppy.Parent::call());
+      puppy.Animal::legs += 5;
+      show(puppy.legs); show(dog->Animal::legs);`,
+    shows: "12 2 1 1 2 4 7",
+  },
 ];
 
 test.each(CASES)("$name", ({ top, body, shows }) => {

@@ -213,6 +213,7 @@ function parsePostfix(cursor: Cursor, start: Expression): Expression {
         kind: "member",
         line,
         target: node,
+        scope: parseScope(cursor),
         name: expectMemberName(cursor),
         arrow: text === "->",
       };

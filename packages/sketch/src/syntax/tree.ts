@@ -97,7 +97,8 @@ export type Expression = Node & {
     | { kind: "conditional"; test: Expression; whenTrue: Expression; whenFalse: Expression }
     | { kind: "call"; callee: Expression; args: Expression[] }
     | { kind: "index"; target: Expression; index: Expression }
-    | { kind: "member"; target: Expression; name: string; arrow: boolean }
+    /** `scope` is `["Base"]` for `object.Base::name`. */
+    | { kind: "member"; target: Expression; name: string; scope: Path; arrow: boolean }
     /** `(int)x` and all four C++ casts. */
     | { kind: "cast"; type: TypeNode; operand: Expression }
     /** `int(x)`, `String(x, HEX)`, and with braces `Point{1, 2}` or `(Point){1, 2}`. */

@@ -66,8 +66,8 @@ export const textOf = ({ bytes }: NodeOf<"string">): string =>
 /** Both are written alike, and give the same value when they are worked out twice. */
 export function isSame(a: Node | null, b: Node | null): boolean {
   const signOf = (node: Node) => {
-    if (node.kind === "name") return [...node.scope, node.name].join("::");
-    if (node.kind === "member") return node.name;
+    if (node.kind === "name" || node.kind === "member")
+      return [...node.scope, node.name].join("::");
     if (node.kind === "integer" || node.kind === "float") return node.value;
     if (node.kind === "character" || node.kind === "string") return node.bytes.join();
     if (node.kind === "unary" || node.kind === "binary") return node.operator;

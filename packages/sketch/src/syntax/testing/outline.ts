@@ -50,7 +50,7 @@ export function show(node: Expression): string {
     case "index":
       return `${show(node.target)}[${show(node.index)}]`;
     case "member":
-      return `${show(node.target)}${node.arrow ? "->" : "."}${node.name}`;
+      return `${show(node.target)}${node.arrow ? "->" : "."}${[...node.scope, node.name].join("::")}`;
     case "cast":
       return `(<${showType(node.type)}> ${show(node.operand)})`;
     case "construct":
