@@ -4,6 +4,7 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
 const PET = "struct Pet { int age; char name[8]; } pet;";
+const HEIR = "struct A { A(int) {} }; struct B : A { using A::A; };";
 const WRITE = "size_t write(uint8_t) { return 1; }";
 
 /** The code, what goes into `setup()` on line 2, and what goes above it on line 1. */
@@ -95,6 +96,12 @@ const REFUSED: [string, string, string?][] = [
   ["notABase", "A a; a.B::f();", "struct A { void f() {} }; struct B : A {};"],
   ["unknownMember", "B b; b.A::f();", "struct A {}; struct B : A { void f() {} };"],
   ["privateBase", "B b; b.A::f();", "struct A { void f() {} }; class B : A {};"],
+  ["notABase", "struct C : B { using A::A; };", HEIR],
+  ["tooFewArguments", "B b;", HEIR],
+  ["wrongType", "A a(1); B b = a;", HEIR],
+  ["wrongType", "B b = 1;", "struct A { explicit A(int) {} }; struct B : A { using A::A; };"],
+  ["privateMember", "B b(1);", "class A { protected: A(int) {} }; struct B : A { using A::A; };"],
+  ["tooFewArguments", "struct C : A { using A::A; A other; } c(1);", HEIR],
 ];
 
 /** avr-gcc takes these, some only with -fpermissive. */
@@ -114,6 +121,10 @@ const ALLOWED: [string, string?][] = [
   ["struct B : A { B *f() override { return this; } };", "struct A { virtual A *f() = 0; };"],
   ["f();", "void f(int a, int b = 1); void f(int a = 1, int b) {}"],
   ["const int list[] = {1}; for (auto &n : list) {}"],
+  ["struct C : A { using A::A; A other; };", HEIR],
+  ["B b(1);", "struct A { A(int) {} }; class B : A { using A::A; };"],
+  ["B b(1);", "namespace N { struct A { A(int) {} }; } struct B : N::A { using N::A::A; };"],
+  ['Name name("Rex"); name += 1;', "struct Name : String { using String::String; };"],
   ["Led Led; Led.pin = 1;", "struct Led { int pin; };"],
   ["long n = map(1, 2, 3, 4, 5);", "long map(long a, long, long, long, long) { return a; }"],
 ];

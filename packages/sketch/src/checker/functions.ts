@@ -135,7 +135,7 @@ function overloadsIn(c: Context, record: RecordType, name: string): FunctionSymb
 
 function addOverload(c: Context, overloads: FunctionSymbol[], symbol: FunctionSymbol): void {
   const index = overloads.findIndex((other) => hasSameSignature(other, symbol));
-  if (overloads[index]?.owner === symbol.owner) {
+  if (overloads[index]?.owner === symbol.owner && overloads[index].generated !== "inherited") {
     fail(c, "functionTwice", { name: symbol.name, line: overloads[index].line });
   }
   overloads[index < 0 ? overloads.length : index] = symbol;

@@ -50,6 +50,9 @@ const isAggregate = (type: Type): type is ArrayType | RecordType =>
     type.virtuals.length === 0 &&
     type.fields.every((field) => field.access === "public" && field.initialiser === null));
 
+const hasOwnConstructor = ({ constructors }: RecordType): boolean =>
+  constructors.some(({ generated }) => generated !== "inherited");
+
 const isCharacters = (type: Type): type is ArrayType & { of: IntegerType } =>
   type.kind === "array" && type.of.kind === "integer" && type.of.name.endsWith("char");
 
@@ -108,7 +111,7 @@ export function defaultValue(c: Context, type: Type): TypedExpression | null {
     return parts.length > 0 ? { kind: "aggregate", type, parts, clear: false } : null;
   }
   if (type.kind !== "record") return null;
-  if (type.constructors.length > 0) return construct(c, type, []);
+  if (hasOwnConstructor(type)) return construct(c, type, []);
   const target = implicitConstructor(c, type);
   return target && { kind: "construct", type, target, args: [], clear: false };
 }
@@ -136,10 +139,10 @@ export function construct(c: Context, record: RecordType, args: Argument[]): Typ
   if (isSingle && only.kind !== "list" && distanceToBase(only.type, record) >= 0) {
     return copyOf(c, only, record);
   }
+  if (args.length === 0 && !hasOwnConstructor(record)) return zeroValue(c, record);
   if (record.constructors.length > 0) {
     return constructWith(c, resolveOverload(c, record.constructors, null, args), args);
   }
-  if (args.length === 0) return zeroValue(c, record);
   if (isSingle && only.kind === "list") return initialiseFromList(c, record, only, true);
   return fail(c, "noConstructor", { type: record.name });
 }

@@ -267,11 +267,18 @@ export function callFunction(
   return follow(callNode(target, [self, ...passed], isVirtual && !isKnown), symbol.type.returns);
 }
 
+/** Within a class, whose later members are not known yet, the check waits for its end. */
+function checkOnUse(c: Context, generated: FunctionSymbol): void {
+  if (generated.owner?.isComplete) generated.body?.();
+  else c.unit.waitingBodies.push(generated);
+}
+
 export function constructWith(
   c: Context,
   target: FunctionSymbol,
   args: Argument[],
 ): TypedExpression {
   const passed = argumentsFor(c, target, args);
+  if (target.generated) checkOnUse(c, target);
   return { kind: "construct", type: target.owner ?? VOID, target, args: passed, clear: false };
 }

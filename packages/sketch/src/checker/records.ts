@@ -8,6 +8,7 @@ import {
   showInherited,
 } from "@uno/sketch/checker/functions";
 import { completeDestructor } from "@uno/sketch/checker/implicit-methods";
+import { inheritConstructors } from "@uno/sketch/checker/inherited-constructors";
 import { requireConcrete } from "@uno/sketch/checker/initialisers";
 import { declare, findClash, findType } from "@uno/sketch/checker/names";
 import { constantInteger, requireComplete, resolveType } from "@uno/sketch/checker/type-nodes";
@@ -119,7 +120,9 @@ function checkMember(c: Context, layout: Layout, node: Declaration, access: Acce
   } else if (node.kind === "variable" && node.storage !== "static") {
     checkField(c, layout, node, access);
   } else if (node.kind === "using" && node.member) {
-    showInherited(c, layout.record, node.scope, node.member);
+    const namesConstructors = [node.scope.at(-1), layout.record.base?.name].includes(node.member);
+    if (namesConstructors) inheritConstructors(c, layout.record, node.scope);
+    else showInherited(c, layout.record, node.scope, node.member);
   } else if (node.kind === "record" && node.isInline) {
     const inner = checkRecord(c, node);
     const start = reserve(layout, inner.size * 8, true) / 8;

@@ -144,6 +144,38 @@ const CASES: Case[] = [
       show(puppy.legs); show(dog->Animal::legs);`,
     shows: "12 2 1 1 2 4 7",
   },
+  {
+    name: "inherited constructors make the base, and then the class's own members",
+    top: `
+      struct Led {
+        int pin, level;
+        Led() : pin(13), level(0) {}
+        Led(int pin, int level = 5) : pin(pin), level(level) {}
+        Led(const String &name, int &count) : pin(name.length()), level(++count) {}
+        virtual int kind() { return 1; }
+      };
+      struct Blinker : Led { using Led::Led; int wait = pin * 100; int kind() { return 2; } };
+      struct Beacon : Blinker { using Blinker::Blinker; };
+      void report(Blinker blinker) { Led &led = blinker; show(led.level + blinker.wait); show(led.kind()); }`,
+    body: `
+      int count = 7;
+      Blinker plain, list[] = {{1, 2}, 3};
+      report(plain); report(list[0]); report(list[1]); report(4);
+      report(*new Beacon("ab", count)); show(count);`,
+    shows: "1300 2 102 2 305 2 405 2 208 2 8",
+  },
+  {
+    name: "a class's own constructor hides the inherited one with the same parameters",
+    top: `
+      struct Base { int n; Base(int a, int b = 1) : n(a + b) {} Base(char) : n(-1) {} };
+      struct Derived : Base {
+        Derived(int a) : Base(a, 100) {}
+        using Base::Base;
+        Derived(char) : Base(0, 0) {}
+      };`,
+    body: "show(Derived(1).n); show(Derived(1, 2).n); show(Derived('a').n);",
+    shows: "101 3 0",
+  },
 ];
 
 test.each(CASES)("$name", ({ top, body, shows }) => {

@@ -45,6 +45,8 @@ export interface FunctionSymbol {
   hasThis: boolean;
   isConst: boolean;
   isExplicit: boolean;
+  /** Set for a constructor that the compiler writes. It need only work where it is used. */
+  generated: "implicit" | "inherited" | null;
   access: Access;
   /** Its place among its class's virtual methods, or -1. */
   slot: number;
@@ -114,6 +116,7 @@ export const newFunction = (name: string, type: FunctionType, scope: Scope): Fun
   hasThis: false,
   isConst: false,
   isExplicit: false,
+  generated: null,
   access: "public",
   slot: -1,
   isPure: false,

@@ -192,8 +192,7 @@ function parseUsing(cursor: Cursor, place: Place): Declaration[] {
     return [];
   }
   if (cursor.peek(1).text !== "=") {
-    const isBaseMember = cursor.peek(1).text === "::" && !cursor.isTypeName(cursor.peek(2).text);
-    if (typeof place === "object" && !isBaseMember)
+    if (typeof place === "object" && cursor.peek(1).text !== "::")
       throw unsupported(line, `using ${cursor.token.text}`);
     const isWhole = cursor.accept("namespace");
     const scope = parseScope(cursor);
