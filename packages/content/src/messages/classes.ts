@@ -60,6 +60,11 @@ export const classMessages = defineStrings("classes", {
       message: "{{type}} has no constructor that takes these values.",
       hint: "Write a constructor. A plain struct without starting values inside can be filled with { }.",
     },
+    constantFieldUnset: {
+      message:
+        "{{name}} in {{owner}} is const, so it needs its value right away. Here it gets none.",
+      hint: "Give {{name}} a value in {{owner}}, or in { } where you make the object. If it should change later, remove const.",
+    },
     fieldWithBrackets: {
       message: "Inside a class, {{name}} cannot get its values in round brackets.",
       hint: "Use curly brackets instead: {{name}}{…};",
@@ -160,6 +165,11 @@ export const classMessages = defineStrings("classes", {
     noConstructor: {
       message: "{{type}} hat keinen Konstruktor für diese Werte.",
       hint: "Schreibe einen Konstruktor. Ein einfaches struct ohne Startwerte darin kannst du mit { } füllen.",
+    },
+    constantFieldUnset: {
+      message:
+        "{{name}} in {{owner}} ist const und braucht seinen Wert sofort. Hier bekommt es keinen.",
+      hint: "Gib {{name}} in {{owner}} einen Wert oder in { } dort, wo du das Objekt anlegst. Soll es sich später ändern, entferne const.",
     },
     fieldWithBrackets: {
       message: "In einer Klasse kann {{name}} seine Werte nicht in runden Klammern bekommen.",

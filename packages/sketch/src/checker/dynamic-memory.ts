@@ -32,19 +32,17 @@ export function checkNew(c: Context, node: ExpressionOf<"new">): TypedExpression
     ? convert(c, checkValue(c, node.count), UNSIGNED)
     : constant(UNSIGNED, 1);
   const { initialiser } = node;
-  const isListed =
-    initialiser?.kind === "value" &&
-    initialiser.value.kind === "list" &&
-    initialiser.value.items.length > 0;
-  const eachElement = node.count && !isListed && type.kind === "record" ? maker(c, type) : null;
+  const list =
+    initialiser?.kind === "value" && initialiser.value.kind === "list" ? initialiser.value : null;
+  const isListed = list !== null && list.items.length > 0;
+  const eachElement =
+    node.count && !isListed && type.kind === "record" ? maker(c, type, list !== null) : null;
   const block = callHelper(c, "__new", [count, size, pointerOrNull(eachElement)]);
   const address = convertTo(block, pointerTo(type));
   if (node.count && !isListed) return address;
   const made = node.count ? arrayOf(c, element, count.constant ?? null) : element;
   const value =
-    isListed && !node.count && initialiser.value.kind === "list"
-      ? convert(c, initialiser.value, made.type)
-      : initialise(c, made, initialiser);
+    isListed && !node.count ? convert(c, list, made.type) : initialise(c, made, initialiser);
   return value ? makeAt(address, value) : address;
 }
 

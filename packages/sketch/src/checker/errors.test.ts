@@ -4,6 +4,7 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
 const PET = "struct Pet { int age; char name[8]; } pet;";
+const LED = "struct Led { const int pin; };";
 const HEIR = "struct A { A(int) {} }; struct B : A { using A::A; };";
 const WRITE = "size_t write(uint8_t) { return 1; }";
 
@@ -93,6 +94,16 @@ const REFUSED: [string, string, string?][] = [
   ["assigningConstant", "const int n = 1; f(n);", "void f(int &) {}"],
   ["referenceDropsConst", "const int list[] = {1}; for (int &n : list) {}"],
   ["arrayTooBig", "long list[20000];"],
+  ["constantFieldUnset", "Led led;", LED],
+  ["constantFieldUnset", "static Led leds[2];", LED],
+  ["constantFieldUnset", "Led led = Led();", LED],
+  ["constantFieldUnset", "new Led;", LED],
+  ["constantFieldUnset", "new Led[2];", LED],
+  ["constantFieldUnset", "struct Lamp : Led {} lamp{};", LED],
+  ["constantFieldUnset", "struct Lamp { Led led; Lamp() {} };", LED],
+  ["constantFieldUnset", "A a;", "struct A { char *const text; A() = default; };"],
+  ["constantFieldUnset", "A a{};", "class A { const int pins[2]; };"],
+  ["constantFieldUnset", "A a;", "struct P { int x; }; struct A { const P p; };"],
   ["notABase", "A a; a.B::f();", "struct A { void f() {} }; struct B : A {};"],
   ["unknownMember", "B b; b.A::f();", "struct A {}; struct B : A { void f() {} };"],
   ["privateBase", "B b; b.A::f();", "struct A { void f() {} }; class B : A {};"],
@@ -125,6 +136,15 @@ const ALLOWED: [string, string?][] = [
   ["B b(1);", "struct A { A(int) {} }; class B : A { using A::A; };"],
   ["B b(1);", "namespace N { struct A { A(int) {} }; } struct B : N::A { using N::A::A; };"],
   ['Name name("Rex"); name += 1;', "struct Name : String { using String::String; };"],
+  ["Led a{}, b = {1}, c = Led{}, list[3] = {{1}}, none[2] = {}; new Led[2]{};", LED],
+  ["struct Lamp { int n; Led led; } a = {1}, b = {};", LED],
+  ["struct Lamp { Led led; Lamp() : led{} {} } lamp;", LED],
+  ["A a;", "struct A { const int pin; A() {} };"],
+  ["A a(1);", "struct A { const int pin; A() = default; A(int pin) : pin(pin) {} };"],
+  ["A a = {1}, b{};", "struct A { const int pin; A() = default; };"],
+  ["A a;", "struct A { const int pin = 1; const char *text; const String name; };"],
+  ["A a;", "struct P { int x = 1; }; struct A { const P p; };"],
+  ["B b(1);", "struct A { A(int) {} }; struct B : A { using A::A; B() = default; const int n; };"],
   ["Led Led; Led.pin = 1;", "struct Led { int pin; };"],
   ["long n = map(1, 2, 3, 4, 5);", "long map(long a, long, long, long, long) { return a; }"],
 ];

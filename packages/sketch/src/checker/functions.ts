@@ -108,9 +108,10 @@ export function declareMethod(
   else if (node.role === "constructor") addOverload(c, record.constructors, symbol);
   else addOverload(c, overloadsIn(c, record, node.name), symbol);
   const isNativeConstructor = node.role === "constructor" && c.unit.isHeader;
+  if (node.role === "constructor" && node.isDefaulted) symbol.generated = "implicit";
   if (node.body || isNativeConstructor) {
     defineBody(c, symbol, node);
-    c.unit.waitingBodies.push(symbol);
+    if (!symbol.generated) c.unit.waitingBodies.push(symbol);
   }
   return symbol;
 }

@@ -1,6 +1,6 @@
 import { assign } from "@uno/sketch/checker/assignments";
 import { type Context, enterFunction, fail, inScope } from "@uno/sketch/checker/context";
-import { copyOf, defaultValue, initialise } from "@uno/sketch/checker/initialisers";
+import { copyOf, defaultValue, initialise, omittedValue } from "@uno/sketch/checker/initialisers";
 import {
   addressOf,
   assignment,
@@ -15,6 +15,7 @@ import {
 } from "@uno/sketch/checker/nodes";
 import { movePointer } from "@uno/sketch/checker/operators";
 import { requiredCount } from "@uno/sketch/checker/ranking";
+import { requireConstantsSet } from "@uno/sketch/checker/unset-constants";
 import {
   type FunctionSymbol,
   newFunction,
@@ -134,6 +135,7 @@ function cached(
 
 export const implicitConstructor = (c: Context, record: RecordType): FunctionSymbol | null =>
   cached(record, "create", () => {
+    requireConstantsSet(c, record);
     const self = selfVariable(record);
     const symbol = synthesise(record, [self], []);
     const inside = enterFunction(symbol, self);
@@ -221,11 +223,11 @@ export function completeDestructor(
   return synthesise(record, [selfPointer], calls.map(hiddenStatement));
 }
 
-/** A function that makes an object at an address, for `new T[count]`. */
-export const maker = (c: Context, record: RecordType): FunctionSymbol | null =>
-  cached(record, "make", () => {
+/** A function that makes an object at an address, for `new T[count]`, with or without `{}`. */
+export const maker = (c: Context, record: RecordType, hasBraces: boolean): FunctionSymbol | null =>
+  cached(record, hasBraces ? "makeFromBraces" : "make", () => {
     const self = selfVariable(record);
-    const value = defaultValue(c, record);
+    const value = hasBraces ? omittedValue(c, record) : defaultValue(c, record);
     return value && synthesise(record, [self], [setUp(objectOf(self), value)]);
   });
 

@@ -18,7 +18,12 @@ import { type Argument, Rank, rankArgument } from "@uno/sketch/checker/ranking";
 import { requireComplete } from "@uno/sketch/checker/type-nodes";
 import { failUnknownMember } from "@uno/sketch/checker/unknown-names";
 import { wrap } from "@uno/sketch/semantics/arithmetic";
-import { isPlace, type Part, type TypedExpression } from "@uno/sketch/semantics/typed-tree";
+import {
+  isPlace,
+  type Part,
+  type TypedExpression,
+  type TypedOf,
+} from "@uno/sketch/semantics/typed-tree";
 import {
   type ArrayType,
   type Declared,
@@ -45,7 +50,7 @@ interface Items {
 const isAggregate = (type: Type): type is ArrayType | RecordType =>
   type.kind === "array" ||
   (type.kind === "record" &&
-    type.constructors.length === 0 &&
+    type.constructors.every(({ generated }) => generated === "implicit") &&
     type.base === null &&
     type.virtuals.length === 0 &&
     type.fields.every((field) => field.access === "public" && field.initialiser === null));
@@ -116,13 +121,26 @@ export function defaultValue(c: Context, type: Type): TypedExpression | null {
   return target && { kind: "construct", type, target, args: [], clear: false };
 }
 
-/** What `T()` and `{}` give: as by default, but zero where that leaves anything unset. */
+/** What `T()` gives: as by default, but zero where that leaves anything unset. */
 export function zeroValue(c: Context, type: Type): TypedExpression {
   if (isScalar(type)) return constant(type, 0);
   const value = defaultValue(c, type);
   if (value?.kind === "construct" || value?.kind === "aggregate") return { ...value, clear: true };
   return { kind: "aggregate", type, parts: [], clear: true };
 }
+
+/** What a list gives to a part that it leaves out. Null where zero is all. */
+export function omittedValue(c: Context, type: Type): TypedExpression | null {
+  if (!isAggregate(type)) return defaultValue(c, type);
+  const parts = omittedParts(c, type);
+  return parts.length > 0 ? { kind: "aggregate", type, parts, clear: false } : null;
+}
+
+/** An aggregate needs no constructor, so a const field of it becomes zero. */
+const omittedParts = (c: Context, type: ArrayType | RecordType): Part[] =>
+  type.kind === "array"
+    ? repeat(omittedValue(c, type.of), 0, type.length ?? 0)
+    : fillRecord(c, type, { values: [], names: null, next: 0, isConverted: false }).parts;
 
 const repeat = (value: TypedExpression | null, from: number, to: number): Part[] =>
   value
@@ -171,7 +189,7 @@ export function initialiseFromList(
 ): TypedExpression {
   const values = list.items.map((item) => checkArgument(c, item));
   const [first] = values;
-  if (!first && !(type.kind === "array" && type.length === null)) return zeroValue(c, type);
+  if (!first && !isAggregate(type)) return zeroValue(c, type);
   if (values.length === 1 && first.kind !== "list" && fillsAlone(type, first)) {
     return fromValue(c, plain(type), first, isConverted);
   }
@@ -232,11 +250,11 @@ function fillArray(c: Context, type: ArrayType, items: Items): TypedExpression {
     parts.push({ offset, value: takeItem(c, plain(type.of), items) });
   }
   const length = type.length ?? parts.length;
-  const rest = parts.length < length ? repeat(defaultValue(c, type.of), parts.length, length) : [];
+  const rest = parts.length < length ? repeat(omittedValue(c, type.of), parts.length, length) : [];
   return { kind: "aggregate", type: { ...type, length }, parts: [...parts, ...rest], clear: true };
 }
 
-function fillRecord(c: Context, record: RecordType, items: Items): TypedExpression {
+function fillRecord(c: Context, record: RecordType, items: Items): TypedOf<"aggregate"> {
   requireComplete(c, record);
   const parts: Part[] = [];
   for (const field of record.fields) {
@@ -249,7 +267,8 @@ function fillRecord(c: Context, record: RecordType, items: Items): TypedExpressi
     }
     if (name && isRefusedByName(field.type, items.values[items.next]))
       fail(c, "textAfterFieldName", { name });
-    const value = isGiven ? takeItem(c, field, items) : initialise(c, field, null);
+    if (!isGiven && field.isReference) fail(c, "referenceUnbound");
+    const value = isGiven ? takeItem(c, field, items) : omittedValue(c, field.type);
     if (value) parts.push({ offset: field.offset, value, bits: field.bits });
     if (record.isUnion) break;
   }

@@ -25,6 +25,7 @@ import {
   requiredCount,
   SLIGHTLY,
 } from "@uno/sketch/checker/ranking";
+import { requireConstantsSet } from "@uno/sketch/checker/unset-constants";
 import { foldCall } from "@uno/sketch/semantics/evaluation";
 import type { FunctionSymbol } from "@uno/sketch/semantics/symbols";
 import type { Part, TypedExpression } from "@uno/sketch/semantics/typed-tree";
@@ -268,9 +269,11 @@ export function callFunction(
 }
 
 /** Within a class, whose later members are not known yet, the check waits for its end. */
-function checkOnUse(c: Context, generated: FunctionSymbol): void {
-  if (generated.owner?.isComplete) generated.body?.();
-  else c.unit.waitingBodies.push(generated);
+function checkOnUse(c: Context, target: FunctionSymbol): void {
+  const { owner } = target;
+  if (owner && target.generated === "implicit") requireConstantsSet(c, owner);
+  if (owner?.isComplete) target.body?.();
+  else c.unit.waitingBodies.push(target);
 }
 
 export function constructWith(

@@ -2,7 +2,12 @@ import { type Context, fail, inScope, unsupported } from "@uno/sketch/checker/co
 import { convert, convertFor, requireValue } from "@uno/sketch/checker/conversions";
 import { checkExpression, checkValue } from "@uno/sketch/checker/expressions";
 import { declareLocal } from "@uno/sketch/checker/function-bodies";
-import { initialise, requireConcrete } from "@uno/sketch/checker/initialisers";
+import {
+  defaultValue,
+  initialise,
+  omittedValue,
+  requireConcrete,
+} from "@uno/sketch/checker/initialisers";
 import { declare, findClash, scopeOf } from "@uno/sketch/checker/names";
 import { arithmetic, constant, decay, isReadonly } from "@uno/sketch/checker/nodes";
 import { AUTO, arrayOf, requireComplete, resolveType } from "@uno/sketch/checker/type-nodes";
@@ -114,7 +119,10 @@ function checkSizedWhenRunning(
 ): TypedStatement[] {
   const element = resolveType(c, of);
   const innermost = elementOf(element.type);
-  if (innermost.kind === "record" && initialise(c, plain(innermost), null)) {
+  if (
+    innermost.kind === "record" &&
+    (node.initialiser ? omittedValue : defaultValue)(c, innermost)
+  ) {
     unsupported(c, `${innermost.name} ${node.name}[…]`);
   }
   const byteCount = newVariable("", HEADER_LINE, plain(UNSIGNED));

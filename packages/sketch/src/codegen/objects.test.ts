@@ -176,6 +176,19 @@ const CASES: Case[] = [
     body: "show(Derived(1).n); show(Derived(1, 2).n); show(Derived('a').n);",
     shows: "101 3 0",
   },
+  {
+    name: "what a list leaves out is zero, or made by its constructor",
+    top: `
+      struct Count { int n; Count() : n(7) {} };
+      struct Led { const int pin; Count count; };
+      struct Lamp { int id; Led leds[2]; };`,
+    body: `
+      Lamp lamps[2] = {{1, {{3}}}}, none{};
+      show(lamps[0].leds[0].pin); show(lamps[0].leds[1].pin); show(lamps[0].leds[1].count.n);
+      show(lamps[1].id); show(lamps[1].leds[1].count.n);
+      show(none.leds[1].pin); show(none.leds[1].count.n);`,
+    shows: "3 0 7 0 7 0 7",
+  },
 ];
 
 test.each(CASES)("$name", ({ top, body, shows }) => {

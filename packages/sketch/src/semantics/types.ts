@@ -64,7 +64,10 @@ export interface RecordType {
   tableOffset: number;
   /** Methods that the compiler writes when a class leaves them out, made on first use. */
   implicit: Partial<
-    Record<"create" | "copy" | "assign" | "make" | "destroy", FunctionSymbol | null>
+    Record<
+      "create" | "copy" | "assign" | "make" | "makeFromBraces" | "destroy",
+      FunctionSymbol | null
+    >
   >;
 }
 

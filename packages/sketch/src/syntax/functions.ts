@@ -80,6 +80,7 @@ export function parseFunction(
     isVirtual: flags.has("virtual"),
     isOverride: false,
     isPure: false,
+    isDefaulted: false,
     isFriend: flags.has("friend"),
     memberInitialisers: [],
     body: null,
@@ -98,7 +99,8 @@ export function parseFunction(
 
   if (isMethod && cursor.accept("=")) {
     if (cursor.at("delete")) throw unsupported(line, "= delete");
-    if (cursor.accept("default"))
+    declared.isDefaulted = cursor.accept("default");
+    if (declared.isDefaulted)
       declared.body = { kind: "block", line, statements: [], endLine: line };
     else if (cursor.accept("0")) declared.isPure = true;
     else throw unexpected(cursor);

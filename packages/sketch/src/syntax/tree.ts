@@ -162,6 +162,8 @@ export interface FunctionDeclaration extends Node {
   isOverride: boolean;
   /** `= 0` */
   isPure: boolean;
+  /** `= default` */
+  isDefaulted: boolean;
   /** A friend is a free function, though it stands among the members. */
   isFriend: boolean;
   memberInitialisers: MemberInitialiser[];
