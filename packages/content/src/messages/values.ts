@@ -55,6 +55,10 @@ export const valueMessages = defineStrings("values", {
       message: "You cannot count directly with the enum {{type}}.",
       hint: "Write it out: x = ({{type}})(x + 1);",
     },
+    pointerWithEnum: {
+      message: "A pointer, an array or a text cannot be compared with a value of {{type}}.",
+      hint: "Compare what is in it: write * in front of a pointer, or a place like [0] after an array.",
+    },
     typeAsValue: {
       message: "{{name}} is a type, not a variable.",
       hint: "Make a variable of this type first, and use its name here.",
@@ -204,6 +208,11 @@ export const valueMessages = defineStrings("values", {
     countingEnum: {
       message: "Mit dem enum {{type}} kannst du nicht direkt zählen.",
       hint: "Schreibe es aus: x = ({{type}})(x + 1);",
+    },
+    pointerWithEnum: {
+      message:
+        "Ein Zeiger, ein Array oder ein Text lässt sich nicht mit einem Wert von {{type}} vergleichen.",
+      hint: "Vergleiche den Inhalt: Schreibe * vor einen Zeiger oder einen Platz wie [0] hinter ein Array.",
     },
     typeAsValue: {
       message: "{{name}} ist ein Typ, keine Variable.",

@@ -5,6 +5,7 @@ import { describe, expect, test } from "vitest";
 
 const PET = "struct Pet { int age; char name[8]; } pet;";
 const LED = "struct Led { const int pin; };";
+const MODES = "enum Mode { Off, On } mode, modes[2], *link; Mode next() { return On; }";
 const HEIR = "struct A { A(int) {} }; struct B : A { using A::A; };";
 const WRITE = "size_t write(uint8_t) { return 1; }";
 
@@ -104,6 +105,13 @@ const REFUSED: [string, string, string?][] = [
   ["constantFieldUnset", "A a;", "struct A { char *const text; A() = default; };"],
   ["constantFieldUnset", "A a{};", "class A { const int pins[2]; };"],
   ["constantFieldUnset", "A a;", "struct P { int x; }; struct A { const P p; };"],
+  ["pointerWithEnum", "if (link == Off) {}", MODES],
+  ["pointerWithEnum", "if (On < modes) {}", MODES],
+  ["pointerWithEnum", 'if (mode != "On") {}', MODES],
+  ["pointerWithEnum", "if (mode == nullptr) {}", MODES],
+  ["pointerWithEnum", "int *p; if (p == Gear::Park) {}", "enum class Gear { Park };"],
+  ["wrongOperands", "int *p; p + Gear::Park;", "enum class Gear { Park };"],
+  ["functionNotCalled", "if (next == On) {}", MODES],
   ["notABase", "A a; a.B::f();", "struct A { void f() {} }; struct B : A {};"],
   ["unknownMember", "B b; b.A::f();", "struct A {}; struct B : A { void f() {} };"],
   ["privateBase", "B b; b.A::f();", "struct A { void f() {} }; class B : A {};"],
@@ -145,6 +153,9 @@ const ALLOWED: [string, string?][] = [
   ["A a;", "struct A { const int pin = 1; const char *text; const String name; };"],
   ["A a;", "struct P { int x = 1; }; struct A { const P p; };"],
   ["B b(1);", "struct A { A(int) {} }; struct B : A { using A::A; B() = default; const int n; };"],
+  ["if (*link == On || modes[0] == On || link + On == modes || mode == NULL) {}", MODES],
+  ["if (link == 1 || link == +On || link == (int)mode || link == true) {}", MODES],
+  ["if (link == On) {}", `${MODES} bool operator==(Mode *, Mode) { return true; }`],
   ["Led Led; Led.pin = 1;", "struct Led { int pin; };"],
   ["long n = map(1, 2, 3, 4, 5);", "long map(long a, long, long, long, long) { return a; }"],
 ];

@@ -138,6 +138,7 @@ function pointerArithmetic(
   right: TypedExpression,
 ): TypedExpression {
   if (operator === "+" && [left, right].some(isFlashText)) fail(c, "addingTexts");
+  if (isScopedEnum(left.type) || isScopedEnum(right.type)) failOperands(c, operator, left, right);
   if (operator === "+" && left.type.kind === "integer") return movePointer("+", right, left);
   if ((operator === "+" || operator === "-") && right.type.kind === "integer") {
     return movePointer(operator, left, right);
@@ -184,9 +185,14 @@ export function applyComparison(
     return comparison(operator, ...balance(left, right));
   }
   if (isScopedEnum(left.type) && left.type === right.type) return comparison(operator, left, right);
-  const kinds = [left.type.kind, right.type.kind];
-  if (!kinds.includes("pointer") || !kinds.every((k) => k === "pointer" || k === "integer")) {
+  const [pointer, other] = left.type.kind === "pointer" ? [left, right] : [right, left];
+  if (pointer.type.kind !== "pointer" || !isScalar(other.type) || other.type.kind === "float") {
     failOperands(c, operator, left, right);
+  }
+  // -fpermissive compares an address with a whole number, but not with an enum.
+  if (isEnum(other)) {
+    if (pointer.kind === "function") failOperands(c, operator, left, right);
+    fail(c, "pointerWithEnum", { type: describeType(other.type) });
   }
   return comparison(operator, convertTo(left, UNSIGNED), convertTo(right, UNSIGNED));
 }
