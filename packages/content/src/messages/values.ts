@@ -139,6 +139,18 @@ export const valueMessages = defineStrings("values", {
       message: "This value is const, but the & would allow changing it.",
       hint: "Write const in front of the type with the &, or leave out the &.",
     },
+    referenceDropsVolatile: {
+      message: "This value is volatile, but the type with the & is not.",
+      hint: "Write volatile in front of the type with the &, or copy the value into a normal variable first.",
+    },
+    copyingVolatile: {
+      message: "This {{type}} is volatile, so it cannot be copied in one piece.",
+      hint: "Copy its parts one by one. Or make only the numbers inside it volatile. A String should not be volatile.",
+    },
+    volatileNotTaken: {
+      message: "{{name}} cannot take a text, an array or an object that is volatile.",
+      hint: "Copy it piece by piece into one without volatile, and pass that.",
+    },
     referenceUnbound: {
       message: "A reference (&) must be tied to a variable at once.",
       hint: "Add = and a variable, or remove the &.",
@@ -293,6 +305,19 @@ export const valueMessages = defineStrings("values", {
     referenceDropsConst: {
       message: "Dieser Wert ist const, aber mit dem & könnte man ihn ändern.",
       hint: "Schreibe const vor den Typ mit dem & oder lass das & weg.",
+    },
+    referenceDropsVolatile: {
+      message: "Dieser Wert ist volatile, aber der Typ mit dem & ist es nicht.",
+      hint: "Schreibe volatile vor den Typ mit dem & oder kopiere den Wert zuerst in eine normale Variable.",
+    },
+    copyingVolatile: {
+      message:
+        "Dieses Objekt vom Typ {{type}} ist volatile und lässt sich nicht am Stück kopieren.",
+      hint: "Kopiere seine Teile einzeln. Oder mach nur die Zahlen darin volatile. Ein String sollte nicht volatile sein.",
+    },
+    volatileNotTaken: {
+      message: "{{name}} nimmt keinen Text, kein Array und kein Objekt mit volatile.",
+      hint: "Kopiere den Inhalt Stück für Stück in eine Variable ohne volatile und übergib diese.",
     },
     referenceUnbound: {
       message: "Eine Referenz (&) muss sofort zu einer Variable gehören.",

@@ -1,5 +1,5 @@
 import { type Context, fail } from "@uno/sketch/checker/context";
-import { convert, failConversion } from "@uno/sketch/checker/conversions";
+import { convert, failConversion, requireCopyable } from "@uno/sketch/checker/conversions";
 import { implicitAssignment } from "@uno/sketch/checker/implicit-methods";
 import {
   addressOf,
@@ -41,6 +41,7 @@ function assignObject(
   const fixed = record.fields.find(({ isConst, isReference }) => isConst && !isReference);
   if (fixed) fail(c, "assigningConstant", { name: fixed.name });
   const isDirect = value.kind !== "list" && bindsDirectly(value, record);
+  if (isDirect) requireCopyable(c, value);
   const source = materialise(isDirect ? value : convert(c, value, record));
   const method = implicitAssignment(c, record);
   if (!method) return assignment(target, source);

@@ -10,7 +10,9 @@ import {
   decay,
   dereference,
   isReadonly,
+  isVolatile,
   materialise,
+  readOut,
   rootVariable,
   temporary,
 } from "@uno/sketch/checker/nodes";
@@ -117,6 +119,11 @@ function callConversion(
   return choice ? callFunction(c, choice.method, value, []) : value;
 }
 
+/** The copy constructor and the `=` that the compiler writes take no volatile object. */
+export function requireCopyable(c: Context, object: TypedExpression): void {
+  if (isVolatile(object)) fail(c, "copyingVolatile", { type: describeType(object.type) });
+}
+
 /** The address that a reference holds. */
 function bindReference(c: Context, value: Argument, to: Declared): TypedExpression {
   if (value.kind !== "list") {
@@ -128,7 +135,10 @@ function bindReference(c: Context, value: Argument, to: Declared): TypedExpressi
       if (name) fail(c, "assigningConstant", { name });
       fail(c, "referenceDropsConst");
     }
-    if (!isInlined && bindsDirectly(place, to.type)) return addressOf(materialise(place), to.type);
+    if (!isInlined && bindsDirectly(place, to.type)) {
+      if (isVolatile(place) && !to.isVolatile) fail(c, "referenceDropsVolatile");
+      return addressOf(materialise(place), to.type);
+    }
     if (!to.isConst) fail(c, "referenceNeedsVariable", { type: describeType(to.type) });
   }
   return addressOf(temporary(convert(c, value, to.type)));
@@ -184,7 +194,7 @@ export function cast(c: Context, value: TypedExpression, to: Declared): TypedExp
   if (type.kind === "void") return { kind: "convert", type: VOID, operand: value };
   requireValue(c, value);
   if (to.isReference && isPlace(value)) {
-    return dereference(convertTo(addressOf(value), pointerTo(type, to.isConst)));
+    return dereference(convertTo(addressOf(value), pointerTo(type, to.isConst, to.isVolatile)));
   }
   if (type.kind === "record") return construct(c, type, [value]);
   const operand = decay(callConversion(c, value, type, true));
@@ -194,5 +204,5 @@ export function cast(c: Context, value: TypedExpression, to: Declared): TypedExp
     isScalar(operand.type) &&
     !(kinds.includes("float") && kinds.includes("pointer"));
   if (!isPossible) failConversion(c, value, type);
-  return convertTo(operand, type);
+  return readOut(convertTo(operand, type));
 }

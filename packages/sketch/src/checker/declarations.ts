@@ -38,11 +38,7 @@ export function checkDeclaration(c: Context, node: Declaration): TypedStatement[
     case "alias": {
       const declared =
         node.name === OBJECT_SPAN.name ? plain(OBJECT_SPAN) : resolveType(c, node.type);
-      const isVolatile = "isVolatile" in node.type && node.type.isVolatile;
-      declare(c, node.name, {
-        kind: "type",
-        declared: isVolatile ? { ...declared, isVolatile } : declared,
-      });
+      declare(c, node.name, { kind: "type", declared });
       break;
     }
     case "namespace":

@@ -6,6 +6,7 @@ import { describe, expect, test } from "vitest";
 const PET = "struct Pet { int age; char name[8]; } pet;";
 const LED = "struct Led { const int pin; };";
 const MODES = "enum Mode { Off, On } mode, modes[2], *link; Mode next() { return On; }";
+const SHARED = "struct P { int x; void f() {} }; volatile P point; volatile int n, list[2], *link;";
 const HEIR = "struct A { A(int) {} }; struct B : A { using A::A; };";
 const WRITE = "size_t write(uint8_t) { return 1; }";
 
@@ -112,6 +113,18 @@ const REFUSED: [string, string, string?][] = [
   ["pointerWithEnum", "int *p; if (p == Gear::Park) {}", "enum class Gear { Park };"],
   ["wrongOperands", "int *p; p + Gear::Park;", "enum class Gear { Park };"],
   ["functionNotCalled", "if (next == On) {}", MODES],
+  ["referenceDropsVolatile", "int &r = n;", SHARED],
+  ["referenceDropsVolatile", "f(point.x);", `${SHARED} void f(const int &) {}`],
+  ["referenceDropsVolatile", "for (int &r : list) {}", SHARED],
+  ["referenceDropsVolatile", "int &r = link[1];", SHARED],
+  ["referenceDropsVolatile", "auto &r = n; int &s = r;", SHARED],
+  ["referenceDropsVolatile", "int k; int &r = millis() ? k : n;", SHARED],
+  ["referenceDropsVolatile", "A a; int &r = a.n;", "typedef volatile int V; struct A { V n; };"],
+  ["referenceNeedsVariable", "int *&r = link;", SHARED],
+  ["copyingVolatile", "P copy = point;", SHARED],
+  ["copyingVolatile", "P copy; copy = point;", SHARED],
+  ["copyingVolatile", "f(point);", `${SHARED} void f(P) {}`],
+  ["volatileNotTaken", "Serial.print(text);", "volatile char text[4];"],
   ["notABase", "A a; a.B::f();", "struct A { void f() {} }; struct B : A {};"],
   ["unknownMember", "B b; b.A::f();", "struct A {}; struct B : A { void f() {} };"],
   ["privateBase", "B b; b.A::f();", "struct A { void f() {} }; class B : A {};"],
@@ -156,6 +169,19 @@ const ALLOWED: [string, string?][] = [
   ["if (*link == On || modes[0] == On || link + On == modes || mode == NULL) {}", MODES],
   ["if (link == 1 || link == +On || link == (int)mode || link == true) {}", MODES],
   ["if (link == On) {}", `${MODES} bool operator==(Mode *, Mode) { return true; }`],
+  [
+    "volatile int &r = n; const volatile int &s = n; decltype(n) &t = n; for (auto &e : list) {}",
+    SHARED,
+  ],
+  [
+    "f(+n); f((int)n); f(int{n}); f(n + 1); f(n++); f((int &)n);",
+    `${SHARED} void f(const int &) {}`,
+  ],
+  ["const long &wide = n; auto copy = n; int &r = copy;", SHARED],
+  ["int *p = &n; void *any = link; f(list); memset(list, 0, 4);", `${SHARED} void f(int *) {}`],
+  ["P copy = (P &)point; point = copy; point = {1}; point.f();", SHARED],
+  ["A a, b = a; b = a;", "struct A { volatile int n; };"],
+  ["volatile A a; A b = a;", "struct A { A() {} A(const A &) {} A(const volatile A &) {} };"],
   ["Led Led; Led.pin = 1;", "struct Led { int pin; };"],
   ["long n = map(1, 2, 3, 4, 5);", "long map(long a, long, long, long, long) { return a; }"],
 ];

@@ -148,10 +148,18 @@ export const implicitConstructor = (c: Context, record: RecordType): FunctionSym
     return statements.length > 0 ? synthesise(record, [self], statements) : null;
   });
 
-export const copyConstructorOf = (record: RecordType): FunctionSymbol | undefined =>
-  record.constructors.find(
+export function copyConstructorOf(
+  record: RecordType,
+  fromVolatile = false,
+): FunctionSymbol | undefined {
+  const copiers = record.constructors.filter(
     (made) => requiredCount(made) === 1 && made.type.parameters[0].type === record,
   );
+  return (
+    copiers.find(({ type }) => Boolean(type.parameters[0].isVolatile) === fromVolatile) ??
+    copiers[0]
+  );
+}
 
 /** Pairs each member of one object with that of another. Plain arrays stay whole. */
 function pairMembers(

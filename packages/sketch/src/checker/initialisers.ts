@@ -5,6 +5,7 @@ import {
   convertFor,
   describeType,
   failConversion,
+  requireCopyable,
 } from "@uno/sketch/checker/conversions";
 import { checkArgument } from "@uno/sketch/checker/expressions";
 import {
@@ -12,7 +13,14 @@ import {
   implicitConstructor,
   implicitCopy,
 } from "@uno/sketch/checker/implicit-methods";
-import { addressOf, constant, dereference, materialise } from "@uno/sketch/checker/nodes";
+import {
+  addressOf,
+  constant,
+  dereference,
+  isVolatile,
+  materialise,
+  readOut,
+} from "@uno/sketch/checker/nodes";
 import { constructWith, resolveOverload } from "@uno/sketch/checker/overloads";
 import { type Argument, Rank, rankArgument } from "@uno/sketch/checker/ranking";
 import { requireComplete } from "@uno/sketch/checker/type-nodes";
@@ -169,7 +177,8 @@ export function construct(c: Context, record: RecordType, args: Argument[]): Typ
 export function copyOf(c: Context, value: TypedExpression, record: RecordType): TypedExpression {
   const isFresh = !isPlace(value) && value.kind !== "assign";
   if (isFresh && value.type === record) return value;
-  const own = copyConstructorOf(record);
+  const own = copyConstructorOf(record, isVolatile(value));
+  if (!own?.type.parameters[0].isVolatile) requireCopyable(c, value);
   if (own) return constructWith(c, own, [materialise(value)]);
   const source = addressOf(materialise(value), record);
   const target = implicitCopy(c, record);
@@ -197,7 +206,7 @@ export function initialiseFromList(
   if (type.kind === "record" && !isAggregate(type as Type)) return construct(c, type, values);
   if (!isAggregate(type)) {
     if (values.length > 1) fail(c, "tooManyValues", { room: 1 });
-    return convert(c, first, type);
+    return readOut(convert(c, first, type));
   }
   const items: Items = { values, names: list.fields, next: 0, isConverted };
   const value = fillAggregate(c, type, items);

@@ -9,6 +9,7 @@ import {
   BOOL,
   type Declared,
   type Field,
+  isScalar,
   type PointerType,
   pointerTo,
   sameType,
@@ -80,6 +81,32 @@ export function isReadonly(place: TypedExpression): boolean {
   }
 }
 
+export function isVolatile(place: TypedExpression): boolean {
+  switch (place.kind) {
+    case "variable":
+      return place.variable.isVolatile;
+    case "field":
+      return place.field.isVolatile || isVolatile(place.object);
+    case "element":
+      return place.array.type.kind === "pointer"
+        ? place.array.type.toVolatile
+        : isVolatile(place.array);
+    case "dereference":
+      return (place.pointer.type as PointerType).toVolatile;
+    default:
+      return false;
+  }
+}
+
+/** `(int)n` and `+n` give what was read from a place, which is no longer volatile. */
+export const readOut = (value: TypedExpression): TypedExpression =>
+  isScalar(value.type) && isVolatile(value)
+    ? { kind: "convert", type: value.type, operand: value }
+    : value;
+
+export const pointerInto = (place: TypedExpression, to: Type): PointerType =>
+  pointerTo(to, isReadonly(place), isVolatile(place));
+
 /** The variable that a place is, or is a part of. */
 export function rootVariable(place: TypedExpression): Variable | null {
   if (place.kind === "variable") return place.variable;
@@ -92,7 +119,7 @@ export function rootVariable(place: TypedExpression): Variable | null {
 export function addressOf(place: TypedExpression, to: Type = place.type): TypedExpression {
   const root = rootVariable(place);
   if (root) root.isAddressed = true;
-  return { kind: "address", type: pointerTo(to, isReadonly(place)), place };
+  return { kind: "address", type: pointerInto(place, to), place };
 }
 
 /** An array becomes a pointer to its first element. */
@@ -182,7 +209,8 @@ export const block = (statements: TypedStatement[]): TypedStatement => ({
 export function asPlace(value: TypedExpression): TypedExpression {
   if (value.kind === "conditional" && isPlace(value.whenTrue) && isPlace(value.whenFalse)) {
     const [whenTrue, whenFalse] = [addressOf(value.whenTrue), addressOf(value.whenFalse)];
-    return dereference({ ...value, type: whenTrue.type, constant: undefined, whenTrue, whenFalse });
+    const { type } = isVolatile(value.whenFalse) ? whenFalse : whenTrue;
+    return dereference({ ...value, type, constant: undefined, whenTrue, whenFalse });
   }
   if (value.kind === "assign" && value.mode !== "postfix" && value.target.kind === "variable") {
     const last = addressOf(value.target);

@@ -16,6 +16,7 @@ import {
   convertTo,
   decay,
   dereference,
+  readOut,
 } from "@uno/sketch/checker/nodes";
 import {
   bestCandidate,
@@ -223,7 +224,7 @@ export function applySign(
   if (!isArithmetic(raw.type)) failOperands(c, operator, raw);
   const operand = promote(raw);
   const { type } = operand;
-  if (operator === "+") return operand;
+  if (operator === "+") return readOut(operand);
   if (operator === "~") return applyArithmetic(c, "^", operand, constant(INT, -1));
   const known =
     operand.constant === undefined ? undefined : foldArithmetic("*", type, operand.constant, -1);
@@ -241,7 +242,8 @@ function armType(c: Context, a: TypedExpression, b: TypedExpression): Type {
   if (b.type.kind === "record") return b.type;
   if (a.type.kind === "pointer" && b.type.kind === "pointer") {
     const isDerived = distanceToBase(a.type.to, b.type.to) > 0;
-    return b.type.toConst || isDerived || isNull(a) ? b.type : a.type;
+    const chosen = b.type.toConst || isDerived || isNull(a) ? b.type : a.type;
+    return { ...chosen, toVolatile: a.type.toVolatile || b.type.toVolatile };
   }
   if (a.type.kind === "pointer" && isNull(b)) return a.type;
   return b.type.kind === "pointer" && isNull(a) ? b.type : failOperands(c, "?:", a, b);

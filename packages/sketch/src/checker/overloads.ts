@@ -12,9 +12,12 @@ import {
   addressOf,
   callNode,
   decay,
+  dereference,
   follow,
   isReadonly,
+  isVolatile,
   materialise,
+  readOut,
   temporary,
 } from "@uno/sketch/checker/nodes";
 import {
@@ -160,21 +163,31 @@ export function resolveOverload(
   for (const arg of args) {
     if (arg.kind === "function") fail(c, "functionNotCalled", { name: arg.target.name });
   }
-  const writable = args.map(withoutConst);
+  const writable = args.map(withoutQualifiers);
   if (
     bestCandidate(
       c,
       fitting.map((symbol) => ({ symbol, object, args: writable })),
     )
   )
-    fail(c, "constNotTaken", { name: overloads[0].name });
+    fail(c, args.some(holdsVolatile) ? "volatileNotTaken" : "constNotTaken", {
+      name: overloads[0].name,
+    });
   const types = args.map((arg) => (arg.kind === "list" ? "{…}" : describeType(arg.type)));
   return fail(c, "noMatchingCall", { name: overloads[0].name, types: types.join(", ") });
 }
 
-function withoutConst(arg: Argument): Argument {
+function holdsVolatile(arg: Argument): boolean {
+  if (arg.kind === "list") return false;
+  const { type } = decay(arg);
+  return type.kind === "pointer" ? type.toVolatile : type.kind === "record" && isVolatile(arg);
+}
+
+function withoutQualifiers(arg: Argument): Argument {
   if (arg.kind === "list") return arg;
   const { type } = decay(arg);
+  if (type.kind === "record")
+    return dereference({ kind: "previous", type: pointerTo(type, isReadonly(arg)) });
   return type.kind === "pointer" ? { kind: "previous", type: pointerTo(type.to) } : arg;
 }
 
@@ -237,7 +250,7 @@ function argumentsFor(c: Context, symbol: FunctionSymbol, args: Argument[]): Typ
 /** gcc turns `pow(x, 2)` into a multiplication, which is quicker and more exact. */
 function simplifiedCall(symbol: FunctionSymbol, args: TypedExpression[]): TypedExpression {
   const power = symbol.line === HEADER_LINE && symbol.name === "pow" ? args[1].constant : undefined;
-  if (power === 1) return args[0];
+  if (power === 1) return readOut(args[0]);
   const square = power === 2 ? find(symbol.scope, "square") : undefined;
   return square?.kind === "functions"
     ? callNode(square.overloads[0], [args[0]])

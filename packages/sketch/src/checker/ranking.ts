@@ -1,4 +1,4 @@
-import { asPlace, isReadonly } from "@uno/sketch/checker/nodes";
+import { asPlace, isReadonly, isVolatile, pointerInto } from "@uno/sketch/checker/nodes";
 import type { FunctionSymbol } from "@uno/sketch/semantics/symbols";
 import { isPlace, type TypedExpression } from "@uno/sketch/semantics/typed-tree";
 import {
@@ -13,7 +13,6 @@ import {
   LONG,
   OBJECT_SPAN,
   type PointerType,
-  pointerTo,
   type RecordType,
   sameType,
   sizeOf,
@@ -74,6 +73,8 @@ function rankPointer(from: PointerType, to: PointerType, isLiteral: boolean): nu
   else if (distance > 0) rank = Rank.conversion + distance * SLIGHTLY;
   else if (to.to.kind === "void") rank = Rank.conversion + 0.25;
   else if (isSimilar(from.to, to.to)) return Rank.permissive;
+  if (from.toVolatile && !to.toVolatile) return Math.max(rank, Rank.permissive);
+  if (to.toVolatile && !from.toVolatile) rank += SLIGHTLY / 2;
   if (from.toConst === to.toConst) return rank;
   return to.toConst || isLiteral ? rank + SLIGHTLY : Math.max(rank, Rank.permissive);
 }
@@ -96,8 +97,7 @@ function rankNumber(from: Type, to: Type): number {
 
 /** The rank of a conversion that calls no function. */
 function rankStandard(value: TypedExpression, to: Type): number {
-  const from =
-    value.type.kind === "array" ? pointerTo(value.type.of, isReadonly(value)) : value.type;
+  const from = value.type.kind === "array" ? pointerInto(value, value.type.of) : value.type;
   if (sameType(from, to)) return Rank.exact;
   if (to.kind === "record") {
     const distance = distanceToBase(from, to);
@@ -175,7 +175,9 @@ export function rankArgument(value: Argument, parameter: Declared, mayCall = tru
     return rankArgument(asPlace(value), parameter);
   if (!bindsDirectly(value, type)) return isConst ? rankValue(value, type, mayCall) : Rank.none;
   const distance = distanceToBase(value.type, type);
-  const rank = distance > 0 ? Rank.conversion + distance * SLIGHTLY : Rank.exact;
+  if (isVolatile(value) && !parameter.isVolatile) return Rank.permissive;
+  let rank: number = distance > 0 ? Rank.conversion + distance * SLIGHTLY : Rank.exact;
+  if (parameter.isVolatile && !isVolatile(value)) rank += SLIGHTLY / 4;
   if (isConst) return isReadonly(value) ? rank : rank + SLIGHTLY / 2;
   if (!isPlace(value)) return Rank.none;
   return isReadonly(value) ? Rank.permissive : rank;

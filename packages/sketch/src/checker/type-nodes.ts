@@ -1,6 +1,7 @@
 import { type Context, fail, unsupported } from "@uno/sketch/checker/context";
 import { checkExpression, checkValue } from "@uno/sketch/checker/expressions";
 import { findType } from "@uno/sketch/checker/names";
+import { isVolatile } from "@uno/sketch/checker/nodes";
 import { FLASH_SIZE } from "@uno/sketch/machine/layout";
 import {
   BUILTIN_TYPES,
@@ -12,27 +13,38 @@ import {
   type Type,
   typeName,
 } from "@uno/sketch/semantics/types";
-import type { Expression, FunctionTypeNode, TypeNode } from "@uno/sketch/syntax/tree";
+import type { Expression, FunctionTypeNode, Qualifiers, TypeNode } from "@uno/sketch/syntax/tree";
 
 /** Stands for `auto` until a value settles it. */
 export const AUTO: Type = { kind: "void" };
+
+const qualify = (declared: Declared, { isConst, isVolatile }: Qualifiers): Declared =>
+  isConst || isVolatile
+    ? {
+        ...declared,
+        isConst: isConst || declared.isConst,
+        isVolatile: isVolatile || declared.isVolatile,
+      }
+    : declared;
 
 export function resolveType(c: Context, node: TypeNode): Declared {
   switch (node.kind) {
     case "builtin": {
       const type = node.name === "auto" ? AUTO : BUILTIN_TYPES[node.name];
-      return { type, isConst: node.isConst, isReference: false };
+      return qualify(plain(type), node);
     }
-    case "named": {
-      const named = findType(c, node.path);
-      return node.isConst ? { ...named, isConst: true } : named;
+    case "named":
+      return qualify(findType(c, node.path), node);
+    case "typeof": {
+      const operand = checkExpression(c, node.operand);
+      const isDeclaredVolatile =
+        operand.kind === "field" ? operand.field.isVolatile : isVolatile(operand);
+      return qualify({ ...plain(operand.type), isVolatile: isDeclaredVolatile }, node);
     }
-    case "typeof":
-      return { ...plain(checkExpression(c, node.operand).type), isConst: node.isConst };
     case "pointer": {
       const to = resolveType(c, node.to);
-      const type = to.type === AUTO ? AUTO : pointerTo(to.type, to.isConst);
-      return { type, isConst: node.isConst, isReference: false };
+      const type = to.type === AUTO ? AUTO : pointerTo(to.type, to.isConst, to.isVolatile);
+      return qualify(plain(type), node);
     }
     case "reference": {
       const to = resolveType(c, node.to);
@@ -77,7 +89,8 @@ function resolveParameter(c: Context, node: TypeNode): Declared {
   const { type, isConst, isReference } = declared;
   if (type === AUTO) unsupported(c, "auto");
   if (type.kind === "void") fail(c, "voidVariable");
-  if (type.kind === "array" && !isReference) return plain(pointerTo(type.of, isConst));
+  if (type.kind === "array" && !isReference)
+    return plain(pointerTo(type.of, isConst, declared.isVolatile));
   return type.kind === "function" ? plain(pointerTo(type)) : declared;
 }
 

@@ -9,7 +9,7 @@ import {
   requireConcrete,
 } from "@uno/sketch/checker/initialisers";
 import { declare, findClash, scopeOf } from "@uno/sketch/checker/names";
-import { arithmetic, constant, decay, isReadonly } from "@uno/sketch/checker/nodes";
+import { arithmetic, constant, decay, isReadonly, isVolatile } from "@uno/sketch/checker/nodes";
 import { AUTO, arrayOf, requireComplete, resolveType } from "@uno/sketch/checker/type-nodes";
 import { failUnknownMember } from "@uno/sketch/checker/unknown-names";
 import { newVariable, type Variable } from "@uno/sketch/semantics/symbols";
@@ -48,7 +48,12 @@ export function deduce(c: Context, declared: Declared, value: TypedExpression): 
   if (declared.type !== AUTO) return declared;
   requireValue(c, value);
   if (!declared.isReference) return { ...declared, type: decay(value).type };
-  return { ...declared, type: value.type, isConst: declared.isConst || isReadonly(value) };
+  return {
+    ...declared,
+    type: value.type,
+    isConst: declared.isConst || isReadonly(value),
+    isVolatile: declared.isVolatile || isVolatile(value),
+  };
 }
 
 /** The variable, and its value where that had to be checked first to find the type. */
@@ -59,7 +64,6 @@ function describe(c: Context, node: VariableDeclaration, declared: Declared) {
     declared.type === AUTO ? checkExpression(c, given ?? fail(c, "autoNeedsValue")) : null;
   const settled = deduced ? deduce(c, declared, deduced) : declared;
   const variable = newVariable(node.name, node.line, settled, node);
-  variable.isVolatile ||= "isVolatile" in node.type && node.type.isVolatile;
   if (node.inFlash && !settled.isConst) fail(c, "flashNeedsConst", { name: node.name });
   const isSizedLater =
     settled.type.kind === "array" && (node.initialiser || node.storage === "extern");

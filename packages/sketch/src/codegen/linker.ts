@@ -203,7 +203,7 @@ export class Linker {
         ? {
             kind: "register",
             register: this.global(isWide(type) ? [0, 0] : [0]),
-            isVolatile: variable.isVolatile,
+            isVolatile: variable.isVolatile && !variable.isReference,
           }
         : { kind: "memory", base: this.constant(address), offset: 0 };
     this.statics.set(variable, location);

@@ -82,7 +82,7 @@ function emitLocal(f: Frame, variable: Variable, value: TypedExpression | null):
   const type = storedType(variable);
   // A temporary that a reference stands for lives as long as the reference.
   const evaluate = (write: () => void) => (variable.isReference ? write() : f.scoped(write));
-  if (isScalar(type) && !variable.isAddressed && !variable.isVolatile) {
+  if (isScalar(type) && !variable.isAddressed && (variable.isReference || !variable.isVolatile)) {
     const location = { kind: "register", register: f.register(type) } as const;
     f.locals.set(variable, location);
     f.registerBytes += sizeOf(type);

@@ -189,6 +189,24 @@ const CASES: Case[] = [
       show(none.leds[1].pin); show(none.leds[1].count.n);`,
     shows: "3 0 7 0 7 0 7",
   },
+  {
+    name: "overloads tell volatile values from plain ones",
+    top: `
+      int by(int &) { return 1; }
+      int by(volatile int &) { return 2; }
+      int at(int *) { return 3; }
+      int at(volatile int *) { return 4; }
+      int any(int &) { return 5; }
+      int any(long) { return 6; }`,
+    body: `
+      int n = 0;
+      volatile int shared = -7;
+      const int &copy = +shared;
+      shared = 0;
+      show(by(n)); show(by(shared)); show(at(&n)); show(at(&shared)); show(any(n)); show(any(shared));
+      show(copy);`,
+    shows: "1 2 3 4 5 6 -7",
+  },
 ];
 
 test.each(CASES)("$name", ({ top, body, shows }) => {

@@ -100,7 +100,7 @@ export const newVariable = (
   initial: null,
   isAddressed: false,
   isAssigned: false,
-  isVolatile: isVolatile && !isReference,
+  isVolatile,
   byteCount: null,
   source,
 });

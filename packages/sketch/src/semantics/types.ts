@@ -20,6 +20,7 @@ export interface PointerType {
   kind: "pointer";
   to: Type;
   toConst: boolean;
+  toVolatile: boolean;
 }
 
 export interface ArrayType {
@@ -86,7 +87,7 @@ export interface Declared {
   type: Type;
   isConst: boolean;
   isReference: boolean;
-  /** Set where a typedef brings it along. */
+  /** Like `isConst`, of an array's elements and of what a reference stands for. */
   isVolatile?: boolean;
 }
 
@@ -130,17 +131,25 @@ export const BUILTIN_TYPES: Record<Exclude<BuiltinName, "auto">, Type> = {
   double: DOUBLE,
 };
 
-export const pointerTo = (to: Type, toConst = false): PointerType => ({
+export const pointerTo = (to: Type, toConst = false, toVolatile = false): PointerType => ({
   kind: "pointer",
   to,
   toConst,
+  toVolatile,
 });
 
 export const plain = (type: Type): Declared => ({ type, isConst: false, isReference: false });
 
+export const pointeeOf = ({ to, toConst, toVolatile }: PointerType): Declared => ({
+  type: to,
+  isConst: toConst,
+  isVolatile: toVolatile,
+  isReference: false,
+});
+
 /** A reference is kept as a pointer. */
-export const storedType = ({ type, isConst, isReference }: Declared): Type =>
-  isReference ? pointerTo(type, isConst) : type;
+export const storedType = ({ type, isConst, isVolatile, isReference }: Declared): Type =>
+  isReference ? pointerTo(type, isConst, isVolatile) : type;
 
 export function sizeOf(type: Type): number {
   switch (type.kind) {
@@ -188,7 +197,7 @@ export function distanceToBase(type: Type, base: Type): number {
 export function sameType(a: Type, b: Type): boolean {
   if (a === b) return true;
   if (a.kind === "pointer" && b.kind === "pointer") {
-    return a.toConst === b.toConst && sameType(a.to, b.to);
+    return a.toConst === b.toConst && a.toVolatile === b.toVolatile && sameType(a.to, b.to);
   }
   if (a.kind === "array" && b.kind === "array") {
     return a.length === b.length && sameType(a.of, b.of);
@@ -202,18 +211,21 @@ export function sameType(a: Type, b: Type): boolean {
 const sameDeclared = (a: Declared, b: Declared): boolean =>
   sameType(a.type, b.type) &&
   a.isReference === b.isReference &&
-  (!a.isReference || a.isConst === b.isConst);
+  (!a.isReference || (a.isConst === b.isConst && !a.isVolatile === !b.isVolatile));
 
 export const sameParameters = (a: FunctionType, b: FunctionType): boolean =>
   a.variadic === b.variadic &&
   a.parameters.length === b.parameters.length &&
   a.parameters.every((parameter, i) => sameDeclared(parameter, b.parameters[i]));
 
+const declaredName = ({ type, isConst, isVolatile }: Declared): string =>
+  `${isConst ? "const " : ""}${isVolatile ? "volatile " : ""}${typeName(type)}`;
+
 /** The type as a learner would write it. */
 export function typeName(type: Type): string {
   switch (type.kind) {
     case "pointer":
-      return `${type.toConst ? "const " : ""}${typeName(type.to)}*`;
+      return `${declaredName(pointeeOf(type))}*`;
     case "array":
       return `${typeName(type.of)}[${type.length ?? ""}]`;
     case "function":

@@ -29,7 +29,7 @@ export type BuiltinName =
   | "float"
   | "double";
 
-interface Qualifiers {
+export interface Qualifiers {
   isConst: boolean;
   isVolatile: boolean;
 }
