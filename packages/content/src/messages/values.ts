@@ -71,6 +71,15 @@ export const valueMessages = defineStrings("values", {
       message: "auto needs a value to find out the type.",
       hint: "Add = and a value, or write the type.",
     },
+    autoTypesDiffer: {
+      message:
+        "One auto stands for one type. But for {{first}} it is {{firstType}}, and for {{name}} it is {{type}}.",
+      hint: "Make {{name}} on a line of its own, or write the type you want instead of auto.",
+    },
+    autoNeedsPointer: {
+      message: "auto with a * needs a pointer, but this is {{type}}.",
+      hint: "Remove the *, or write & in front of the variable it should point to.",
+    },
     notConstant: {
       message: "This value must be fixed before the sketch runs.",
       hint: "Use only numbers and const values here.",
@@ -237,6 +246,15 @@ export const valueMessages = defineStrings("values", {
     autoNeedsValue: {
       message: "auto braucht einen Wert, um den Typ zu erkennen.",
       hint: "Ergänze = und einen Wert oder schreibe den Typ hin.",
+    },
+    autoTypesDiffer: {
+      message:
+        "Ein auto steht für einen einzigen Typ. Bei {{first}} ist das aber {{firstType}} und bei {{name}} {{type}}.",
+      hint: "Lege {{name}} in einer eigenen Zeile an oder schreibe statt auto den gewünschten Typ hin.",
+    },
+    autoNeedsPointer: {
+      message: "auto mit einem * braucht einen Zeiger, aber das ist {{type}}.",
+      hint: "Entferne das * oder schreibe & vor die Variable, auf die es zeigen soll.",
     },
     notConstant: {
       message: "Dieser Wert muss feststehen, bevor der Sketch läuft.",

@@ -1,4 +1,5 @@
 import { update } from "@uno/sketch/checker/assignments";
+import { deduce } from "@uno/sketch/checker/auto";
 import { type Context, fail } from "@uno/sketch/checker/context";
 import { asCondition, convertFor, describeType } from "@uno/sketch/checker/conversions";
 import { checkExpression } from "@uno/sketch/checker/expressions";
@@ -18,7 +19,6 @@ import { applyComparison, callOperator } from "@uno/sketch/checker/operators";
 import { callFunction, resolveOverload } from "@uno/sketch/checker/overloads";
 import { checkLoopBody } from "@uno/sketch/checker/statements";
 import { resolveType } from "@uno/sketch/checker/type-nodes";
-import { deduce } from "@uno/sketch/checker/variables";
 import { newVariable } from "@uno/sketch/semantics/symbols";
 import type { TypedExpression, TypedStatement } from "@uno/sketch/semantics/typed-tree";
 import { isScalar, plain, sizeOf, UNSIGNED } from "@uno/sketch/semantics/types";

@@ -1,3 +1,4 @@
+import { deduce } from "@uno/sketch/checker/auto";
 import {
   attempt,
   type Context,
@@ -19,7 +20,6 @@ import { block, constant, convertTo } from "@uno/sketch/checker/nodes";
 import { checkRangeLoop } from "@uno/sketch/checker/range-loop";
 import { isScopedEnum } from "@uno/sketch/checker/ranking";
 import { AUTO } from "@uno/sketch/checker/type-nodes";
-import { deduce } from "@uno/sketch/checker/variables";
 import { wrap } from "@uno/sketch/semantics/arithmetic";
 import { newScope, type Scope } from "@uno/sketch/semantics/symbols";
 import type { TypedExpression, TypedStatement } from "@uno/sketch/semantics/typed-tree";

@@ -1,5 +1,6 @@
+import { deduce, requireOneMeaning } from "@uno/sketch/checker/auto";
 import { type Context, fail, inScope, unsupported } from "@uno/sketch/checker/context";
-import { convert, convertFor, requireValue } from "@uno/sketch/checker/conversions";
+import { convert, convertFor } from "@uno/sketch/checker/conversions";
 import { checkExpression, checkValue } from "@uno/sketch/checker/expressions";
 import { declareLocal } from "@uno/sketch/checker/function-bodies";
 import {
@@ -9,7 +10,7 @@ import {
   requireConcrete,
 } from "@uno/sketch/checker/initialisers";
 import { declare, findClash, scopeOf } from "@uno/sketch/checker/names";
-import { arithmetic, constant, decay, isReadonly, isVolatile } from "@uno/sketch/checker/nodes";
+import { arithmetic, constant } from "@uno/sketch/checker/nodes";
 import { AUTO, arrayOf, requireComplete, resolveType } from "@uno/sketch/checker/type-nodes";
 import { failUnknownMember } from "@uno/sketch/checker/unknown-names";
 import { newVariable, type Variable } from "@uno/sketch/semantics/symbols";
@@ -43,19 +44,6 @@ export function checkVariable(c: Context, node: VariableDeclaration): TypedState
   }
 }
 
-/** Settles `auto` by the value that it is given. */
-export function deduce(c: Context, declared: Declared, value: TypedExpression): Declared {
-  if (declared.type !== AUTO) return declared;
-  requireValue(c, value);
-  if (!declared.isReference) return { ...declared, type: decay(value).type };
-  return {
-    ...declared,
-    type: value.type,
-    isConst: declared.isConst || isReadonly(value),
-    isVolatile: declared.isVolatile || isVolatile(value),
-  };
-}
-
 /** The variable, and its value where that had to be checked first to find the type. */
 function describe(c: Context, node: VariableDeclaration, declared: Declared) {
   const given =
@@ -63,6 +51,7 @@ function describe(c: Context, node: VariableDeclaration, declared: Declared) {
   const deduced =
     declared.type === AUTO ? checkExpression(c, given ?? fail(c, "autoNeedsValue")) : null;
   const settled = deduced ? deduce(c, declared, deduced) : declared;
+  if (deduced) requireOneMeaning(c, node, settled);
   const variable = newVariable(node.name, node.line, settled, node);
   if (node.inFlash && !settled.isConst) fail(c, "flashNeedsConst", { name: node.name });
   const isSizedLater =

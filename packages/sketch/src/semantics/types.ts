@@ -218,7 +218,7 @@ export const sameParameters = (a: FunctionType, b: FunctionType): boolean =>
   a.parameters.length === b.parameters.length &&
   a.parameters.every((parameter, i) => sameDeclared(parameter, b.parameters[i]));
 
-const declaredName = ({ type, isConst, isVolatile }: Declared): string =>
+export const declaredName = ({ type, isConst, isVolatile }: Declared): string =>
   `${isConst ? "const " : ""}${isVolatile ? "volatile " : ""}${typeName(type)}`;
 
 /** The type as a learner would write it. */

@@ -76,7 +76,10 @@ export function parseDeclaration(cursor: Cursor, place: Place): Declaration[] {
       declarations.push(declared);
       if (declared.body && count === 0) return declarations;
     } else {
-      declarations.push(parseVariable(cursor, declarator, specifiers, className !== undefined));
+      const variable = parseVariable(cursor, declarator, specifiers, className !== undefined);
+      const [first] = declarations;
+      if (first?.kind === "variable") variable.firstInList = first;
+      declarations.push(variable);
     }
     if (!cursor.accept(",")) break;
   }

@@ -136,6 +136,8 @@ export interface VariableDeclaration extends Node {
   /** Marked `PROGMEM`, which a header defines as `__attribute__((progmem))`. */
   inFlash: boolean;
   bitWidth: Expression | null;
+  /** For `b` in `auto a = 1, b = 2;` this is `a`, whose type it must share. */
+  firstInList?: VariableDeclaration;
   initialiser: Initialiser | null;
 }
 
