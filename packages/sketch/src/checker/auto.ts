@@ -3,7 +3,7 @@ import { describeType, requireValue } from "@uno/sketch/checker/conversions";
 import { decay, isReadonly, isVolatile } from "@uno/sketch/checker/nodes";
 import { AUTO } from "@uno/sketch/checker/type-nodes";
 import type { TypedExpression } from "@uno/sketch/semantics/typed-tree";
-import { type Declared, declaredName, pointeeOf, sameType } from "@uno/sketch/semantics/types";
+import { type Declared, sameType, type Type, typeName } from "@uno/sketch/semantics/types";
 import type { TypeNode, VariableDeclaration } from "@uno/sketch/syntax/tree";
 
 /** Settles `auto` by the value that it is given. */
@@ -19,39 +19,29 @@ export function deduce(c: Context, declared: Declared, value: TypedExpression): 
   };
 }
 
-/** What the word `auto` stands for: the variable's type without all that is written around it. */
-function meaningOfAuto(c: Context, written: TypeNode, settled: Declared): Declared {
-  const { type } = settled;
-  if (written.kind === "reference") return meaningOfAuto(c, written.to, settled);
-  if (written.kind === "pointer") {
-    if (type.kind !== "pointer") fail(c, "autoNeedsPointer", { type: describeType(type) });
-    return meaningOfAuto(c, written.to, pointeeOf(type));
-  }
-  if (written.kind !== "builtin") return settled;
-  return {
-    type,
-    isConst: settled.isConst && !written.isConst,
-    isVolatile: Boolean(settled.isVolatile) && !written.isVolatile,
-    isReference: false,
-  };
+/** What the word `auto` stands for: the variable's type without each `*` that is written. */
+function meaningOfAuto(c: Context, written: TypeNode, type: Type): Type {
+  if (written.kind === "reference") return meaningOfAuto(c, written.to, type);
+  if (written.kind !== "pointer") return type;
+  if (type.kind !== "pointer") fail(c, "autoNeedsPointer", { type: describeType(type) });
+  return meaningOfAuto(c, written.to, type.to);
 }
 
+/** gcc 5 lets some differences in `const` through, so none is held against a sketch. */
+const isAlike = (a: Type, b: Type): boolean =>
+  a.kind === "pointer" && b.kind === "pointer" ? isAlike(a.to, b.to) : sameType(a, b);
+
 /** One `auto` stands for one type, however many variables follow it. */
-export function requireOneMeaning(c: Context, node: VariableDeclaration, settled: Declared): void {
-  const own = meaningOfAuto(c, node.type, settled);
+export function requireOneMeaning(c: Context, node: VariableDeclaration, type: Type): void {
+  const own = meaningOfAuto(c, node.type, type);
   const first = node.firstInList && c.scope.names.get(node.firstInList.name);
   if (first?.kind !== "variable" || !first.source) return;
-  const shared = meaningOfAuto(c, first.source.type, first);
-  if (
-    sameType(own.type, shared.type) &&
-    own.isConst === shared.isConst &&
-    own.isVolatile === shared.isVolatile
-  )
-    return;
+  const shared = meaningOfAuto(c, first.source.type, first.type);
+  if (isAlike(own, shared)) return;
   fail(c, "autoTypesDiffer", {
     first: first.name,
-    firstType: declaredName(shared),
+    firstType: typeName(shared),
     name: node.name,
-    type: declaredName(own),
+    type: typeName(own),
   });
 }

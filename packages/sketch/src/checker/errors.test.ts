@@ -130,7 +130,7 @@ const REFUSED: [string, string, string?][] = [
   ["autoTypesDiffer", "constexpr auto a = 1.0f, b = 2.0;"],
   ["autoTypesDiffer", "for (auto i = 0, end = sizeof(long); i < end; i++) {}"],
   ["autoTypesDiffer", "int n; auto *a = &n, b = &n;"],
-  ["autoTypesDiffer", "const int n = 1; auto a = 1, &b = n;"],
+  ["autoTypesDiffer", "long n; auto a = 1, &b = n;"],
   ["autoNeedsPointer", "auto *a = 1;"],
   ["notABase", "A a; a.B::f();", "struct A { void f() {} }; struct B : A {};"],
   ["unknownMember", "B b; b.A::f();", "struct A {}; struct B : A { void f() {} };"],
@@ -192,6 +192,8 @@ const ALLOWED: [string, string?][] = [
   ["auto a = 1, &b = a, *c = &a, **d = &c; auto e = 2.0;"],
   ["const int n = 1; volatile int v; auto a = n, b = v, c = 2; const auto d = 1, &e = n, *f = &a;"],
   ['auto a = "a", b = "long"; auto c = setup, d = loop; auto e = sqrt(2), f = 1.0;'],
+  ["constexpr auto a = 1, *b = &n;", "const int n = 1;"],
+  ["auto a = sqrtf(2), b = 1.0f; auto c = roundf(1.5), d = 1L;"],
   ["Led Led; Led.pin = 1;", "struct Led { int pin; };"],
   ["long n = map(1, 2, 3, 4, 5);", "long map(long a, long, long, long, long) { return a; }"],
 ];

@@ -51,7 +51,7 @@ function describe(c: Context, node: VariableDeclaration, declared: Declared) {
   const deduced =
     declared.type === AUTO ? checkExpression(c, given ?? fail(c, "autoNeedsValue")) : null;
   const settled = deduced ? deduce(c, declared, deduced) : declared;
-  if (deduced) requireOneMeaning(c, node, settled);
+  if (deduced) requireOneMeaning(c, node, settled.type);
   const variable = newVariable(node.name, node.line, settled, node);
   if (node.inFlash && !settled.isConst) fail(c, "flashNeedsConst", { name: node.name });
   const isSizedLater =

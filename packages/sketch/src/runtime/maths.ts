@@ -66,9 +66,12 @@ const withInverse =
     return result;
   };
 
+/** `sinf` and its kin are only other names in avr-libc, but `sqrtf` is a function of floats. */
+const aliasOf = (name: string): string => (name === "sqrt" ? "" : `#define ${name}f ${name}`);
+
 const declarations = (table: object, parameters: string): string =>
   Object.keys(table)
-    .map((name) => `double ${name}(${parameters});\n#define ${name}f ${name}`)
+    .map((name) => `double ${name}(${parameters});\n${aliasOf(name)}`)
     .join("\n");
 
 const LARGEST_RANDOM = 0x7fffffff;
@@ -117,7 +120,8 @@ export const maths: RuntimeModule = {
 #define degrees(angle) ((angle) * RAD_TO_DEG)
 ${declarations(OF_ONE, "double x")}
 ${declarations(OF_TWO, "double x, double y")}
-double roundf(double x);
+float sqrtf(float x) { return sqrt(x); }
+#define roundf round
 long lround(double x);
 long lrint(double x);
 #define lroundf lround
@@ -156,7 +160,6 @@ void srand(unsigned int seed);
     ),
     exp: withInverse(OF_ONE.exp),
     pow: withInverse(OF_TWO.pow),
-    roundf: timed(100, roundAway),
     lround: timed(90, roundAway),
     lrint: timed(90, (x) => (Math.abs(x % 1) === 0.5 ? 2 * roundAway(x / 2) : roundAway(x))),
     ldexp: timed(70, (x, exponent) => x * 2 ** exponent),

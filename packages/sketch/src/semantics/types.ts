@@ -140,13 +140,6 @@ export const pointerTo = (to: Type, toConst = false, toVolatile = false): Pointe
 
 export const plain = (type: Type): Declared => ({ type, isConst: false, isReference: false });
 
-export const pointeeOf = ({ to, toConst, toVolatile }: PointerType): Declared => ({
-  type: to,
-  isConst: toConst,
-  isVolatile: toVolatile,
-  isReference: false,
-});
-
 /** A reference is kept as a pointer. */
 export const storedType = ({ type, isConst, isVolatile, isReference }: Declared): Type =>
   isReference ? pointerTo(type, isConst, isVolatile) : type;
@@ -218,14 +211,11 @@ export const sameParameters = (a: FunctionType, b: FunctionType): boolean =>
   a.parameters.length === b.parameters.length &&
   a.parameters.every((parameter, i) => sameDeclared(parameter, b.parameters[i]));
 
-export const declaredName = ({ type, isConst, isVolatile }: Declared): string =>
-  `${isConst ? "const " : ""}${isVolatile ? "volatile " : ""}${typeName(type)}`;
-
 /** The type as a learner would write it. */
 export function typeName(type: Type): string {
   switch (type.kind) {
     case "pointer":
-      return `${declaredName(pointeeOf(type))}*`;
+      return `${type.toConst ? "const " : ""}${type.toVolatile ? "volatile " : ""}${typeName(type.to)}*`;
     case "array":
       return `${typeName(type.of)}[${type.length ?? ""}]`;
     case "function":
