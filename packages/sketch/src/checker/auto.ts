@@ -3,7 +3,13 @@ import { describeType, requireValue } from "@uno/sketch/checker/conversions";
 import { decay, isReadonly, isVolatile } from "@uno/sketch/checker/nodes";
 import { AUTO } from "@uno/sketch/checker/type-nodes";
 import type { TypedExpression } from "@uno/sketch/semantics/typed-tree";
-import { type Declared, sameType, type Type, typeName } from "@uno/sketch/semantics/types";
+import {
+  type Declared,
+  pointerTo,
+  sameType,
+  type Type,
+  typeName,
+} from "@uno/sketch/semantics/types";
 import type { TypeNode, VariableDeclaration } from "@uno/sketch/syntax/tree";
 
 /** Settles `auto` by the value that it is given. */
@@ -16,6 +22,24 @@ export function deduce(c: Context, declared: Declared, value: TypedExpression): 
     type: value.type,
     isConst: declared.isConst || isReadonly(value),
     isVolatile: declared.isVolatile || isVolatile(value),
+  };
+}
+
+/** As `deduce`, and `const auto *` points to a const whatever its value points to. */
+export function deduceAsWritten(
+  c: Context,
+  written: TypeNode,
+  declared: Declared,
+  value: TypedExpression,
+): Declared {
+  const settled = deduce(c, declared, value);
+  const { type } = settled;
+  if (written.kind !== "pointer" || written.to.kind !== "builtin" || type.kind !== "pointer")
+    return settled;
+  const { isConst, isVolatile } = written.to;
+  return {
+    ...settled,
+    type: pointerTo(type.to, type.toConst || isConst, type.toVolatile || isVolatile),
   };
 }
 

@@ -38,7 +38,7 @@ export function checkNew(c: Context, node: ExpressionOf<"new">): TypedExpression
   const eachElement =
     node.count && !isListed && type.kind === "record" ? maker(c, type, list !== null) : null;
   const block = callHelper(c, "__new", [count, size, pointerOrNull(eachElement)]);
-  const address = convertTo(block, pointerTo(type));
+  const address = convertTo(block, pointerTo(type, element.isConst, element.isVolatile));
   if (node.count && !isListed) return address;
   const made = node.count ? arrayOf(c, element, count.constant ?? null) : element;
   const value =

@@ -194,6 +194,8 @@ const ALLOWED: [string, string?][] = [
   ['auto a = "a", b = "long"; auto c = setup, d = loop; auto e = sqrt(2), f = 1.0;'],
   ["constexpr auto a = 1, *b = &n;", "const int n = 1;"],
   ["auto a = sqrtf(2), b = 1.0f; auto c = roundf(1.5), d = 1L;"],
+  ["f(1, 2);", "void f(volatile int, const int); void f(int a, int b) { int &r = a; b++; }"],
+  ["int n; volatile auto *p = &n; auto q = new volatile int; volatile int *&r = p, *&s = q;"],
   ["Led Led; Led.pin = 1;", "struct Led { int pin; };"],
   ["long n = map(1, 2, 3, 4, 5);", "long map(long a, long, long, long, long) { return a; }"],
 ];

@@ -64,6 +64,8 @@ export function announceFunction(c: Context, node: FunctionDeclaration): Functio
 
 function merge(earlier: FunctionSymbol, later: FunctionSymbol): FunctionSymbol {
   if (earlier.line === HEADER_LINE && later.line !== HEADER_LINE) return earlier;
+  // Whether a parameter is const or volatile in the body is up to the definition.
+  if (later.source?.body) earlier.type.parameters = later.type.parameters;
   earlier.defaults = earlier.defaults.map((value, i) => value ?? later.defaults[i]);
   return earlier;
 }

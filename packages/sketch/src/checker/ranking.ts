@@ -74,7 +74,7 @@ function rankPointer(from: PointerType, to: PointerType, isLiteral: boolean): nu
   else if (to.to.kind === "void") rank = Rank.conversion + 0.25;
   else if (isSimilar(from.to, to.to)) return Rank.permissive;
   if (from.toVolatile && !to.toVolatile) return Math.max(rank, Rank.permissive);
-  if (to.toVolatile && !from.toVolatile) rank += SLIGHTLY / 2;
+  if (to.toVolatile && !from.toVolatile) rank += SLIGHTLY;
   if (from.toConst === to.toConst) return rank;
   return to.toConst || isLiteral ? rank + SLIGHTLY : Math.max(rank, Rank.permissive);
 }

@@ -1,4 +1,4 @@
-import { deduce, requireOneMeaning } from "@uno/sketch/checker/auto";
+import { deduceAsWritten, requireOneMeaning } from "@uno/sketch/checker/auto";
 import { type Context, fail, inScope, unsupported } from "@uno/sketch/checker/context";
 import { convert, convertFor } from "@uno/sketch/checker/conversions";
 import { checkExpression, checkValue } from "@uno/sketch/checker/expressions";
@@ -50,7 +50,7 @@ function describe(c: Context, node: VariableDeclaration, declared: Declared) {
     node.initialiser?.kind === "value" ? node.initialiser.value : node.initialiser?.args[0];
   const deduced =
     declared.type === AUTO ? checkExpression(c, given ?? fail(c, "autoNeedsValue")) : null;
-  const settled = deduced ? deduce(c, declared, deduced) : declared;
+  const settled = deduced ? deduceAsWritten(c, node.type, declared, deduced) : declared;
   if (deduced) requireOneMeaning(c, node, settled.type);
   const variable = newVariable(node.name, node.line, settled, node);
   if (node.inFlash && !settled.isConst) fail(c, "flashNeedsConst", { name: node.name });
