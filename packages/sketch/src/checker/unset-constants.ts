@@ -9,22 +9,18 @@ function staysUnset(type: Type): boolean {
   const setsItselfUp = element.constructors.some(
     (made) => !made.generated && requiredCount(made) === 0,
   );
-  if (setsItselfUp || isSetUnion(element)) return false;
+  if (setsItselfUp) return false;
   return (
     element.fields.some((field) => !field.initialiser && staysUnset(field.type)) ||
     (element.base !== null && staysUnset(element.base))
   );
 }
 
-const isSetUnion = ({ isUnion, fields }: RecordType): boolean =>
-  isUnion && fields.some(({ initialiser }) => initialiser);
-
 /**
  * gcc writes no default constructor that would leave a const field unset. In one that the sketch
  * writes, -fpermissive lets that through.
  */
 export function requireConstantsSet(c: Context, record: RecordType): void {
-  if (isSetUnion(record)) return;
   const unset = record.fields.find(
     ({ isConst, isReference, initialiser, type }) =>
       isConst && !isReference && !initialiser && staysUnset(type),
