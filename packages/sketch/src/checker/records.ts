@@ -182,6 +182,8 @@ function checkMethod(c: Context, layout: Layout, node: FunctionDeclaration, acce
     c.unit.waitingBodies.push(symbol);
     return;
   }
+  // A defaulted copy constructor or `=` is the one that the class has without it.
+  if (node.isDefaulted && node.type.parameters.length > 0) return;
   const symbol = declareMethod(c, node, record, access);
   if (node.role === "destructor") {
     layout.ownDestructor = symbol;

@@ -207,6 +207,23 @@ const CASES: Case[] = [
       show(copy);`,
     shows: "1 2 3 4 5 6 -7",
   },
+  {
+    name: "a copy that says = default copies each field",
+    top: `
+      struct Tag {
+        int id;
+        String name;
+        Tag(int id, String name) : id(id), name(name) {}
+        Tag(const Tag &) = default;
+        Tag &operator=(const Tag &) = default;
+      };`,
+    body: `
+      Tag a(5, "a"), b(a), c(1, "c");
+      c = a;
+      a.name += "x";
+      show(b.id); show(b.name); show(c.id); show(c.name);`,
+    shows: "5 a 5 a",
+  },
 ];
 
 test.each(CASES)("$name", ({ top, body, shows }) => {
