@@ -5,7 +5,7 @@ import { describe, expect, test } from "vitest";
 
 const PET = "struct Pet { int age; char name[8]; } pet;";
 const LED = "struct Led { const int pin; };";
-const MODES = "enum Mode { Off, On } mode, modes[2], *link; Mode next() { return On; }";
+const MODES = "enum Mode { Off, On } mode, modes[2], *link;";
 const SHARED = "struct P { int x; void f() {} }; volatile P point; volatile int n, list[2], *link;";
 const HEIR = "struct A { A(int) {} }; struct B : A { using A::A; };";
 const WRITE = "size_t write(uint8_t) { return 1; }";
@@ -112,7 +112,7 @@ const REFUSED: [string, string, string?][] = [
   ["pointerWithEnum", "if (mode == nullptr) {}", MODES],
   ["pointerWithEnum", "int *p; if (p == Gear::Park) {}", "enum class Gear { Park };"],
   ["wrongOperands", "int *p; p + Gear::Park;", "enum class Gear { Park };"],
-  ["functionNotCalled", "if (next == On) {}", MODES],
+  ["functionNotCalled", "if (millis == On) {}", MODES],
   ["referenceDropsVolatile", "int &r = n;", SHARED],
   ["referenceDropsVolatile", "f(point.x);", `${SHARED} void f(const int &) {}`],
   ["referenceDropsVolatile", "for (int &r : list) {}", SHARED],
@@ -135,7 +135,8 @@ const REFUSED: [string, string, string?][] = [
   ["notABase", "A a; a.B::f();", "struct A { void f() {} }; struct B : A {};"],
   ["unknownMember", "B b; b.A::f();", "struct A {}; struct B : A { void f() {} };"],
   ["privateBase", "B b; b.A::f();", "struct A { void f() {} }; class B : A {};"],
-  ["notABase", "struct C : B { using A::A; };", HEIR],
+  ["notABase", "struct C { using A::A; };", HEIR],
+  ["noConstructor", "struct C : B { using A::A; } c(1);", HEIR],
   ["tooFewArguments", "B b;", HEIR],
   ["wrongType", "A a(1); B b = a;", HEIR],
   ["wrongType", "B b = 1;", "struct A { explicit A(int) {} }; struct B : A { using A::A; };"],
@@ -161,6 +162,7 @@ const ALLOWED: [string, string?][] = [
   ["f();", "void f(int a, int b = 1); void f(int a = 1, int b) {}"],
   ["const int list[] = {1}; for (auto &n : list) {}"],
   ["struct C : A { using A::A; A other; };", HEIR],
+  ["struct C : B { using A::A; };", HEIR],
   ["B b(1);", "struct A { A(int) {} }; class B : A { using A::A; };"],
   ["B b(1);", "namespace N { struct A { A(int) {} }; } struct B : N::A { using N::A::A; };"],
   ['Name name("Rex"); name += 1;', "struct Name : String { using String::String; };"],
@@ -175,7 +177,7 @@ const ALLOWED: [string, string?][] = [
   ["B b(1);", "struct A { A(int) {} }; struct B : A { using A::A; B() = default; const int n; };"],
   ["if (*link == On || modes[0] == On || link + On == modes || mode == NULL) {}", MODES],
   ["if (link == 1 || link == +On || link == (int)mode || link == true) {}", MODES],
-  ["if (link == On) {}", `${MODES} bool operator==(Mode *, Mode) { return true; }`],
+  ["if (link == On) {}", `${MODES}\nbool operator==(Mode *, Mode) { return true; }`],
   [
     "volatile int &r = n; const volatile int &s = n; decltype(n) &t = n; for (auto &e : list) {}",
     SHARED,

@@ -17,7 +17,9 @@ import {
  */
 export function inheritConstructors(c: Context, record: RecordType, path: Path): void {
   const base = partNamed(c, record, path);
-  if (base !== record.base) fail(c, "notABase", { name: base.name, owner: record.name });
+  if (base === record) fail(c, "notABase", { name: base.name, owner: record.name });
+  // gcc 5 lets the line name a more distant base, whose constructors cannot make the class between.
+  if (base !== record.base) return;
   const own = [...record.constructors];
   for (const original of base.constructors) {
     const { source, type } = original;
