@@ -224,6 +224,19 @@ const CASES: Case[] = [
       show(b.id); show(b.name); show(c.id); show(c.name);`,
     shows: "5 a 5 a",
   },
+  {
+    name: "a volatile object calls its volatile methods",
+    top: `
+      struct Counter {
+        int count;
+        void add() volatile { count++; }
+        int read() const volatile;
+      };
+      int Counter::read() const volatile { return count; }
+      volatile Counter turns;`,
+    body: "turns.add(); turns.add(); show(turns.read());",
+    shows: "2",
+  },
 ];
 
 test.each(CASES)("$name", ({ top, body, shows }) => {

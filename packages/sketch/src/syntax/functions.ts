@@ -94,12 +94,14 @@ export function parseFunction(
     else if (cursor.accept("final")) declared.isVirtual = true;
     else if (cursor.accept("->")) type.returns = parseAbstractType(cursor);
     else if (cursor.at("__attribute__")) parseAttributes(cursor);
-    else if (!cursor.accept("noexcept")) break;
+    else if (!cursor.accept("noexcept") && !(isMethod && cursor.accept("volatile"))) break;
   }
 
   if (isMethod && cursor.accept("=")) {
     if (cursor.at("delete")) throw unsupported(line, "= delete");
     declared.isDefaulted = cursor.accept("default");
+    if (declared.isDefaulted && scope.length > 0 && type.parameters.length > 0)
+      throw unsupported(line, `${scope.at(-1)}::${name}(…) = default`);
     if (declared.isDefaulted)
       declared.body = { kind: "block", line, statements: [], endLine: line };
     else if (cursor.accept("0")) declared.isPure = true;
