@@ -86,6 +86,28 @@ test("the pointer, the marker and the LED follow the finger before it lets go", 
   await expect(share).toHaveAttribute("d", / 0\.00 8\.80Z$/);
 });
 
+test("a dial's value floats above it only while it is held", async ({ app, page }) => {
+  const { canvas } = app;
+  await app.openProject(DESK);
+  await app.pressButton("Run");
+  await canvas.turn("right", 400);
+  const [left, right] = ["0 = 0.00 V", "1023 = 5.00 V"].map((hasText) =>
+    page.getByTestId("tag").filter({ hasText }),
+  );
+  await expect(right).toHaveCSS("opacity", "0");
+
+  const dial = await canvas.boxOf(canvas.dial("right"));
+  await canvas.down({ x: dial.x + dial.width / 2, y: dial.y + dial.height / 4 });
+  await expect(right).toHaveCSS("opacity", "1");
+  await expect(left).toHaveCSS("opacity", "0");
+  const tag = await canvas.boxOf(right);
+  expect(tag.y + tag.height).toBeLessThan(dial.y);
+  expect(tag.x + tag.width / 2).toBeCloseTo(dial.x + dial.width / 2, -1);
+
+  await canvas.up();
+  await expect(right).toHaveCSS("opacity", "0");
+});
+
 test("turning moves nothing else, restarts nothing, and is saved", async ({ app, page }) => {
   const { canvas } = app;
   await app.openProject(DESK);

@@ -43,6 +43,7 @@ export function Tag({ at: { x, y }, lift, shift = 0, isShown, children }: Props)
   return (
     <Animated.View
       aria-hidden
+      testID="tag"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={[
         {
