@@ -44,8 +44,8 @@ export interface Simulation extends Check {
   step(): void;
   /** Shows the moment before the last statement. Controls return to the present with the next move. */
   stepBack(): void;
-  /** Acts at once, also while paused. */
-  input(input: Input): void;
+  /** Acts at once, also while paused. One that has waited counts from the last tick, so that the next shows its effect. */
+  input(input: Input, hasWaited?: boolean): void;
   /** Rewires the running board without restarting the sketch. */
   setCircuit(circuit: Circuit): void;
   /** Restarts the board with this sketch if it compiles. Otherwise the old one runs on. */

@@ -163,8 +163,8 @@ export class LiveSimulation implements Simulation {
     this.applyCircuit();
   }
 
-  input(input: Input): void {
-    this.tick();
+  input(input: Input, hasWaited = false): void {
+    if (!hasWaited) this.tick();
     this.returnToPresent();
     if (!("serial" in input)) {
       const key = "uid" in input ? `${input.uid}.${input.control}` : input.pin;

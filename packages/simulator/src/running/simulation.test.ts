@@ -35,6 +35,18 @@ describe("running in real time", () => {
     expect(polling.simulation.idleFor()).toBeLessThan(1);
   });
 
+  it("shows the effect of an input that has waited in the very next tick", () => {
+    const follower = sketch("pinMode(13, OUTPUT);", "digitalWrite(13, analogRead(A0) > 500);");
+    const bench = new Bench(follower, { k: "knob" }, ["k.OUT A0", "k.VCC 5V", "k.GND GND1"]).runFor(
+      100,
+    );
+    bench.clock.advance(32);
+    bench.simulation.input({ uid: "k", control: "knobValue", value: 1023 }, true);
+    bench.simulation.tick();
+    expect(bench.pin("D13")?.level).toBe("high");
+    expect(bench.snapshot.millis).toBe(132);
+  });
+
   it("does not catch up after the background", () => {
     const bench = blinking().runFor(100);
     bench.clock.advance(60_000);

@@ -1,37 +1,51 @@
 import type { Clock } from "@uno/simulator/simulation";
 
-/** A board that takes longer than this for an input and its frame leaves too little for drawing. */
-const DEAR_MS = 2;
+/** A board that takes longer than this for its frame leaves too little for drawing. */
+const DEAR_MS = 1.5;
 
 export interface FrameShare {
-  /** Does the board's work for an input, at once. */
-  input(work: () => void): void;
+  /**
+   * Gives the board an input. While the board is strained, a gliding control's value waits for the
+   * board's next frame, and a newer value of that control takes its place.
+   */
+  input(give: (hasWaited: boolean) => void, glidingControl?: string): void;
   /** Does the board's work for a frame, unless it sits this one out. True if it needs the next. */
   frame(work: () => void): boolean;
 }
 
 /** While inputs keep coming, a slow board sits out every other frame, so that a dial's pointer has them all. */
 export function frameShare(clock: Clock): FrameShare {
-  /** Since the last frame. Null where none came. */
-  let inputMs: number | null = null;
+  const waiting = new Map<string, (hasWaited: boolean) => void>();
+  let hadInput = false;
+  let isStrained = false;
   let sitsOut = false;
 
-  function timed(work: () => void): number {
-    const start = clock.now();
-    work();
-    return clock.now() - start;
+  function giveWaiting(): void {
+    for (const give of waiting.values()) give(true);
+    waiting.clear();
   }
 
   return {
-    input(work) {
-      inputMs = (inputMs ?? 0) + timed(work);
+    input(give, glidingControl) {
+      hadInput = true;
+      if (isStrained && glidingControl) waiting.set(glidingControl, give);
+      else {
+        giveWaiting();
+        give(false);
+      }
     },
     frame(work) {
-      const satOut = sitsOut;
-      const workMs = satOut ? 0 : timed(work);
-      sitsOut = !satOut && inputMs !== null && inputMs + workMs > DEAR_MS;
-      inputMs = null;
-      return satOut || sitsOut;
+      if (sitsOut) {
+        sitsOut = false;
+        return true;
+      }
+      const start = clock.now();
+      giveWaiting();
+      work();
+      isStrained = hadInput && clock.now() - start > DEAR_MS;
+      sitsOut = isStrained;
+      hadInput = false;
+      return isStrained;
     },
   };
 }

@@ -45,12 +45,12 @@ const readableControls = paced(useControls, () => (isAnyDialHeld() ? "atPace" : 
 export const readableValue = (handle: Handle): Signal<number> =>
   signalOf(readableControls, ({ values }) => valueIn(values, handle));
 
-/** Tells the board at once. `letGo` must follow. */
+/** Tells the board. `letGo` must follow. */
 export function work({ part: { uid }, control }: Handle, value: number): void {
   useControls.setState(({ values }) => ({
     values: { ...values, [uid]: { ...values[uid], [control.id]: value } },
   }));
-  simulationActions.input({ uid, control: control.id, value });
+  simulationActions.input({ uid, control: control.id, value }, "min" in control);
 }
 
 /** Saves where the control stands, or lets it spring back. */

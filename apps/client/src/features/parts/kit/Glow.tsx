@@ -8,7 +8,7 @@ import type { Changing } from "@/lib/live/signal";
 const RINGS = [1, 0.86, 0.72, 0.58, 0.44];
 
 /** Finer than this, a change of light cannot be seen and need not be drawn. */
-const LIGHT_STEPS = 64;
+const LIGHT_STEPS = 32;
 
 /** The eye sees a quarter of the light as about half as bright. */
 export const perceived = (brightness: number): number =>

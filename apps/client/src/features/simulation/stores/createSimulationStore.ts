@@ -43,8 +43,8 @@ export interface SimulationActions {
   stepBack(): void;
   pause(): void;
   stop(): void;
-  /** A stopped board ignores it. */
-  input(input: Input): void;
+  /** A stopped board ignores it. A slow one may skip a value that `glides`, but never the last. */
+  input(input: Input, glides?: boolean): void;
   toggleBreakpoint(line: number): void;
   setSlowMotion(isOn: boolean): void;
   clearSerial(): void;
@@ -242,8 +242,10 @@ export function createSimulationStore({ projects, clock, onRefused }: Options): 
     }),
     stepBack: shown(() => simulation?.stepBack()),
     pause: shown(() => simulation?.pause()),
-    input(input) {
-      share.input(() => simulation?.input(input));
+    input(input, glides) {
+      const board = simulation;
+      const control = glides && "uid" in input ? `${input.uid}.${input.control}` : undefined;
+      share.input((hasWaited) => board?.input(input, hasWaited), control);
       publishSoon();
     },
     toggleBreakpoint(line) {

@@ -29,9 +29,10 @@ const pointAt = (share: number, radius: number): string =>
 const TRACK_POINTS = Array.from({ length: TRACK_STEPS + 1 }, (_, step) =>
   pointAt(step / TRACK_STEPS, TRACK_RADIUS),
 );
+const TRACK_UP_TO = TRACK_POINTS.map((_, step) => TRACK_POINTS.slice(0, step + 1).join(" "));
 
 const arcTo = (share: number): { points: string } => ({
-  points: `${TRACK_POINTS.slice(0, share * TRACK_STEPS + 1).join(" ")} ${pointAt(share, TRACK_RADIUS)}`,
+  points: `${TRACK_UP_TO[Math.floor(share * TRACK_STEPS)]} ${pointAt(share, TRACK_RADIUS)}`,
 });
 
 const TICKS = Array.from(
