@@ -7,7 +7,7 @@ import { Text } from "@/components/Text";
 import { LevelIcon } from "@/features/markers/components/LevelGlyph";
 import { describeLevel } from "@/features/markers/describeLevel";
 import { markerStrings } from "@/features/markers/strings";
-import { pinSignal, readablePin } from "@/features/simulation/stores/simulationStore";
+import { readablePin } from "@/features/simulation/stores/simulationStore";
 import { asText, Live } from "@/lib/live/Live";
 import { mapped } from "@/lib/live/signal";
 import { useSignalProps } from "@/lib/live/useSignalProps";
@@ -35,7 +35,7 @@ function Face({ pin, size }: Props): ReactNode {
   });
   return (
     <>
-      <LevelIcon view={pinSignal(pin)} />
+      <LevelIcon view={readablePin(pin)} />
       {size !== "bare" && (
         <Live
           as={Text}

@@ -14,8 +14,8 @@ import { formatTime } from "@/features/simulation/formatTime";
 import {
   type CalmSnapshot,
   isFollowingLines,
+  readableSignal,
   simulationActions,
-  snapshotSignal,
   useSimulation,
   useSnapshot,
 } from "@/features/simulation/stores/simulationStore";
@@ -81,7 +81,7 @@ function BoardTime(): ReactNode {
   const t = useStrings(simulationStrings);
   const status = useSnapshot((snapshot) => snapshot.status);
   const decimalPoint = useSimulation(isFollowingLines) ? t("decimalPoint") : undefined;
-  const time = snapshotSignal(({ millis }) => formatTime(millis, decimalPoint));
+  const time = readableSignal(({ millis }) => formatTime(millis, decimalPoint));
   const spoken = useSignalProps(time, (shown) => ({ "aria-label": t("time", { time: shown }) }));
   const shape =
     useWindowDimensions().width < ROOM_FOR_TIME
