@@ -7,7 +7,7 @@ const STYLE: CSSProperties = {
   top: 0,
   overflow: "visible",
   pointerEvents: "none",
-  // The font has hundreds of them, and a changing number would be searched for each.
+  // A changing number would be searched for each of the font's many ligatures.
   fontVariantLigatures: "none",
 };
 
