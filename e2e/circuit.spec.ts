@@ -63,13 +63,13 @@ test("a button pressed while stepping turns its pin LOW, and the LED's pin HIGH"
   await step(2);
   await expect(app.canvas.pin("board.D13")).toHaveAccessibleName(/HIGH$/);
   await expect(page.getByTestId("part:led:led")).toHaveAccessibleName("LED: on");
-  await expect(
-    page.getByTestId("marker:board.D13").locator("path[stroke]").first(),
-  ).toHaveAttribute("fill", "#d81f26");
-  await expect(page.getByTestId("marker:board.D2").locator("path[stroke]").first()).toHaveAttribute(
-    "fill",
-    "#1660e0",
+  const [disc, square] = ["D13", "D2"].map((pin) =>
+    page.getByTestId(`marker:board.${pin}`).locator("path[stroke]").first(),
   );
+  await expect(disc).toHaveAttribute("fill", "#d81f26");
+  await expect(disc).toHaveAttribute("d", /(a4\.4 4\.4 [^a-z]+){2}z$/);
+  await expect(square).toHaveAttribute("fill", "#1660e0");
+  await expect(square).toHaveAttribute("d", /([hv][^a-z]+a1\.2 1\.2 [^a-z]+){4}z$/);
 
   await app.press(app.canvas.pin("board.D13"));
   await expect(page.getByTestId("pin-card")).toContainText("Line 7 set it HIGH.");
