@@ -62,41 +62,30 @@ export const temporary = (value: TypedExpression): TypedExpression => ({
 export const materialise = (value: TypedExpression): TypedExpression =>
   isPlace(value) ? value : temporary(value);
 
-export function isReadonly(place: TypedExpression): boolean {
+const POINTEE = { isConst: "toConst", isVolatile: "toVolatile" } as const;
+
+/** A place takes `const` and `volatile` from what it is a part of, or from the pointer to it. */
+function isQualified(place: TypedExpression, qualifier: keyof typeof POINTEE): boolean {
   switch (place.kind) {
     case "text":
-      return true;
+      return qualifier === "isConst";
     case "variable":
-      return place.variable.isConst;
+      return place.variable[qualifier];
     case "field":
-      return place.field.isConst || isReadonly(place.object);
+      return place.field[qualifier] || isQualified(place.object, qualifier);
     case "element":
       return place.array.type.kind === "pointer"
-        ? place.array.type.toConst
-        : isReadonly(place.array);
+        ? place.array.type[POINTEE[qualifier]]
+        : isQualified(place.array, qualifier);
     case "dereference":
-      return (place.pointer.type as PointerType).toConst;
+      return (place.pointer.type as PointerType)[POINTEE[qualifier]];
     default:
       return false;
   }
 }
 
-export function isVolatile(place: TypedExpression): boolean {
-  switch (place.kind) {
-    case "variable":
-      return place.variable.isVolatile;
-    case "field":
-      return place.field.isVolatile || isVolatile(place.object);
-    case "element":
-      return place.array.type.kind === "pointer"
-        ? place.array.type.toVolatile
-        : isVolatile(place.array);
-    case "dereference":
-      return (place.pointer.type as PointerType).toVolatile;
-    default:
-      return false;
-  }
-}
+export const isReadonly = (place: TypedExpression): boolean => isQualified(place, "isConst");
+export const isVolatile = (place: TypedExpression): boolean => isQualified(place, "isVolatile");
 
 /** `(int)n` and `+n` give what was read from a place, which is no longer volatile. */
 export const readOut = (value: TypedExpression): TypedExpression =>
