@@ -6,6 +6,7 @@ import {
   isPaused,
   isStopped,
   isWorked,
+  keyOf,
   letGo,
   setControl,
   work,
@@ -26,7 +27,6 @@ export type RangeHandle = Handle & { control: Control & Range };
 export const hasRange = (handle: Handle): handle is RangeHandle => "min" in handle.control;
 
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
-const keyOf = ({ part, control }: Handle): string => `${part.uid}.${control.id}`;
 
 /** True if something was waiting. */
 function dropWaiting(handle: Handle): boolean {

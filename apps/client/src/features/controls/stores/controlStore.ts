@@ -14,6 +14,8 @@ export interface Handle {
   control: Control;
 }
 
+export const keyOf = ({ part, control }: Handle): string => `${part.uid}.${control.id}`;
+
 type Values = Record<string, Record<string, number> | undefined>;
 
 /** By uid and id: where controls stand that are being worked, or that are never saved. */
@@ -46,11 +48,16 @@ export const readableValue = (handle: Handle): Signal<number> =>
   signalOf(readableControls, ({ values }) => valueIn(values, handle));
 
 /** Tells the board. `letGo` must follow. */
-export function work({ part: { uid }, control }: Handle, value: number): void {
+export function work(handle: Handle, value: number): void {
+  const { uid } = handle.part;
+  const { control } = handle;
   useControls.setState(({ values }) => ({
     values: { ...values, [uid]: { ...values[uid], [control.id]: value } },
   }));
-  simulationActions.input({ uid, control: control.id, value }, "min" in control);
+  simulationActions.input(
+    { uid, control: control.id, value },
+    "min" in control ? keyOf(handle) : undefined,
+  );
 }
 
 /** Saves where the control stands, or lets it spring back. */

@@ -4,14 +4,13 @@ import { Text } from "@/components/Text";
 import { LevelIcon } from "@/features/markers/components/LevelGlyph";
 import type { Level } from "@/features/markers/glyphs";
 import { markerStrings } from "@/features/markers/strings";
-import { useProject } from "@/features/projects/stores/projectStore";
+import { projectStore } from "@/features/projects/stores/projectStore";
 import { useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useStrings } from "@/lib/useStrings";
 
 /** It stays true, or the key would jump each time that a knob passes its stop. */
 function useShown(level: Level["level"], call: string): boolean {
-  const isCalled = useProject(({ project }) => project.code.includes(call));
-  const [wasShown, setShown] = useState(isCalled);
+  const [wasShown, setShown] = useState(() => projectStore.getState().project.code.includes(call));
   const isShown = useReadableSnapshot(
     ({ pins }) => wasShown || Object.values(pins).some((view) => view.mode && view.level === level),
   );

@@ -43,8 +43,8 @@ export interface SimulationActions {
   stepBack(): void;
   pause(): void;
   stop(): void;
-  /** A stopped board ignores it. A slow one may skip a value that `glides`, but never the last. */
-  input(input: Input, glides?: boolean): void;
+  /** A stopped board ignores it. A slow one may skip a value of a gliding control, but never the last. */
+  input(input: Input, glidingControl?: string): void;
   toggleBreakpoint(line: number): void;
   setSlowMotion(isOn: boolean): void;
   clearSerial(): void;
@@ -242,10 +242,9 @@ export function createSimulationStore({ projects, clock, onRefused }: Options): 
     }),
     stepBack: shown(() => simulation?.stepBack()),
     pause: shown(() => simulation?.pause()),
-    input(input, glides) {
+    input(input, glidingControl) {
       const board = simulation;
-      const control = glides && "uid" in input ? `${input.uid}.${input.control}` : undefined;
-      share.input((hasWaited) => board?.input(input, hasWaited), control);
+      share.input((hasWaited) => board?.input(input, hasWaited), glidingControl);
       publishSoon();
     },
     toggleBreakpoint(line) {
