@@ -1,12 +1,14 @@
 import type { Snapshot } from "@uno/simulator/snapshot";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import Svg, { Path, Polyline } from "react-native-svg";
 import { Text, type Tone } from "@/components/Text";
 import type { Size } from "@/features/geometry/rect";
+import { pointList } from "@/features/parts/kit/paths";
 import { type Plot, plotOf } from "@/features/serial/plot";
 import { serialStrings } from "@/features/serial/strings";
 import { readableSignal, snapshotSignal } from "@/features/simulation/stores/simulationStore";
+import { LAID_OUT_APART } from "@/lib/live/apart";
 import { asText, Live } from "@/lib/live/Live";
 import { mapped } from "@/lib/live/signal";
 import { useSignal } from "@/lib/live/useSignal";
@@ -39,13 +41,17 @@ function keyOf({ series }: Plot, index: number): string {
   return `${STROKES[index].sample} ${name}${name && " "}${points[points.length - 1][1]}  `;
 }
 
-function pathOf({ series, steps, min, max }: Plot, index: number, { width, height }: Size): string {
-  const yOf = (value: number): number =>
-    MARGIN + ((max - value) / (max - min)) * (height - 2 * MARGIN);
-  const corners = series[index]?.points.map(
-    ([row, value]) => `${((row / steps) * width).toFixed(1)} ${yOf(value).toFixed(1)}`,
-  );
-  return corners ? `M${corners.join("L")}h0` : "";
+function curveOf(
+  { series, steps, min, max }: Plot,
+  index: number,
+  { width, height }: Size,
+): string {
+  const corners = (series[index]?.points ?? []).map(([row, value]) => ({
+    x: (row / steps) * width,
+    y: MARGIN + ((max - value) / (max - min)) * (height - 2 * MARGIN),
+  }));
+  // The last corner comes twice, so that a single value is a dot.
+  return pointList([...corners, ...corners.slice(-1)]);
 }
 
 function Curves({ count }: { count: number }): ReactNode {
@@ -62,9 +68,9 @@ function Curves({ count }: { count: number }): ReactNode {
         {STROKES.slice(0, count).map(({ tone, dashes }, index) => (
           <Live
             key={tone}
-            as={Path}
+            as={Polyline}
             value={PLOT}
-            draw={(plot) => ({ d: pathOf(plot, index, size) })}
+            draw={(plot) => ({ points: curveOf(plot, index, size) })}
             fill="none"
             stroke={status[tone]}
             strokeDasharray={dashes}
@@ -96,7 +102,8 @@ export function Plotter(): ReactNode {
       testID="serial-plot"
       role="img"
       aria-label={t("plotOf", { min, max })}
-      className="flex-1 gap-1 px-2 py-1"
+      className="absolute inset-0 gap-1 px-2 py-1"
+      style={LAID_OUT_APART}
     >
       <View className="flex-1 flex-row gap-1">
         <View className="min-w-7 items-end justify-between">

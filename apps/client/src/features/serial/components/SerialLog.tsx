@@ -1,61 +1,38 @@
 import { ArrowDownIcon } from "phosphor-react-native/src/icons/ArrowDown";
-import { memo, type ReactNode, useRef, useState } from "react";
-import { type NativeScrollEvent, ScrollView, View } from "react-native";
+import { type ReactNode, useRef, useState } from "react";
+import { type NativeScrollEvent, Platform, ScrollView, View } from "react-native";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
+import { type Log, LogLines } from "@/features/serial/components/LogLines";
 import { serialStrings } from "@/features/serial/strings";
-import { useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
+import { readableSignal, useReadableSnapshot } from "@/features/simulation/stores/simulationStore";
+import { LAID_OUT_APART } from "@/lib/live/apart";
 import { useStrings } from "@/lib/useStrings";
 
-/** Lines are drawn in blocks, so that a flood lays out only the first and the last again. */
-const BLOCK_LINES = 25;
 const NEAR_END = 24;
 const SCROLL_GESTURES = ["onScrollBeginDrag", "onTouchMove", "onWheel", "onKeyDown", "onMouseDown"];
-
-interface Log {
-  lines: string[];
-  start: number;
-}
-
-function blocksOf({ lines, start }: Log): { number: number; text: string }[] {
-  const blocks = [];
-  for (let from = 0; from < lines.length; ) {
-    const number = Math.floor((start + from) / BLOCK_LINES);
-    const to = (number + 1) * BLOCK_LINES - start;
-    // An empty last line would have no height.
-    blocks.push({
-      number,
-      text: lines
-        .slice(from, to)
-        .join("\n")
-        .replace(/(^|\n)$/, "$1 "),
-    });
-    from = to;
-  }
-  return blocks;
-}
-
-const Block = memo(function Block({ text }: { text: string }): ReactNode {
-  return (
-    <Text variant="caption" selectable>
-      {text}
-    </Text>
-  );
-});
+/** A browser can scroll in the frame of the new text. It would report the new size late, and dearly. */
+const SCROLLS_AS_DRAWN = Platform.OS === "web";
+const LOG = readableSignal(
+  ({ serialLog, serialStart }): Log => ({ lines: serialLog, start: serialStart }),
+);
 
 /** Follows the newest line. Scrolled back, it holds still, so that it can be read in a flood. */
 export function SerialLog({ wraps }: { wraps: boolean }): ReactNode {
   const t = useStrings(serialStrings);
-  const lines = useReadableSnapshot(({ serialLog }) => serialLog);
-  const start = useReadableSnapshot(({ serialStart }) => serialStart);
   const [held, setHeld] = useState<Log | null>(null);
+  const isEmpty = useReadableSnapshot(({ serialLog }) => serialLog.length === 0);
+  const wasCleared = useReadableSnapshot(
+    ({ serialLog }) => serialLog.length < (held?.lines.length ?? 0),
+  );
   const scroller = useRef<ScrollView>(null);
   // New text moves the scroll position too, so only scrolling after a gesture counts.
   const isHandled = useRef(false);
   const offset = useRef(0);
-  if (held && lines.length < held.lines.length) setHeld(null);
+  if (wasCleared) setHeld(null);
 
   const toEnd = () => scroller.current?.scrollToEnd({ animated: false });
+  const follow = held ? undefined : toEnd;
   function onScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
     const isAtEnd = contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END;
     const isBackwards = contentOffset.y < offset.current;
@@ -63,7 +40,7 @@ export function SerialLog({ wraps }: { wraps: boolean }): ReactNode {
     if (held && isAtEnd) {
       setHeld(null);
       isHandled.current = false;
-    } else if (!held && !isAtEnd && isBackwards && isHandled.current) setHeld({ lines, start });
+    } else if (!held && !isAtEnd && isBackwards && isHandled.current) setHeld(LOG.get());
   }
   function onGesture(): void {
     isHandled.current = true;
@@ -76,23 +53,22 @@ export function SerialLog({ wraps }: { wraps: boolean }): ReactNode {
         ref={scroller}
         testID="serial-log"
         role="log"
-        className="web:[overflow-anchor:none]"
+        className="web:[overflow-anchor:none] absolute inset-0"
+        style={LAID_OUT_APART}
         aria-label={t("title")}
         aria-live="off"
         tabIndex={0}
         {...gestures}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
-        onLayout={held ? undefined : toEnd}
-        onContentSizeChange={() => held ?? toEnd()}
+        onLayout={follow}
+        onContentSizeChange={SCROLLS_AS_DRAWN ? undefined : follow}
       >
         <View className={`px-3 py-1 ${wraps ? "w-full" : "w-[600px]"}`}>
-          {blocksOf(held ?? { lines, start }).map(({ number, text }) => (
-            <Block key={number} text={text} />
-          ))}
+          <LogLines held={held} onDrawn={SCROLLS_AS_DRAWN ? follow : undefined} />
         </View>
       </ScrollView>
-      {lines.length === 0 && (
+      {isEmpty && (
         <Text variant="caption" tone="muted" className="absolute p-3">
           {t("empty")}
         </Text>
