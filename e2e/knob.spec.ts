@@ -194,6 +194,25 @@ test("a sensor's sliders appear while its sketch runs", async ({ app, page }) =>
   await expect(serialLog(page)).toContainText("50");
 });
 
+test("sensors of one kind carry the numbers of their sliders", async ({ app, page }) => {
+  await app.openProject({
+    parts: [
+      { uid: "first", defId: "tmp36", x: 60, y: 260 },
+      { uid: "alone", defId: "dht11", x: 140, y: 260 },
+      { uid: "second", defId: "tmp36", x: 240, y: 260 },
+    ],
+    code: "void setup() {}\nvoid loop() {}",
+  });
+  const numbers = page.getByTestId(/^number:/);
+  await app.pressButton("Run");
+  await expect(numbers).toHaveCount(2);
+  await expect(page.getByTestId("number:second")).toHaveText("2");
+  const tray = page.getByRole("group", { name: /\(2\)$/ });
+  await expect(tray.getByTestId(/^control:second/)).toBeVisible();
+  await app.pressButton("Stop");
+  await expect(numbers).toHaveCount(0);
+});
+
 test("the remote's keys come at a finger's size while its sketch runs", async ({ app, page }) => {
   await page.goto("/catalogue/ir-receiver");
   await app.pressButton("Open on workbench");

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Carried } from "@/features/canvas/components/Carried";
 import { LAYER, OWN_LAYER } from "@/features/canvas/components/layers";
 import { PartBody } from "@/features/canvas/components/PartBody";
+import { PartNumber } from "@/features/canvas/components/PartNumber";
 import { PinSpots } from "@/features/canvas/components/PinSpots";
 import { CarriedPointers, Pointers } from "@/features/canvas/components/Pointers";
 import { Strips } from "@/features/canvas/components/Strips";
@@ -12,6 +13,7 @@ import { DraggedWires } from "@/features/canvas/components/wires/DraggedWires";
 import { WireLayer } from "@/features/canvas/components/wires/WireLayer";
 import { WirePreview } from "@/features/canvas/components/wires/WirePreview";
 import { useShownCircuit } from "@/features/canvas/stores/canvasStore";
+import { trayNumber } from "@/features/controls/components/ControlTray";
 import { grow } from "@/features/geometry/rect";
 import { hasSockets, type ScenePart, sceneOf } from "@/features/geometry/scene";
 import { PartMarkers } from "@/features/markers/components/PartMarkers";
@@ -21,9 +23,11 @@ import { useAfterFirstFrame } from "@/lib/useAfterFirstFrame";
 const Part = memo(function Part({
   item,
   hasSpots,
+  number,
 }: {
   item: ScenePart;
   hasSpots: boolean;
+  number?: number;
 }): ReactNode {
   const { part, definition, box } = item;
   const { uid, rotation } = part;
@@ -37,6 +41,7 @@ const Part = memo(function Part({
         {!hasSockets(item) && (
           <Surface region={grow(box, DRAWING_BLEED)} origin={box}>
             <PartMarkers part={part} shape={definition.shape} />
+            {number !== undefined && <PartNumber uid={uid} number={number} />}
           </Surface>
         )}
         {hasSpots && <PinSpots uid={uid} definition={definition} rotation={rotation} />}
@@ -48,8 +53,9 @@ const Part = memo(function Part({
 function Parts(): ReactNode {
   // They are many and unseen.
   const hasSpots = useAfterFirstFrame();
-  return sceneOf(useShownCircuit()).map((item) => (
-    <Part key={item.part.uid} item={item} hasSpots={hasSpots} />
+  const scene = sceneOf(useShownCircuit());
+  return scene.map((item) => (
+    <Part key={item.part.uid} item={item} hasSpots={hasSpots} number={trayNumber(item, scene)} />
   ));
 }
 

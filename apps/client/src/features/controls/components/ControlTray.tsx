@@ -13,6 +13,12 @@ const panelControlsOf = ({ definition }: ScenePart): Control[] =>
 
 export const needsPanel = (item: ScenePart): boolean => panelControlsOf(item).length > 0;
 
+/** Tells a sensor from others of its kind. The only one of a kind has no number. */
+export function trayNumber(item: ScenePart, among: ScenePart[]): number | undefined {
+  const alike = needsPanel(item) ? among.filter(({ part }) => part.defId === item.part.defId) : [];
+  return alike.length > 1 ? alike.indexOf(item) + 1 : undefined;
+}
+
 export function PanelControls({ item }: { item: ScenePart }): ReactNode {
   const controls = panelControlsOf(item);
   const gap = controls.some(({ keycap }) => keycap) ? "gap-x-1.5" : "gap-x-4";
@@ -31,9 +37,9 @@ export function ControlTray({ items }: { items: ScenePart[] }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-x-6 px-3">
       {items.map((item) => {
-        const alike = items.filter(({ part }) => part.defId === item.part.defId);
+        const number = trayNumber(item, items);
         const kind = partName(item.part.defId, language);
-        const name = alike.length > 1 ? `${kind} (${alike.indexOf(item) + 1})` : kind;
+        const name = number ? `${kind} (${number})` : kind;
         return (
           <View
             key={item.part.uid}
