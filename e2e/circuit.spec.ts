@@ -145,3 +145,27 @@ test("a notice leaves the buttons under the circuit free", async ({ app, page })
   expect(notice.y + notice.height).toBeLessThan(canvas.y + canvas.height / 2);
   expect(notice.x + notice.width).toBeLessThanOrEqual(canvas.x + canvas.width);
 });
+
+test("nothing is drawn across the numbers of neighbouring pins", async ({ app, page }) => {
+  await app.openProject({
+    wires: [0, 1, 2, 3, 4, 5].map((pin) => [`board.A${pin}`, "board.5V"]),
+    code: "void setup() {}\nvoid loop() { for (int i = 0; i < 6; i++) analogRead(i); }",
+  });
+  await app.pressButton("Run");
+  const markers = page.getByTestId(/^marker:board\.A\d/);
+  await expect(markers.locator("text")).toHaveText(Array(6).fill("1023"));
+  const crossed = await markers.locator("path, text").evaluateAll((drawn) =>
+    drawn.flatMap((text, index) => {
+      if (text.tagName !== "text") return [];
+      const { x, y, width, height } = text.getBBox();
+      const middle = Array.from({ length: 2 * width }, (_, at) => ({
+        x: x + at / 2,
+        y: y + height / 2,
+      }));
+      const above = drawn.slice(index).filter(({ tagName }) => tagName === "path");
+      const isCrossed = above.some((path) => middle.some((point) => path.isPointInFill(point)));
+      return isCrossed ? text.parentElement.dataset.testid : [];
+    }),
+  );
+  expect(crossed).toEqual([]);
+});

@@ -35,6 +35,8 @@ interface MarkedPin extends Point {
   pin: PinRef;
 }
 
+const tagRow = (x: number): number => (x / PITCH + 1) % TAG_ROWS;
+
 function tagText(view: PinView | undefined): string {
   return view?.level === "pwm" ? `${percentOf(view)}%` : `${view?.analog ?? ""}`;
 }
@@ -43,8 +45,7 @@ function tagText(view: PinView | undefined): string {
 function ValueTag({ pin, x, y }: MarkedPin): ReactNode {
   const text = mapped(readablePin(pin), tagText);
   const inwards = y < BOARD_MIDDLE_Y ? 1 : -1;
-  const row = (x / PITCH + 1) % TAG_ROWS;
-  const middle = y + inwards * (TAG_DISTANCE + row * (TAG.height + 1));
+  const middle = y + inwards * (TAG_DISTANCE + tagRow(x) * (TAG.height + 1));
   const { width, height } = TAG;
   const stemEnds = [y + inwards * (TAG_DISTANCE - height / 2), middle - (inwards * height) / 2];
   const plate =
@@ -93,7 +94,9 @@ export function PartMarkers({ part, shape }: Props): ReactNode {
       ),
     ),
   );
-  return marked.map((pin) => (
+  // The far rows come first, so that no stem cuts through a nearer number.
+  const inOrder = [...marked].sort((a, b) => tagRow(b.x) - tagRow(a.x));
+  return inOrder.map((pin) => (
     <Marker
       key={pin.id}
       pin={pinRef(uid, pin.id)}
