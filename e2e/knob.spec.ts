@@ -207,6 +207,8 @@ test("sensors of one kind carry the numbers of their sliders", async ({ app, pag
   await app.pressButton("Run");
   await expect(numbers).toHaveCount(2);
   await expect(page.getByTestId("number:second")).toHaveText("2");
+  await expect(page.getByTestId("part:tmp36:second")).toHaveAccessibleName(/ \(2\)/);
+  await expect(page.getByTestId("part:dht11:alone")).not.toHaveAccessibleName(/\(\d\)/);
   const tray = page.getByRole("group", { name: /\(2\)$/ });
   await expect(tray.getByTestId(/^control:second/)).toBeVisible();
   await app.pressButton("Stop");

@@ -39,8 +39,11 @@ export const findComponent = (defId: string): ComponentEntry | undefined => BY_I
 export const categoryOf = (entry: ComponentEntry): Category | undefined =>
   CATEGORIES.find(({ entries }) => entries.includes(entry));
 
-export const partName = (defId: string, language: Language): string =>
-  findComponent(defId)?.name[language] ?? defId;
+/** The number tells it from others of its kind. */
+export function partName(defId: string, language: Language, number?: number): string {
+  const kind = findComponent(defId)?.name[language] ?? defId;
+  return number ? `${kind} (${number})` : kind;
+}
 
 /** The label of a control or setting, or of one of its choices ("colour.red"). */
 export const controlLabel = (defId: string, control: string, language: Language): string =>
@@ -51,8 +54,9 @@ export function describePart(
   defId: string,
   view: PartView | undefined,
   language: Language,
+  number?: number,
 ): string {
-  const name = partName(defId, language);
+  const name = partName(defId, language, number);
   // An entry and the definition of the same id agree on the view's type.
   const shows = findComponent(defId)?.shows;
   const shown = shows && (view ? shows(view as never) : onOrOff(false));

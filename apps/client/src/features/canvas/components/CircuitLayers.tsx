@@ -35,7 +35,7 @@ const Part = memo(function Part({
   return (
     <>
       <Carried uid={uid} box={box} layer={isBase ? LAYER.bases : LAYER.parts}>
-        <PartBody item={item} />
+        <PartBody item={item} number={number} />
       </Carried>
       <Carried uid={uid} box={box} layer={hasSockets(item) ? LAYER.holes : LAYER.pins}>
         {!hasSockets(item) && (

@@ -31,12 +31,12 @@ function choose({ uid }: PlacedComponent): void {
   revealSelection();
 }
 
-export function PartBody({ item }: { item: ScenePart }): ReactNode {
+export function PartBody({ item, number }: { item: ScenePart; number?: number }): ReactNode {
   const { part, definition, box } = item;
   const inFrame = { ...part, x: -INSET, y: -INSET };
   const language = useLanguage();
   const name = useSignalProps(readablePart(part.uid), (view) => ({
-    "aria-label": describePart(part.defId, view, language),
+    "aria-label": describePart(part.defId, view, language, number),
   }));
   const controls = <ControlSpots item={item} inset={NESTS_CONTROLS ? INSET : 0} />;
   return (

@@ -37,9 +37,7 @@ export function ControlTray({ items }: { items: ScenePart[] }): ReactNode {
   return (
     <View className="flex-row flex-wrap gap-x-6 px-3">
       {items.map((item) => {
-        const number = trayNumber(item, items);
-        const kind = partName(item.part.defId, language);
-        const name = number ? `${kind} (${number})` : kind;
+        const name = partName(item.part.defId, language, trayNumber(item, items));
         return (
           <View
             key={item.part.uid}
