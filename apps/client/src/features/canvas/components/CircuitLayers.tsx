@@ -13,7 +13,7 @@ import { DraggedWires } from "@/features/canvas/components/wires/DraggedWires";
 import { WireLayer } from "@/features/canvas/components/wires/WireLayer";
 import { WirePreview } from "@/features/canvas/components/wires/WirePreview";
 import { useShownCircuit } from "@/features/canvas/stores/canvasStore";
-import { trayNumber } from "@/features/controls/components/ControlTray";
+import { trayNumbers } from "@/features/controls/components/ControlTray";
 import { grow } from "@/features/geometry/rect";
 import { hasSockets, type ScenePart, sceneOf } from "@/features/geometry/scene";
 import { PartMarkers } from "@/features/markers/components/PartMarkers";
@@ -54,8 +54,9 @@ function Parts(): ReactNode {
   // They are many and unseen.
   const hasSpots = useAfterFirstFrame();
   const scene = sceneOf(useShownCircuit());
+  const numbers = trayNumbers(scene);
   return scene.map((item) => (
-    <Part key={item.part.uid} item={item} hasSpots={hasSpots} number={trayNumber(item, scene)} />
+    <Part key={item.part.uid} item={item} hasSpots={hasSpots} number={numbers.get(item.part.uid)} />
   ));
 }
 

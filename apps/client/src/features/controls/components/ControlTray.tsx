@@ -13,10 +13,17 @@ const panelControlsOf = ({ definition }: ScenePart): Control[] =>
 
 export const needsPanel = (item: ScenePart): boolean => panelControlsOf(item).length > 0;
 
-/** Tells a sensor from others of its kind. The only one of a kind has no number. */
-export function trayNumber(item: ScenePart, among: ScenePart[]): number | undefined {
-  const alike = needsPanel(item) ? among.filter(({ part }) => part.defId === item.part.defId) : [];
-  return alike.length > 1 ? alike.indexOf(item) + 1 : undefined;
+/** By uid, what tells a sensor from others of its kind. The only one of a kind has no number. */
+export function trayNumbers(items: ScenePart[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  const numbers = new Map<string, number>();
+  for (const { part } of items.filter(needsPanel)) {
+    const number = (counts.get(part.defId) ?? 0) + 1;
+    counts.set(part.defId, number);
+    numbers.set(part.uid, number);
+  }
+  for (const { part } of items) if (counts.get(part.defId) === 1) numbers.delete(part.uid);
+  return numbers;
 }
 
 export function PanelControls({ item }: { item: ScenePart }): ReactNode {
@@ -34,10 +41,11 @@ export function PanelControls({ item }: { item: ScenePart }): ReactNode {
 /** While a sketch runs, every sensor's controls are at hand without a tap. */
 export function ControlTray({ items }: { items: ScenePart[] }): ReactNode {
   const language = useLanguage();
+  const numbers = trayNumbers(items);
   return (
     <View className="flex-row flex-wrap gap-x-6 px-3">
       {items.map((item) => {
-        const name = partName(item.part.defId, language, trayNumber(item, items));
+        const name = partName(item.part.defId, language, numbers.get(item.part.uid));
         return (
           <View
             key={item.part.uid}
