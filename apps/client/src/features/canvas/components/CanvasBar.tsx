@@ -18,7 +18,7 @@ import {
 import { canvasStrings } from "@/features/canvas/strings";
 import { MarkerKey } from "@/features/markers/components/MarkerKey";
 import { pinTitle } from "@/features/markers/pinTitle";
-import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useIsOn } from "@/features/simulation/stores/simulationStore";
 import { commonStrings } from "@/lib/strings";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
@@ -66,7 +66,7 @@ export function CanvasBar(): ReactNode {
   const t = useStrings(canvasStrings);
   const from = useCanvas(({ pending }) => pending?.from);
   const picking = useCanvas((state) => state.picking);
-  const isOn = useSnapshot(({ status }) => status !== "stopped");
+  const isOn = useIsOn();
   const shown = useCanvas(({ selection }) => (selection?.kind === "pin" ? selection.ref : null));
   const guest = from ? "prompt" : shown ? "offer" : isOn ? "key" : "nothing";
   const isTight = useView(({ size }) => size.width < ROOM_FOR[guest]);

@@ -21,7 +21,7 @@ import {
   useControlValue,
 } from "@/features/controls/stores/controlStore";
 import { placedArea, type ScenePart } from "@/features/geometry/scene";
-import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useIsOn } from "@/features/simulation/stores/simulationStore";
 import { accessProps } from "@/lib/access/access";
 import { useSignalProps } from "@/lib/live/useSignalProps";
 import { useTheme } from "@/lib/theme/useTheme";
@@ -38,7 +38,7 @@ interface Props<H extends Handle = Handle> {
 function useSpot({ handle: { part, control }, frame, inset }: Props): ViewProps {
   const language = useLanguage();
   const { accent } = useTheme();
-  const isOn = useSnapshot(({ status }) => status !== "stopped");
+  const isOn = useIsOn();
   const isDial = control.kind === "dial";
   // A dial speaks for itself, and the board's reset button is not part of the learner's circuit.
   const invites = isOn && !isDial && part.uid !== BOARD_UID;

@@ -10,7 +10,7 @@ import { canvasStrings } from "@/features/canvas/strings";
 import { ControlTray, needsPanel } from "@/features/controls/components/ControlTray";
 import { findPart, sceneOf } from "@/features/geometry/scene";
 import { useProject } from "@/features/projects/stores/projectStore";
-import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useIsOn } from "@/features/simulation/stores/simulationStore";
 import { useKeyboardCover } from "@/lib/keyboard";
 import { useStrings } from "@/lib/useStrings";
 
@@ -56,7 +56,7 @@ function useDocked(): ReactNode {
   const circuit = useProject(({ project }) => project.circuit);
   const kind = useProject(({ project }) => project.kind);
   const selection = useCanvas((state) => state.selection);
-  const isOn = useSnapshot(({ status }) => status !== "stopped");
+  const isOn = useIsOn();
   const item = selection?.kind === "part" && findPart(circuit, selection.uid);
   if (item) return <PartInspector key={item.part.uid} item={item} />;
   const wire = selection?.kind === "wire" && circuit.wires.find(({ id }) => id === selection.id);

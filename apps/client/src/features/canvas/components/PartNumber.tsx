@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Circle, G } from "react-native-svg";
 import { Label } from "@/features/parts/kit/Label";
-import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useIsOn } from "@/features/simulation/stores/simulationStore";
 import { useTheme } from "@/lib/theme/useTheme";
 
 /** Just off the part's corner, clear of its pins. */
@@ -10,7 +10,7 @@ const MIDDLE = -6;
 /** While the board is on, it ties a sensor to its controls under the circuit. An SVG fragment. */
 export function PartNumber({ uid, number }: { uid: string; number: number }): ReactNode {
   const { gray } = useTheme();
-  const isOn = useSnapshot(({ status }) => status !== "stopped");
+  const isOn = useIsOn();
   return (
     isOn && (
       <G testID={`number:${uid}`}>

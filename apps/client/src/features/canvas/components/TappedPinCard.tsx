@@ -5,11 +5,11 @@ import { useView } from "@/features/canvas/stores/cameraStore";
 import { currentCircuit, useCanvas } from "@/features/canvas/stores/canvasStore";
 import { findPin } from "@/features/geometry/scene";
 import { PinCard } from "@/features/markers/components/PinCard";
-import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useIsOn } from "@/features/simulation/stores/simulationStore";
 
 /** While the board is on: the tapped pin's card, on the far side from the pin. */
 export function TappedPinCard(): ReactNode {
-  const isOn = useSnapshot(({ status }) => status !== "stopped");
+  const isOn = useIsOn();
   const ref = useCanvas(({ selection }) => (selection?.kind === "pin" ? selection.ref : null));
   const { size, covered, rested } = useView();
   if (!isOn || !ref) return null;

@@ -12,7 +12,7 @@ import { revealPins } from "@/features/canvas/actions";
 import { highlightPins } from "@/features/canvas/stores/canvasStore";
 import { useFault } from "@/features/faults/stores/faultStore";
 import { faultStrings } from "@/features/faults/strings";
-import { useSnapshot } from "@/features/simulation/stores/simulationStore";
+import { useIsOn, useSnapshot } from "@/features/simulation/stores/simulationStore";
 import { useIsSmall } from "@/lib/useFormFactor";
 import { useLanguage, useStrings } from "@/lib/useStrings";
 
@@ -98,6 +98,6 @@ function RunningHints(): ReactNode {
 
 /** Harmless mistakes, one at a time. A hidden hint stays away until the next start. */
 export function HintBar(): ReactNode {
-  const isOn = useSnapshot(({ status }) => status !== "stopped");
+  const isOn = useIsOn();
   return isOn ? <RunningHints /> : null;
 }

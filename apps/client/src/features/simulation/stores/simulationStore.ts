@@ -41,6 +41,8 @@ export const useSimulation = <T>(select: (state: CalmState) => T): T => useStore
 export const useSnapshot = <T>(select: (snapshot: CalmSnapshot) => T): T =>
   useSimulation(({ snapshot }) => select(snapshot));
 
+export const useIsOn = (): boolean => useSnapshot(({ status }) => status !== "stopped");
+
 export const snapshotSignal = <T>(select: (snapshot: Snapshot) => T): Signal<T> =>
   signalOf(simulationStore, ({ snapshot }) => select(snapshot));
 
